@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { emailSchema, idSchema, instantSchema } from './fields';
+import { searchPageQuerySchema } from './page';
+import { portalRoleSchema } from './portal';
+
+export const portalMemberSchema = z.object({
+  portalId: idSchema,
+  userId: idSchema,
+  role: portalRoleSchema,
+  subcontractorId: idSchema.nullable(),
+  companyName: z.string().nullable(),
+  displayName: z.string(),
+  /** Null for guests, who see names only. */
+  email: z.string().nullable(),
+  /** An admin is a manager of every portal, and cannot be removed from just one. */
+  isAdmin: z.boolean(),
+});
+export type PortalMember = z.infer<typeof portalMemberSchema>;
+
+export const memberQuerySchema = searchPageQuerySchema;
+export type MemberQuery = z.infer<typeof memberQuerySchema>;
+
+export const updateMemberSchema = z
+  .object({ role: portalRoleSchema, subcontractorId: idSchema.nullish() })
+  .refine(({ role, subcontractorId }) => role !== 'subcontractor' || subcontractorId, {
+    path: ['subcontractorId'],
+    message: 'Choose the company that this contact belongs to',
+  });
+export type UpdateMember = z.infer<typeof updateMemberSchema>;
+
+export const createInviteSchema = updateMemberSchema.safeExtend({ email: emailSchema });
+export type CreateInvite = z.infer<typeof createInviteSchema>;
+
+export const inviteSchema = z.object({
+  id: idSchema,
+  portalId: idSchema,
+  email: z.string(),
+  role: portalRoleSchema,
+  subcontractorId: idSchema.nullable(),
+  /** Someone who is already in the organization is added at once, as `accepted`. */
+  state: z.enum(['waiting', 'lapsed', 'accepted']),
+  sentAt: instantSchema,
+  expiresAt: instantSchema,
+});
+export type Invite = z.infer<typeof inviteSchema>;

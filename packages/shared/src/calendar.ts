@@ -1,0 +1,33 @@
+import type { CalendarDate } from '@toeboard/contracts';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+const DAY_MS = 86_400_000;
+
+/** The calendar date that an instant falls on in a time zone. */
+export function dateIn(timeZone: string, instant: Date | string): CalendarDate {
+  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+}
+
+// A calendar date parses as midnight UTC, where every day has 24 hours. Local dates do not.
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is before `from`. */
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** `17 Jan 2027`, or another date-fns pattern. */
+export function formatDate(date: CalendarDate, pattern: string = 'dd MMM yyyy'): string {
+  return formatInTimeZone(new Date(date), 'UTC', pattern);
+}
+
+/** `17 Jan 2027, 09:30` on the organization's clock, or another date-fns pattern. */
+export function formatInstant(
+  timeZone: string,
+  instant: Date | string,
+  pattern: string = 'dd MMM yyyy, HH:mm',
+): string {
+  return formatInTimeZone(instant, timeZone, pattern);
+}

@@ -1,0 +1,17 @@
+import type { PortalModule, PortalType } from '@toeboard/contracts';
+
+export const PORTAL_TYPE_LABELS: Record<PortalType, string> = {
+  client_project: 'Client/Project',
+  subcontractor_tracking: 'Subcontractor tracking',
+  document_control: 'Document control',
+  audit_compliance: 'Audit/Compliance',
+  custom: 'Custom',
+};
+
+export const MODULE_LABELS: Record<PortalModule, string> = {
+  subcontractors: 'Subcontractors',
+  documents: 'Documents',
+  tasks: 'Tasks',
+  chat: 'Chat',
+  inspections: 'Inspections',
+};
