@@ -1,0 +1,7 @@
+export type AuthRoutes = {
+  SignInLink: { token: string; server?: string };
+};
+
+export const authPaths: Record<keyof AuthRoutes, string> = {
+  SignInLink: 'sign-in/link',
+};

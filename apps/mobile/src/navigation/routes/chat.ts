@@ -1,0 +1,9 @@
+export type ChatRoutes = {
+  Channel: { channelId: string; messageId?: string };
+  Thread: { channelId: string; parentId: string; messageId?: string };
+};
+
+export const chatPaths: Record<keyof ChatRoutes, string> = {
+  Channel: 'channels/:channelId',
+  Thread: 'channels/:channelId/threads/:parentId',
+};

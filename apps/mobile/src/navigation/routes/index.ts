@@ -1,0 +1,77 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { authPaths, type AuthRoutes } from './auth';
+import { chatPaths, type ChatRoutes } from './chat';
+import { documentPaths, type DocumentRoutes } from './document';
+import { gatePaths, type GateRoutes } from './gate';
+import { hazardPaths, type HazardRoutes } from './hazard';
+import { importPaths, type ImportRoutes } from './import';
+import { inspectionPaths, type InspectionRoutes } from './inspection';
+import { notificationPaths, type NotificationRoutes } from './notification';
+import { organizationPaths, type OrganizationRoutes } from './organization';
+import { portalPaths, type PortalRoutes } from './portal';
+import { profilePaths, type ProfileRoutes } from './profile';
+import { qualificationPaths, type QualificationRoutes } from './qualification';
+import { renewalPaths, type RenewalRoutes } from './renewal';
+import { reportPaths, type ReportRoutes } from './report';
+import { searchPaths, type SearchRoutes } from './search';
+import { subcontractorPaths, type SubcontractorRoutes } from './subcontractor';
+import { syncPaths, type SyncRoutes } from './sync';
+import { taskPaths, type TaskRoutes } from './task';
+import { teamPaths, type TeamRoutes } from './team';
+import { workerPaths, type WorkerRoutes } from './worker';
+
+export type TabRoutes = {
+  Portals: undefined;
+  Tasks: { filter?: 'mine' | 'teams' | 'all' | 'overdue' } | undefined;
+  Chat: undefined;
+  Notifications: undefined;
+  Profile: undefined;
+};
+
+/** Every screen that opens above the tabs, with its parameters. */
+export type ScreenRoutes = AuthRoutes &
+  ChatRoutes &
+  DocumentRoutes &
+  GateRoutes &
+  HazardRoutes &
+  ImportRoutes &
+  InspectionRoutes &
+  NotificationRoutes &
+  OrganizationRoutes &
+  PortalRoutes &
+  ProfileRoutes &
+  QualificationRoutes &
+  RenewalRoutes &
+  ReportRoutes &
+  SearchRoutes &
+  SubcontractorRoutes &
+  SyncRoutes &
+  TaskRoutes &
+  TeamRoutes &
+  WorkerRoutes;
+
+export type RootRoutes = ScreenRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+/** The deep link of each screen. */
+export const screenPaths: Record<keyof ScreenRoutes, string> = {
+  ...authPaths,
+  ...chatPaths,
+  ...documentPaths,
+  ...gatePaths,
+  ...hazardPaths,
+  ...importPaths,
+  ...inspectionPaths,
+  ...notificationPaths,
+  ...organizationPaths,
+  ...portalPaths,
+  ...profilePaths,
+  ...qualificationPaths,
+  ...renewalPaths,
+  ...reportPaths,
+  ...searchPaths,
+  ...subcontractorPaths,
+  ...syncPaths,
+  ...taskPaths,
+  ...teamPaths,
+  ...workerPaths,
+};

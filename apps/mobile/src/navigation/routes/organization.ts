@@ -1,0 +1,7 @@
+export type OrganizationRoutes = {
+  OrganizationSettings: undefined;
+};
+
+export const organizationPaths: Record<keyof OrganizationRoutes, string> = {
+  OrganizationSettings: 'organization',
+};

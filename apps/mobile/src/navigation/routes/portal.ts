@@ -1,0 +1,13 @@
+import type { PortalModule } from '@toeboard/contracts';
+
+export type PortalRoutes = {
+  PortalHome: { portalId: string; tab?: PortalModule };
+  PortalBuilder: { portalId?: string } | undefined;
+  PortalMembers: { portalId: string };
+};
+
+export const portalPaths: Record<keyof PortalRoutes, string> = {
+  PortalHome: 'portals/:portalId',
+  PortalBuilder: 'portal-builder',
+  PortalMembers: 'portals/:portalId/members',
+};

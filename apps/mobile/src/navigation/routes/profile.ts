@@ -1,0 +1,7 @@
+export type ProfileRoutes = {
+  Devices: undefined;
+};
+
+export const profilePaths: Record<keyof ProfileRoutes, string> = {
+  Devices: 'profile/devices',
+};

@@ -1,0 +1,6 @@
+export * from './device';
+export type * from './files';
+export type * from './push';
+export type * from './storage';
+export type * from './transport';
+export type * from './views';

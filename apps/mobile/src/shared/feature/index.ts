@@ -1,0 +1,3 @@
+export * from './feature';
+export * from './Slot';
+export type * from './slots';

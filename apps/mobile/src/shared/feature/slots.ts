@@ -1,0 +1,29 @@
+import type { Portal } from '@toeboard/contracts';
+
+type NoProps = Record<never, never>;
+
+/** Places on one feature's screen that other features fill, and the props they get there. */
+export interface Slots {
+  /** Mounted for as long as someone works in an organization: listeners and overlays. */
+  background: NoProps;
+  /** Under the header of every screen. */
+  banner: NoProps;
+  /** Round buttons in the home tab's header. */
+  homeActions: NoProps;
+  /** Above the portal cards. */
+  homeSections: NoProps;
+  /** Rows in Profile for everyone. */
+  profileRows: NoProps;
+  /** Rows in Profile for admins. */
+  adminRows: NoProps;
+  /** Rows in a portal's "more" sheet. */
+  portalMenu: { portal: Portal; close(): void };
+  /** Controls beside the search box of a portal's subcontractors. */
+  subcontractorTools: { portal: Portal };
+  /** Buttons in the status card of a subcontractor. */
+  subcontractorActions: { portal: Portal; subcontractorId: string };
+  /** Sections under a subcontractor's qualifications. */
+  subcontractorSections: { portal: Portal; subcontractorId: string };
+  /** Sections under a task's details. */
+  taskSections: { portal: Portal; taskId: string };
+}
