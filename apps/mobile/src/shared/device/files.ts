@@ -40,6 +40,8 @@ export interface PickOptions {
   multiple?: boolean;
   /** For `files`: which extensions to offer. Every allowed kind when left out. */
   extensions?: readonly string[];
+  /** For `files`: treats a picture as one from the library, where it is otherwise left as it is. */
+  asPhoto?: boolean;
 }
 
 export interface Pickers {

@@ -35,6 +35,6 @@ export interface LiveSocket {
 export type SocketTransport = (serverUrl: string, handshake: Handshake) => LiveSocket;
 
 export interface NetworkState {
-  /** Reports whether this server can be reached, now and on each change. */
+  /** Reports whether this server can be reached, now and on each change. One watcher at a time. */
   watch(serverUrl: string, listener: (isOnline: boolean) => void): () => void;
 }

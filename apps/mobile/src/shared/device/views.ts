@@ -9,6 +9,8 @@ export interface PdfViewProps {
   zoom: number;
   style?: StyleProp<ViewStyle>;
   onPage(page: number, pageCount: number): void;
+  /** Reports a pinch, where the view handles that itself. */
+  onZoom?(zoom: number): void;
   onError(): void;
 }
 

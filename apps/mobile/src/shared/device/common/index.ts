@@ -1,0 +1,8 @@
+// The adapters that the phone and the browser both hand in.
+export { fetchTransport } from './fetch-transport';
+export { createLocalLocks } from './local-locks';
+export { openMmkvStore } from './mmkv-store';
+export { recheckNetwork, serverReachability } from './network';
+export { jpegName, PHOTO_QUALITY, shrunkSize } from './photo';
+export { socketTransport } from './socket-transport';
+export { DateText } from './DateText';
