@@ -1,0 +1,2 @@
+/** What a page sends to a waiting service worker once no older page needs the last version. */
+export const TAKE_OVER = 'take-over';

@@ -1,0 +1,36 @@
+import { createLocalLocks, fetchTransport, socketTransport, type Device } from '@toeboard/mobile';
+import { v4 as uuid } from 'uuid';
+import { browserName } from './browser-name';
+import { files } from './files';
+import { network } from './network';
+import { pickers } from './pickers';
+import { sharing } from './sharing';
+import { cache, secrets, store } from './storage';
+import { createTray } from './tray';
+import { DateInput } from './views/DateInput';
+import { PdfView } from './views/PdfView';
+import { Scanner } from './views/Scanner';
+
+const acrossTabs: Device['exclusively'] = async (name, work) => navigator.locks.request(name, work);
+
+export function createBrowserDevice(): Device {
+  return {
+    kind: 'browser',
+    name: browserName(navigator.userAgent),
+    defaultServerUrl: location.origin,
+    secrets,
+    store,
+    cache,
+    files,
+    pickers,
+    sharing,
+    network,
+    http: fetchTransport,
+    openSocket: socketTransport,
+    tray: createTray(),
+    views: { PdfView, DateInput, Scanner },
+    newId: () => uuid(),
+    // Browsers withhold Web Locks from a page served over plain HTTP, as in a trial on a LAN.
+    exclusively: isSecureContext ? acrossTabs : createLocalLocks(),
+  };
+}
