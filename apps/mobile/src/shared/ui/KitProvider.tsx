@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider, useAppFonts, useTheme } from '../theme';
+import { createOverlayStore, OverlayContext } from './overlays/overlay-store';
+
+function Canvas({ children }: { children: ReactNode }): ReactNode {
+  const { colors, scheme } = useTheme();
+  const hasFonts = useAppFonts();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {hasFonts && children}
+    </GestureHandlerRootView>
+  );
+}
+
+/** Everything that the kit's components expect above them. */
+export function KitProvider({ children }: { children: ReactNode }): ReactNode {
+  const [overlays] = useState(createOverlayStore);
+  return (
+    <ThemeProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <OverlayContext value={overlays}>
+            <Canvas>{children}</Canvas>
+          </OverlayContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { selectedState } from './selected-state';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps extends Omit<TappableProps, 'children' | 'role'> {
+  label: string;
+  selected?: boolean;
+  count?: number;
+  icon?: IconName;
+  endIcon?: IconName;
+  /** Left out, the chip is a toggle button. */
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({
+  label,
+  selected,
+  count,
+  icon,
+  endIcon,
+  style,
+  ...rest
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'text';
+  return (
+    <Tappable
+      haptic
+      {...(rest.role ? { 'aria-checked': Boolean(selected) } : selectedState(selected))}
+      {...rest}
+      style={[styles.chip, selected && styles.selected, style]}
+    >
+      {icon && <Icon name={icon} size={15} color={ink} />}
+      <Text variant="label" color={ink} style={styles.label}>
+        {count === undefined ? label : `${label} ${count.toLocaleString('en')}`}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={15} color={ink} />}
+    </Tappable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  chip: {
+    minHeight: size.tap,
+    minWidth: size.tap,
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: size.cardPadding,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  line: { gap: space.sm, paddingHorizontal: space.lg },
+}));

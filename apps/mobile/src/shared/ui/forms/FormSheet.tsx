@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Sheet, type SheetProps } from '../overlays/Sheet';
+import { SubmitContext, type Form } from './form';
+import { SubmitButton } from './SubmitButton';
+import { useAskToDiscard } from './useDiscardGuard';
+import { useSubmit } from './useSubmit';
+
+interface FormSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'tall'> {
+  form: Form<Values, Output>;
+  submitLabel: string;
+  destructive?: boolean;
+  /** The sheet closes when this resolves. Whatever it throws is shown on the form. */
+  onSubmit(values: Output): unknown;
+}
+
+export function FormSheet<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  destructive,
+  onSubmit,
+  onClose,
+  footer,
+  children,
+  ...sheet
+}: FormSheetProps<Values, Output>): ReactNode {
+  const askToDiscard = useAskToDiscard();
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useSubmit(form, async (values) => {
+    // A second tap can land while the sheet slides away.
+    if (!sheet.visible) return;
+    await onSubmit(values);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      {...sheet}
+      onClose={async () => {
+        if (!isDirty || (await askToDiscard())) onClose();
+      }}
+      footer={
+        <>
+          <SubmitButton
+            submission={submission}
+            label={submitLabel}
+            variant={destructive ? 'danger' : 'primary'}
+          />
+          {footer}
+        </>
+      }
+    >
+      <SubmitContext value={submission.submit}>{children}</SubmitContext>
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useConfirm } from '../overlays/useConfirm';
+
+export function useAskToDiscard(): () => Promise<boolean> {
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: 'Discard changes?',
+      message: 'What you entered here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    });
+}
+
+/** Asks before leaving a screen with unsaved input, unless it is the save that leaves. */
+export function useDiscardGuard(isDirty: boolean, isSaving?: () => boolean): void {
+  const navigation = useNavigation();
+  const askToDiscard = useAskToDiscard();
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaving?.() || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,58 @@
+import { use, useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, useIsWide } from '../../theme';
+import { IconButton } from '../basics/IconButton';
+import { Text } from '../basics/Text';
+import { FrameContext } from './frame';
+import { HeaderOutlet } from './InHeader';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Sits above the title. */
+  eyebrow?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, eyebrow, actions }: HeaderProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { goBack, setTitle } = use(FrameContext);
+  useEffect(() => setTitle?.(title), [setTitle, title]);
+
+  return (
+    <View style={[styles.header, isWide && styles.wide]}>
+      {goBack && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
+      <View style={styles.words}>
+        {eyebrow}
+        <Text
+          role="heading"
+          variant={goBack && !isWide ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+      <HeaderOutlet />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  wide: { paddingTop: 20 },
+  words: { flex: 1, minHeight: size.tap, justifyContent: 'center' },
+}));

@@ -1,0 +1,72 @@
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Slot } from '../../feature';
+import { makeStyles, useIsWide } from '../../theme';
+import { FrameContext } from './frame';
+import { Header, type HeaderProps } from './Header';
+import { createHeaderStore, HeaderContext } from './InHeader';
+import { ScrollBody } from './ScrollBody';
+
+export interface ScreenFrameProps extends HeaderProps {
+  children?: ReactNode;
+  /** Wraps the children in a ScrollBody. Lists and QueryView scroll by themselves. */
+  scroll?: boolean;
+  /** Keeps to a readable width in a wide window. A scrolling screen does so unless told not to. */
+  narrow?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({
+  children,
+  scroll,
+  narrow = scroll,
+  footer,
+  ...header
+}: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const [headerStore] = useState(createHeaderStore);
+  return (
+    <HeaderContext value={headerStore}>
+      <Page>
+        <View style={[styles.fill, isWide && styles.wide, narrow && styles.narrow]}>
+          <Header {...header} />
+          <Slot name="banner" props={{}} />
+          <View style={styles.fill}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </Page>
+    </HeaderContext>
+  );
+}
+
+/** A bare page that keeps its content clear of the notch, the home bar and the keyboard. */
+export function Page({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const paddingBottom = use(FrameContext).hasTabBar ? 0 : bottom;
+  const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom };
+  return (
+    // The keyboard covers the home bar, so that much of its height is already allowed for.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.page}
+    >
+      <View role="main" style={[styles.fill, safeArea]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  wide: { paddingHorizontal: space.md },
+  narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

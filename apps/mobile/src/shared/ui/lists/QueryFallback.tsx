@@ -1,0 +1,47 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { errorText, refusalOf } from '../error-text';
+import { EmptyState } from './EmptyState';
+import type { QueryLike } from './query';
+import { Skeleton } from './Skeleton';
+
+export function isGone(error: unknown): boolean {
+  const status = refusalOf(error)?.status;
+  return status === 404 || status === 403;
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  return isGone(error) ? (
+    <EmptyState
+      icon="eye-off"
+      title="No longer available"
+      message="It was removed, or you do not have access to it."
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle"
+      tone="danger"
+      title="This did not load"
+      message={errorText(error)}
+      action={{ label: 'Retry', icon: 'refresh-cw', onPress: onRetry }}
+    />
+  );
+}
+
+/** What stands in for a query that has nothing to show: offline, failed or still loading. */
+export function QueryFallback({ query, rows }: { query: QueryLike; rows?: number }): ReactNode {
+  if (!onlineManager.isOnline() && !query.isFetching) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        tone="warning"
+        title="Not on this device yet"
+        message="It will load as soon as you have a connection."
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return <Skeleton rows={rows} />;
+}

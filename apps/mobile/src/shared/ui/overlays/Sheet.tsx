@@ -1,0 +1,159 @@
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { makeStyles, useIsWide, useTheme } from '../../theme';
+import { IconButton } from '../basics/IconButton';
+import { Text } from '../basics/Text';
+import { ScrollBody } from '../layout/ScrollBody';
+import { isAnyClosing, useOverlayStore } from './overlay-store';
+import { OverlayOutlet } from './OverlayOutlet';
+
+const OPEN_MS = 200;
+const CLOSE_MS = 140;
+
+export interface SheetControl {
+  visible: boolean;
+  onClose(): void;
+  /** Called once the sheet has left the screen. */
+  onHidden?(): void;
+}
+
+export interface SheetProps extends SheetControl {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Takes a fixed, tall height and leaves scrolling to a list inside. */
+  tall?: boolean;
+}
+
+/** A bottom sheet on a phone, and a centred dialog in a wide window. */
+export function Sheet(props: SheetProps): ReactNode {
+  const mayOpen = useStore(useOverlayStore(), (state) => props.visible && !isAnyClosing(state));
+  const [isMounted, setIsMounted] = useState(false);
+  if (mayOpen && !isMounted) setIsMounted(true);
+  return isMounted && <MountedSheet {...props} unmount={() => setIsMounted(false)} />;
+}
+
+/** Enters the sheet in the stack of layers for as long as it is on screen. */
+function useLayer({ visible, onHidden }: SheetControl): string {
+  const store = useOverlayStore();
+  const id = useId();
+  useLayoutEffect(() => {
+    store.setState(({ sheets }) => ({ sheets: [...sheets, { id, isClosing: !visible }] }));
+    return () =>
+      store.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) }));
+  }, [store, id, visible]);
+
+  const reportHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => () => reportHidden(), []);
+  return id;
+}
+
+function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
+  const { visible, onClose, unmount, title, subtitle, children, footer, tall } = props;
+  const styles = useStyles();
+  const { space } = useTheme();
+  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const layer = useLayer(props);
+
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={visible}
+      onBackButtonPress={onClose}
+      onModalHide={unmount}
+      animationIn={isWide ? 'fadeIn' : 'slideInUp'}
+      animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={OPEN_MS}
+      animationOutTiming={CLOSE_MS}
+      backdropTransitionInTiming={OPEN_MS}
+      backdropTransitionOutTiming={CLOSE_MS}
+      backdropOpacity={1}
+      // The library's own backdrop is a nameless stop for the Tab key.
+      customBackdrop={
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+      }
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      useNativeDriver={Platform.OS !== 'web'}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        pointerEvents="box-none"
+        style={styles.fill}
+      >
+        <View style={[styles.place, isWide && styles.centred, { paddingTop: top + space.xl }]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isWide && styles.dialog,
+              tall && styles.tall,
+              { paddingBottom: bottom },
+            ]}
+          >
+            <View style={styles.header}>
+              <View style={styles.fill}>
+                <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="muted">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="x" label="Close" onPress={onClose} />
+            </View>
+            {tall && <View style={styles.fill}>{children}</View>}
+            {!tall && children ? <ScrollBody>{children}</ScrollBody> : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      <OverlayOutlet layer={layer} />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', paddingBottom: space.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: size.readable,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  dialog: { maxWidth: size.dialog, borderRadius: radius.xl, borderBottomWidth: 1 },
+  tall: { height: 640 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    paddingBottom: space.md,
+  },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+}));

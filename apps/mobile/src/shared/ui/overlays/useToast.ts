@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { errorText } from '../error-text';
+import { useOverlayStore, type Toast } from './overlay-store';
+
+interface Toaster {
+  show(message: string, options?: Omit<Toast, 'message'> & { undo?(): void }): void;
+  /** Says in plain words why something failed. */
+  error(error: unknown): void;
+}
+
+export function useToast(): Toaster {
+  const store = useOverlayStore();
+  return useMemo(
+    () => ({
+      show: (message, { undo, ...options } = {}) =>
+        store.setState({
+          toast: { message, action: undo && { label: 'Undo', onPress: undo }, ...options },
+        }),
+      error: (error) => store.setState({ toast: { message: errorText(error), tone: 'danger' } }),
+    }),
+    [store],
+  );
+}
