@@ -1,0 +1,9 @@
+export { createSession } from './session';
+export {
+  useMe,
+  useOrganization,
+  usePublicApi,
+  useSession,
+  type SessionStatus,
+} from './use-session';
+export { useToday } from './use-today';
