@@ -1,0 +1,2 @@
+export { DataProvider } from './DataProvider';
+export { PushGatewayContext } from './push-context';

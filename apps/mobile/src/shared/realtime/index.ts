@@ -1,0 +1,1 @@
+export { useOnAccessCheck, useOnConnect, useSocketEvent } from './use-live';
