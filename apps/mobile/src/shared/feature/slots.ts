@@ -4,6 +4,10 @@ type NoProps = Record<never, never>;
 
 /** Places on one feature's screen that other features fill, and the props they get there. */
 export interface Slots {
+  /** In place of any screen that is not public, until the person has got past each step. */
+  signedOut: NoProps;
+  needsName: NoProps;
+  needsOrganization: NoProps;
   /** Mounted for as long as someone works in an organization: listeners and overlays. */
   background: NoProps;
   /** Under the header of every screen. */

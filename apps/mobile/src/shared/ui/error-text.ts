@@ -1,20 +1,8 @@
-import { errorBodySchema } from '@toeboard/contracts';
-import { z } from 'zod';
+import { ApiError } from '../api';
 
-export const UNREACHABLE = "Can't reach the server";
+export const UNREACHABLE = new ApiError().message;
 
-const refusalSchema = errorBodySchema
-  .pick({ message: true, details: true })
-  .extend({ status: z.number().min(400) });
-
-/** The server's answer, when that is what the error is. */
-export function refusalOf(error: unknown): z.infer<typeof refusalSchema> | undefined {
-  return refusalSchema.safeParse(error).data;
-}
-
-/** Words for a person. Only a refusal's own message is ever shown. */
+/** Words for a person. Any other error's own message is meant for a programmer. */
 export function errorText(error: unknown): string {
-  const refusal = refusalOf(error);
-  if (!refusal) return UNREACHABLE;
-  return refusal.status < 500 ? refusal.message : 'The server had a problem. Try again.';
+  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { errorText, refusalOf } from '../error-text';
+import { ApiError } from '../../api';
+import { errorText } from '../error-text';
 import { hasFieldFor, type Form } from './form';
 import { problemsIn } from './problems';
 
@@ -24,7 +25,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   const hasField = ({ path }: { path: string }): boolean => hasFieldFor(form.control, path);
 
   const showFailure = (failure: unknown): void => {
-    const problems = refusalOf(failure)?.details ?? [];
+    const problems = failure instanceof ApiError ? failure.details : [];
     problems.filter(hasField).forEach(({ path, message }, index) => {
       form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
     });

@@ -1,13 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { errorText, refusalOf } from '../error-text';
+import { ApiError } from '../../api';
+import { useSession } from '../../session';
+import { errorText } from '../error-text';
 import { EmptyState } from './EmptyState';
 import type { QueryLike } from './query';
 import { Skeleton } from './Skeleton';
 
 export function isGone(error: unknown): boolean {
-  const status = refusalOf(error)?.status;
-  return status === 404 || status === 403;
+  return error instanceof ApiError && error.isGone;
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
@@ -30,7 +30,8 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
 
 /** What stands in for a query that has nothing to show: offline, failed or still loading. */
 export function QueryFallback({ query, rows }: { query: QueryLike; rows?: number }): ReactNode {
-  if (!onlineManager.isOnline() && !query.isFetching) {
+  const { isOnline } = useSession();
+  if (!isOnline && !query.isFetching && !isGone(query.error)) {
     return (
       <EmptyState
         icon="wifi-off"

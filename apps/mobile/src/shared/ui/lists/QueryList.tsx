@@ -2,14 +2,13 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { makeStyles } from '../../theme';
-import { Notice } from '../basics/Notice';
-import { errorText } from '../error-text';
+import { Button } from '../basics/Button';
 import { GroupSlice } from '../layout/Row';
 import { SectionHeading } from '../layout/Section';
 import { Stack } from '../layout/Stack';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { refresh, type QueryLike } from './query';
+import type { QueryLike } from './query';
 import { isGone, QueryFallback } from './QueryFallback';
 import { shownData } from './QueryView';
 import { Spinner } from './Spinner';
@@ -45,7 +44,7 @@ export function QueryList<Item>({
   footer,
 }: QueryListProps<Item>): ReactNode {
   const styles = useStyles();
-  const refreshControl = usePullToRefresh(() => refresh(query));
+  const refreshControl = usePullToRefresh(() => query.refetch());
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
   };
@@ -91,12 +90,9 @@ export function QueryList<Item>({
       ListFooterComponent={
         <Stack style={styles.clearOfAddButton}>
           {query.isFetchingNextPage && <Spinner label="Loading more" />}
-          {query.isFetchNextPageError && !query.isFetchingNextPage && (
-            <Notice
-              tone="danger"
-              message={errorText(query.error)}
-              action={{ label: 'Retry', onPress: loadMore }}
-            />
+          {/* For when scrolling did not bring it, as after a failure. */}
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <Button variant="link" label="Show more" onPress={loadMore} />
           )}
           {footer}
         </Stack>

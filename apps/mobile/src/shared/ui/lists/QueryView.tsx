@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Screen } from '../layout/Screen';
-import { refresh, type QueryLike } from './query';
+import type { QueryLike } from './query';
 import { isGone, QueryFallback } from './QueryFallback';
 
 interface QueryViewProps<Data> {
@@ -23,7 +23,7 @@ export function QueryView<Data>({
   const data = shownData(query);
   const content =
     data === undefined ? <QueryFallback query={query} rows={inline ? 2 : 4} /> : children(data);
-  return inline ? content : <ScrollBody onRefresh={() => refresh(query)}>{content}</ScrollBody>;
+  return inline ? content : <ScrollBody onRefresh={() => query.refetch()}>{content}</ScrollBody>;
 }
 
 /** Holds a screen's place until the record that it is built from has loaded. */
