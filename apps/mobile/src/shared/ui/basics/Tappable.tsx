@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { makeStyles } from '../../theme';
-import { tick } from './haptics';
+import { triggerHaptic } from './haptics';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress?(): void;
@@ -38,7 +38,7 @@ export function Tappable({
 }: TappableProps): ReactNode {
   const styles = useStyles();
   const press = (): void => {
-    if (haptic) tick();
+    if (haptic) triggerHaptic();
     onPress?.();
   };
   const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !rest.disabled;

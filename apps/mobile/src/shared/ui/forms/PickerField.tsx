@@ -14,7 +14,7 @@ interface PickerFieldProps<Values extends FieldValues, Output>
   clearable?: boolean;
   placeholder?: string;
   /** Names for the starting value, which may lie beyond the first page of options. */
-  known?: readonly Option[];
+  initialOptions?: readonly Option[];
 }
 
 export function PickerField<Values extends FieldValues, Output>({
@@ -25,7 +25,7 @@ export function PickerField<Values extends FieldValues, Output>({
   multiple,
   clearable,
   placeholder = 'Choose…',
-  known = [],
+  initialOptions = [],
   ...source
 }: PickerFieldProps<Values, Output>): ReactNode {
   const { value, error, onChange } = useField<string | string[], Values, Output>(control, name);
@@ -33,7 +33,7 @@ export function PickerField<Values extends FieldValues, Output>({
   // A choice made in one search is not among the options of the next.
   const [picked, setPicked] = useState<Option[]>([]);
   const selected = value ? [value].flat() : [];
-  const named = [...source.options, ...picked, ...known];
+  const named = [...source.options, ...picked, ...initialOptions];
   const labels = selected.map((id) => named.find((option) => option.value === id)?.label);
 
   const pick = (option: Option): void => {

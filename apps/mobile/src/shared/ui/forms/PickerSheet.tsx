@@ -84,8 +84,8 @@ export function PickerSheet({
         <QueryList
           query={query}
           items={onSearch || !text ? options : options.filter(isMatch)}
-          keyOf={(option) => option.value}
-          sectionOf={(option) => option.section ?? ''}
+          keyExtractor={(option) => option.value}
+          getSectionTitle={(option) => option.section ?? ''}
           empty={
             text
               ? { icon: 'search', title: 'No matches', message: 'Try fewer letters.' }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '../basics/Button';
 import { Notice } from '../basics/Notice';
-import { UNREACHABLE } from '../error-text';
+import { UNREACHABLE } from '../error-message';
 import type { Submission } from './useSubmit';
 
 type SubmitButtonProps = ComponentProps<typeof Button> & { submission: Submission };

@@ -10,6 +10,8 @@ export interface Option<Value = string> {
 }
 
 /** Options from a table of labels, in the table's order. */
-export function optionsFrom<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+export function createOptions<Value extends string>(
+  labels: Record<Value, string>,
+): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { ApiError } from '../../api';
-import { errorText } from '../error-text';
+import { getErrorMessage } from '../error-message';
 import { hasFieldFor, type Form } from './form';
 import { problemsIn } from './problems';
 
@@ -30,7 +30,7 @@ export function useSubmit<Values extends FieldValues, Output>(
       form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
     });
     const homeless = problems.find((problem) => !hasField(problem));
-    setError(problems.length > 0 ? homeless?.message : errorText(failure));
+    setError(problems.length > 0 ? homeless?.message : getErrorMessage(failure));
   };
 
   const submit = async (): Promise<void> => {

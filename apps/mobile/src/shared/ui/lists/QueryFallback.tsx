@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ApiError } from '../../api';
 import { useSession } from '../../session';
-import { errorText } from '../error-text';
+import { getErrorMessage } from '../error-message';
 import { EmptyState } from './EmptyState';
 import type { QueryLike } from './query';
 import { Skeleton } from './Skeleton';
@@ -22,7 +22,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
       icon="alert-circle"
       tone="danger"
       title="This did not load"
-      message={errorText(error)}
+      message={getErrorMessage(error)}
       action={{ label: 'Retry', icon: 'refresh-cw', onPress: onRetry }}
     />
   );

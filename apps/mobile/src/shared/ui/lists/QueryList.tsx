@@ -17,11 +17,11 @@ interface QueryListProps<Item> {
   query: QueryLike;
   /** The rows to draw: the query's, with any pending changes laid over them. */
   items: readonly Item[] | undefined;
-  keyOf(item: Item): string;
+  keyExtractor(item: Item): string;
   renderItem(item: Item, index: number): ReactNode;
   empty: EmptyStateProps;
   /** Neighbours with the same title share a heading and a card. */
-  sectionOf?(item: Item): string;
+  getSectionTitle?(item: Item): string;
   /** `rows` are joined into one card; `cards` draw their own and stand apart. */
   layout?: 'rows' | 'cards';
   /** Scrolls with the list, and stays in every state. */
@@ -35,10 +35,10 @@ const FOLLOW_THE_TOP = { disabled: true };
 export function QueryList<Item>({
   query,
   items = [],
-  keyOf,
+  keyExtractor,
   renderItem,
   empty,
-  sectionOf,
+  getSectionTitle,
   layout = 'rows',
   header,
   footer,
@@ -50,9 +50,9 @@ export function QueryList<Item>({
   };
 
   const renderCell = ({ item, index }: ListRenderItemInfo<Item>): ReactElement => {
-    const section = sectionOf?.(item);
+    const section = getSectionTitle?.(item);
     const isEdge = (neighbour: Item | undefined): boolean =>
-      neighbour === undefined || sectionOf?.(neighbour) !== section;
+      neighbour === undefined || getSectionTitle?.(neighbour) !== section;
     const isFirst = isEdge(items[index - 1]);
     const isLast = isEdge(items[index + 1]);
     return (
@@ -72,7 +72,7 @@ export function QueryList<Item>({
   return (
     <FlashList
       data={isGone(query.error) ? [] : items}
-      keyExtractor={keyOf}
+      keyExtractor={keyExtractor}
       renderItem={renderCell}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

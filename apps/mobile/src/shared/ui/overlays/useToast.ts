@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { errorText } from '../error-text';
+import { getErrorMessage } from '../error-message';
 import { useOverlayStore, type Toast } from './overlay-store';
 
 interface Toaster {
@@ -16,7 +16,8 @@ export function useToast(): Toaster {
         store.setState({
           toast: { message, action: undo && { label: 'Undo', onPress: undo }, ...options },
         }),
-      error: (error) => store.setState({ toast: { message: errorText(error), tone: 'danger' } }),
+      error: (error) =>
+        store.setState({ toast: { message: getErrorMessage(error), tone: 'danger' } }),
     }),
     [store],
   );
