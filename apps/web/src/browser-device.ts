@@ -11,7 +11,8 @@ import { DateInput } from './views/DateInput';
 import { PdfView } from './views/PdfView';
 import { Scanner } from './views/Scanner';
 
-const acrossTabs: Device['exclusively'] = async (name, work) => navigator.locks.request(name, work);
+const acrossTabs: Device['runExclusive'] = async (name, work) =>
+  navigator.locks.request(name, work);
 
 export function createBrowserDevice(): Device {
   return {
@@ -31,6 +32,6 @@ export function createBrowserDevice(): Device {
     views: { PdfView, DateInput, Scanner },
     newId: () => uuid(),
     // Browsers withhold Web Locks from a page served over plain HTTP, as in a trial on a LAN.
-    exclusively: isSecureContext ? acrossTabs : createLocalLocks(),
+    runExclusive: isSecureContext ? acrossTabs : createLocalLocks(),
   };
 }

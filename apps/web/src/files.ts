@@ -31,12 +31,12 @@ async function pathsBelow(folder: string): Promise<string[]> {
 }
 
 export const files: DeviceFiles = {
-  async keep(file, path) {
+  async save(file, path) {
     const response = await fetch(file.uri);
     await save(path, await response.blob());
   },
 
-  async uriOf(path) {
+  async getUri(path) {
     const saved = await get<SavedFile>(path, table);
     // Another tab may have replaced or removed the file.
     if (addresses.get(path)?.savedAt !== saved?.savedAt) forgetAddress(path);

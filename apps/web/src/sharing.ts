@@ -3,7 +3,7 @@ import { files } from './files';
 
 export const sharing: Sharing = {
   async share({ path, fileName }) {
-    const uri = await files.uriOf(path);
+    const uri = await files.getUri(path);
     if (!uri) throw new Error(`No file is kept at ${path}`);
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },

@@ -12,7 +12,7 @@ const STORE_PREFIX = `${STORE_ID}\\`;
 
 export const store: KeyValueStore = {
   ...openMmkvStore({ id: STORE_ID }),
-  onOutsideChange(listener) {
+  onExternalChange(listener) {
     const onStorage = ({ key }: StorageEvent): void => {
       if (key?.startsWith(STORE_PREFIX)) listener(key.slice(STORE_PREFIX.length));
     };

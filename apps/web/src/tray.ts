@@ -18,12 +18,12 @@ export function createTray(): NotificationTray {
   });
 
   return {
-    async permission() {
+    async getPermission() {
       if (!isOffered) return 'denied';
       return Notification.permission === 'default' ? 'undecided' : Notification.permission;
     },
 
-    async askPermission() {
+    async requestPermission() {
       const isGranted = isOffered && (await Notification.requestPermission()) === 'granted';
       return isGranted ? 'granted' : 'denied';
     },

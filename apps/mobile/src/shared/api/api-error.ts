@@ -1,9 +1,9 @@
 import { errorBodySchema, type ErrorBody, type FieldProblem } from '@toeboard/contracts';
 import type { HttpResponse } from '../device/transport';
 
-/** Why a call failed. Its message is fit to show. */
+/** A failed request. `message` is written for users. */
 export class ApiError extends Error {
-  /** Undefined when no answer came. */
+  /** Undefined when the API did not respond. */
   readonly statusCode: number | undefined;
   readonly code: string;
   readonly details: FieldProblem[];
@@ -19,14 +19,13 @@ export class ApiError extends Error {
     return this.statusCode === undefined;
   }
 
-  /** The same call may well succeed later. */
-  get isPassing(): boolean {
+  get isRetryable(): boolean {
     const status = this.statusCode;
     return status === undefined || status === 408 || status === 429 || status >= 500;
   }
 
-  /** The thing no longer exists, or this person may no longer see it. */
-  get isGone(): boolean {
+  /** The resource does not exist, or the user may not access it. */
+  get isInaccessible(): boolean {
     return this.statusCode === 403 || this.statusCode === 404;
   }
 }
@@ -34,20 +33,21 @@ export class ApiError extends Error {
 const TOO_LARGE = { statusCode: 413, code: 'too_large', message: 'This is too large to send.' };
 
 /**
- * The body of a good answer. A page from a proxy or a Wi-Fi login counts as no answer, whatever its
- * status: it must not acknowledge a write, end a session or purge a copy.
+ * Returns the JSON body of a 2xx response, or throws an ApiError. A page from a proxy or a captive
+ * portal counts as unreachable: it must not acknowledge a write, end a session or purge the cache.
+ * A proxy's 413 is the exception, because no retry can succeed.
  */
-export function bodyOf<Body>({ status, body }: HttpResponse): Body {
-  const isGood = status >= 200 && status < 300;
-  if (isGood && body === '') return undefined as Body;
+export function parseResponse<Body>({ status, body }: HttpResponse): Body {
+  const isSuccess = status >= 200 && status < 300;
+  if (isSuccess && body === '') return undefined as Body;
   const json = parseJson<Body>(body);
-  if (isGood && json !== undefined) return json;
+  if (isSuccess && json !== undefined) return json;
   throw new ApiError(
     errorBodySchema.safeParse(json).data ?? (status === 413 ? TOO_LARGE : undefined),
   );
 }
 
-/** Undefined for text that is missing or is not JSON. */
+/** Returns undefined when `text` is undefined or invalid JSON. */
 export function parseJson<Value>(text: string | undefined): Value | undefined {
   try {
     return text === undefined ? undefined : (JSON.parse(text) as Value);

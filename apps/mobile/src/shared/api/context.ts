@@ -4,17 +4,17 @@ import type { ReadCache } from './read-cache';
 
 export const ApiContext = createContext<{ api: Api; cache: ReadCache } | null>(null);
 
-export function useProvided<Value>(context: Context<Value | null>): Value {
+export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = use(context);
-  if (!value) throw new Error('This hook needs the app made by createApp');
+  if (!value) throw new Error('Context value is null: call this hook inside DataProvider');
   return value;
 }
 
-/** Calls as the person who is signed in, in their current organization. */
+/** The API client for the signed-in user and the current organization. */
 export function useApi(): Api {
-  return useProvided(ApiContext).api;
+  return useRequiredContext(ApiContext).api;
 }
 
 export function useCache(): ReadCache {
-  return useProvided(ApiContext).cache;
+  return useRequiredContext(ApiContext).cache;
 }

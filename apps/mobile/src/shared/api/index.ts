@@ -1,13 +1,13 @@
 export { ApiError } from './api-error';
-export { withParams, type Api, type Params } from './client';
+export { appendQuery, type Api, type Params } from './client';
 export { useApi, useCache } from './context';
 export type { ReadCache } from './read-cache';
 export {
-  pagedList,
+  defineFullList,
+  definePagedList,
+  defineRead,
   portalList,
-  read,
-  wholeList,
-  type Kept,
+  type CacheReader,
   type PagedList,
   type Read,
 } from './reads';

@@ -7,33 +7,40 @@ import {
 import type { Page, Resource } from '@toeboard/contracts';
 import { ApiError } from './api-error';
 import type { Api } from './client';
-import { fetchedAtOf, type Copy, type CopyStore, type Held, type Pages } from './copy';
-import { withFollowers } from './followers';
+import { addDerivedResources } from './derived-resources';
+import { computeFallback } from './fallback';
 import {
-  addressOf,
+  getCacheKey,
+  getQueryKey,
   portalList,
-  queryKeyOf,
-  type Kept,
   type PagedList,
   type QueryKey,
   type Read,
-  type Source,
+  type ReadDefinition,
 } from './reads';
+import {
+  getFetchedAt,
+  type DiskCache,
+  type PageSnapshots,
+  type QueryData,
+  type Snapshot,
+} from './snapshot';
 
-/** Past this, a screen with nothing to show takes its fallback while it goes on waiting. */
-const PATIENCE_MS = 200;
+/** A query that has no data after this delay shows its fallback while the request continues. */
+const FALLBACK_DELAY_MS = 200;
+const PREFETCH_STALE_TIME_MS = 10 * 60_000;
 
-type HeldQuery = Query<unknown, Error, Held, QueryKey>;
+type CachedQuery = Query<unknown, Error, QueryData, QueryKey>;
 
-interface ReadQuery<Data> {
+interface QueryOptions<Data> {
   queryKey: QueryKey;
-  queryFn(): Promise<Copy<Data>>;
+  queryFn(): Promise<Snapshot<Data>>;
 }
 
-type PagedQuery<Body> = UseInfiniteQueryOptions<
-  Copy<Body>,
+type PagedQueryOptions<Body> = UseInfiniteQueryOptions<
+  Snapshot<Body>,
   ApiError,
-  Pages<Body>,
+  PageSnapshots<Body>,
   QueryKey,
   string | null
 >;
@@ -41,214 +48,226 @@ type PagedQuery<Body> = UseInfiniteQueryOptions<
 interface ReadCacheOptions {
   client: QueryClient;
   api: Api;
-  scope: string;
-  copies?: CopyStore;
-  /** Hears which kinds of record went out of date. */
-  onStale?(isStale: (resource: Resource) => boolean): Promise<void>;
-  /** Hears that something the device held is now refused. */
-  onGone?(): void;
+  scopeId: string;
+  diskCache?: DiskCache;
+  /** Called on each invalidation, with a predicate for the affected resources. */
+  onInvalidate?(isStale: (resource: Resource) => boolean): Promise<void>;
+  /** Called when a read that had cached data gets a 403 or 404. */
+  onInaccessible?(): void;
 }
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Socket events say when data changes, and a reconnect fetches what failed.
+      // Socket events invalidate changed data, and a reconnect refetches failed queries.
       queries: { networkMode: 'always', retry: false, staleTime: 60_000 },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
 
-/** One person's server data in one organization: TanStack Query in memory, copies on disk. */
+/** One user's server data in one organization: TanStack Query in memory, backed by a disk cache. */
 export class ReadCache {
   private readonly options: ReadCacheOptions;
-  private readonly refused = new Set<string>();
-  private readonly stopSaving: () => void;
+  /** Cache keys whose last response was 403 or 404. They get no cached or fallback data. */
+  private readonly inaccessibleKeys = new Set<string>();
+  private readonly unsubscribe: () => void;
   private purgedAt = 0;
 
   constructor(options: ReadCacheOptions) {
     this.options = options;
-    this.stopSaving = options.client.getQueryCache().subscribe((event) => {
+    this.unsubscribe = options.client.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
-      this.save(event.query as HeldQuery);
+      const query = event.query as CachedQuery;
+      if (this.isInScope(query)) this.persistQuery(query);
     });
   }
 
-  query<Data>(read: Read<Data>): ReadQuery<Data> {
+  getQueryOptions<Data>(read: Read<Data>): QueryOptions<Data> {
+    const { api, scopeId } = this.options;
     return {
-      queryKey: queryKeyOf(this.options.scope, read),
-      queryFn: () => this.ask(read, () => read.load(this.options.api, () => this.peek(read))),
+      queryKey: getQueryKey(scopeId, read),
+      queryFn: () => this.fetchSnapshot(read, () => read.load(api, () => this.peek(read))),
     };
   }
 
-  pagedQuery<Item, Body extends Page<Item>>(list: PagedList<Item, Body>): PagedQuery<Body> {
+  getPagedQueryOptions<Item, Body extends Page<Item>>(
+    list: PagedList<Item, Body>,
+  ): PagedQueryOptions<Body> {
+    const { api, scopeId } = this.options;
     return {
-      queryKey: queryKeyOf(this.options.scope, list),
+      queryKey: getQueryKey(scopeId, list),
       queryFn: ({ pageParam }) =>
-        this.ask(list, () => list.loadPage(this.options.api, pageParam), pageParam !== null),
+        this.fetchSnapshot(list, () => list.loadPage(api, pageParam), pageParam !== null),
       initialPageParam: null,
-      getNextPageParam: (last) => last.value.nextCursor,
+      getNextPageParam: (lastPage) => lastPage.value.nextCursor,
     };
   }
 
-  /** Asks the server unless the copy is current, and holds the answer in memory from then on. */
-  async keep<Data>(read: Read<Data>): Promise<Data> {
-    const options = { ...this.query(read), staleTime: 10 * 60_000, gcTime: Infinity };
-    return (await this.options.client.query(options)).value;
+  /** Fetches `read` unless its data is fresh, and exempts it from garbage collection. */
+  async prefetch<Data>(read: Read<Data>): Promise<Data> {
+    const snapshot = await this.options.client.query({
+      ...this.getQueryOptions(read),
+      staleTime: PREFETCH_STALE_TIME_MS,
+      gcTime: Infinity,
+    });
+    return snapshot.value;
   }
 
-  /** The device's copy, without calling the server. */
+  /** Returns the cached data of `read` without sending a request. */
   async peek<Data>(read: Read<Data>): Promise<Data | undefined> {
-    return ((await this.held(read)) as Copy<Data> | undefined)?.value;
+    return (await this.loadSnapshot(read))?.value;
   }
 
-  /** Changes a copy that is in memory, such as from a socket event that carries the new data. */
-  update<Data>(read: Read<Data>, change: (data: Data) => Data): void {
-    const query = this.find(read);
-    const copy = query?.state.data as Copy<Data> | undefined;
-    if (!query || !copy) return;
-    query.setState({ data: { ...copy, value: change(copy.value) } });
-    this.save(query);
+  /** Applies `updater` to data that is in memory, for socket events that carry the new data. */
+  update<Data>(read: Read<Data>, updater: (data: Data) => Data): void {
+    const query = this.findQuery(read);
+    const snapshot = query?.state.data as Snapshot<Data> | undefined;
+    if (!query || !snapshot) return;
+    query.setState({ data: { ...snapshot, value: updater(snapshot.value) } });
+    this.persistQuery(query);
   }
 
-  /** Fetches again what is on screen, and marks the rest. With no resources, that is everything. */
+  /** Refetches the active queries of `resources` (default: all) and marks the others stale. */
   async invalidate(resources?: readonly Resource[]): Promise<void> {
-    const stale = resources && withFollowers(resources);
-    const isStale = (resource: Resource): boolean => stale?.has(resource) ?? true;
-    for (const query of this.queries()) {
-      if (query.queryKey[1].resources.some(isStale)) void this.refresh(query);
+    const staleResources = resources && addDerivedResources(resources);
+    const isStale = (resource: Resource): boolean => staleResources?.has(resource) ?? true;
+    for (const query of this.listQueries()) {
+      if (query.queryKey[1].resources.some(isStale)) void this.invalidateQuery(query);
     }
-    await this.options.onStale?.(isStale);
+    await this.options.onInvalidate?.(isStale);
   }
 
-  /** Drops the copies of a route and of all routes below it, from memory and disk. */
-  forget(route: string): Promise<void> {
-    return this.drop((address) => ['/', '?', '#'].some((end) => address.startsWith(route + end)));
+  /** Evicts `route` and its sub-routes from memory and disk. */
+  evictRoute(route: string): Promise<void> {
+    const prefixes = [`${route}/`, `${route}?`, `${route}#`];
+    return this.evictMatching((cacheKey) => prefixes.some((prefix) => cacheKey.startsWith(prefix)));
   }
 
-  /** Drops every copy but the portal list. Open screens ask again, and empty if refused. */
+  /** Evicts everything except the portal list. Active queries refetch, and clear on 403 or 404. */
   purge(): Promise<void> {
     this.purgedAt = Date.now();
-    return this.drop((address) => address !== addressOf(portalList));
+    return this.evictMatching((cacheKey) => cacheKey !== getCacheKey(portalList));
   }
 
   close(): void {
-    this.stopSaving();
-    this.queries().forEach((query) => this.options.client.getQueryCache().remove(query));
+    this.unsubscribe();
+    this.options.diskCache?.close();
+    this.listQueries().forEach((query) => this.options.client.getQueryCache().remove(query));
   }
 
-  /** Calls the server, and meanwhile shows whatever the device has. */
-  private async ask<Value>(
-    source: Source,
+  /** Runs `load`. While it is pending, or if it fails, the query shows cached or fallback data. */
+  private async fetchSnapshot<Value>(
+    read: ReadDefinition,
     load: () => Promise<Value>,
-    isLaterPage: boolean = false,
-  ): Promise<Copy<Value>> {
+    isNextPage: boolean = false,
+  ): Promise<Snapshot<Value>> {
     const fetchedAt = Date.now();
-    const query = this.find(source);
-    const show = (data: Held | undefined, mayReplace: boolean = false): void => {
-      if (!data || this.refused.has(addressOf(source))) return;
-      if (mayReplace || !query?.state.data) query?.setState({ data, status: 'success' });
-    };
-    const restoring = this.held(source).then(show);
-    const patience = setTimeout(async () => {
-      await restoring;
-      if (!query?.state.data) show(await this.fallbackOf(source));
-    }, PATIENCE_MS);
+    const hydration = this.hydrateQuery(read);
+    const fallbackTimer = setTimeout(async () => {
+      if (!(await hydration)) await this.applyFallback(read, () => false);
+    }, FALLBACK_DELAY_MS);
 
     try {
       const value = await load();
-      this.refused.delete(addressOf(source));
+      this.inaccessibleKeys.delete(getCacheKey(read));
       return { value, fetchedAt };
     } catch (error) {
-      await restoring;
-      if (error instanceof ApiError && error.isGone) {
-        await this.refuse(source);
+      await hydration;
+      if (error instanceof ApiError && error.isInaccessible) {
+        await this.markInaccessible(read);
       } else {
-        const fallback = await this.fallbackOf(source);
-        show(fallback, isLaterPage || fetchedAtOf(fallback) > fetchedAtOf(query?.state.data));
+        // When a further page fails, the fallback replaces the partial list with a complete one.
+        await this.applyFallback(
+          read,
+          (current, fallback) => isNextPage || getFetchedAt(fallback) > getFetchedAt(current),
+        );
       }
       throw error;
     } finally {
-      clearTimeout(patience);
+      clearTimeout(fallbackTimer);
     }
   }
 
-  private async refuse(source: Source): Promise<void> {
-    this.refused.add(addressOf(source));
-    const query = this.find(source);
+  private async applyFallback(
+    read: ReadDefinition,
+    shouldReplace: (current: QueryData, fallback: QueryData) => boolean,
+  ): Promise<void> {
+    const fallback = await computeFallback(read, (source) => this.loadSnapshot(source));
+    const query = this.findQuery(read);
+    if (!fallback || !query || this.inaccessibleKeys.has(getCacheKey(read))) return;
+    if (query.state.data && !shouldReplace(query.state.data, fallback)) return;
+    query.setState({ data: fallback, status: 'success' });
+  }
+
+  private async markInaccessible(read: ReadDefinition): Promise<void> {
+    this.inaccessibleKeys.add(getCacheKey(read));
+    const query = this.findQuery(read);
     if (!query?.state.data) return;
     query.setState({ data: undefined });
-    await this.forget(source.route);
-    this.options.onGone?.();
+    await this.evictRoute(read.route);
+    this.options.onInaccessible?.();
   }
 
-  private async fallbackOf(source: Source): Promise<Held | undefined> {
-    const times: number[] = [];
-    const kept: Kept = {
-      get: async <Data>(read: Read<Data>) => {
-        const copy = (await this.held(read)) as Copy<Data> | undefined;
-        if (copy) times.push(copy.fetchedAt);
-        return copy?.value;
-      },
-      inPortals: async (listOf) => {
-        const portals = (await this.peek(portalList)) ?? [];
-        const lists = await Promise.all(portals.map(({ id }) => kept.get(listOf(id))));
-        return lists.flatMap((list) => list ?? []);
-      },
-    };
-    const value = await source.fallback?.(kept);
-    // An answer made from no copy would pass "nothing is known" off as "there are none".
-    if (value === undefined || times.length === 0) return undefined;
-    const fetchedAt = Math.min(...times);
-    if (!('loadPage' in source)) return { value, fetchedAt };
-    const page = { items: value, nextCursor: null };
-    return { pages: [{ value: page, fetchedAt }], pageParams: [null] };
+  private async loadSnapshot<Data>(read: Read<Data>): Promise<Snapshot<Data> | undefined> {
+    return (await this.hydrateQuery(read)) as Snapshot<Data> | undefined;
   }
 
-  /** From memory, or else from disk into memory, where it counts as out of date. */
-  private async held(source: Source): Promise<Held | undefined> {
-    const { client, copies, scope } = this.options;
-    const queryKey = queryKeyOf(scope, source);
+  /** Returns the query's data, loading it from disk if memory has none. Disk data is stale. */
+  private async hydrateQuery(read: ReadDefinition): Promise<QueryData | undefined> {
+    const { client, diskCache, scopeId } = this.options;
+    const cacheKey = getCacheKey(read);
     const query = client
       .getQueryCache()
-      .build<unknown, Error, Held, QueryKey>(client, { queryKey });
-    if (query.state.data || this.refused.has(addressOf(source))) return query.state.data;
-    const data = await copies?.load(addressOf(source));
-    if (data && !query.state.data) query.setState({ data, status: 'success' });
+      .build<unknown, Error, QueryData, QueryKey>(client, { queryKey: getQueryKey(scopeId, read) });
+    if (query.state.data || this.inaccessibleKeys.has(cacheKey)) return query.state.data;
+    const data = await diskCache?.load(cacheKey);
+    if (data && !query.state.data && !this.inaccessibleKeys.has(cacheKey)) {
+      query.setState({ data, status: 'success' });
+    }
     return query.state.data;
   }
 
-  private save({ queryKey: [, { scope, address }], state: { data } }: HeldQuery): void {
-    // An answer that was on its way during a purge was given under the old access.
-    if (scope !== this.options.scope || !data || fetchedAtOf(data) < this.purgedAt) return;
-    this.options.copies?.save(address, data);
+  private persistQuery(query: CachedQuery): void {
+    const { cacheKey } = query.queryKey[1];
+    const { data } = query.state;
+    if (!data) return;
+    // A request that was in flight during a purge was authorized under the previous access.
+    // The portal list is exempt: its response is what triggers the purge.
+    if (getFetchedAt(data) < this.purgedAt && cacheKey !== getCacheKey(portalList)) return;
+    void this.options.diskCache?.save(cacheKey, data);
   }
 
-  private async drop(matches: (address: string) => boolean): Promise<void> {
-    const removing = this.options.copies?.remove(matches);
-    for (const query of this.queries()) {
-      const { address } = query.queryKey[1];
-      if (!matches(address) || this.refused.has(address)) continue;
-      if (query.isActive()) void this.refresh(query);
+  private async evictMatching(matches: (cacheKey: string) => boolean): Promise<void> {
+    const diskRemoval = this.options.diskCache?.remove(matches);
+    for (const query of this.listQueries()) {
+      const { cacheKey } = query.queryKey[1];
+      if (!matches(cacheKey) || this.inaccessibleKeys.has(cacheKey)) continue;
+      if (query.isActive()) void this.invalidateQuery(query);
       else this.options.client.getQueryCache().remove(query);
     }
-    await removing;
+    await diskRemoval;
   }
 
-  private async refresh(query: HeldQuery): Promise<void> {
-    // A call under way may have missed the change. Cancelling it would starve a busy list.
+  private async invalidateQuery(query: CachedQuery): Promise<void> {
+    // An in-flight request may predate the change. Cancelling it would starve a busy list.
     if (query.state.fetchStatus === 'fetching') await query.fetch().catch(() => undefined);
     query.invalidate();
     if (query.isActive()) await query.fetch().catch(() => undefined);
   }
 
-  private find(source: Source): HeldQuery | undefined {
-    const { client, scope } = this.options;
-    return client.getQueryCache().get(hashKey(queryKeyOf(scope, source)));
+  private findQuery(read: ReadDefinition): CachedQuery | undefined {
+    const { client, scopeId } = this.options;
+    return client.getQueryCache().get(hashKey(getQueryKey(scopeId, read)));
   }
 
-  private queries(): HeldQuery[] {
-    const all = this.options.client.getQueryCache().getAll() as unknown as HeldQuery[];
-    return all.filter(({ queryKey }) => queryKey[1].scope === this.options.scope);
+  private listQueries(): CachedQuery[] {
+    const queries = this.options.client.getQueryCache().getAll() as unknown as CachedQuery[];
+    return queries.filter((query) => this.isInScope(query));
+  }
+
+  /** The QueryClient also holds queries of other scopes, and queries with other key formats. */
+  private isInScope(query: CachedQuery): boolean {
+    return query.queryKey[1]?.scopeId === this.options.scopeId;
   }
 }

@@ -1,54 +1,54 @@
 import { LIMITS, type Page, type Portal, type Resource } from '@toeboard/contracts';
-import { withParams, type Api, type Params } from './client';
+import { appendQuery, type Api, type Params } from './client';
 
-const WHOLE_LIST_ROWS = 2000;
+const DEFAULT_MAX_ROWS = 2000;
 
-/** The kinds of record that an answer is made of. A change to any of them fetches it again. */
+/** The resources that a response contains. A change to any of them invalidates it. */
 type Resources = Resource | readonly [Resource, ...Resource[]];
 
-/** What the device already holds. Nothing here calls the server. */
-export interface Kept {
+/** Reads cached data without sending a request. */
+export interface CacheReader {
   get<Data>(read: Read<Data>): Promise<Data | undefined>;
-  /** One list for each of the person's portals, joined. */
-  inPortals<Item>(listOf: (portalId: string) => Read<Item[]>): Promise<Item[]>;
+  /** Concatenates one cached list per portal of the user. */
+  getAcrossPortals<Item>(defineList: (portalId: string) => Read<Item[]>): Promise<Item[]>;
 }
-
-/** Works an answer out of other copies, for when the server is slow or out of reach. */
-type Fallback<Data> = (kept: Kept) => Promise<Data | undefined>;
 
 interface ReadOptions<Data> {
   params?: Params;
-  fallback?: Fallback<Data>;
+  /** Computes the data from other cached reads when the request is slow or fails. */
+  fallback?(cache: CacheReader): Promise<Data | undefined>;
 }
 
-export interface Source<Data = unknown> extends ReadOptions<Data> {
+export interface ReadDefinition<Data = unknown> extends ReadOptions<Data> {
   resources: Resources;
   route: string;
-  /** Tells apart two ways of reading one route. */
+  /** Distinguishes reads of one route whose data has different shapes. */
   shape: string;
 }
 
-export interface Read<Data> extends Source<Data> {
-  /** `previous` gives the last answer, for a read that asks only for what is new. */
-  load(api: Api, previous: () => Promise<Data | undefined>): Promise<Data>;
+export interface Read<Data> extends ReadDefinition<Data> {
+  /** `getPrevious` returns the cached data, for incremental reads. */
+  load(api: Api, getPrevious: () => Promise<Data | undefined>): Promise<Data>;
 }
 
-export interface PagedList<Item, Body extends Page<Item> = Page<Item>> extends Source<Item[]> {
+export interface PagedList<Item, Body extends Page<Item> = Page<Item>> extends ReadDefinition<
+  Item[]
+> {
   loadPage(api: Api, cursor: string | null): Promise<Body>;
 }
 
-/** One answer of the server. */
-export function read<Data>(
+/** Defines a read of one response. */
+export function defineRead<Data>(
   resources: Resources,
   route: string,
   options: ReadOptions<Data> & Partial<Pick<Read<Data>, 'load'>> = {},
 ): Read<Data> {
-  const shape = options.load ? 'own' : 'one';
+  const shape = options.load ? 'custom' : 'single';
   return { resources, route, shape, load: (api) => api.get(route, options.params), ...options };
 }
 
-/** A list that a screen scrolls through, a page at a time. */
-export function pagedList<Item, Body extends Page<Item> = Page<Item>>(
+/** Defines a list that loads one page at a time. */
+export function definePagedList<Item, Body extends Page<Item> = Page<Item>>(
   resources: Resources,
   route: string,
   options: ReadOptions<Item[]> = {},
@@ -62,11 +62,11 @@ export function pagedList<Item, Body extends Page<Item> = Page<Item>>(
   };
 }
 
-/** All the pages of a list as one array, cut off at `maxRows`. */
-export function wholeList<Item>(
+/** Defines a read of every page of a list as one array, truncated at `maxRows`. */
+export function defineFullList<Item>(
   resources: Resources,
   route: string,
-  { maxRows = WHOLE_LIST_ROWS, ...options }: ReadOptions<Item[]> & { maxRows?: number } = {},
+  { maxRows = DEFAULT_MAX_ROWS, ...options }: ReadOptions<Item[]> & { maxRows?: number } = {},
 ): Read<Item[]> {
   return {
     resources,
@@ -87,21 +87,21 @@ export function wholeList<Item>(
   };
 }
 
-/** The person's portals, but for archived ones. Rooms, fetch-ahead and purging all follow it. */
-export const portalList = wholeList<Portal>('portal', '/portals');
+/** The user's unarchived portals. Socket rooms, prefetching and purging are driven by it. */
+export const portalList = defineFullList<Portal>('portal', '/portals');
 
 export type QueryKey = readonly [
   resource: Resource,
-  about: { address: string; resources: Resource[]; scope: string },
+  metadata: { cacheKey: string; resources: Resource[]; scopeId: string },
 ];
 
-export function addressOf({ route, params, shape }: Source): string {
-  return `${withParams(route, params)}#${shape}`;
+export function getCacheKey({ route, params, shape }: ReadDefinition): string {
+  return `${appendQuery(route, params)}#${shape}`;
 }
 
-/** `scope` tells one person in one organization from another. */
-export function queryKeyOf(scope: string, source: Source): QueryKey {
-  const { resources } = source;
-  const all = typeof resources === 'string' ? ([resources] as const) : resources;
-  return [all[0], { address: addressOf(source), resources: [...all], scope }];
+/** `scopeId` is unique to one session in one organization. */
+export function getQueryKey(scopeId: string, read: ReadDefinition): QueryKey {
+  const resources =
+    typeof read.resources === 'string' ? ([read.resources] as const) : read.resources;
+  return [resources[0], { cacheKey: getCacheKey(read), resources: [...resources], scopeId }];
 }

@@ -3,22 +3,22 @@ import type { Page, Portal } from '@toeboard/contracts';
 import { useMemo } from 'react';
 import type { ApiError } from './api-error';
 import { useCache } from './context';
-import { fetchedAtOf, type Copy, type Held } from './copy';
-import { pagedList, portalList, read, type PagedList, type Read } from './reads';
+import { getFetchedAt, type QueryData, type Snapshot } from './snapshot';
+import { definePagedList, defineRead, portalList, type PagedList, type Read } from './reads';
 
 export interface ReadResult<Data> {
   data: Data | undefined;
-  /** Null while there is a copy to show. */
+  /** Null while cached data is available. */
   error: ApiError | null;
-  /** There is nothing to show yet. */
+  /** True until there is data or an error. */
   isPending: boolean;
   isFetching: boolean;
-  /** When the data was asked for, in the device's milliseconds, or 0. */
+  /** Start of the request that produced `data` (device epoch milliseconds), or 0. */
   fetchedAt: number;
   refetch(): Promise<unknown>;
 }
 
-/** `data` is the first page, for lists that answer with more than their items. */
+/** `data` is the first page, for responses that have fields besides `items`. */
 export interface PagedResult<Item, Body = Page<Item>> extends ReadResult<Partial<Body>> {
   items: Item[];
   hasNextPage: boolean;
@@ -26,11 +26,11 @@ export interface PagedResult<Item, Body = Page<Item>> extends ReadResult<Partial
   fetchNextPage(): Promise<unknown>;
 }
 
-const NO_READ = read<never>('portal', '');
-const NO_LIST = pagedList<never, never>('portal', '');
+const DISABLED_READ = defineRead<never>('portal', '');
+const DISABLED_LIST = definePagedList<never, never>('portal', '');
 
-function resultOf<Data>(
-  query: Pick<UseQueryResult<Held, ApiError>, 'data' | 'error' | 'isFetching' | 'refetch'>,
+function toReadResult<Data>(
+  query: Pick<UseQueryResult<QueryData, ApiError>, 'data' | 'error' | 'isFetching' | 'refetch'>,
   data: Data | undefined,
 ): ReadResult<Data> {
   return {
@@ -38,22 +38,22 @@ function resultOf<Data>(
     error: query.data ? null : query.error,
     isPending: !query.data && !query.error,
     isFetching: query.isFetching,
-    fetchedAt: fetchedAtOf(query.data),
+    fetchedAt: getFetchedAt(query.data),
     refetch: query.refetch,
   };
 }
 
-/** Shows the device's copy at once, and keeps it current. Null reads nothing. */
+/** Returns cached data at once and revalidates it. A null `read` disables the query. */
 export function useRead<Data>(
-  source: Read<Data> | null,
+  read: Read<Data> | null,
   { pollMs }: { pollMs?: number | false } = {},
 ): ReadResult<Data> {
-  const query = useQuery<Copy<Data>, ApiError>({
-    ...useCache().query<Data>(source ?? NO_READ),
-    enabled: source !== null,
+  const query = useQuery<Snapshot<Data>, ApiError>({
+    ...useCache().getQueryOptions<Data>(read ?? DISABLED_READ),
+    enabled: read !== null,
     refetchInterval: pollMs,
   });
-  return resultOf(query, query.data?.value);
+  return toReadResult(query, query.data?.value);
 }
 
 export function usePagedList<Item, Body extends Page<Item> = Page<Item>>(
@@ -61,19 +61,21 @@ export function usePagedList<Item, Body extends Page<Item> = Page<Item>>(
   /** `keepPrevious` leaves the old rows in view while a new search or filter loads. */
   { keepPrevious = false }: { keepPrevious?: boolean } = {},
 ): PagedResult<Item, Body> {
-  const options = useCache().pagedQuery<Item, Body>(list ?? NO_LIST);
+  const options = useCache().getPagedQueryOptions<Item, Body>(list ?? DISABLED_LIST);
   const query = useInfiniteQuery({
     ...options,
     enabled: list !== null,
-    placeholderData: (previous, from) =>
-      keepPrevious && from?.queryKey[1].scope === options.queryKey[1].scope ? previous : undefined,
+    placeholderData: (previous, previousQuery) =>
+      keepPrevious && previousQuery?.queryKey[1].scopeId === options.queryKey[1].scopeId
+        ? previous
+        : undefined,
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.value.items) ?? [], [pages]);
   const { isRefetching } = query;
 
   return {
-    ...resultOf(query, pages?.[0]?.value),
+    ...toReadResult(query, pages?.[0]?.value),
     items,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
@@ -90,8 +92,8 @@ export function usePortals(): ReadResult<Portal[]> {
 }
 
 export function usePortal(portalId: string | undefined): ReadResult<Portal> {
-  const portal = read<Portal>('portal', `/portals/${portalId}`, {
-    fallback: async (kept) => (await kept.get(portalList))?.find(({ id }) => id === portalId),
+  const portal = defineRead<Portal>('portal', `/portals/${portalId}`, {
+    fallback: async (cache) => (await cache.get(portalList))?.find(({ id }) => id === portalId),
   });
   return useRead(portalId ? portal : null);
 }

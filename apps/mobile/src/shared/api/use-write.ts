@@ -6,26 +6,28 @@ import type { Api } from './client';
 import { useApi, useCache } from './context';
 
 /**
- * A write that needs the server's answer now. Trying the same input again after a failure repeats
- * its ids and idempotency keys, so a reply that was lost never makes a second record.
+ * An online-only write. Retrying the same input after a failure reuses its record ids and
+ * idempotency keys, so a lost response never creates a duplicate.
  */
 export function useWrite<Input = void, Result = unknown>(
   write: (api: Api, input: Input) => Promise<Result>,
-  changes: readonly Resource[],
+  invalidates: readonly Resource[],
 ): UseMutationResult<Result, ApiError, Input> {
   const api = useApi();
   const cache = useCache();
-  const unfinished = useRef<{ input: string; ids: string[] }>(null);
+  const lastAttempt = useRef<{ inputHash: string; ids: string[] }>(null);
 
   return useMutation({
     async mutationFn(input: Input) {
-      const hash = hashKey([input]);
-      if (unfinished.current?.input !== hash) unfinished.current = { input: hash, ids: [] };
-      const { ids } = unfinished.current;
-      let used = 0;
-      const result = await write(api.with({ newId: () => (ids[used++] ??= api.newId()) }), input);
-      if (unfinished.current?.ids === ids) unfinished.current = null;
-      await cache.invalidate(changes);
+      const inputHash = hashKey([input]);
+      if (lastAttempt.current?.inputHash !== inputHash)
+        lastAttempt.current = { inputHash, ids: [] };
+      const { ids } = lastAttempt.current;
+      let idIndex = 0;
+      const newId = (): string => (ids[idIndex++] ??= api.newId());
+      const result = await write(api.withOptions({ newId }), input);
+      if (lastAttempt.current?.ids === ids) lastAttempt.current = null;
+      await cache.invalidate(invalidates);
       return result;
     },
   });

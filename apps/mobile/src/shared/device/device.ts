@@ -24,7 +24,7 @@ export interface Device {
   views: DeviceViews;
   newId(): string;
   /** Runs `work` while no other running copy of the app holds the lock of this name. */
-  exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  runExclusive<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -1,6 +1,6 @@
 import type { HttpResponse } from './transport';
 
-/** What a picker returns. Its `uri` is short-lived: `keep` the file to use it later. */
+/** What a picker returns. Its `uri` is short-lived: `save` the file to use it later. */
 export interface PickedFile {
   uri: string;
   fileName: string;
@@ -19,9 +19,9 @@ export interface Transfer {
 
 /** The app's own lasting files. A path is relative, with `/` between folders. */
 export interface DeviceFiles {
-  keep(file: PickedFile, path: string): Promise<void>;
+  save(file: PickedFile, path: string): Promise<void>;
   /** An address that an image or the PDF view can show, or null when there is no such file. */
-  uriOf(path: string): Promise<string | null>;
+  getUri(path: string): Promise<string | null>;
   /** Every file below a folder. */
   list(folder: string): Promise<{ path: string; sizeBytes: number; savedAt: number }[]>;
   /** Removes a file or a whole folder, if it is there. */

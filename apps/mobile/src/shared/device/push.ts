@@ -10,8 +10,8 @@ export interface PushGateway {
 
 /** The system's notification tray, which the shipped PushGateway shows things through. */
 export interface NotificationTray {
-  permission(): Promise<'granted' | 'denied' | 'undecided'>;
-  askPermission(): Promise<'granted' | 'denied'>;
+  getPermission(): Promise<'granted' | 'denied' | 'undecided'>;
+  requestPermission(): Promise<'granted' | 'denied'>;
   show(notification: Notification, title: string): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(handler: Handler): () => void;

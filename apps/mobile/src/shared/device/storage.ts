@@ -12,7 +12,7 @@ export interface KeyValueStore {
   remove(key: string): void;
   keys(): string[];
   /** Reports keys changed by another running copy of the app, such as a second browser tab. */
-  onOutsideChange(listener: (key: string) => void): () => void;
+  onExternalChange(listener: (key: string) => void): () => void;
 }
 
 /** Large and replaceable: copies of server data. It is apart so that it never starves the queue. */

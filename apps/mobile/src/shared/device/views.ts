@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 
 export interface PdfViewProps {
-  /** A local file, from `files.uriOf`. */
+  /** A local file, from `files.getUri`. */
   uri: string;
   /** 1 fits the page's width. */
   zoom: number;

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Portal, PortalModule } from '@toeboard/contracts';
 import { createContext, type ComponentType } from 'react';
 import type { RootRoutes, ScreenRoutes, TabRoutes } from '../../navigation/routes';
-import type { FetchAhead } from '../offline/fetch-ahead';
+import type { Prefetcher } from '../offline/prefetch';
 import type { Slots } from './slots';
 
 export type ScreenProps<Name extends keyof ScreenRoutes> = NativeStackScreenProps<RootRoutes, Name>;
@@ -21,7 +21,7 @@ export interface Feature {
   tabs?: { [Name in keyof TabRoutes]?: { component: ComponentType; useBadge?: () => number } };
   portalTabs?: { [Module in PortalModule]?: ComponentType<{ portal: Portal }> };
   slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
-  fetchAhead?: FetchAhead;
+  prefetch?: Prefetcher;
 }
 
 export const FeaturesContext = createContext<readonly Feature[]>([]);

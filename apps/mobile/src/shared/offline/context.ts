@@ -1,26 +1,26 @@
 import { createContext } from 'react';
-import { useProvided } from '../api/context';
+import { useRequiredContext } from '../api/context';
 import type { Queue, QueueWriter } from './queue/queue';
 
-export interface Offline {
+export interface OfflineScope {
   queue: Queue;
-  writer: QueueWriter & Pick<Queue, 'retry' | 'discard'>;
-  /** The folder, and the prefix of keys, for what came from this organization's server. */
-  folder: string;
-  /** The prefix of this person's drafts in this organization. */
-  drafts: string;
+  writer: QueueWriter & Pick<Queue, 'retry' | 'discard' | 'flush'>;
+  /** File directory and key prefix for the current organization's server data. */
+  dataDirectory: string;
+  /** Key prefix for the user's drafts in the current organization. */
+  draftKeyPrefix: string;
 }
 
-export const OfflineContext = createContext<Offline | null>(null);
+export const OfflineContext = createContext<OfflineScope | null>(null);
 
-export function useOffline(): Offline {
-  return useProvided(OfflineContext);
+export function useOfflineScope(): OfflineScope {
+  return useRequiredContext(OfflineContext);
 }
 
 /**
- * Where to keep files, and `device.store` keys, that came from the server. It is wiped when the
- * session or the membership ends, and its `cache` subfolder also whenever access changes.
+ * The directory for files, and the prefix for `device.store` keys, that hold server data. It is
+ * wiped when the session or the membership ends; its `cache` subdirectory on any access change too.
  */
-export function useFileFolder(): string {
-  return useOffline().folder;
+export function useDataDirectory(): string {
+  return useOfflineScope().dataDirectory;
 }

@@ -1,5 +1,5 @@
-export { useFileFolder } from './context';
-export type { FetchAhead } from './fetch-ahead';
-export { queuedWrite, type QueueEntry } from './queue/entry';
+export { useDataDirectory } from './context';
+export type { PrefetchContext, Prefetcher } from './prefetch';
+export { defineQueuedWrite, type QueuedWrite, type QueueEntry } from './queue/entry';
 export { useDraft } from './use-draft';
 export * from './use-queue';

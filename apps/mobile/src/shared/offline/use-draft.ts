@@ -1,32 +1,30 @@
 import { useCallback, useMemo, useState } from 'react';
 import { parseJson } from '../api/api-error';
 import { useDevice } from '../device';
-import { useOffline } from './context';
+import { trySetValue } from '../session/storage';
+import { useOfflineScope } from './context';
 
 /**
- * Like `useState`, but the value outlives the screen and the app, until sign-out. It is for small
- * plain data. Setting it back to `empty` removes it.
+ * `useState` for small JSON values that persists across restarts, until sign-out. Setting
+ * `emptyValue` deletes the stored draft.
  */
-export function useDraft<Value>(name: string, empty: Value): [Value, (value: Value) => void] {
+export function useDraft<Value>(name: string, emptyValue: Value): [Value, (value: Value) => void] {
   const { store } = useDevice();
-  const key = `${useOffline().drafts}/${name}`;
-  const emptyText = JSON.stringify(empty);
-  const saved = useMemo(() => ({ value: parseJson<Value>(store.get(key)) }), [store, key]);
-  const [typed, setTyped] = useState<{ over: object; value: Value }>();
+  const key = `${useOfflineScope().draftKeyPrefix}/${name}`;
+  const emptyJson = JSON.stringify(emptyValue);
+  const loaded = useMemo(() => ({ value: parseJson<Value>(store.get(key)) }), [store, key]);
+  // `base` ties an edit to one load, so the edit is ignored once `key` changes.
+  const [edit, setEdit] = useState<{ base: object; value: Value }>();
 
   const setDraft = useCallback(
     (value: Value) => {
-      setTyped({ over: saved, value });
-      const text = JSON.stringify(value);
-      try {
-        if (text === emptyText) store.remove(key);
-        else store.set(key, text);
-      } catch {
-        // A full store must not stop the typing. Sending it will say that there is no room.
-      }
+      setEdit({ base: loaded, value });
+      const json = JSON.stringify(value);
+      if (json === emptyJson) store.remove(key);
+      else trySetValue(store, key, json);
     },
-    [store, key, saved, emptyText],
+    [store, key, loaded, emptyJson],
   );
 
-  return [typed?.over === saved ? typed.value : (saved.value ?? empty), setDraft];
+  return [edit?.base === loaded ? edit.value : (loaded.value ?? emptyValue), setDraft];
 }

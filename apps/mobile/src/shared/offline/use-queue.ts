@@ -2,68 +2,72 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { TIMEOUT_MS } from '../api/client';
 import { useSession } from '../session';
-import { useOffline, type Offline } from './context';
+import { useOfflineScope, type OfflineScope } from './context';
+import { findRejections } from './queue/dependencies';
 import { isUnsent, type QueuedWrite, type QueueEntry } from './queue/entry';
 import type { QueueState } from './queue/entry-store';
-import { dependantsOf, refusalOf } from './queue/order';
 
-function useQueueState<Part>(pick: (state: QueueState) => Part): Part {
-  return useStore(useOffline().queue.state, useShallow(pick));
+function useQueueState<Selection>(selector: (state: QueueState) => Selection): Selection {
+  return useStore(useOfflineScope().queue.state, useShallow(selector));
 }
 
-export function useQueue(): Offline['writer'] {
-  return useOffline().writer;
+export function useQueue(): OfflineScope['writer'] {
+  return useOfflineScope().writer;
 }
 
 /**
- * The entries of one kind to lay over a read, oldest first: the unsent ones, and those that the
- * server acknowledged after the read was fetched. An entry's record may already be in the read.
+ * Returns the entries of one kind to overlay on `readResult`, oldest first: the unsent ones, and
+ * those acknowledged after it was fetched. An entry's record may already be in `readResult`.
  */
-export function useQueued<Input>(
+export function useQueuedEntries<Input>(
   { kind }: QueuedWrite<Input>,
-  over: { fetchedAt: number },
+  readResult: { fetchedAt: number },
 ): QueueEntry<Input>[] {
   const orgId = useSession().me?.orgId;
-  // A read with no data yet lacks only what was sent while it has been waiting.
-  const since = over.fetchedAt || Date.now() - TIMEOUT_MS;
+  // A read with no data yet started at most TIMEOUT_MS ago.
+  const fetchedAt = readResult.fetchedAt || Date.now() - TIMEOUT_MS;
   return useQueueState(({ entries }) =>
     entries.filter(
       (entry): entry is QueueEntry<Input> =>
-        entry.kind === kind && entry.orgId === orgId && (entry.sentAt ?? Infinity) > since,
+        entry.kind === kind && entry.orgId === orgId && (entry.sentAt ?? Infinity) > fetchedAt,
     ),
   );
 }
 
-/** All of this person's unsent work, in every organization, oldest first. */
-export function useUnsent(): QueueEntry[] {
+/** The user's pending and rejected entries in every organization, oldest first. */
+export function useUnsentEntries(): QueueEntry[] {
   return useQueueState(({ entries }) => entries.filter(isUnsent));
 }
 
-/** Whether the last try at sending failed in a way that will be tried again. */
-export function useIsStalled(): boolean {
-  return useQueueState(({ isStalled }) => isStalled);
+/** True while a pending entry's last attempt has failed with a retryable error. */
+export function useIsRetrying(): boolean {
+  return useQueueState(({ entries, retryingEntryIds }) => {
+    const ids = Object.values(retryingEntryIds);
+    return entries.some(({ id, state }) => state === 'pending' && ids.includes(id));
+  });
 }
 
-/** The upload of a file that is still only on this device, at `entry.file.path`. */
+/** The unsent upload of `fileKey`. The local file is at `entry.file.path`. */
 export function useQueuedFile(fileKey: string | null | undefined): QueueEntry | undefined {
   return useQueueState(({ entries }) =>
     entries.find((entry) => isUnsent(entry) && entry.file && entry.file.fileKey === fileKey),
   );
 }
 
-interface Standing {
-  /** The refused entry that holds this one: itself, or one that it waits for. */
-  refusal: QueueEntry | undefined;
-  /** How many other changes would go with a discard. */
-  dependants: number;
-  /** From 0 to 1, while its own file or one that it waits for is on its way. */
+interface EntryStatus {
+  /** The rejected entry that blocks this one: itself, or a dependency. */
+  rejection: QueueEntry | undefined;
+  /** From 0 to 1 while the entry's file, or a dependency's, is uploading. */
   progress: number | undefined;
+  /** True if the last attempt of the entry, or of a dependency, failed with a retryable error. */
+  isRetrying: boolean;
 }
 
-export function useStanding({ id, after }: QueueEntry): Standing {
-  return useQueueState(({ entries, progress }) => ({
-    refusal: refusalOf(id, entries),
-    dependants: dependantsOf([id], entries).length,
-    progress: [id, ...after].map((each) => progress[each]).find((part) => part !== undefined),
+export function useEntryStatus({ id, dependsOn }: QueueEntry): EntryStatus {
+  const relatedIds = [id, ...dependsOn];
+  return useQueueState(({ entries, upload, retryingEntryIds }) => ({
+    rejection: findRejections(id, entries)[0],
+    progress: upload && relatedIds.includes(upload.entryId) ? upload.progress : undefined,
+    isRetrying: Object.values(retryingEntryIds).some((other) => relatedIds.includes(other)),
   }));
 }

@@ -1,44 +1,43 @@
 import { QueryClientProvider, focusManager } from '@tanstack/react-query';
-import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { ApiContext } from '../api/context';
 import { createQueryClient } from '../api/read-cache';
 import { useDevice } from '../device';
 import { FeaturesContext } from '../feature';
 import { OfflineContext } from '../offline/context';
-import { LiveContext } from '../realtime/use-live';
+import { RealtimeContext } from '../realtime/use-realtime';
 import { SessionContext } from '../session/use-session';
 import { startRuntime, type Scope } from './runtime';
 
-/** Gives screens the session, the server's data, the queue and the socket. */
+/** Provides the session, the API client, the cache, the queue and the socket. */
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   const device = useDevice();
   const features = use(FeaturesContext);
   const [client] = useState(createQueryClient);
   const [scope, setScope] = useState<Scope>();
-  const queue = scope?.offline.queue;
 
   useLayoutEffect(() => {
-    const plans = features.flatMap(({ fetchAhead }) => fetchAhead ?? []);
-    return startRuntime({ device, client, plans, onScope: setScope });
-  }, [device, client, features]);
-
-  useEffect(() => {
+    const prefetchers = features.flatMap(({ prefetch }) => prefetch ?? []);
+    const runtime = startRuntime({ device, client, prefetchers, onScopeChange: setScope });
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active') queue?.wake();
+      if (state === 'active') runtime.resume();
     });
-    return () => subscription.remove();
-  }, [queue]);
+    return () => {
+      subscription.remove();
+      runtime.stop();
+    };
+  }, [device, client, features]);
 
   if (!scope) return null;
   return (
     <QueryClientProvider client={client}>
       <SessionContext value={scope.session}>
         <ApiContext value={scope.workspace}>
-          <LiveContext value={scope.workspace}>
+          <RealtimeContext value={scope.workspace}>
             <OfflineContext value={scope.offline}>{children}</OfflineContext>
-          </LiveContext>
+          </RealtimeContext>
         </ApiContext>
       </SessionContext>
     </QueryClientProvider>

@@ -1,104 +1,131 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Device } from '../device';
-import type { Offline } from '../offline/context';
-import type { FetchAhead } from '../offline/fetch-ahead';
+import type { OfflineScope } from '../offline/context';
+import type { Prefetcher } from '../offline/prefetch';
 import { openQueue, type Queue } from '../offline/queue/queue';
-import { FORMAT, copiesIn, homeOf } from '../session/places';
 import { createSession, type SessionState } from '../session/session';
-import { statusOf, type CurrentSession } from '../session/use-session';
+import { getDataDirectory, resumePendingWipes } from '../session/storage';
+import { getSessionStatus, type CurrentSession } from '../session/use-session';
 import { openWorkspace, type Workspace } from './workspace';
 
-/** What screens get. It changes as a whole, so none sees one person with another's data. */
+/** The context values. They change atomically, so no screen pairs a user with another's data. */
 export interface Scope {
   session: CurrentSession;
   workspace: Workspace;
-  offline: Offline;
+  offline: OfflineScope;
 }
 
 interface RuntimeOptions {
   device: Device;
   client: QueryClient;
-  plans: readonly FetchAhead[];
-  onScope(scope: Scope): void;
+  prefetchers: readonly Prefetcher[];
+  onScopeChange(scope: Scope): void;
+}
+
+interface Runtime {
+  /** Call when the app returns to the foreground. */
+  resume(): void;
+  stop(): void;
 }
 
 /** Opens and closes the queue, the cache and the socket as the session changes. */
-export function startRuntime({ device, client, plans, onScope }: RuntimeOptions): () => void {
+export function startRuntime(options: RuntimeOptions): Runtime {
+  const { device, client, prefetchers, onScopeChange } = options;
   const session = createSession(device);
-  let queue = openOwnQueue();
-  let { workspace, offline } = enterOrganization();
+  let queue = openUserQueue();
+  let { workspace, offline } = openOrganization();
 
-  function currentHome(): string {
-    const { serverUrl, me } = session.state.getState();
-    return me ? homeOf(device, serverUrl, me.authId) : `${FORMAT}/nobody`;
-  }
-
-  function openOwnQueue(): Queue {
+  function openUserQueue(): Queue {
     const isCurrent = (orgId: string): boolean => orgId === session.state.getState().me?.orgId;
     return openQueue({
       device,
-      home: currentHome(),
-      api: session.api(),
-      socketIn: (orgId) =>
+      userDirectory: session.state.getState().userDirectory,
+      api: session.getApi(),
+      getSocket: (orgId) =>
         isCurrent(orgId) && session.state.getState().isOnline ? workspace.socket : undefined,
-      // A refusal too: it often means that the device's copy is out of date.
-      onAnswer({ orgId, changes }) {
-        if (isCurrent(orgId)) void workspace.cache.invalidate(changes);
+      // Rejections invalidate too: they often mean that the cached data is stale.
+      onSettled({ orgId, invalidates }) {
+        if (isCurrent(orgId)) void workspace.cache.invalidate(invalidates);
       },
     });
   }
 
-  function enterOrganization(): Omit<Scope, 'session'> {
-    const home = currentHome();
-    const orgId = session.state.getState().me?.orgId ?? 'none';
-    const folder = copiesIn(home, orgId);
-    const writer = { ...queue.in(orgId), retry: queue.retry, discard: queue.discard };
+  function openOrganization(): Omit<Scope, 'session'> {
+    const { userDirectory, me } = session.state.getState();
+    const orgId = me?.orgId ?? 'none';
+    const dataDirectory = getDataDirectory(userDirectory, orgId);
+    const { retry, discard, flush } = queue;
+    const writer = { ...queue.createWriter(orgId), retry, discard, flush };
     return {
-      workspace: openWorkspace({ device, session, client, plans, folder, onConnect: queue.wake }),
-      offline: { queue, writer, folder, drafts: `${home}/drafts/${orgId}` },
+      workspace: openWorkspace({
+        device,
+        session,
+        client,
+        prefetchers,
+        dataDirectory,
+        onConnect: flush,
+      }),
+      offline: { queue, writer, dataDirectory, draftKeyPrefix: `${userDirectory}/drafts/${orgId}` },
     };
   }
 
-  function watchNetwork(): () => void {
+  function subscribeToNetwork(): () => void {
     return device.network.watch(session.state.getState().serverUrl, (isOnline) => {
       if (isOnline !== session.state.getState().isOnline) session.state.setState({ isOnline });
     });
   }
 
-  function publish(): void {
+  function publishScope(): void {
     const state = session.state.getState();
-    const { isLoading, token, ...shown } = state;
-    const current = { ...session.actions, ...shown, status: statusOf(state) };
-    onScope({ session: current, workspace, offline });
+    const { serverUrl, me, isOnline, hasExpired } = state;
+    const status = getSessionStatus(state);
+    onScopeChange({
+      session: { ...session.actions, serverUrl, me, isOnline, hasExpired, status },
+      workspace,
+      offline,
+    });
   }
 
-  function follow(now: SessionState, before: SessionState): void {
-    if (now.token !== before.token || now.me?.orgId !== before.me?.orgId) {
+  function handleSessionChange(current: SessionState, previous: SessionState): void {
+    const hasTokenChanged = current.token !== previous.token;
+    if (hasTokenChanged || current.me?.orgId !== previous.me?.orgId) {
       workspace.close();
-      if (now.token !== before.token) {
+      if (hasTokenChanged) {
         queue.stop();
-        queue = openOwnQueue();
+        queue = openUserQueue();
       }
-      ({ workspace, offline } = enterOrganization());
+      ({ workspace, offline } = openOrganization());
     }
-    if (now.isOnline && !before.isOnline) {
-      queue.wake();
-      workspace.catchUp();
+    if (current.isOnline && !previous.isOnline) {
+      queue.flush();
+      workspace.refetchAll();
     }
-    if (now.serverUrl !== before.serverUrl) {
-      stopNetwork();
-      stopNetwork = watchNetwork();
+    if (current.serverUrl !== previous.serverUrl) {
+      unsubscribeFromNetwork();
+      unsubscribeFromNetwork = subscribeToNetwork();
     }
-    publish();
+    publishScope();
   }
 
-  const stopSession = session.state.subscribe(follow);
-  const stopTabs = session.followOtherTabs();
-  let stopNetwork = watchNetwork();
-  publish();
+  const unsubscribeFromSession = session.state.subscribe(handleSessionChange);
+  const unsubscribeFromTabs = session.subscribeToOtherTabs();
+  let unsubscribeFromNetwork = subscribeToNetwork();
+  publishScope();
+  void resumePendingWipes(device);
   void session.restore().then(session.actions.refresh);
 
-  return () => {
-    [stopSession, stopTabs, stopNetwork, queue.stop, workspace.close].forEach((stop) => stop());
+  return {
+    resume() {
+      // The keychain may have been locked when the system started the app in the background.
+      if (!session.state.getState().token) void session.restore();
+      queue.flush();
+    },
+    stop() {
+      unsubscribeFromSession();
+      unsubscribeFromTabs();
+      unsubscribeFromNetwork();
+      queue.stop();
+      workspace.close();
+    },
   };
 }

@@ -3,110 +3,112 @@ import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/client';
 import { ReadCache } from '../api/read-cache';
 import type { Device } from '../device';
-import { openCopyStore } from '../offline/copy-store';
-import { createAheadRunner, type FetchAhead } from '../offline/fetch-ahead';
-import { noteGrants } from '../realtime/grants';
-import { keepLive } from '../realtime/live';
-import type { Live, Moments } from '../realtime/use-live';
+import { openDiskCache } from '../offline/disk-cache';
+import { createPrefetchScheduler, type Prefetcher } from '../offline/prefetch';
+import { updateGrants } from '../realtime/grants';
+import { subscribeToServerEvents } from '../realtime/subscriptions';
+import type { EventCounts, Realtime } from '../realtime/use-realtime';
 import type { Session } from '../session/session';
 
 interface WorkspaceOptions {
   device: Device;
   session: Session;
   client: QueryClient;
-  plans: readonly FetchAhead[];
-  folder: string;
+  prefetchers: readonly Prefetcher[];
+  dataDirectory: string;
   onConnect(): void;
 }
 
-/** What one person has open in one organization. */
-export interface Workspace extends Live {
+/** The API client, cache and socket of one session in one organization. */
+export interface Workspace extends Realtime {
   api: Api;
   cache: ReadCache;
-  /** Fetches everything again, after a time in which events may have been missed. */
-  catchUp(): void;
+  /** Refetches everything, after a period in which events may have been missed. */
+  refetchAll(): void;
   close(): void;
 }
 
 export function openWorkspace(options: WorkspaceOptions): Workspace {
-  const { device, session, client, plans, folder } = options;
+  const { device, session, client, prefetchers, dataDirectory } = options;
   const { serverUrl, token, me } = session.state.getState();
-  const api = session.api();
-  const scope = device.newId();
-  const moments = createStore<Moments>(() => ({ connects: 0, accessChecks: 0 }));
-  const mark = (name: keyof Moments): void =>
-    moments.setState((now) => ({ [name]: now[name] + 1 }));
+  const api = session.getApi();
+  const scopeId = device.newId();
+  const eventCounts = createStore<EventCounts>(() => ({ connect: 0, accessCheck: 0 }));
+  const emitEvent = (name: keyof EventCounts): void =>
+    eventCounts.setState((counts) => ({ [name]: counts[name] + 1 }));
 
   if (!token || !me?.orgId) {
-    const cache = new ReadCache({ client, api, scope, onStale: session.actions.refresh });
-    const catchUp = (): void => void cache.invalidate();
-    return { api, cache, socket: undefined, moments, catchUp, close: () => cache.close() };
+    const cache = new ReadCache({ client, api, scopeId, onInvalidate: session.actions.refresh });
+    const refetchAll = (): void => void cache.invalidate();
+    return { api, cache, socket: undefined, eventCounts, refetchAll, close: () => cache.close() };
   }
 
-  const copies = openCopyStore(device.cache, folder);
   const cache: ReadCache = new ReadCache({
     client,
     api,
-    scope,
-    copies,
-    async onStale(isStale) {
-      ahead.request();
+    scopeId,
+    diskCache: openDiskCache(device.cache, dataDirectory),
+    async onInvalidate(isStale) {
+      prefetchScheduler.requestRun();
       if (isStale('user') || isStale('organization')) await session.actions.refresh();
     },
-    onGone() {
+    onInaccessible() {
       void cache.invalidate(['portal']);
-      mark('accessChecks');
+      emitEvent('accessCheck');
     },
   });
-  const ahead = createAheadRunner(cache, plans, () => session.state.getState().me);
+  const prefetchScheduler = createPrefetchScheduler(
+    cache,
+    prefetchers,
+    () => session.state.getState().me,
+  );
   const socket = device.openSocket(serverUrl, { token, organizationId: me.orgId });
 
-  function catchUp(): void {
+  function refetchAll(): void {
     void cache.invalidate();
-    ahead.request(true);
+    prefetchScheduler.requestRun({ isUrgent: true });
   }
 
-  // The app cannot tell which copies the lost access covered, so all go and are fetched again.
-  function purge(): void {
+  // The app cannot tell which cached responses the lost access covered, so it evicts them all.
+  function purgeCache(): void {
     void cache.purge();
-    void device.files.remove(`${folder}/cache`);
-    ahead.request(true);
-    mark('accessChecks');
+    void device.files.remove(`${dataDirectory}/cache`);
+    prefetchScheduler.requestRun({ isUrgent: true });
+    emitEvent('accessCheck');
   }
 
-  const stopLive = keepLive({
+  const unsubscribe = subscribeToServerEvents({
     socket,
     client,
     cache,
-    onPortals(portals) {
-      if (noteGrants(device.store, folder, portals)) purge();
+    onPortalsFetched(portals) {
+      if (updateGrants(device.store, dataDirectory, portals).hasLostAccess) purgeCache();
     },
-    onShutOut: () => void session.actions.refresh(),
+    onPortalsInaccessible: () => void session.actions.refresh(),
     onJoined() {
       options.onConnect();
-      catchUp();
-      mark('connects');
-      mark('accessChecks');
+      refetchAll();
+      emitEvent('connect');
+      emitEvent('accessCheck');
     },
     onAccessChanged() {
-      purge();
-      catchUp();
+      purgeCache();
+      refetchAll();
     },
     onSessionEnded: () => session.expire(token),
   });
-  ahead.request();
+  prefetchScheduler.requestRun();
 
   return {
     api,
     cache,
     socket,
-    moments,
-    catchUp,
+    eventCounts,
+    refetchAll,
     close() {
-      stopLive();
+      unsubscribe();
       socket.close();
-      ahead.stop();
-      copies.close();
+      prefetchScheduler.stop();
       cache.close();
     },
   };

@@ -1,18 +1,25 @@
 import type { Portal } from '@toeboard/contracts';
 import { parseJson } from '../api/api-error';
 import type { KeyValueStore } from '../device/storage';
+import { trySetValue } from '../session/storage';
 
 /**
- * Notes what the portal list grants, and tells whether the last note held more. That is how a
- * device learns of access that it lost while it was away.
+ * Stores the grants that `portals` implies, and reports whether a previously stored grant is
+ * missing. This detects access that was lost while the socket was disconnected.
  */
-export function noteGrants(store: KeyValueStore, folder: string, portals: Portal[]): boolean {
-  const key = `${folder}/grants`;
-  const grants = portals.flatMap(({ id, role, subcontractorId, modules }) =>
-    modules.map((module) => [id, role, subcontractorId, module].join()),
-  );
-  const noted = store.get(key);
-  if (noted === JSON.stringify(grants)) return false;
-  store.set(key, JSON.stringify(grants));
-  return (parseJson<string[]>(noted) ?? []).some((grant) => !grants.includes(grant));
+export function updateGrants(
+  store: KeyValueStore,
+  dataDirectory: string,
+  portals: Portal[],
+): { hasLostAccess: boolean } {
+  const key = `${dataDirectory}/grants`;
+  const grants = portals.flatMap(({ id, role, subcontractorId, modules }) => [
+    [id, role, subcontractorId].join(),
+    ...modules.map((module) => [id, module].join()),
+  ]);
+  const previousGrants = parseJson<string[]>(store.get(key)) ?? [];
+  const json = JSON.stringify(grants);
+  if (json === store.get(key)) return { hasLostAccess: false };
+  trySetValue(store, key, json);
+  return { hasLostAccess: previousGrants.some((grant) => !grants.includes(grant)) };
 }

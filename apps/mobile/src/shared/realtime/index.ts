@@ -1,1 +1,1 @@
-export { useOnAccessCheck, useOnConnect, useSocketEvent } from './use-live';
+export { useOnAccessCheck, useOnConnect, useSocketEvent } from './use-realtime';

@@ -3,62 +3,73 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseJson } from '../api/api-error';
 import { createApi, type Api } from '../api/client';
 import type { Device } from '../device/device';
-import { FORMAT, copiesIn, homeOf, wipe } from './places';
+import {
+  STORAGE_VERSION,
+  ensureUserDirectory,
+  getDataDirectory,
+  trySetValue,
+  unlinkUserDirectory,
+  wipeDirectory,
+} from './storage';
 
 const TOKEN_KEY = 'session-token';
-const SERVER_KEY = `${FORMAT}/server`;
-const ME_KEY = `${FORMAT}/me`;
+const SERVER_KEY = `${STORAGE_VERSION}/server`;
+const ME_KEY = `${STORAGE_VERSION}/me`;
+
+const SIGNED_OUT = { token: null, me: null, userDirectory: `${STORAGE_VERSION}/anonymous` };
 
 export interface SessionState {
   isLoading: boolean;
   serverUrl: string;
   token: string | null;
   me: Me | null;
+  /** Key prefix and file directory of the user's queue, drafts and cache. */
+  userDirectory: string;
   isOnline: boolean;
-  /** The server ended the last session; the person did not sign out. */
+  /** True when the server ended the last session, as opposed to the user signing out. */
   hasExpired: boolean;
 }
 
 export interface SessionActions {
-  /** Only while signed out: a token is never sent to a server that did not issue it. */
+  /** Throws while signed in: a token is never sent to a server that did not issue it. */
   setServerUrl(serverUrl: string): void;
-  /** Rejects when the server cannot be reached. The same token can then be tried again. */
+  /** Rejects when the server is unreachable. The same `token` can then be retried. */
   signIn(token: string, serverUrl?: string): Promise<void>;
-  /** Wipes the person's cache, queue, drafts and files. It works offline. */
+  /** Wipes the user's cache, queue, drafts and files with no warning. Screens use `useSignOut`. */
   signOut(): Promise<void>;
   switchOrganization(orgId: string): void;
-  /** Fetches `/me` again, and keeps the last one if that fails. */
+  /** Refetches `/me`, and keeps the previous value on failure. */
   refresh(): Promise<void>;
 }
 
 export interface Session {
   state: StoreApi<SessionState>;
   actions: SessionActions;
-  /** Calls as whoever is signed in at this moment. */
-  api(): Api;
+  /** Returns a client bound to the current token and organization. */
+  getApi(): Api;
+  /** Loads the stored session without sending a request. */
   restore(): Promise<void>;
-  /** Follows sign-ins and sign-outs in other tabs, until the returned function is called. */
-  followOtherTabs(): () => void;
-  /** Ends the session that has this token, and keeps the person's unsent work. */
+  /** Applies sign-ins and sign-outs of other browser tabs. Returns the unsubscribe function. */
+  subscribeToOtherTabs(): () => void;
+  /** Ends the session if `token` is current. Wipes server data and keeps the queue and drafts. */
   expire(token: string | null): void;
 }
 
 export function createSession(device: Device): Session {
   const { store, secrets } = device;
-  const savedServerUrl = (): string => store.get(SERVER_KEY) ?? device.defaultServerUrl;
+  const loadServerUrl = (): string => store.get(SERVER_KEY) ?? device.defaultServerUrl;
   const state = createStore<SessionState>(() => ({
+    ...SIGNED_OUT,
     isLoading: true,
-    serverUrl: savedServerUrl(),
-    token: null,
-    me: null,
+    serverUrl: loadServerUrl(),
     isOnline: true,
     hasExpired: false,
   }));
-  // Answers can overtake each other, and an older one must not replace a newer.
-  let latestRefresh = 0;
-  let appliedRefresh = 0;
+  // Responses can arrive out of order, and an older one must not replace a newer one.
+  let lastRefreshSequence = 0;
+  let appliedRefreshSequence = 0;
 
-  function api(): Api {
+  function getApi(): Api {
     const { serverUrl, token, me } = state.getState();
     const onUnauthorized = (): void => expire(token);
     return createApi({ device, serverUrl, token, orgId: me?.orgId, onUnauthorized });
@@ -67,53 +78,67 @@ export function createSession(device: Device): Session {
   function setMe(me: Me): void {
     if (JSON.stringify(me) === JSON.stringify(state.getState().me)) return;
     state.setState({ me });
-    store.set(ME_KEY, JSON.stringify(me));
+    trySetValue(store, ME_KEY, JSON.stringify(me));
   }
 
   async function restore(): Promise<void> {
-    // A locked keychain is no reason to wipe anything.
+    const initialToken = state.getState().token;
+    // A locked keychain rejects. Nothing is wiped, so a later call can still restore the session.
     const token = await secrets.get(TOKEN_KEY).catch(() => null);
-    // The iOS keychain outlives a reinstall, so a token alone is not a session.
-    const me = (token && parseJson<Me>(store.get(ME_KEY))) || null;
-    if (me && token === state.getState().token) return;
-    state.setState({ isLoading: false, serverUrl: savedServerUrl(), token: me && token, me });
+    if (state.getState().token !== initialToken) return restore();
+    const me = parseJson<Me>(store.get(ME_KEY));
+    const serverUrl = loadServerUrl();
+    // The iOS keychain survives a reinstall, so a token without `me` is not a session.
+    if (!token || !me) return state.setState({ ...SIGNED_OUT, isLoading: false, serverUrl });
+    // Each browser tab keeps its own current organization.
+    if (token === initialToken) return;
+    const userDirectory = ensureUserDirectory(device, serverUrl, me.authId);
+    state.setState({ isLoading: false, serverUrl, token, me, userDirectory, hasExpired: false });
   }
 
-  async function end(placeIn: (home: string) => string, hasExpired: boolean): Promise<void> {
-    const { serverUrl, me } = state.getState();
-    if (!me) return;
-    const place = placeIn(homeOf(device, serverUrl, me.authId));
+  async function endSession(directoryToWipe: string, hasExpired: boolean): Promise<void> {
+    if (!state.getState().me) return;
     store.remove(ME_KEY);
-    state.setState({ token: null, me: null, hasExpired });
-    await Promise.all([secrets.remove(TOKEN_KEY), wipe(device, place)]);
+    state.setState({ ...SIGNED_OUT, hasExpired });
+    await Promise.all([secrets.remove(TOKEN_KEY), wipeDirectory(device, directoryToWipe)]);
   }
 
-  function expire(token: string | null): void {
-    if (token === state.getState().token) void end(copiesIn, true);
+  function expire(expiredToken: string | null): void {
+    const { token, userDirectory } = state.getState();
+    if (expiredToken === token) void endSession(getDataDirectory(userDirectory), true);
   }
 
   const actions: SessionActions = {
     setServerUrl(serverUrl) {
-      if (state.getState().token) throw new Error('Sign out before changing the server');
+      if (state.getState().token) {
+        throw new Error(`Cannot set serverUrl to ${serverUrl} while a session is active`);
+      }
       store.set(SERVER_KEY, serverUrl);
       state.setState({ serverUrl });
     },
 
     async signIn(token, serverUrl = state.getState().serverUrl) {
       const me = await createApi({ device, serverUrl, token }).get<Me>('/me');
-      await end(copiesIn, false);
+      await endSession(getDataDirectory(state.getState().userDirectory), false);
+      // A crash during sign-in must not pair this token with a previous user's stored `me`.
+      store.remove(ME_KEY);
       await secrets.set(TOKEN_KEY, token);
+      // Before ME_KEY: other tabs react to that key, and would each create a directory.
+      const userDirectory = ensureUserDirectory(device, serverUrl, me.authId);
       store.set(SERVER_KEY, serverUrl);
       store.set(ME_KEY, JSON.stringify(me));
-      state.setState({ isLoading: false, serverUrl, token, me, hasExpired: false });
+      state.setState({ isLoading: false, serverUrl, token, me, userDirectory, hasExpired: false });
     },
 
     async signOut() {
-      // With no signal the session stays in the person's list of devices, where they can revoke it.
-      api()
+      const { serverUrl, me, userDirectory } = state.getState();
+      if (!me) return;
+      // Offline, the session stays in the user's device list, where it can be revoked.
+      getApi()
         .post('/auth/sign-out')
         .catch(() => undefined);
-      await end((home) => home, false);
+      unlinkUserDirectory(store, serverUrl, me.authId);
+      await endSession(userDirectory, false);
     },
 
     switchOrganization(orgId) {
@@ -125,33 +150,33 @@ export function createSession(device: Device): Session {
     },
 
     async refresh() {
-      const { serverUrl, token, me: before } = state.getState();
-      if (!before) return;
-      const turn = ++latestRefresh;
-      const me = await api()
+      const { token, me: previousMe, userDirectory } = state.getState();
+      if (!previousMe) return;
+      const sequence = ++lastRefreshSequence;
+      const me = await getApi()
         .get<Me>('/me')
         .catch(() => null);
-      if (!me || turn < appliedRefresh) return;
-      const now = state.getState();
-      if (now.token !== token || now.me?.orgId !== before.orgId) return;
-      appliedRefresh = turn;
+      if (!me || sequence < appliedRefreshSequence) return;
+      const current = state.getState();
+      if (current.token !== token || current.me?.orgId !== previousMe.orgId) return;
+      appliedRefreshSequence = sequence;
       setMe(me);
-      const home = homeOf(device, serverUrl, me.authId);
-      const left = before.organizations.filter(
-        ({ id }) => !me.organizations.some((kept) => kept.id === id),
-      );
-      await Promise.all(left.map(({ id }) => wipe(device, copiesIn(home, id))));
+
+      const orgIds = me.organizations.map(({ id }) => id);
+      for (const { id } of previousMe.organizations) {
+        if (!orgIds.includes(id)) await wipeDirectory(device, getDataDirectory(userDirectory, id));
+      }
     },
   };
 
   return {
     state,
     actions,
-    api,
+    getApi,
     restore,
     expire,
-    followOtherTabs: () =>
-      store.onOutsideChange((key) => {
+    subscribeToOtherTabs: () =>
+      store.onExternalChange((key) => {
         if (key === ME_KEY) void restore();
       }),
   };

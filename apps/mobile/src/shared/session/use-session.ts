@@ -1,7 +1,7 @@
 import type { Me, User } from '@toeboard/contracts';
 import { createContext, useMemo } from 'react';
 import { createApi, type Api } from '../api/client';
-import { useProvided } from '../api/context';
+import { useRequiredContext } from '../api/context';
 import { useDevice } from '../device';
 import type { SessionActions, SessionState } from './session';
 
@@ -14,7 +14,7 @@ export interface CurrentSession
 
 export const SessionContext = createContext<CurrentSession | null>(null);
 
-export function statusOf({ isLoading, me }: SessionState): SessionStatus {
+export function getSessionStatus({ isLoading, me }: SessionState): SessionStatus {
   if (isLoading) return 'loading';
   if (!me) return 'signedOut';
   if (!me.hasName) return 'needsName';
@@ -22,24 +22,24 @@ export function statusOf({ isLoading, me }: SessionState): SessionStatus {
 }
 
 export function useSession(): CurrentSession {
-  return useProvided(SessionContext);
+  return useRequiredContext(SessionContext);
 }
 
-/** The person, on a screen that opens only inside an organization. */
+/** The signed-in user. Throws unless the session has an organization. */
 export function useMe(): Me & User {
   const { me } = useSession();
-  if (!me?.orgId) throw new Error('useMe needs a session in an organization');
+  if (!me?.orgId) throw new Error('useMe requires a session with a non-null me.orgId');
   return me as Me & User;
 }
 
 export function useOrganization(): Me['organizations'][number] {
   const { organizations, orgId } = useMe();
   const organization = organizations.find(({ id }) => id === orgId);
-  if (!organization) throw new Error('The current organization is missing from /me');
+  if (!organization) throw new Error(`me.organizations has no entry for orgId ${orgId}`);
   return organization;
 }
 
-/** Calls with no session, for signing in and for public links. */
+/** An API client with no token, for sign-in and public links. */
 export function usePublicApi(otherServerUrl?: string): Api {
   const device = useDevice();
   const session = useSession();

@@ -1,7 +1,7 @@
 import type { Device } from '../device';
 
 /** Named locks that hold within one running copy of the app. */
-export function createLocalLocks(): Device['exclusively'] {
+export function createLocalLocks(): Device['runExclusive'] {
   const lastInLine = new Map<string, Promise<unknown>>();
   return (name, work) => {
     const start = (): ReturnType<typeof work> => work();

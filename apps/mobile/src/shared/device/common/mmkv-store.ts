@@ -8,6 +8,6 @@ export function openMmkvStore(configuration: Configuration): KeyValueStore {
     set: (key, value) => mmkv.set(key, value),
     remove: (key) => void mmkv.remove(key),
     keys: () => mmkv.getAllKeys(),
-    onOutsideChange: () => () => undefined,
+    onExternalChange: () => () => undefined,
   };
 }

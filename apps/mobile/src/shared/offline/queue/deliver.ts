@@ -3,7 +3,7 @@ import type { Api } from '../../api/client';
 import type { LiveSocket } from '../../device/transport';
 import type { QueueEntry } from './entry';
 
-interface Means {
+interface DeliveryOptions {
   api: Api;
   /** The socket of the entry's organization, if one is open. */
   socket: LiveSocket | undefined;
@@ -11,26 +11,22 @@ interface Means {
   onProgress(fraction: number): void;
 }
 
-/** One try at sending an entry. It resolves only when the server has acknowledged it. */
-export async function deliver(entry: QueueEntry, means: Means): Promise<unknown> {
-  const { socket, signal, onProgress } = means;
+/** Makes one attempt to send `entry`. Resolves only when the server has acknowledged it. */
+export async function deliverEntry(entry: QueueEntry, options: DeliveryOptions): Promise<unknown> {
+  const { socket, signal, onProgress } = options;
   const { id, orgId, method, route, body, file, message } = entry;
-  const api = means.api.with({ orgId, signal, newId: () => id });
+  const api = options.api.withOptions({ orgId, signal, newId: () => id });
 
   if (file) {
     const { path, mimeType, fileKey, fileName } = file;
-    return api.upload(route, {
-      path,
-      mimeType,
-      fields: { ...body, fileKey, fileName },
-      onProgress,
-    });
+    const fields = { ...body, fileKey, fileName };
+    return api.upload(route, { path, mimeType, fields, onProgress });
   }
   if (message && socket?.isConnected()) {
-    // With no acknowledgement the message goes by REST, where its id makes a repeat harmless.
-    const answer = await socket.send('message:send', message).catch(() => null);
-    if (answer?.ok) return answer.data;
-    if (answer && answer.error.statusCode !== 401) throw new ApiError(answer.error);
+    // With no acknowledgement the message falls back to REST, where its id deduplicates it.
+    const reply = await socket.send('message:send', message).catch(() => null);
+    if (reply?.ok) return reply.data;
+    if (reply && reply.error.statusCode !== 401) throw new ApiError(reply.error);
   }
   return method === 'delete' ? api.delete(route) : api[method](route, body);
 }

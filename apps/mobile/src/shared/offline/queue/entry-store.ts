@@ -1,65 +1,82 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseJson } from '../../api/api-error';
 import type { KeyValueStore } from '../../device/storage';
-import type { QueueEntry } from './entry';
+import type { Lane, QueueEntry } from './entry';
 
 export interface QueueState {
   /** Oldest first. */
   entries: readonly QueueEntry[];
-  /** How far the upload under way is, from 0 to 1, by entry id. */
-  progress: Readonly<Record<string, number>>;
-  /** The last try got no answer, or the server was too busy. */
-  isStalled: boolean;
+  /** The upload in flight. `progress` is from 0 to 1. */
+  upload?: { entryId: string; progress: number };
+  /** Per lane, the last entry that failed with a retryable error. */
+  retryingEntryIds: Partial<Record<Lane, string>>;
 }
 
 export interface EntryStore {
   state: StoreApi<QueueState>;
-  /** Saves first, so that nothing is shown which a crash would lose. Throws when it cannot save. */
-  put(entry: QueueEntry): void;
+  /** Persists `entry` before publishing it, so a crash loses nothing shown. Throws if storage is full. */
+  save(entry: QueueEntry): void;
   remove(id: string): void;
-  /** Takes in what other tabs did, and returns the entries. */
-  reload(): readonly QueueEntry[];
-  followOtherTabs(): () => void;
+  /** Re-reads entry `id` from storage, where another tab may have changed or removed it. */
+  reload(id: string): QueueEntry | undefined;
+  reloadAll(): readonly QueueEntry[];
+  subscribeToOtherTabs(): () => void;
 }
 
-/** Each entry has a key of its own, so that two tabs never write over each other's work. */
-export function createEntryStore(store: KeyValueStore, place: string): EntryStore {
-  const state = createStore<QueueState>(() => ({ entries: [], progress: {}, isStalled: false }));
-  const isOurs = (key: string): boolean => key.startsWith(`${place}/`);
-  // By their stored text, so that an unchanged entry keeps its identity and redraws nothing.
-  let known = new Map<string, QueueEntry>();
+function compareEntries(a: QueueEntry, b: QueueEntry): number {
+  return a.queuedAt - b.queuedAt || (a.id < b.id ? -1 : 1);
+}
 
-  function reload(): readonly QueueEntry[] {
-    const before = known;
-    known = new Map();
-    for (const key of store.keys().filter(isOurs)) {
-      const text = store.get(key) ?? '';
-      const entry = before.get(text) ?? parseJson<QueueEntry>(text);
-      if (entry) known.set(text, entry);
+/** Stores each entry under its own key, so that two tabs never overwrite each other's entries. */
+export function createEntryStore(storage: KeyValueStore, queueDirectory: string): EntryStore {
+  const keyPrefix = `${queueDirectory}/`;
+  const state = createStore<QueueState>(() => ({ entries: [], retryingEntryIds: {} }));
+  // An entry whose JSON is unchanged keeps its object identity, and causes no re-render.
+  const loadedById = new Map<string, { json: string; entry: QueueEntry }>();
+
+  function reloadEntries(ids: Iterable<string>): void {
+    let hasChanged = false;
+    for (const id of ids) {
+      const json = storage.get(keyPrefix + id);
+      if (json === loadedById.get(id)?.json) continue;
+      const entry = parseJson<QueueEntry>(json);
+      if (json && entry) loadedById.set(id, { json, entry });
+      else loadedById.delete(id);
+      hasChanged = true;
     }
-    if (known.size !== before.size || [...known.keys()].some((text) => !before.has(text))) {
-      const entries = [...known.values()];
-      entries.sort((a, b) => a.queuedAt - b.queuedAt || (a.id < b.id ? -1 : 1));
-      state.setState({ entries });
-    }
+    if (!hasChanged) return;
+    const entries = Array.from(loadedById.values(), ({ entry }) => entry).sort(compareEntries);
+    state.setState({ entries });
+  }
+
+  function reloadAll(): readonly QueueEntry[] {
+    const storedIds = storage
+      .keys()
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
+    reloadEntries(new Set([...loadedById.keys(), ...storedIds]));
     return state.getState().entries;
   }
 
-  reload();
+  reloadAll();
   return {
     state,
-    reload,
-    put(entry) {
-      store.set(`${place}/${entry.id}`, JSON.stringify(entry));
-      reload();
+    reloadAll,
+    reload(id) {
+      reloadEntries([id]);
+      return loadedById.get(id)?.entry;
+    },
+    save(entry) {
+      storage.set(keyPrefix + entry.id, JSON.stringify(entry));
+      reloadEntries([entry.id]);
     },
     remove(id) {
-      store.remove(`${place}/${id}`);
-      reload();
+      storage.remove(keyPrefix + id);
+      reloadEntries([id]);
     },
-    followOtherTabs: () =>
-      store.onOutsideChange((key) => {
-        if (isOurs(key)) reload();
+    subscribeToOtherTabs: () =>
+      storage.onExternalChange((key) => {
+        if (key.startsWith(keyPrefix)) reloadEntries([key.slice(keyPrefix.length)]);
       }),
   };
 }

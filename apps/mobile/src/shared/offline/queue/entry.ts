@@ -1,57 +1,63 @@
 import type { ClientEvents, Resource, StoredFile } from '@toeboard/contracts';
 
-/** A write as plain data, so that it can be sent by a later run of the app. */
-export interface Write {
-  /** What the list of unsent work calls it, such as `Comment on "Check spill kits"`. */
+/** A write as plain JSON, so that a later run of the app can send it. */
+export interface WriteRequest {
+  /** Its title in the list of unsent work, such as `Comment on "Check spill kits"`. */
   label: string;
+  /** Text that the user typed, shown in that list so that it can be copied after a rejection. */
+  preview?: string;
   method: 'post' | 'put' | 'patch' | 'delete';
   route: string;
-  /** An `id` in it is the record that it creates. For an upload, these are the text fields. */
+  /** `body.id` is the id of the record that the write creates. For an upload: the text fields. */
   body?: object;
-  /** What to fetch again once the server has it. */
-  changes: readonly Resource[];
-  /** Ids of entries that must arrive first. Naming a queued record or file implies that already. */
-  after?: readonly string[];
-  /** The same write as `message:send`, used while the socket is connected. */
+  /** Resources to refetch once the server has acknowledged or rejected the write. */
+  invalidates: readonly Resource[];
+  /** Ids of entries to send first. Referencing a queued record id or file key implies this. */
+  dependsOn?: readonly string[];
+  /** The same write as a `message:send` event, used while the socket is connected. */
   message?: ClientEvents['message:send']['send'];
 }
 
-export interface QueueEntry<Input = unknown> extends Write {
-  /** Also its idempotency key. */
+export interface QueueEntry<Input = unknown> extends WriteRequest {
+  /** Also the idempotency key. */
   id: string;
   kind: string;
-  /** What a screen needs to draw it. */
+  /** The argument of `enqueue`, from which screens render the pending change. */
   input: Input;
   orgId: string;
-  /** Device milliseconds, and its place in the order. */
+  /** Device epoch milliseconds, strictly increasing. It is the sort key. */
   queuedAt: number;
-  after: readonly string[];
+  dependsOn: readonly string[];
   file?: StoredFile & { path: string };
-  /** A `sent` entry is only a receipt, laid over copies that were fetched before `sentAt`. */
-  state: 'pending' | 'refused' | 'sent';
+  /** A `sent` entry remains only to be overlaid on data fetched before `sentAt`. */
+  state: 'pending' | 'rejected' | 'sent';
+  /** Why the entry was rejected, written for users. */
   reason?: string;
   sentAt?: number;
 }
 
+/** JSON writes and file uploads are sent independently, each one at a time. */
+export type Lane = 'writes' | 'uploads';
+
 export interface QueuedWrite<Input> {
   kind: string;
-  describe(input: Input): Write;
+  buildRequest(input: Input): WriteRequest;
 }
 
-/** Declares a write that works offline. `kind` and the input are stored, so keep them stable. */
-export function queuedWrite<Input>(
+/** Defines a write that works offline. `kind` and the input are persisted, so keep them stable. */
+export function defineQueuedWrite<Input>(
   kind: string,
-  describe: (input: Input) => Write,
+  buildRequest: (input: Input) => WriteRequest,
 ): QueuedWrite<Input> {
-  return { kind, describe };
+  return { kind, buildRequest };
 }
 
-/** A file that is of no use until a later write names its key. */
-export const attachment = queuedWrite<{ label: string }>('file.attach', ({ label }) => ({
+/** Uploads a file for a later write to reference by `fileKey`. */
+export const attachmentWrite = defineQueuedWrite<{ label: string }>('file.attach', ({ label }) => ({
   label,
   method: 'post',
   route: '/files',
-  changes: [],
+  invalidates: [],
 }));
 
 export function isUnsent(entry: QueueEntry): boolean {

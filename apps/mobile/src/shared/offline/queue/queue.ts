@@ -3,9 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../../api/api-error';
 import type { DeviceFiles, PickedFile } from '../../device/files';
 import type { KeyValueStore } from '../../device/storage';
-import { attachment, type QueuedWrite, type QueueEntry } from './entry';
-import { createEntryStore, type QueueState } from './entry-store';
-import { discardedWith, neededBy } from './order';
+import { findDependencyIds, findEntriesToDiscard, findRejections } from './dependencies';
+import { attachmentWrite, type QueuedWrite, type QueueEntry } from './entry';
+import { createEntryStore, type EntryStore, type QueueState } from './entry-store';
 import { createSender, type SenderOptions } from './sender';
 
 const DEVICE_FULL = {
@@ -17,123 +17,136 @@ const DEVICE_FULL = {
 interface QueueOptions extends SenderOptions {
   device: SenderOptions['device'] & {
     store: KeyValueStore;
-    files: Pick<DeviceFiles, 'keep'>;
+    files: Pick<DeviceFiles, 'save'>;
     newId(): string;
   };
-  /** Hears of each acknowledgement and refusal, another tab's too. */
-  onAnswer?(entry: QueueEntry): void;
+  /** Called when an entry is acknowledged or rejected, in this tab or another. */
+  onSettled?(entry: QueueEntry): void;
 }
 
-/** Adds work in one organization. Each method throws an ApiError when the device cannot save. */
+/** Enqueues writes for one organization. Each method throws an ApiError if storage is full. */
 export interface QueueWriter {
-  add<Input>(write: QueuedWrite<Input>, input: Input): QueueEntry<Input>;
-  /** Posts a file to the write's route, as multipart. */
-  upload<Input>(write: QueuedWrite<Input>, input: Input, file: PickedFile): Promise<StoredFile>;
-  /** Uploads a file for a later write to name by its key. That write waits for it. */
-  attach(file: PickedFile, label?: string): Promise<StoredFile>;
-  /** An id for a new record. */
+  enqueue<Input>(write: QueuedWrite<Input>, input: Input): QueueEntry<Input>;
+  /** Posts `file` to the write's route as multipart. */
+  enqueueUpload<Input>(
+    write: QueuedWrite<Input>,
+    input: Input,
+    file: PickedFile,
+  ): Promise<StoredFile>;
+  /** Posts `file` to `/files`. A later write that contains its `fileKey` waits for the upload. */
+  enqueueAttachment(file: PickedFile, label?: string): Promise<StoredFile>;
+  /** Generates the id of a new record. */
   newId(): string;
 }
 
 export interface Queue {
   state: StoreApi<QueueState>;
-  in(orgId: string): QueueWriter;
+  createWriter(orgId: string): QueueWriter;
+  /** Resends entry `id` and any rejected entries that it depends on. */
   retry(id: string): void;
-  /** Also discards what depends on the entry, and cancels it if it is on its way. */
+  /** Removes entry `id` and its dependants, and aborts its request if one is in flight. */
   discard(id: string): void;
-  /** Tries now, without waiting out the backoff. */
-  wake(): void;
+  /** Sends pending entries now, without waiting for the backoff. */
+  flush(): void;
   stop(): void;
 }
 
-/** Opens one person's queue and starts sending. It runs in plain Node too. */
-export function openQueue(options: QueueOptions): Queue {
-  const { device, home } = options;
-  const place = `${home}/queue`;
-  const store = createEntryStore(device.store, place);
-  const senders = [createSender('writes', store, options), createSender('uploads', store, options)];
-  const wake = (): void => senders.forEach((sender) => sender.wake());
-
-  const stopFollowing = store.followOtherTabs();
-  const stopWatching = store.state.subscribe(({ entries }, before) => {
-    if (entries === before.entries) return;
-    const unchanged = new Set(before.entries);
-    for (const entry of entries) {
-      if (entry.state !== 'pending' && !unchanged.has(entry)) options.onAnswer?.(entry);
-    }
-    senders.forEach((sender) => sender.nudge());
-  });
-
-  function writerIn(orgId: string): QueueWriter {
-    function add<Input>(
-      { kind, describe }: QueuedWrite<Input>,
-      input: Input,
-      file?: QueueEntry['file'],
-    ): QueueEntry<Input> {
-      const write = describe(input);
-      const entries = store.reload();
-      const entry: QueueEntry<Input> = {
-        ...write,
-        id: device.newId(),
-        kind,
-        input,
-        orgId,
-        // Later than all before it, even if the clock was set back.
-        queuedAt: Math.max(Date.now(), (entries.at(-1)?.queuedAt ?? 0) + 1),
-        after: neededBy(write, entries),
-        file,
-        state: 'pending',
-      };
-      try {
-        store.put(entry);
-      } catch {
-        throw new ApiError(DEVICE_FULL);
-      }
-      return entry;
-    }
-
-    const upload: QueueWriter['upload'] = async (write, input, picked) => {
-      const { fileName, mimeType, sizeBytes } = picked;
-      const file = { fileKey: device.newId(), fileName, mimeType, sizeBytes };
-      const path = `${place}/${file.fileKey}`;
-      try {
-        await device.files.keep(picked, path);
-        add(write, input, { ...file, path });
-      } catch {
-        await device.files.remove(path);
-        throw new ApiError(DEVICE_FULL);
-      }
-      return file;
+function createQueueWriter(
+  device: QueueOptions['device'],
+  store: EntryStore,
+  queueDirectory: string,
+  orgId: string,
+): QueueWriter {
+  function addEntry<Input>(
+    { kind, buildRequest }: QueuedWrite<Input>,
+    input: Input,
+    file?: QueueEntry['file'],
+  ): QueueEntry<Input> {
+    const request = buildRequest(input);
+    const { entries } = store.state.getState();
+    const entry: QueueEntry<Input> = {
+      ...request,
+      id: device.newId(),
+      kind,
+      input,
+      orgId,
+      // Sorts last even if the clock was set back.
+      queuedAt: Math.max(Date.now(), (entries.at(-1)?.queuedAt ?? 0) + 1),
+      dependsOn: findDependencyIds(request, entries),
+      file,
+      state: 'pending',
     };
-
-    return {
-      add: (write, input) => add(write, input),
-      upload,
-      attach: (file, label = `Upload ${file.fileName}`) => upload(attachment, { label }, file),
-      newId: () => device.newId(),
-    };
+    try {
+      store.save(entry);
+    } catch {
+      throw new ApiError(DEVICE_FULL);
+    }
+    return entry;
   }
 
-  wake();
+  const enqueueUpload: QueueWriter['enqueueUpload'] = async (write, input, pickedFile) => {
+    const { fileName, mimeType, sizeBytes } = pickedFile;
+    const file = { fileKey: device.newId(), fileName, mimeType, sizeBytes };
+    const path = `${queueDirectory}/${file.fileKey}`;
+    try {
+      await device.files.save(pickedFile, path);
+      addEntry(write, input, { ...file, path });
+    } catch {
+      await device.files.remove(path);
+      throw new ApiError(DEVICE_FULL);
+    }
+    return file;
+  };
+
+  return {
+    enqueue: (write, input) => addEntry(write, input),
+    enqueueUpload,
+    enqueueAttachment: (file, label = `Upload ${file.fileName}`) =>
+      enqueueUpload(attachmentWrite, { label }, file),
+    newId: () => device.newId(),
+  };
+}
+
+/** Opens one user's queue and starts sending. It imports no React Native, so it runs in Node too. */
+export function openQueue(options: QueueOptions): Queue {
+  const { device, userDirectory } = options;
+  const queueDirectory = `${userDirectory}/queue`;
+  const store = createEntryStore(device.store, queueDirectory);
+  const senders = [createSender('writes', store, options), createSender('uploads', store, options)];
+  const flush = (): void => senders.forEach((sender) => sender.flush());
+
+  const unsubscribeFromTabs = store.subscribeToOtherTabs();
+  const unsubscribeFromState = store.state.subscribe(({ entries }, previous) => {
+    if (entries === previous.entries) return;
+    const previousEntries = new Set(previous.entries);
+    for (const entry of entries) {
+      if (entry.state !== 'pending' && !previousEntries.has(entry)) options.onSettled?.(entry);
+    }
+    senders.forEach((sender) => sender.handleEntriesChange());
+  });
+
+  flush();
   return {
     state: store.state,
-    in: writerIn,
-    wake,
+    createWriter: (orgId) => createQueueWriter(device, store, queueDirectory, orgId),
+    flush,
     retry(id) {
-      const entry = store.reload().find((stored) => stored.id === id);
-      if (entry?.state === 'refused') store.put({ ...entry, state: 'pending', reason: undefined });
-      wake();
+      for (const entry of findRejections(id, store.reloadAll())) {
+        store.save({ ...entry, state: 'pending', reason: undefined });
+      }
+      flush();
     },
     discard(id) {
-      // Dependants go first, or they would be free to leave for a moment.
-      for (const entry of discardedWith(id, store.reload())) {
+      // Dependants are removed first, or they would be sendable for a moment.
+      for (const entry of findEntriesToDiscard(id, store.reloadAll())) {
         store.remove(entry.id);
         if (entry.file) void device.files.remove(entry.file.path);
       }
+      flush();
     },
     stop() {
-      stopFollowing();
-      stopWatching();
+      unsubscribeFromTabs();
+      unsubscribeFromState();
       senders.forEach((sender) => sender.stop());
     },
   };

@@ -2,142 +2,152 @@ import { ApiError } from '../../api/api-error';
 import type { Api } from '../../api/client';
 import type { DeviceFiles } from '../../device/files';
 import type { LiveSocket } from '../../device/transport';
-import { deliver } from './deliver';
-import type { QueueEntry } from './entry';
+import { deliverEntry } from './deliver';
+import { findNextEntry } from './dependencies';
+import type { Lane, QueueEntry } from './entry';
 import type { EntryStore } from './entry-store';
-import { nextIn, type Lane } from './order';
 
-const RECEIPTS_KEPT = 100;
-const FILE_LOST = 'The file is no longer on this device.';
+const MAX_SENT_ENTRIES = 100;
+const FILE_MISSING_REASON = 'The file is no longer on this device.';
 
-/** From about a second up to half a minute, spread so that a crew's phones do not retry as one. */
-function defaultBackoffMs(failures: number): number {
-  return Math.min(30_000, 500 * 2 ** failures) * (0.5 + Math.random() / 2);
+/** Exponential, from about 1 s up to 30 s. Jitter keeps a crew's phones from retrying together. */
+function getDefaultBackoffMs(failureCount: number): number {
+  return Math.min(30_000, 500 * 2 ** failureCount) * (0.5 + Math.random() / 2);
 }
 
 export interface SenderOptions {
   device: {
-    files: Pick<DeviceFiles, 'uriOf' | 'remove'>;
-    exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+    files: Pick<DeviceFiles, 'getUri' | 'remove'>;
+    runExclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
   };
-  /** The place of one person on one server. */
-  home: string;
+  /** Key prefix and file directory of one user on one server. */
+  userDirectory: string;
   api: Api;
-  socketIn?(orgId: string): LiveSocket | undefined;
-  backoffMs?(failures: number): number;
+  getSocket?(orgId: string): LiveSocket | undefined;
+  getBackoffMs?(failureCount: number): number;
 }
 
 export interface Sender {
-  /** Sends what is ready, unless it is waiting out a failure. */
-  nudge(): void;
-  /** Sends what is ready now. */
-  wake(): void;
+  /** Aborts the request of a discarded entry, and starts sending unless a backoff is running. */
+  handleEntriesChange(): void;
+  /** Cancels the backoff and starts sending. */
+  flush(): void;
   stop(): void;
 }
 
-/** Sends one lane's entries, one at a time. */
+/** Sends the entries of `lane`, one at a time, under a lock that all tabs share. */
 export function createSender(lane: Lane, store: EntryStore, options: SenderOptions): Sender {
-  const { device, home, api, socketIn, backoffMs = defaultBackoffMs } = options;
-  let phase: 'idle' | 'sending' | 'resting' | 'stopped' = 'idle';
-  let failures = 0;
-  let rest: ReturnType<typeof setTimeout> | undefined;
-  let underWay: { id: string; controller: AbortController } | undefined;
+  const { device, userDirectory, api, getSocket, getBackoffMs = getDefaultBackoffMs } = options;
+  let phase: 'idle' | 'sending' | 'backoff' | 'stopped' = 'idle';
+  let failureCount = 0;
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  let inFlight: { entryId: string; controller: AbortController } | undefined;
   const isStopped = (): boolean => phase === 'stopped';
+  const getEntries = (): readonly QueueEntry[] => store.state.getState().entries;
 
-  function settle(id: string, outcome: Partial<QueueEntry>): void {
-    // It may have been discarded, or wiped by a sign-out, while it was on its way.
-    const entry = store.reload().find((stored) => stored.id === id);
-    if (entry) store.put({ ...entry, ...outcome });
+  function recordOutcome(id: string, outcome: Partial<QueueEntry>): void {
+    // During the request, the entry may have been discarded, wiped, or sent by another tab.
+    const entry = store.reload(id);
+    if (entry && entry.state !== 'sent') store.save({ ...entry, ...outcome });
   }
 
-  async function acknowledge({ id, file }: QueueEntry): Promise<void> {
+  async function markSent({ id, file }: QueueEntry): Promise<void> {
     try {
-      settle(id, { state: 'sent', sentAt: Date.now(), body: undefined, message: undefined });
+      recordOutcome(id, { state: 'sent', sentAt: Date.now(), body: undefined, message: undefined });
     } catch {
-      // A full store has no room for the receipt, and draining is what frees it.
+      // Storage is full, and removing acknowledged entries is what frees it.
       store.remove(id);
     }
-    const receipts = store.state.getState().entries.filter(({ state }) => state === 'sent');
-    receipts.sort((a, b) => (b.sentAt ?? 0) - (a.sentAt ?? 0));
-    for (const old of receipts.slice(RECEIPTS_KEPT)) store.remove(old.id);
+    const sentEntries = getEntries().filter(({ state }) => state === 'sent');
+    sentEntries.sort((a, b) => (a.sentAt ?? 0) - (b.sentAt ?? 0));
+    for (const entry of sentEntries.slice(0, -MAX_SENT_ENTRIES)) store.remove(entry.id);
     if (file) await device.files.remove(file.path);
   }
 
-  async function send(entry: QueueEntry): Promise<void> {
-    const { id, orgId, file } = entry;
+  /** Rethrows `error` if the entry should be retried. */
+  async function handleFailure({ id, file }: QueueEntry, error: unknown): Promise<void> {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.statusCode === 401) return stop();
+    if (file && !(await device.files.getUri(file.path))) {
+      return recordOutcome(id, { state: 'rejected', reason: FILE_MISSING_REASON });
+    }
+    if (!error.isRetryable) {
+      const reason = error.details[0]?.message ?? error.message;
+      return recordOutcome(id, { state: 'rejected', reason });
+    }
+    store.state.setState(({ retryingEntryIds }) => ({
+      retryingEntryIds: { ...retryingEntryIds, [lane]: id },
+    }));
+    throw error;
+  }
+
+  async function sendEntry(entry: QueueEntry): Promise<void> {
     const controller = new AbortController();
-    underWay = { id, controller };
+    inFlight = { entryId: entry.id, controller };
     try {
-      await deliver(entry, {
+      await deliverEntry(entry, {
         api,
-        socket: socketIn?.(orgId),
+        socket: getSocket?.(entry.orgId),
         signal: controller.signal,
-        onProgress: (fraction) => store.state.setState({ progress: { [id]: fraction } }),
+        onProgress: (progress) => store.state.setState({ upload: { entryId: entry.id, progress } }),
       });
+      await markSent(entry);
     } catch (error) {
-      if (controller.signal.aborted) return;
-      if (!(error instanceof ApiError)) throw error;
-      if (error.statusCode === 401) return stop();
-      const isLost = file && !(await device.files.uriOf(file.path));
-      if (error.isPassing && !isLost) throw error;
-      const reason = isLost ? FILE_LOST : (error.details[0]?.message ?? error.message);
-      return settle(id, { state: 'refused', reason });
+      if (!controller.signal.aborted) await handleFailure(entry, error);
     } finally {
-      underWay = undefined;
-      if (file) store.state.setState({ progress: {} });
+      inFlight = undefined;
+      if (entry.file) store.state.setState({ upload: undefined });
     }
-    await acknowledge(entry);
   }
 
-  async function drain(): Promise<void> {
+  async function drainLane(): Promise<void> {
+    // The tab that held the lock before may have sent entries whose storage events are still due.
+    store.reloadAll();
     while (!isStopped()) {
-      const entry = nextIn(lane, store.reload());
+      const entry = findNextEntry(lane, getEntries());
       if (!entry) return;
-      await send(entry);
-      failures = 0;
-      store.state.setState({ isStalled: false });
+      await sendEntry(entry);
+      failureCount = 0;
     }
   }
 
-  async function run(): Promise<void> {
+  async function startSending(): Promise<void> {
+    if (phase !== 'idle' || !findNextEntry(lane, getEntries())) return;
     phase = 'sending';
     try {
-      await device.exclusively(`${home}/${lane}`, drain);
+      await device.runExclusive(`${userDirectory}/${lane}`, drainLane);
       if (isStopped()) return;
       phase = 'idle';
-      nudge();
+      // An entry may have been added while the lock was being released.
+      void startSending();
     } catch {
       if (isStopped()) return;
-      phase = 'resting';
-      rest = setTimeout(resume, backoffMs(++failures));
-      store.state.setState({ isStalled: true });
+      phase = 'backoff';
+      backoffTimer = setTimeout(endBackoff, getBackoffMs(++failureCount));
     }
   }
 
-  function nudge(): void {
-    const { entries } = store.state.getState();
-    if (!entries.some(({ id }) => id === underWay?.id)) underWay?.controller.abort();
-    if (phase === 'idle' && nextIn(lane, entries)) void run();
-  }
-
-  function resume(): void {
-    clearTimeout(rest);
-    if (phase === 'resting') phase = 'idle';
-    nudge();
+  function endBackoff(): void {
+    clearTimeout(backoffTimer);
+    if (phase === 'backoff') phase = 'idle';
+    void startSending();
   }
 
   function stop(): void {
     phase = 'stopped';
-    clearTimeout(rest);
-    underWay?.controller.abort();
+    clearTimeout(backoffTimer);
+    inFlight?.controller.abort();
   }
 
   return {
-    nudge,
-    stop,
-    wake() {
-      failures = 0;
-      resume();
+    handleEntriesChange() {
+      if (!getEntries().some(({ id }) => id === inFlight?.entryId)) inFlight?.controller.abort();
+      void startSending();
     },
+    flush() {
+      failureCount = 0;
+      endBackoff();
+    },
+    stop,
   };
 }

@@ -7,7 +7,7 @@ import type { QueryLike } from './query';
 import { Skeleton } from './Skeleton';
 
 export function isGone(error: unknown): boolean {
-  return error instanceof ApiError && error.isGone;
+  return error instanceof ApiError && error.isInaccessible;
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {

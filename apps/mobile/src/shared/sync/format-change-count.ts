@@ -1,0 +1,3 @@
+export function formatChangeCount(count: number): string {
+  return count === 1 ? '1 change' : `${count} changes`;
+}

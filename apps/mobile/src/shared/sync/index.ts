@@ -1,0 +1,4 @@
+export { formatChangeCount } from './format-change-count';
+export { SyncBadge, SyncStatus } from './SyncStatus';
+export { useSignOut } from './useSignOut';
+export { useUnsentChanges } from './useUnsentChanges';

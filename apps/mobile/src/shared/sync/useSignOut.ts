@@ -1,0 +1,25 @@
+import { useSession } from '../session';
+import { useConfirm } from '../ui';
+import { formatChangeCount } from './format-change-count';
+import { useUnsentChanges } from './useUnsentChanges';
+
+/** Returns a function that signs out, after a confirmation if that would delete unsent work. */
+export function useSignOut(): () => Promise<void> {
+  const { signOut } = useSession();
+  const { totalCount } = useUnsentChanges();
+  const confirm = useConfirm();
+
+  return async () => {
+    if (totalCount > 0) {
+      const isConfirmed = await confirm({
+        title: 'Sign out and lose unsent work?',
+        message: `You have ${formatChangeCount(totalCount)} not yet sent. Signing out deletes unsent work from this device for good.`,
+        confirmLabel: 'Discard and sign out',
+        cancelLabel: 'Stay signed in',
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await signOut();
+  };
+}
