@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useIsRetrying } from '../../../shared/offline';
+import { useSession } from '../../../shared/session';
+import { formatChangeCount, useUnsentChanges } from '../../../shared/sync';
+import { makeStyles, useIsWide, useTheme, type Tone } from '../../../shared/theme';
+import { Icon, Sheet, Tappable, Text, useDialog, type IconName } from '../../../shared/ui';
+import { UnsentList } from './UnsentList';
+
+interface BannerRowProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  pendingCount?: number;
+}
+
+function useOpenUnsentWork(): () => void {
+  const { status } = useSession();
+  const navigation = useAppNavigation();
+  const openDialog = useDialog();
+  if (status === 'ready') return () => navigation.navigate('UnsentWork');
+  // A user removed from their only organization has no navigation stack.
+  return () =>
+    void openDialog((sheet) => (
+      <Sheet {...sheet} tall title="Unsent work">
+        <UnsentList />
+      </Sheet>
+    ));
+}
+
+function BannerRow({ tone, icon, message, pendingCount = 0 }: BannerRowProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const openUnsentWork = useOpenUnsentWork();
+  return (
+    <Tappable
+      aria-label={pendingCount > 0 ? `${message}, ${pendingCount} waiting` : message}
+      accessibilityHint="Opens your unsent work"
+      onPress={openUnsentWork}
+      style={[styles.row, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="label" color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {pendingCount > 0 && (
+        <Text variant="mono" color={tone}>
+          {pendingCount}
+        </Text>
+      )}
+      <Icon name="chevron-right" size={16} color={tone} />
+    </Tappable>
+  );
+}
+
+export function SyncBanner(): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { me, isOnline } = useSession();
+  const { failed, pending } = useUnsentChanges();
+  const isRetrying = useIsRetrying();
+  const isDelayed = !isOnline || isRetrying;
+  if (!me || (!isDelayed && failed.length === 0)) return null;
+
+  return (
+    <View aria-live="polite" style={[styles.banner, isWide && styles.wideBanner]}>
+      {isDelayed && (
+        <BannerRow
+          tone="warning"
+          icon={isOnline ? 'refresh-cw' : 'wifi-off'}
+          message={isOnline ? 'Still trying to send your changes' : 'Offline – changes will sync'}
+          pendingCount={pending.length}
+        />
+      )}
+      {failed.length > 0 && (
+        <BannerRow
+          tone="danger"
+          icon="alert-circle"
+          message={`${formatChangeCount(failed.length)} couldn't be sent`}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size, space }) => ({
+  banner: { marginBottom: space.sm },
+  wideBanner: { marginHorizontal: space.lg, borderRadius: radius.md, overflow: 'hidden' },
+  row: {
+    minHeight: size.tap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  message: { flex: 1 },
+}));
