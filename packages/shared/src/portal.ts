@@ -1,4 +1,4 @@
-import type { PortalModule, PortalType } from '@toeboard/contracts';
+import type { FieldKind, PortalModule, PortalType } from '@toeboard/contracts';
 
 export const PORTAL_TYPE_LABELS: Record<PortalType, string> = {
   client_project: 'Client/Project',
@@ -14,4 +14,12 @@ export const MODULE_LABELS: Record<PortalModule, string> = {
   tasks: 'Tasks',
   chat: 'Chat',
   inspections: 'Inspections',
+};
+
+export const FIELD_KIND_LABELS: Record<FieldKind, string> = {
+  text: 'Text',
+  number: 'Number',
+  date: 'Date',
+  choice: 'Choice',
+  'yes-no': 'Yes/No',
 };

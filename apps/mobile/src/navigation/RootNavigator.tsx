@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useSession } from '../shared/session';
 import { useTheme } from '../shared/theme';
+import { CrashBoundary, EmptyState, Screen } from '../shared/ui';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
 import { Scene } from './Scene';
@@ -11,14 +12,27 @@ import { Shell } from './Shell';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 
+function AdminOnlyScreen(): ReactNode {
+  return (
+    <Screen scroll title="Admins only">
+      <EmptyState
+        icon="lock"
+        title="Only an admin can open this"
+        message="Ask an admin of your organization to make the change."
+      />
+    </Screen>
+  );
+}
+
 function RootScene({ name, children }: { name: keyof RootRoutes; children: ReactNode }): ReactNode {
   const screen = useScreens().get(name);
-  const isReady = useSession().status === 'ready';
-  // A public screen can lie on top of others, which must wait for a session.
+  const { status, me } = useSession();
+  const isReady = status === 'ready';
+  // Private screens below a public one stay unmounted until there is a session.
   if (!isReady && !screen?.isPublic) return null;
   return (
     <Scene hasBack={isReady && name !== 'Tabs'} withTabBar={screen?.withTabBar}>
-      {children}
+      {screen?.isAdminOnly && me?.orgRole !== 'admin' ? <AdminOnlyScreen /> : children}
     </Scene>
   );
 }
@@ -45,7 +59,11 @@ export function RootNavigator(): ReactNode {
     >
       <Root.Navigator
         screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
+        layout={({ state, children }) => (
+          <CrashBoundary fullScreen>
+            <Shell state={state}>{children}</Shell>
+          </CrashBoundary>
+        )}
         screenLayout={({ route, children }) => <RootScene name={route.name}>{children}</RootScene>}
       >
         {[...screens].map(([name, { component }]) => (

@@ -1,22 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useIsWide } from '../shared/theme';
-import { EmptyState, FrameContext, Screen, type Frame } from '../shared/ui';
-
-function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
-  return (
-    <Screen scroll title="Something went wrong">
-      <EmptyState
-        icon="alert-triangle"
-        tone="danger"
-        title="This screen stopped working"
-        message="Changes that are waiting to be sent are safe. Try again, or go to another screen."
-        action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
-      />
-    </Screen>
-  );
-}
+import { CrashBoundary, FrameContext, type Frame } from '../shared/ui';
 
 interface SceneProps {
   hasBack?: boolean;
@@ -24,7 +9,7 @@ interface SceneProps {
   children: ReactNode;
 }
 
-/** Wraps each screen: tells it about its surroundings, and keeps a crash from spreading. */
+/** Wraps each screen in its FrameContext and an error boundary. */
 export function Scene({ hasBack, withTabBar = false, children }: SceneProps): ReactNode {
   const navigation = useNavigation();
   const hasTabBar = !useIsWide() && withTabBar;
@@ -38,7 +23,7 @@ export function Scene({ hasBack, withTabBar = false, children }: SceneProps): Re
   );
   return (
     <FrameContext value={frame}>
-      <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+      <CrashBoundary fullScreen>{children}</CrashBoundary>
     </FrameContext>
   );
 }

@@ -1,5 +1,5 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Slot } from '../shared/feature';
 import { useSession } from '../shared/session';
@@ -17,7 +17,7 @@ interface ShellProps {
   children: ReactNode;
 }
 
-/** What surrounds the stack: the steps before work can start, the tab bar, and the overlays. */
+/** The root stack's layout: onboarding steps, the tab bar or sidebar, and overlays. */
 export function Shell({ state, children }: ShellProps): ReactNode {
   const { status, me } = useSession();
   const navigation = useAppNavigation();
@@ -36,11 +36,12 @@ export function Shell({ state, children }: ShellProps): ReactNode {
   };
 
   return (
-    <>
-      <Stack key={me?.orgId} fill row gap="none" align="stretch">
+    // The key resets screen state and closes dialogs when the organization changes.
+    <Fragment key={me?.orgId}>
+      <Stack fill row gap="none" align="stretch">
         {isInApp && isWide && <Sidebar {...bar} />}
         <Stack fill gap="none">
-          {/* A step covers the stack and leaves its state alone, so a link opens after sign-in. */}
+          {/* Onboarding preserves the navigation state, so a deep link opens after sign-in. */}
           {isReady || screen?.isPublic ? children : <Slot name={status} props={{}} />}
           {isInApp && !isWide && screen?.withTabBar && <BottomBar {...bar} />}
           <ErrorBoundary fallback={null}>
@@ -49,6 +50,6 @@ export function Shell({ state, children }: ShellProps): ReactNode {
         </Stack>
       </Stack>
       <OverlayOutlet />
-    </>
+    </Fragment>
   );
 }

@@ -7,6 +7,7 @@ interface ScreenEntry {
   component: ComponentType;
   withTabBar?: boolean;
   isPublic?: boolean;
+  isAdminOnly?: boolean;
 }
 
 /** Every screen of the root stack, by name. Each feature has already typed its own. */

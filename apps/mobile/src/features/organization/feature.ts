@@ -1,3 +1,19 @@
 import type { Feature } from '../../shared/feature';
+import { OrganizationAdminRows, OrganizationRow } from './components/OrganizationRows';
+import { FirstOrganizationScreen } from './screens/FirstOrganizationScreen';
+import { NewOrganizationScreen } from './screens/NewOrganizationScreen';
+import { OrganizationSettingsScreen } from './screens/OrganizationSettingsScreen';
+import { PeopleScreen } from './screens/PeopleScreen';
 
-export const organizationFeature: Feature = {};
+export const organizationFeature: Feature = {
+  screens: {
+    NewOrganization: { component: NewOrganizationScreen },
+    OrganizationSettings: { component: OrganizationSettingsScreen, isAdminOnly: true },
+    OrganizationPeople: { component: PeopleScreen, withTabBar: true, isAdminOnly: true },
+  },
+  slots: {
+    needsOrganization: FirstOrganizationScreen,
+    profileRows: OrganizationRow,
+    adminRows: OrganizationAdminRows,
+  },
+};

@@ -1,3 +1,19 @@
 import type { Feature } from '../../shared/feature';
+import { ArchivedPortalsRow, ArchivedPortalsScreen } from './screens/ArchivedPortalsScreen';
+import { MembersScreen } from './screens/MembersScreen';
+import { PortalBuilderScreen } from './screens/PortalBuilderScreen';
+import { PortalHomeScreen } from './screens/PortalHomeScreen';
+import { PortalListScreen } from './screens/PortalListScreen';
+import { listMembers } from './services/portal-reads';
 
-export const portalFeature: Feature = {};
+export const portalFeature: Feature = {
+  screens: {
+    PortalHome: { component: PortalHomeScreen, withTabBar: true },
+    PortalBuilder: { component: PortalBuilderScreen, isAdminOnly: true },
+    PortalMembers: { component: MembersScreen, withTabBar: true },
+    ArchivedPortals: { component: ArchivedPortalsScreen, withTabBar: true, isAdminOnly: true },
+  },
+  tabs: { Portals: { component: PortalListScreen } },
+  slots: { adminRows: ArchivedPortalsRow },
+  fetchAhead: ({ portals, keep }) => Promise.all(portals.map(({ id }) => keep(listMembers(id)))),
+};

@@ -1,5 +1,5 @@
 export type AuthRoutes = {
-  SignInLink: { token: string; server?: string };
+  SignInLink: { token?: string; server?: string } | undefined;
 };
 
 export const authPaths: Record<keyof AuthRoutes, string> = {

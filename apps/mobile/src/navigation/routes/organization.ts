@@ -1,7 +1,11 @@
 export type OrganizationRoutes = {
+  NewOrganization: undefined;
   OrganizationSettings: undefined;
+  OrganizationPeople: undefined;
 };
 
 export const organizationPaths: Record<keyof OrganizationRoutes, string> = {
-  OrganizationSettings: 'organization',
+  NewOrganization: 'organization/new',
+  OrganizationSettings: 'organization/settings',
+  OrganizationPeople: 'organization/people',
 };

@@ -13,6 +13,8 @@ interface ScreenEntry<Name extends keyof ScreenRoutes> {
   withTabBar?: boolean;
   /** Opens without signing in. */
   isPublic?: boolean;
+  /** Shows a refusal instead of the screen to a user who is not an organization admin. */
+  isAdminOnly?: boolean;
 }
 
 /** What a feature adds to the app. Features meet here, so that none has to import its host. */

@@ -1,3 +1,4 @@
+export { getForegroundColor } from './foreground-color';
 export { makeStyles, useIsWide, useTheme, type Theme } from './theme';
 export { ThemeProvider, useAppearance, type Appearance } from './ThemeProvider';
 export { PORTAL_COLORS, type ColorName, type TextVariant, type Tone } from './tokens';

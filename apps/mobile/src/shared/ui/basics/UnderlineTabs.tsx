@@ -5,12 +5,15 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface UnderlineTabsProps<Value extends string> {
+  /** The accessible name of the tab list. */
+  label?: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange(value: Value): void;
 }
 
 export function UnderlineTabs<Value extends string>({
+  label,
   options,
   value,
   onChange,
@@ -18,7 +21,7 @@ export function UnderlineTabs<Value extends string>({
   const styles = useStyles();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="tablist" style={styles.list}>
+      <View role="tablist" aria-label={label} style={styles.list}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -24,13 +24,17 @@ interface QueryListProps<Item> {
   getSectionTitle?(item: Item): string;
   /** `rows` are joined into one card; `cards` draw their own and stand apart. */
   layout?: 'rows' | 'cards';
+  /** Arranges `cards` in a grid. Not supported together with `getSectionTitle`. */
+  columnCount?: number;
+  /** A heading above the items, hidden while there are none. */
+  title?: string;
   /** Scrolls with the list, and stays in every state. */
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-// FlashList would hold on to the old first row, and so hide one that is added above it.
-const FOLLOW_THE_TOP = { disabled: true };
+// By default FlashList anchors to the first visible row, which hides a prepended row.
+const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 export function QueryList<Item>({
   query,
@@ -40,6 +44,8 @@ export function QueryList<Item>({
   empty,
   getSectionTitle,
   layout = 'rows',
+  columnCount = 1,
+  title,
   header,
   footer,
 }: QueryListProps<Item>): ReactNode {
@@ -56,7 +62,13 @@ export function QueryList<Item>({
     const isFirst = isEdge(items[index - 1]);
     const isLast = isEdge(items[index + 1]);
     return (
-      <View style={(isLast || layout === 'cards') && styles.spaced}>
+      <View
+        style={[
+          styles.inset,
+          (isLast || layout === 'cards') && styles.spaced,
+          columnCount > 1 && styles.gridCell,
+        ]}
+      >
         {isFirst && section ? <SectionHeading title={section} /> : null}
         {layout === 'cards' ? (
           renderItem(item, index)
@@ -69,26 +81,39 @@ export function QueryList<Item>({
     );
   };
 
+  const data = isGone(query.error) ? [] : items;
   return (
     <FlashList
-      data={isGone(query.error) ? [] : items}
+      data={data}
+      numColumns={columnCount}
       keyExtractor={keyExtractor}
       renderItem={renderCell}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // A browser would take any scroll for a drag, and leave the search box while it is typed in.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+      ListHeaderComponent={
+        <View style={styles.inset}>
+          {header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+          {title && data.length > 0 ? <SectionHeading title={title} /> : null}
+        </View>
+      }
       ListEmptyComponent={
-        shownData(query) === undefined ? <QueryFallback query={query} /> : <EmptyState {...empty} />
+        <View style={styles.inset}>
+          {shownData(query) === undefined ? (
+            <QueryFallback query={query} />
+          ) : (
+            <EmptyState {...empty} />
+          )}
+        </View>
       }
       ListFooterComponent={
-        <Stack style={styles.clearOfAddButton}>
+        <Stack style={[styles.inset, styles.footer]}>
           {query.isFetchingNextPage && <Spinner label="Loading more" />}
           {/* For when scrolling did not bring it, as after a failure. */}
           {query.hasNextPage && !query.isFetchingNextPage && (
@@ -102,7 +127,11 @@ export function QueryList<Item>({
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  content: { paddingHorizontal: space.lg },
+  // The side margin is split between the list and its cells, so grid columns get an even gap.
+  content: { paddingHorizontal: space.lg - space.md / 2 },
+  inset: { paddingHorizontal: space.md / 2 },
+  gridCell: { flexGrow: 1 },
   spaced: { paddingBottom: space.md },
-  clearOfAddButton: { paddingBottom: size.addButton + space.xl },
+  // Lets the last row scroll above the floating add button.
+  footer: { paddingBottom: size.addButton + space.xl },
 }));

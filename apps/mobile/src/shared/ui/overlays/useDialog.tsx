@@ -1,6 +1,8 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { sheetsHidden, topLayer, useOverlayStore } from './overlay-store';
 import type { SheetControl } from './Sheet';
+import { useToast } from './useToast';
 
 type RenderDialog<Answer> = (sheet: SheetControl, answer: (value: Answer) => void) => ReactNode;
 
@@ -26,6 +28,7 @@ export function useDialog(): <Answer = void>(
   render: RenderDialog<Answer>,
 ) => Promise<Answer | undefined> {
   const store = useOverlayStore();
+  const toast = useToast();
   return useCallback(
     async <Answer,>(render: RenderDialog<Answer>) => {
       await sheetsHidden(store);
@@ -34,7 +37,15 @@ export function useDialog(): <Answer = void>(
       if (store.getState().dialogs.some((dialog) => dialog.layer === layer)) return undefined;
 
       const answer = await new Promise<Answer | undefined>((resolve) => {
-        const node = <Dialog key={dialogCount++} render={render} onDone={resolve} />;
+        const handleCrash = (error: unknown): void => {
+          toast.error(error);
+          resolve(undefined);
+        };
+        const node = (
+          <ErrorBoundary key={dialogCount++} fallback={null} onError={handleCrash}>
+            <Dialog render={render} onDone={resolve} />
+          </ErrorBoundary>
+        );
         store.setState(({ dialogs }) => ({ dialogs: [...dialogs, { layer, node }] }));
       });
       store.setState(({ dialogs }) => ({
@@ -43,7 +54,7 @@ export function useDialog(): <Answer = void>(
       await sheetsHidden(store);
       return answer;
     },
-    [store],
+    [store, toast],
   );
 }
 

@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { usePublicApi } from '../../../shared/session';
+import { CodeStep } from '../components/CodeStep';
+import { EmailStep } from '../components/EmailStep';
+
+export function SignInScreen(): ReactNode {
+  const api = usePublicApi();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const requestCode = async (recipient: string): Promise<void> => {
+    await api.post('/auth/request', { email: recipient });
+    setEmail(recipient);
+    setIsCodeSent(true);
+  };
+
+  return isCodeSent ? (
+    <CodeStep
+      email={email}
+      onResend={() => requestCode(email)}
+      onBack={() => setIsCodeSent(false)}
+    />
+  ) : (
+    <EmailStep initialEmail={email} onSubmit={requestCode} />
+  );
+}

@@ -1,0 +1,31 @@
+import { createOrganizationSchema } from '@toeboard/contracts';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../../shared/api';
+import type { ScreenProps } from '../../../shared/feature';
+import { useOrganization } from '../../../shared/session';
+import { FormScreen, useToast, useZodForm } from '../../../shared/ui';
+import { OrganizationFields } from '../components/OrganizationFields';
+import { updateOrganization } from '../services/organization-api';
+
+export function OrganizationSettingsScreen({
+  navigation,
+}: ScreenProps<'OrganizationSettings'>): ReactNode {
+  const { id, name, timeZone } = useOrganization();
+  const toast = useToast();
+  const update = useWrite(updateOrganization, ['organization']);
+  const form = useZodForm(createOrganizationSchema, { name, timeZone });
+  return (
+    <FormScreen
+      title="Organization settings"
+      form={form}
+      submitLabel="Save"
+      onSubmit={async (values) => {
+        await update.mutateAsync({ ...values, orgId: id });
+        toast.show('Settings saved');
+        navigation.goBack();
+      }}
+    >
+      <OrganizationFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Portal } from '@toeboard/contracts';
+import { PORTAL_TYPE_LABELS } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { makeStyles, type Tone } from '../../../shared/theme';
+import { Card, Icon, ShareBar, Stack, Text } from '../../../shared/ui';
+import { PortalIcon } from './PortalIcon';
+
+function Count({ value, label, tone }: { value: number; label: string; tone?: Tone }): ReactNode {
+  return (
+    <Text variant="caption" color="muted">
+      <Text variant="mono" color={value > 0 ? tone : undefined}>
+        {value.toLocaleString('en')}
+      </Text>{' '}
+      {label}
+    </Text>
+  );
+}
+
+export function PortalCard({ portal }: { portal: Portal }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { counts, modules } = portal;
+  const hasTasks = modules.includes('tasks');
+  const hasSubcontractors = modules.includes('subcontractors');
+  const companyCount = counts.compliant + counts.expiring + counts.expired + counts.missing;
+
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('PortalHome', { portalId: portal.id })}
+    >
+      <Stack row>
+        <PortalIcon portal={portal} />
+        <Stack fill gap="none">
+          <Text variant="subheading" numberOfLines={2}>
+            {portal.name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {PORTAL_TYPE_LABELS[portal.typeLabel]}
+          </Text>
+        </Stack>
+        <Icon name="chevron-right" size={18} color="muted" />
+      </Stack>
+      {companyCount > 0 && (
+        <ShareBar
+          parts={[
+            { value: counts.compliant, tone: 'success' },
+            { value: counts.expiring, tone: 'warning' },
+            { value: counts.expired + counts.missing, tone: 'danger' },
+          ]}
+        />
+      )}
+      {(hasTasks || hasSubcontractors) && (
+        <Stack row wrap style={styles.counts}>
+          {hasTasks && (
+            <Count
+              value={counts.openTasks}
+              label={counts.openTasks === 1 ? 'open task' : 'open tasks'}
+            />
+          )}
+          {hasSubcontractors && (
+            <Count value={counts.expiringQualifications} label="expiring" tone="warning" />
+          )}
+          {companyCount > 0 && (
+            <Text variant="caption" color="muted" style={styles.cleared}>
+              {counts.cleared.toLocaleString('en')} of {companyCount.toLocaleString('en')} cleared
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  counts: { rowGap: space.xs },
+  cleared: { marginLeft: 'auto' },
+}));

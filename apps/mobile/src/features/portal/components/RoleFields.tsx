@@ -1,0 +1,70 @@
+import {
+  portalRoleSchema,
+  type Portal,
+  type PortalRole,
+  type Subcontractor,
+  type UpdateMember,
+} from '@toeboard/contracts';
+import { ROLE_LABELS } from '@toeboard/shared';
+import { useState, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { pagedList, usePagedList } from '../../../shared/api';
+import { PickerField, RadioField, type Option } from '../../../shared/ui';
+
+const ROLE_DETAILS: Record<PortalRole, string> = {
+  manager: 'Runs the portal, approves and invites',
+  member: 'Staff who work tasks, upload and chat',
+  client: 'Sees only what is shared with clients',
+  subcontractor: 'Sees only their own company',
+};
+
+/** Drops a company that was selected before the role changed to one that has no company. */
+export function normalizeRole({ role, subcontractorId }: UpdateMember): UpdateMember {
+  return role === 'subcontractor' ? { role, subcontractorId } : { role };
+}
+
+interface RoleFieldsProps {
+  portal: Portal;
+  /** Labels the initial `subcontractorId`. */
+  initialCompanies?: Option[];
+}
+
+/** The `role` and `subcontractorId` fields of the enclosing FormProvider's form. */
+export function RoleFields({ portal, initialCompanies }: RoleFieldsProps): ReactNode {
+  const { control } = useFormContext<UpdateMember>();
+  const isContact = useWatch({ control, name: 'role' }) === 'subcontractor';
+  const [searchText, setSearchText] = useState('');
+  const companyList = pagedList<Subcontractor>(
+    'subcontractor',
+    `/portals/${portal.id}/subcontractors`,
+    {
+      params: { q: searchText },
+    },
+  );
+  const companies = usePagedList(isContact ? companyList : null, { keepPrevious: true });
+  const roleOptions = portalRoleSchema.options
+    .filter((role) => role !== 'subcontractor' || portal.modules.includes('subcontractors'))
+    .map((role) => ({ value: role, label: ROLE_LABELS[role], detail: ROLE_DETAILS[role] }));
+
+  return (
+    <>
+      <RadioField control={control} name="role" label="Role" options={roleOptions} />
+      {isContact && (
+        <PickerField
+          control={control}
+          name="subcontractorId"
+          label="Company"
+          avatars="companies"
+          emptyMessage="Add the company under Subcontractors first."
+          options={companies.items.map(({ id, companyName }) => ({
+            value: id,
+            label: companyName,
+          }))}
+          initialOptions={initialCompanies}
+          query={companies}
+          onSearch={setSearchText}
+        />
+      )}
+    </>
+  );
+}
