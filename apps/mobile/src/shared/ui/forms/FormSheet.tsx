@@ -6,7 +6,10 @@ import { SubmitButton } from './SubmitButton';
 import { useAskToDiscard } from './useDiscardGuard';
 import { useSubmit } from './useSubmit';
 
-interface FormSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'tall'> {
+interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
+  SheetProps,
+  'tall' | 'fullScreen'
+> {
   form: Form<Values, Output>;
   submitLabel: string;
   destructive?: boolean;

@@ -28,6 +28,10 @@ export interface SheetProps extends SheetControl {
   footer?: ReactNode;
   /** Takes a fixed, tall height and leaves scrolling to a list inside. */
   tall?: boolean;
+  /** Fills the window, and leaves scrolling to the content. */
+  fullScreen?: boolean;
+  /** Header buttons, rendered before Close. */
+  actions?: ReactNode;
 }
 
 /** A bottom sheet on a phone, and a centred dialog in a wide window. */
@@ -38,7 +42,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return isMounted && <MountedSheet {...props} unmount={() => setIsMounted(false)} />;
 }
 
-/** Enters the sheet in the stack of layers for as long as it is on screen. */
+/** Registers the sheet in the overlay stack while it is mounted. */
 function useLayer({ visible, onHidden }: SheetControl): string {
   const store = useOverlayStore();
   const id = useId();
@@ -54,13 +58,26 @@ function useLayer({ visible, onHidden }: SheetControl): string {
 }
 
 function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
-  const { visible, onClose, unmount, title, subtitle, children, footer, tall } = props;
+  const {
+    visible,
+    onClose,
+    unmount,
+    title,
+    subtitle,
+    actions,
+    children,
+    footer,
+    tall,
+    fullScreen,
+  } = props;
   const styles = useStyles();
   const { space } = useTheme();
   const isWide = useIsWide();
   const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const layer = useLayer(props);
+  const isBottomSheet = !isWide && !fullScreen;
+  const hasFixedHeight = tall || fullScreen;
 
   return (
     <Modal
@@ -68,8 +85,8 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
       isVisible={visible}
       onBackButtonPress={onClose}
       onModalHide={unmount}
-      animationIn={isWide ? 'fadeIn' : 'slideInUp'}
-      animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
+      animationIn={isBottomSheet ? 'slideInUp' : 'fadeIn'}
+      animationOut={isBottomSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={OPEN_MS}
       animationOutTiming={CLOSE_MS}
       backdropTransitionInTiming={OPEN_MS}
@@ -95,13 +112,19 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
         pointerEvents="box-none"
         style={styles.fill}
       >
-        <View style={[styles.place, isWide && styles.centred, { paddingTop: top + space.xl }]}>
+        <View
+          style={
+            fullScreen
+              ? styles.fill
+              : [styles.container, isWide && styles.centred, { paddingTop: top + space.xl }]
+          }
+        >
           <View
             onAccessibilityEscape={onClose}
             style={[
-              styles.sheet,
-              isWide && styles.dialog,
-              tall && styles.tall,
+              fullScreen
+                ? [styles.fullScreen, { paddingTop: top, paddingLeft: left, paddingRight: right }]
+                : [styles.sheet, isWide && styles.dialog, tall && styles.tall],
               { paddingBottom: bottom },
             ]}
           >
@@ -116,10 +139,11 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
                   </Text>
                 ) : null}
               </View>
+              {actions}
               <IconButton icon="x" label="Close" onPress={onClose} />
             </View>
-            {tall && <View style={styles.fill}>{children}</View>}
-            {!tall && children ? <ScrollBody>{children}</ScrollBody> : null}
+            {hasFixedHeight && <View style={styles.fill}>{children}</View>}
+            {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </View>
@@ -133,7 +157,12 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
-  place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   centred: { justifyContent: 'center', paddingBottom: space.xl },
   sheet: {
     width: '100%',
@@ -147,6 +176,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     backgroundColor: colors.page,
   },
   dialog: { maxWidth: size.dialog, borderRadius: radius.xl, borderBottomWidth: 1 },
+  fullScreen: { flex: 1, backgroundColor: colors.page },
   tall: { height: 640 },
   header: {
     flexDirection: 'row',
