@@ -11,6 +11,7 @@ import { BottomBar, Sidebar } from './TabBar';
 import type { TabName } from './tabs';
 import { useAppNavigation } from './useAppNavigation';
 import { useLinkedOrganization } from './useLinkedOrganization';
+import { useResetOnSignOut } from './useResetOnSignOut';
 
 interface ShellProps {
   state: NavigationState<RootRoutes>;
@@ -25,6 +26,7 @@ export function Shell({ state, children }: ShellProps): ReactNode {
   const top = state.routes[state.index];
   const screen = useScreens().get(top?.name ?? 'Tabs');
   useLinkedOrganization(top?.params);
+  useResetOnSignOut();
   if (status === 'loading') return null;
 
   const isReady = status === 'ready';

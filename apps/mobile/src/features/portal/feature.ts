@@ -4,7 +4,7 @@ import { MembersScreen } from './screens/MembersScreen';
 import { PortalBuilderScreen } from './screens/PortalBuilderScreen';
 import { PortalHomeScreen } from './screens/PortalHomeScreen';
 import { PortalListScreen } from './screens/PortalListScreen';
-import { listMembers } from './services/portal-reads';
+import { defineMemberList } from './services/portal-reads';
 
 export const portalFeature: Feature = {
   screens: {
@@ -15,5 +15,6 @@ export const portalFeature: Feature = {
   },
   tabs: { Portals: { component: PortalListScreen } },
   slots: { adminRows: ArchivedPortalsRow },
-  fetchAhead: ({ portals, keep }) => Promise.all(portals.map(({ id }) => keep(listMembers(id)))),
+  prefetch: ({ portals, prefetchRead }) =>
+    Promise.all(portals.map(({ id }) => prefetchRead(defineMemberList(id)))),
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSession } from '../../../shared/session';
-import { useSignOut } from '../hooks/useSignOut';
+import { useSignOut } from '../../../shared/sync';
 import { FooterLink } from './FooterLink';
 
 /** Shows the signed-in address during onboarding, where Profile is not yet reachable. */

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { APP_LINK_PREFIX } from '../../../navigation/linking';
 import { authPaths } from '../../../navigation/routes/auth';
 import { useResetToHome } from '../../../navigation/useResetToHome';
-import { withParams } from '../../../shared/api';
+import { appendQuery } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
 import type { ScreenProps } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
@@ -34,7 +34,7 @@ export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNod
     );
   }
 
-  const appLink = APP_LINK_PREFIX + withParams(authPaths.SignInLink, { token, server: serverUrl });
+  const appLink = APP_LINK_PREFIX + appendQuery(authPaths.SignInLink, { token, server: serverUrl });
   return (
     <BrandPage
       title="Finish signing in"

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { usePagedList, useWrite } from '../../../shared/api';
 import { useOrganization } from '../../../shared/session';
 import { useToast, type SheetControl } from '../../../shared/ui';
-import { listUsers, removeUser } from '../services/organization-api';
+import { defineUserList, removeUser } from '../services/organization-api';
 import { RemoveUserSheet } from './RemoveUserSheet';
 
 export function RemoveFromOrganizationSheet({
@@ -13,7 +13,7 @@ export function RemoveFromOrganizationSheet({
   const organization = useOrganization();
   const toast = useToast();
   const [searchText, setSearchText] = useState('');
-  const users = usePagedList(listUsers(searchText), { keepPrevious: true });
+  const users = usePagedList(defineUserList(searchText), { keepPrevious: true });
   const removal = useWrite(removeUser, ['user', 'member', 'task']);
   const options = users.items.map(({ id, displayName, email }) => ({
     value: id,

@@ -12,7 +12,7 @@ import {
   type PickerSource,
   type SheetControl,
 } from '../../../shared/ui';
-import { getWorkload } from '../services/organization-api';
+import { defineWorkloadRead } from '../services/organization-api';
 
 interface RemoveUserSheetProps extends SheetControl {
   userId: string;
@@ -35,7 +35,7 @@ export function RemoveUserSheet({
   ...sheet
 }: RemoveUserSheetProps): ReactNode {
   const me = useMe();
-  const workload = useRead(getWorkload(userId, portalId));
+  const workload = useRead(defineWorkloadRead(userId, portalId));
   const schema = handOverQuerySchema.refine(
     ({ reassignTo }) => reassignTo || !workload.data?.openTasks,
     { path: ['reassignTo'], message: 'Choose who takes the open tasks' },

@@ -3,14 +3,14 @@ import { usePagedList } from '../../../shared/api';
 import { useMe, useOrganization } from '../../../shared/session';
 import { Avatar, Badge, QueryList, Row, Screen, SearchBox, Text } from '../../../shared/ui';
 import { useUserMenu } from '../hooks/useUserMenu';
-import { listUsers } from '../services/organization-api';
+import { defineUserList } from '../services/organization-api';
 
 export function PeopleScreen(): ReactNode {
   const me = useMe();
   const organization = useOrganization();
   const openMenu = useUserMenu();
   const [searchText, setSearchText] = useState('');
-  const users = usePagedList(listUsers(searchText), { keepPrevious: true });
+  const users = usePagedList(defineUserList(searchText), { keepPrevious: true });
 
   return (
     <Screen narrow title="People" subtitle={organization.name}>

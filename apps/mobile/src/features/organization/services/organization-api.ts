@@ -7,15 +7,21 @@ import type {
   User,
   Workload,
 } from '@toeboard/contracts';
-import { pagedList, read, type Api, type PagedList, type Read } from '../../../shared/api';
+import {
+  definePagedList,
+  defineRead,
+  type Api,
+  type PagedList,
+  type Read,
+} from '../../../shared/api';
 
-export function listUsers(q: string): PagedList<User> {
-  return pagedList(['user', 'member'], '/users', { params: { q } });
+export function defineUserList(q: string): PagedList<User> {
+  return definePagedList(['user', 'member'], '/users', { params: { q } });
 }
 
 /** Counts the user's open tasks in `portalId`, or in every portal when it is undefined. */
-export function getWorkload(userId: string, portalId?: string): Read<Workload> {
-  return read('task', `/users/${userId}/workload`, { params: { portalId } });
+export function defineWorkloadRead(userId: string, portalId?: string): Read<Workload> {
+  return defineRead('task', `/users/${userId}/workload`, { params: { portalId } });
 }
 
 export function createOrganization(api: Api, input: CreateOrganization): Promise<Organization> {

@@ -8,7 +8,7 @@ import {
 import { ROLE_LABELS } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { pagedList, usePagedList } from '../../../shared/api';
+import { definePagedList, usePagedList } from '../../../shared/api';
 import { PickerField, RadioField, type Option } from '../../../shared/ui';
 
 const ROLE_DETAILS: Record<PortalRole, string> = {
@@ -34,7 +34,7 @@ export function RoleFields({ portal, initialCompanies }: RoleFieldsProps): React
   const { control } = useFormContext<UpdateMember>();
   const isContact = useWatch({ control, name: 'role' }) === 'subcontractor';
   const [searchText, setSearchText] = useState('');
-  const companyList = pagedList<Subcontractor>(
+  const companyList = definePagedList<Subcontractor>(
     'subcontractor',
     `/portals/${portal.id}/subcontractors`,
     {

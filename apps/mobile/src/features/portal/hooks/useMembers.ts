@@ -1,7 +1,7 @@
 import type { PortalMember } from '@toeboard/contracts';
 import { useRead, type ReadResult } from '../../../shared/api';
-import { listMembers } from '../services/portal-reads';
+import { defineMemberList } from '../services/portal-reads';
 
 export function useMembers(portalId: string | undefined): ReadResult<PortalMember[]> {
-  return useRead(portalId ? listMembers(portalId) : null);
+  return useRead(portalId ? defineMemberList(portalId) : null);
 }

@@ -15,7 +15,7 @@ import { InviteRow } from '../components/InviteRow';
 import { InviteSheet } from '../components/InviteSheet';
 import { MemberRow } from '../components/MemberRow';
 import { useMembers } from '../hooks/useMembers';
-import { listInvites } from '../services/portal-reads';
+import { defineInviteList } from '../services/portal-reads';
 
 type Entry = PortalMember | Invite;
 
@@ -41,7 +41,7 @@ function Members({ portal }: { portal: Portal }): ReactNode {
   const openDialog = useDialog();
   const canManage = can(portal, 'member.manage');
   const members = useMembers(portal.id);
-  const invites = useRead(canManage ? listInvites(portal.id) : null);
+  const invites = useRead(canManage ? defineInviteList(portal.id) : null);
   const [searchText, setSearchText] = useState('');
   const refetch = (): Promise<unknown> =>
     Promise.all([members.refetch(), canManage && invites.refetch()]);

@@ -5,10 +5,10 @@ export const archivedPortalList = definePagedList<Portal>('portal', '/portals', 
   params: { archived: true },
 });
 
-export function listMembers(portalId: string): Read<PortalMember[]> {
+export function defineMemberList(portalId: string): Read<PortalMember[]> {
   return defineFullList(['member', 'user'], `/portals/${portalId}/members`);
 }
 
-export function listInvites(portalId: string): Read<Invite[]> {
+export function defineInviteList(portalId: string): Read<Invite[]> {
   return defineFullList(['invite', 'member'], `/portals/${portalId}/invites`);
 }

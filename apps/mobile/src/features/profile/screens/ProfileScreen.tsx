@@ -18,7 +18,7 @@ import {
   createOptions,
   usePrompt,
 } from '../../../shared/ui';
-import { useSignOut } from '../../auth/hooks/useSignOut';
+import { useSignOut } from '../../../shared/sync';
 import { formatServerUrl } from '../../auth/services/server-url';
 import { updateMe } from '../services/profile-api';
 

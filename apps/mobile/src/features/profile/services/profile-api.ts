@@ -1,7 +1,7 @@
 import type { Me, Session, UpdateMe } from '@toeboard/contracts';
-import { wholeList, type Api } from '../../../shared/api';
+import { defineFullList, type Api } from '../../../shared/api';
 
-export const sessionList = wholeList<Session>('user', '/me/sessions');
+export const sessionList = defineFullList<Session>('user', '/me/sessions');
 
 export function updateMe(api: Api, changes: UpdateMe): Promise<Me> {
   return api.patch('/me', changes);

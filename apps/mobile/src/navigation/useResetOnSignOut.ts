@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useSession } from '../shared/session';
+import { useResetToHome } from './useResetToHome';
+
+/** Clears the stack after a sign-out. After an expiry it is kept, so the user resumes there. */
+export function useResetOnSignOut(): void {
+  const { me, hasExpired } = useSession();
+  const resetToHome = useEffectEvent(useResetToHome());
+  const isSignedIn = me !== null;
+  const wasSignedIn = useRef(isSignedIn);
+  useEffect(() => {
+    if (wasSignedIn.current && !isSignedIn && !hasExpired) resetToHome();
+    wasSignedIn.current = isSignedIn;
+  }, [isSignedIn, hasExpired]);
+}
