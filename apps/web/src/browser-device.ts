@@ -8,6 +8,9 @@ import { sharing } from './sharing';
 import { cache, secrets, store } from './storage';
 import { createTray } from './tray';
 import { DateInput } from './views/DateInput';
+import { ImageView } from './views/ImageView';
+import { KeyboardAvoidingView } from './views/KeyboardAvoidingView';
+import { LongPressView } from './views/LongPressView';
 import { PdfView } from './views/PdfView';
 import { Scanner } from './views/Scanner';
 
@@ -29,7 +32,7 @@ export function createBrowserDevice(): Device {
     http: fetchTransport,
     openSocket: socketTransport,
     tray: createTray(),
-    views: { PdfView, DateInput, Scanner },
+    views: { PdfView, ImageView, DateInput, Scanner, KeyboardAvoidingView, LongPressView },
     newId: () => uuid(),
     // Browsers withhold Web Locks from a page served over plain HTTP, as in a trial on a LAN.
     runExclusive: isSecureContext ? acrossTabs : createLocalLocks(),

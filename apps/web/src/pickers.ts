@@ -1,14 +1,15 @@
 import { FILE_TYPES } from '@toeboard/contracts';
 import type { PickedFile, Pickers, PickOptions, PickSource } from '@toeboard/mobile';
-import { shrinkPhoto } from './shrink-photo';
+import { convertPhoto } from './convert-photo';
 
 function chooseFiles(source: PickSource, options: PickOptions): Promise<File[]> {
   const { multiple = false, extensions = Object.keys(FILE_TYPES) } = options;
+  const isAnyFile = source === 'files' && !options.asPhoto;
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     hidden: true,
     multiple: multiple && source !== 'camera',
-    accept: source === 'files' ? extensions.map((name) => `.${name}`).join(',') : 'image/*',
+    accept: isAnyFile ? extensions.map((name) => `.${name}`).join(',') : 'image/*',
   });
   if (source === 'camera') input.setAttribute('capture', 'environment');
 
@@ -31,8 +32,8 @@ export const pickers: Pickers = {
     const picked: PickedFile[] = [];
     // One at a time: a decoded photo takes some 50 MB.
     for (const chosen of await chooseFiles(source, options)) {
-      // What this browser cannot decode goes on as it is, for the checks on every file to judge.
-      const file = arePhotos ? await shrinkPhoto(chosen).catch(() => chosen) : chosen;
+      // An image that the browser cannot decode is returned unchanged; the caller validates it.
+      const file = arePhotos ? await convertPhoto(chosen).catch(() => chosen) : chosen;
       picked.push({
         uri: URL.createObjectURL(file),
         fileName: file.name,

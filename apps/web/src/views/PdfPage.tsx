@@ -2,42 +2,49 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 /** Safari on iOS draws nothing on a canvas of more than 16 million pixels. */
-const MOST_PIXELS = 12_000_000;
+const MAX_CANVAS_PIXELS = 12_000_000;
 
 interface Props {
   pdf: PDFDocumentProxy;
-  number: number;
+  pageNumber: number;
   width: number;
   /** Width over height, assumed until the page itself is read. */
-  usualShape: number;
+  defaultAspectRatio: number;
   scroller: HTMLElement;
   onError(): void;
 }
 
-export function shapeOf(page: PDFPageProxy): number {
+export function getAspectRatio(page: PDFPageProxy): number {
   const { width, height } = page.getViewport({ scale: 1 });
   return width / height;
 }
 
-async function draw(page: PDFPageProxy, width: number, signal: AbortSignal): Promise<HTMLElement> {
+async function renderPage(
+  page: PDFPageProxy,
+  width: number,
+  signal: AbortSignal,
+): Promise<HTMLElement> {
   signal.throwIfAborted();
-  const pixelsWide = Math.min(width * devicePixelRatio, Math.sqrt(MOST_PIXELS * shapeOf(page)));
-  const viewport = page.getViewport({ scale: pixelsWide / page.getViewport({ scale: 1 }).width });
+  const widthPx = Math.min(
+    width * devicePixelRatio,
+    Math.sqrt(MAX_CANVAS_PIXELS * getAspectRatio(page)),
+  );
+  const viewport = page.getViewport({ scale: widthPx / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
-  const drawing = page.render({ canvas, viewport });
-  signal.addEventListener('abort', () => drawing.cancel());
-  await drawing.promise;
+  const renderTask = page.render({ canvas, viewport });
+  signal.addEventListener('abort', () => renderTask.cancel());
+  await renderTask.promise;
   signal.throwIfAborted();
   return canvas;
 }
 
 /** Holds a canvas only while it is near the window, so a long PDF takes no more memory than a short one. */
 export const PdfPage = memo(function PdfPage(props: Props): ReactElement {
-  const { pdf, number, width, usualShape, scroller } = props;
-  const sheet = useRef<HTMLDivElement>(null);
-  const [shape, setShape] = useState(usualShape);
+  const { pdf, pageNumber, width, defaultAspectRatio, scroller } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [aspectRatio, setAspectRatio] = useState(defaultAspectRatio);
   const [isNear, setNear] = useState(false);
   const reportError = useEffectEvent(props.onError);
 
@@ -46,33 +53,33 @@ export const PdfPage = memo(function PdfPage(props: Props): ReactElement {
       (entries) => entries.forEach((entry) => setNear(entry.isIntersecting)),
       { root: scroller, rootMargin: '100%' },
     );
-    if (sheet.current) observer.observe(sheet.current);
+    if (container.current) observer.observe(container.current);
     return () => observer.disconnect();
   }, [scroller]);
 
   useEffect(() => {
-    if (!isNear) return sheet.current?.replaceChildren();
-    const stale = new AbortController();
+    if (!isNear) return container.current?.replaceChildren();
+    const controller = new AbortController();
     pdf
-      .getPage(number)
+      .getPage(pageNumber)
       .then(async (page) => {
-        setShape(shapeOf(page));
-        // The last drawing stays, stretched, until this one is ready.
-        const canvas = await draw(page, width, stale.signal);
-        sheet.current?.replaceChildren(canvas);
+        setAspectRatio(getAspectRatio(page));
+        // The previous canvas stays, scaled by CSS, until this one is rendered.
+        const canvas = await renderPage(page, width, controller.signal);
+        container.current?.replaceChildren(canvas);
         page.cleanup();
       })
-      .catch(() => stale.signal.aborted || reportError());
-    return () => stale.abort();
-  }, [pdf, number, width, isNear]);
+      .catch(() => controller.signal.aborted || reportError());
+    return () => controller.abort();
+  }, [pdf, pageNumber, width, isNear]);
 
   return (
     <div
-      ref={sheet}
+      ref={container}
       role="img"
-      aria-label={`Page ${number} of ${pdf.numPages}`}
+      aria-label={`Page ${pageNumber} of ${pdf.numPages}`}
       className="pdf-page"
-      style={{ width, height: width / shape }}
+      style={{ width, height: width / aspectRatio }}
     />
   );
 });

@@ -1,69 +1,57 @@
 import type { PdfViewProps } from '@toeboard/mobile';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PdfPage, shapeOf } from './PdfPage';
+import { getAspectRatio, PdfPage } from './PdfPage';
 import './pdf-view.css';
+import { useZoomAnchor } from './useZoomAnchor';
 
-/** The reading line moves down the window with the scroll, so the first and last page each get a turn. */
-function pageInView({ children, scrollTop, scrollHeight, clientHeight }: HTMLElement): number {
-  const line = scrollTop + (clientHeight * scrollTop) / Math.max(1, scrollHeight - clientHeight);
+/** The width of a page at zoom 1 in a wide window. */
+const MAX_FIT_WIDTH = 900;
+
+interface LoadedPdf {
+  uri: string;
+  pdf: PDFDocumentProxy;
+  firstPageAspectRatio: number;
+}
+
+/** The probe moves from the viewport's top to its bottom, so the first and last page are reachable. */
+function getVisiblePageNumber(scroller: HTMLElement): number {
+  const { children, scrollTop, scrollHeight, clientHeight } = scroller;
+  const probeY = scrollTop + (clientHeight * scrollTop) / Math.max(1, scrollHeight - clientHeight);
   const pages = [...children] as HTMLElement[];
-  return Math.max(1, pages.filter((page) => page.offsetTop <= line).length);
+  return Math.max(1, pages.filter((page) => page.offsetTop <= probeY).length);
 }
 
 export function PdfView({ uri, zoom, style, onPage, onError }: PdfViewProps): ReactElement {
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
-  const [opened, setOpened] = useState<{ uri: string; pdf: PDFDocumentProxy; shape: number }>();
+  const [loaded, setLoaded] = useState<LoadedPdf>();
   const [fitWidth, setFitWidth] = useState(0);
-  const place = useRef({ across: 0.5, down: 0 });
   const reportPage = useEffectEvent(onPage);
   const reportError = useEffectEvent(onError);
-  const width = Math.floor(fitWidth * zoom);
+  const width = Math.floor(Math.min(fitWidth, MAX_FIT_WIDTH) * zoom);
+  useZoomAnchor(scroller, width, 0);
 
   useEffect(() => {
-    const closed = new AbortController();
+    const controller = new AbortController();
     import('./open-pdf')
       .then(async ({ openPdf }) => {
-        const pdf = await openPdf(uri, closed.signal);
-        setOpened({ uri, pdf, shape: shapeOf(await pdf.getPage(1)) });
+        const pdf = await openPdf(uri, controller.signal);
+        setLoaded({ uri, pdf, firstPageAspectRatio: getAspectRatio(await pdf.getPage(1)) });
         reportPage(1, pdf.numPages);
       })
-      .catch(() => closed.signal.aborted || reportError());
-    return () => closed.abort();
+      .catch(() => controller.signal.aborted || reportError());
+    return () => controller.abort();
   }, [uri]);
 
   useEffect(() => {
     const observer = new ResizeObserver(([entry]) => {
-      // A screen under another one has no width, and keeps its pages.
+      // A covered screen has width 0. Ignoring that preserves its rendered pages.
       if (entry?.contentRect.width) setFitWidth(entry.contentRect.width);
     });
     if (scroller) observer.observe(scroller);
     return () => observer.disconnect();
   }, [scroller]);
-
-  // Zooming keeps the reader's place.
-  useLayoutEffect(() => {
-    scroller?.scrollTo(
-      place.current.across * scroller.scrollWidth - scroller.clientWidth / 2,
-      place.current.down * scroller.scrollHeight,
-    );
-  }, [scroller, width]);
-
-  function noteScroll(element: HTMLElement): void {
-    place.current = {
-      across: (element.scrollLeft + element.clientWidth / 2) / element.scrollWidth,
-      down: element.scrollTop / element.scrollHeight,
-    };
-    if (opened) onPage(pageInView(element), opened.pdf.numPages);
-  }
 
   return (
     <View style={style}>
@@ -73,18 +61,20 @@ export function PdfView({ uri, zoom, style, onPage, onError }: PdfViewProps): Re
         aria-label="PDF pages"
         tabIndex={0}
         className="pdf-pages"
-        onScroll={(event) => noteScroll(event.currentTarget)}
+        onScroll={({ currentTarget }) => {
+          if (loaded) onPage(getVisiblePageNumber(currentTarget), loaded.pdf.numPages);
+        }}
       >
-        {opened?.uri === uri &&
+        {loaded?.uri === uri &&
           scroller &&
           width > 0 &&
-          Array.from({ length: opened.pdf.numPages }, (_, index) => (
+          Array.from({ length: loaded.pdf.numPages }, (_, index) => (
             <PdfPage
               key={index}
-              pdf={opened.pdf}
-              number={index + 1}
+              pdf={loaded.pdf}
+              pageNumber={index + 1}
               width={width}
-              usualShape={opened.shape}
+              defaultAspectRatio={loaded.firstPageAspectRatio}
               scroller={scroller}
               onError={onError}
             />

@@ -1,6 +1,6 @@
 import type { HttpResponse } from './transport';
 
-/** What a picker returns. Its `uri` is short-lived: `save` the file to use it later. */
+/** A picker result. Its `uri` is invalid after a restart: call `files.save` to persist it. */
 export interface PickedFile {
   uri: string;
   fileName: string;
@@ -13,24 +13,31 @@ export interface Transfer {
   headers: Record<string, string>;
   path: string;
   signal: AbortSignal;
-  /** From 0 to 1, or 0 throughout when the size is unknown. */
+  /** From 0 to 1, or always 0 when the size is unknown. */
   onProgress(fraction: number): void;
 }
 
-/** The app's own lasting files. A path is relative, with `/` between folders. */
+export interface FileEntry {
+  path: string;
+  sizeBytes: number;
+  savedAt: number;
+}
+
+/** The app's persistent files. A path is relative, with `/` as the separator. */
 export interface DeviceFiles {
-  save(file: PickedFile, path: string): Promise<void>;
-  /** An address that an image or the PDF view can show, or null when there is no such file. */
+  /** Copies the content at `source.uri` to `path`, replacing any existing file. */
+  save(source: Pick<PickedFile, 'uri'>, path: string): Promise<void>;
+  /** A URI that an image or the PDF view can load, or null when the file does not exist. */
   getUri(path: string): Promise<string | null>;
-  /** Every file below a folder. */
-  list(folder: string): Promise<{ path: string; sizeBytes: number; savedAt: number }[]>;
-  /** Removes a file or a whole folder, if it is there. */
+  /** Lists the files under `directory`, recursively. */
+  list(directory: string): Promise<FileEntry[]>;
+  /** Deletes a file or a directory tree. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
-  /** Posts a kept file as multipart `file`. Resolves on any status. */
+  /** Posts the file at `path` as the multipart field `file`. Resolves on any status. */
   upload(
     transfer: Transfer & { mimeType: string; fields: Record<string, string> },
   ): Promise<HttpResponse>;
-  /** Resolves on any status. The file appears at `path` only when it arrived whole, with a 200. */
+  /** Resolves on any status. Creates the file at `path` only after a complete 200 response. */
   download(transfer: Transfer): Promise<HttpResponse>;
 }
 
@@ -38,20 +45,28 @@ export type PickSource = 'camera' | 'photos' | 'files';
 
 export interface PickOptions {
   multiple?: boolean;
-  /** For `files`: which extensions to offer. Every allowed kind when left out. */
+  /** For `files`: the extensions to offer. Defaults to all of `FILE_TYPES`. */
   extensions?: readonly string[];
-  /** For `files`: treats a picture as one from the library, where it is otherwise left as it is. */
+  /** For `files`: offers only images, and converts them like library photos. */
   asPhoto?: boolean;
 }
 
 export interface Pickers {
-  /** Camera and library photos come back shrunk, upright and as JPEG. Cancelling gives none. */
+  /** Returns camera and library photos downscaled, upright and as JPEG. Returns `[]` on cancel. */
   pick(source: PickSource, options?: PickOptions): Promise<PickedFile[] | 'denied'>;
-  /** Opens the system's settings for this app, where the platform has such a page. */
+  /** Opens the system settings for this app, where the platform has such a page. */
   openSettings?: () => Promise<void>;
+}
+
+interface ShareRequest {
+  path: string;
+  fileName: string;
+  mimeType: string;
+  /** Where the adapter may write a copy named `fileName`. The caller deletes it eventually. */
+  temporaryDirectory: string;
 }
 
 export interface Sharing {
   /** "Open in…" on a phone, and saving to disk in a browser. */
-  share(file: { path: string; fileName: string; mimeType: string }): Promise<void>;
+  share(request: ShareRequest): Promise<void>;
 }

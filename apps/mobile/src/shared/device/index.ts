@@ -3,4 +3,4 @@ export type * from './files';
 export type * from './push';
 export type * from './storage';
 export type * from './transport';
-export type * from './views';
+export * from './views';

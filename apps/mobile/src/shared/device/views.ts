@@ -1,20 +1,32 @@
 import type { CalendarDate } from '@toeboard/contracts';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 
+/** Fits a PDF page's width, or a whole image. */
+export const MIN_ZOOM: number = 1;
+export const MAX_ZOOM: number = 5;
+
 export interface PdfViewProps {
-  /** A local file, from `files.getUri`. */
+  /** A local URI, from `files.getUri` or a picker. */
   uri: string;
-  /** 1 fits the page's width. */
   zoom: number;
   style?: StyleProp<ViewStyle>;
-  onPage(page: number, pageCount: number): void;
-  /** Reports a pinch, where the view handles that itself. */
-  onZoom?(zoom: number): void;
+  onPage(pageNumber: number, pageCount: number): void;
   onError(): void;
 }
 
-/** The bare control. The kit's DateField draws the label, outline and error around it. */
+/** A zoomable image that fills its parent. */
+export interface ImageViewProps {
+  /** A local URI, from `files.getUri` or a picker. */
+  uri: string;
+  label: string;
+  zoom: number;
+  /** Reports the zoom that a gesture ended on. */
+  onZoom(zoom: number): void;
+  onError(): void;
+}
+
+/** The bare control. The kit's DateField renders the label, outline and error around it. */
 export interface DateInputProps {
   label: string;
   value: CalendarDate | null;
@@ -26,12 +38,31 @@ export interface DateInputProps {
 
 export interface ScannerProps {
   style?: StyleProp<ViewStyle>;
+  /** Called repeatedly while a QR code is in view. */
   onCode(code: string): void;
   onDenied(): void;
 }
 
+/** Pads its bottom edge by the height that the keyboard covers. */
+export interface KeyboardAvoidingViewProps {
+  keyboardVerticalOffset: number;
+  pointerEvents?: 'box-none';
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Detects a long press. Pressable children still receive their taps. */
+export interface LongPressViewProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  onLongPress(): void;
+}
+
 export interface DeviceViews {
   PdfView: ComponentType<PdfViewProps>;
+  ImageView: ComponentType<ImageViewProps>;
   DateInput: ComponentType<DateInputProps>;
   Scanner: ComponentType<ScannerProps>;
+  KeyboardAvoidingView: ComponentType<KeyboardAvoidingViewProps>;
+  LongPressView: ComponentType<LongPressViewProps>;
 }

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider, useAppFonts, useTheme } from '../theme';
 import { createOverlayStore, OverlayContext } from './overlays/overlay-store';
@@ -10,10 +9,10 @@ function Canvas({ children }: { children: ReactNode }): ReactNode {
   const { colors, scheme } = useTheme();
   const hasFonts = useAppFonts();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <View style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {hasFonts && children}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
@@ -23,11 +22,9 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <OverlayContext value={overlays}>
-            <Canvas>{children}</Canvas>
-          </OverlayContext>
-        </KeyboardProvider>
+        <OverlayContext value={overlays}>
+          <Canvas>{children}</Canvas>
+        </OverlayContext>
       </SafeAreaProvider>
     </ThemeProvider>
   );

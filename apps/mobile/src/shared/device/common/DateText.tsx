@@ -5,11 +5,15 @@ import type { DateInputProps } from '../views';
 
 type Props = Pick<DateInputProps, 'value' | 'textStyle' | 'placeholderColor'>;
 
-/** What a date input shows at rest, so that a date reads the same in every locale. */
+export function formatDateValue(value: Props['value']): string {
+  return value ? formatDate(value) : 'Choose a date';
+}
+
+/** The text of an unfocused date input, in the same format in every locale. */
 export function DateText({ value, textStyle, placeholderColor }: Props): ReactElement {
   return (
     <Text numberOfLines={1} style={[textStyle, !value && { color: placeholderColor }]}>
-      {value ? formatDate(value) : 'Choose a date'}
+      {formatDateValue(value)}
     </Text>
   );
 }

@@ -3,6 +3,6 @@ export { fetchTransport } from './fetch-transport';
 export { createLocalLocks } from './local-locks';
 export { openMmkvStore } from './mmkv-store';
 export { recheckNetwork, serverReachability } from './network';
-export { jpegName, PHOTO_QUALITY, shrunkSize } from './photo';
+export { getDownscaledSize, JPEG_QUALITY, toJpegFileName } from './photo';
 export { socketTransport } from './socket-transport';
 export { DateText } from './DateText';

@@ -1,7 +1,7 @@
 import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../../device';
 import { Slot } from '../../feature';
 import { makeStyles, useIsWide } from '../../theme';
 import { FrameContext } from './frame';
@@ -45,17 +45,14 @@ export function Screen({
 
 /** A bare page that keeps its content clear of the notch, the home bar and the keyboard. */
 export function Page({ children }: { children: ReactNode }): ReactNode {
+  const { KeyboardAvoidingView } = useDevice().views;
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const paddingBottom = use(FrameContext).hasTabBar ? 0 : bottom;
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom };
   return (
     // The keyboard covers the home bar, so that much of its height is already allowed for.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-paddingBottom}
-      style={styles.page}
-    >
+    <KeyboardAvoidingView keyboardVerticalOffset={-paddingBottom} style={styles.page}>
       <View role="main" style={[styles.fill, safeArea]}>
         {children}
       </View>

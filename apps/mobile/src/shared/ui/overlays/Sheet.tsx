@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useDevice } from '../../device';
 import { makeStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
@@ -73,6 +73,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const styles = useStyles();
   const { space } = useTheme();
   const isWide = useIsWide();
+  const { KeyboardAvoidingView } = useDevice().views;
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layer = useLayer(props);
@@ -107,7 +108,6 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
       style={styles.modal}
     >
       <KeyboardAvoidingView
-        behavior="padding"
         keyboardVerticalOffset={-bottom}
         pointerEvents="box-none"
         style={styles.fill}
