@@ -1,0 +1,14 @@
+export { formatFileSize, getFileKind, type Attachment } from './file-metadata';
+export { attachmentSchema, pickedFileSchema } from './picking/attachment-schema';
+export { FileField } from './picking/FileField';
+export { PhotosField } from './picking/PhotosField';
+export { PhotoStrip } from './picking/PhotoStrip';
+export { useEnqueueAttachments } from './picking/useEnqueueAttachments';
+export { usePickFiles } from './picking/usePickFiles';
+export { useFileStore } from './storage/useFileStore';
+export { useShareFile } from './storage/useShareFile';
+export { FileCard } from './viewing/FileCard';
+export { FileIcon } from './viewing/FileIcon';
+export { FileImage } from './viewing/FileImage';
+export { FilePreview } from './viewing/FilePreview';
+export { useOpenFile } from './viewing/useOpenFile';
