@@ -20,3 +20,7 @@ export type UpdateMe = z.infer<typeof updateMeSchema>;
 
 export const pushTokenSchema = z.object({ token: requiredText(400, 'Give the push token') });
 export type PushToken = z.infer<typeof pushTokenSchema>;
+
+/** An organization that invited the person after they signed in. */
+export const waitingInviteSchema = z.object({ orgId: idSchema, organizationName: z.string() });
+export type WaitingInvite = z.infer<typeof waitingInviteSchema>;

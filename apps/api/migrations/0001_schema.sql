@@ -1,0 +1,264 @@
+CREATE TYPE "public"."document_audience" AS ENUM('internal', 'company', 'portal', 'everyone');--> statement-breakpoint
+CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subcontractor');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'assignment', 'status', 'expiry');--> statement-breakpoint
+CREATE TYPE "public"."org_role" AS ENUM('admin', 'member');--> statement-breakpoint
+CREATE TYPE "public"."portal_type" AS ENUM('client_project', 'subcontractor_tracking', 'document_control', 'audit_compliance', 'custom');--> statement-breakpoint
+CREATE TYPE "public"."compliance_status" AS ENUM('missing', 'expired', 'expiring', 'compliant');--> statement-breakpoint
+CREATE TYPE "public"."task_status" AS ENUM('open', 'in_progress', 'blocked', 'done', 'cancelled');--> statement-breakpoint
+CREATE TABLE "identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"has_name" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "identities_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text NOT NULL,
+	"push_token" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_seen_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_challenges" (
+	"email" text PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_challenges_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid,
+	"company_id" uuid,
+	"actor_id" uuid,
+	"resource" text NOT NULL,
+	"resource_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"label" text NOT NULL,
+	"before" jsonb,
+	"after" jsonb,
+	"at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_receipts" (
+	"auth_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"response" json,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_receipts_auth_id_key_pk" PRIMARY KEY("auth_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"audience" "document_audience" NOT NULL,
+	"subcontractor_id" uuid,
+	CONSTRAINT "documents_portal_unique" UNIQUE("portal_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"file_key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"is_attached" boolean NOT NULL,
+	"uploaded_by" uuid,
+	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"hit_count" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"role" "portal_role" NOT NULL,
+	"subcontractor_id" uuid,
+	"email" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invites_address_unique" UNIQUE("portal_id","email"),
+	CONSTRAINT "invites_contact_has_company" CHECK (("invites"."role" = 'subcontractor') = ("invites"."subcontractor_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "portal_members" (
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"role" "portal_role" NOT NULL,
+	"subcontractor_id" uuid,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "portal_members_portal_id_user_id_pk" PRIMARY KEY("portal_id","user_id"),
+	CONSTRAINT "portal_members_contact_has_company" CHECK (("portal_members"."role" = 'subcontractor') = ("portal_members"."subcontractor_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"focus" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"text" text NOT NULL,
+	"deduplication_key" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	CONSTRAINT "notifications_deduplication_unique" UNIQUE("user_id","deduplication_key")
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"compliance_date" date NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"org_role" "org_role" NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"removed_at" timestamp(3) with time zone,
+	CONSTRAINT "users_identity_unique" UNIQUE("auth_id","org_id"),
+	CONSTRAINT "users_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "portals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"type_label" "portal_type" NOT NULL,
+	"modules" text[] NOT NULL,
+	"color" text NOT NULL,
+	"custom_fields" jsonb NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "portals_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"trade" text,
+	"contact_email" text,
+	"phone" text,
+	CONSTRAINT "companies_name_unique" UNIQUE("org_id","name_key"),
+	CONSTRAINT "companies_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "subcontractors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"custom_values" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"compliance_status" "compliance_status" NOT NULL,
+	"cleared" boolean NOT NULL,
+	"expiring_count" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "subcontractors_company_unique" UNIQUE("company_id","portal_id"),
+	CONSTRAINT "subcontractors_portal_unique" UNIQUE("portal_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"status" "task_status" DEFAULT 'open' NOT NULL,
+	"assignee_user_id" uuid,
+	"assignee_team_id" uuid,
+	"subcontractor_id" uuid,
+	CONSTRAINT "tasks_portal_unique" UNIQUE("portal_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "team_members" (
+	"org_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "team_members_team_id_user_id_pk" PRIMARY KEY("team_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "teams_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portals" ADD CONSTRAINT "portals_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_resource_id_index" ON "audit_entries" USING btree ("org_id","resource","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_portal_id_id_index" ON "audit_entries" USING btree ("portal_id","id");--> statement-breakpoint
+CREATE INDEX "idempotency_receipts_created_at_index" ON "idempotency_receipts" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHERE not "files"."is_attached";--> statement-breakpoint
+CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
+CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
+CREATE VIEW "public"."effective_roles" AS (
+  select p.id as portal_id, u.id as user_id, 'manager'::portal_role as role,
+    null::uuid as subcontractor_id, null::uuid as company_id, p.modules, p.archived
+  from users u
+  join portals p on p.org_id = u.org_id
+  where u.org_role = 'admin' and u.removed_at is null
+  union all
+  select p.id, u.id, m.role, m.subcontractor_id,
+    (select s.company_id from subcontractors s where s.id = m.subcontractor_id), p.modules, p.archived
+  from portal_members m
+  join users u on u.id = m.user_id
+  join portals p on p.id = m.portal_id
+  where u.org_role = 'member' and u.removed_at is null and not p.archived
+);

@@ -1,0 +1,112 @@
+import { Injectable } from '@nestjs/common';
+import type { CalendarDate } from '@toeboard/contracts';
+import { dateIn } from '@toeboard/shared';
+import { millisecondsInHour } from 'date-fns/constants';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { Clock } from '../common/clock';
+import { UnauthenticatedError } from '../common/errors';
+import { Hook } from '../common/hook';
+import { hashText } from '../common/tokens';
+import { Database } from '../database/database';
+import { effectiveRoles, organizations, sessions, users } from '../database/schema';
+import { Grant, type PortalGrant } from './grant';
+import type { Caller } from './caller';
+
+interface GrantRow {
+  userId: string;
+  displayName: string;
+  orgId: string;
+  isAdmin: boolean;
+  timeZone: string;
+  complianceDate: CalendarDate;
+  portals: PortalGrant[];
+}
+
+const grantColumn = sql<GrantRow | null>`case when ${users.id} is not null then json_build_object(
+  'userId', ${users.id},
+  'displayName', ${users.displayName},
+  'orgId', ${users.orgId},
+  'isAdmin', ${users.orgRole} = 'admin',
+  'timeZone', ${organizations.timeZone},
+  'complianceDate', ${organizations.complianceDate},
+  'portals', array(
+    select portal from (
+      select portal_id as "portalId", role, subcontractor_id as "subcontractorId",
+        company_id as "companyId", modules, archived
+      from ${effectiveRoles} where user_id = ${users.id}
+    ) portal
+  )
+) end`;
+
+@Injectable()
+export class GrantService {
+  /**
+   * Runs before a grant is returned whenever the organization's `complianceDate` is not `today`,
+   * so that no request sees the previous day's statuses.
+   */
+  readonly onDateChange = new Hook<[orgId: string, today: CalendarDate]>();
+  private readonly callerQuery;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {
+    const orgId = sql.placeholder('orgId');
+    const isRequestedOrganization = sql`(${orgId}::text is null or ${users.orgId}::text = ${orgId})`;
+    this.callerQuery = database.orm
+      .select({
+        sessionId: sessions.id,
+        authId: sessions.authId,
+        lastSeenAt: sessions.lastSeenAt,
+        grant: grantColumn,
+      })
+      .from(sessions)
+      .leftJoin(
+        users,
+        and(eq(users.authId, sessions.authId), isNull(users.removedAt), isRequestedOrganization),
+      )
+      .leftJoin(organizations, eq(organizations.id, users.orgId))
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+      .prepare('load_caller');
+  }
+
+  /** Loads the session of `token` and its grant in `orgId`, in one query. */
+  async loadCaller(token: string, orgId: string | undefined): Promise<Caller> {
+    const rows = await this.callerQuery.execute({
+      tokenHash: hashText(token),
+      orgId: orgId?.toLowerCase() ?? null,
+    });
+    const [row] = rows;
+    if (!row) throw new UnauthenticatedError();
+    await this.updateLastSeen(row.sessionId, row.lastSeenAt);
+
+    const isOrganizationAmbiguous = rows.length > 1;
+    const grant = row.grant && !isOrganizationAmbiguous ? await this.createGrant(row.grant) : null;
+    return { sessionId: row.sessionId, authId: row.authId, grant, isOrganizationAmbiguous };
+  }
+
+  /** Loads the current grant of `userId` for a job, or null if the user was removed. Call it outside any transaction. */
+  async loadGrant(userId: string): Promise<Grant | null> {
+    const [row] = await this.database.orm
+      .select({ grant: grantColumn })
+      .from(users)
+      .innerJoin(organizations, eq(organizations.id, users.orgId))
+      .where(and(eq(users.id, userId), isNull(users.removedAt)));
+    return row?.grant ? this.createGrant(row.grant) : null;
+  }
+
+  private async createGrant(row: GrantRow): Promise<Grant> {
+    const today = dateIn(row.timeZone, this.clock.now());
+    if (row.complianceDate !== today) await this.onDateChange.runHandlers(row.orgId, today);
+    return new Grant({ ...row, today });
+  }
+
+  private async updateLastSeen(sessionId: string, lastSeenAt: string): Promise<void> {
+    const now = this.clock.now();
+    if (now.getTime() - Date.parse(lastSeenAt) < millisecondsInHour) return;
+    await this.database.orm
+      .update(sessions)
+      .set({ lastSeenAt: now.toISOString() })
+      .where(eq(sessions.id, sessionId));
+  }
+}

@@ -1,0 +1,24 @@
+import { Logger } from '@nestjs/common';
+import { Pool } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const logger = new Logger('Database');
+
+function logConnectionError(error: Error): void {
+  logger.warn(`Database connection lost: ${error.message}`);
+}
+
+/** Creates a pool of at most `size` connections that survives the loss of any of them. */
+export function createPool(connectionString: string, size: number): Pool {
+  const pool = new Pool({
+    connectionString,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An unhandled `error` event ends the process. The pool emits it only for idle clients.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import { bigserial, customType, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const rateLimitCounters = pgTable('rate_limit_counters', {
+  key: text().primaryKey(),
+  hitCount: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
+
+/** Used by @socket.io/postgres-adapter for events that exceed the NOTIFY payload limit. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: instant().default(sql`now()`),
+  payload: bytea(),
+});

@@ -1,0 +1,33 @@
+import { foreignKey, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { organizations, users } from './organization';
+
+export const teams = pgTable(
+  'teams',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    name: text().notNull(),
+  },
+  (table) => [unique('teams_org_unique').on(table.orgId, table.id)],
+);
+
+export const teamMembers = pgTable(
+  'team_members',
+  { orgId: uuid().notNull(), teamId: uuid().notNull(), userId: uuid().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.teamId, table.userId] }),
+    index().on(table.userId),
+    foreignKey({
+      name: 'team_members_team_fk',
+      columns: [table.orgId, table.teamId],
+      foreignColumns: [teams.orgId, teams.id],
+    }).onDelete('cascade'),
+    foreignKey({
+      name: 'team_members_user_fk',
+      columns: [table.orgId, table.userId],
+      foreignColumns: [users.orgId, users.id],
+    }),
+  ],
+);

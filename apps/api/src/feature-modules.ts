@@ -1,0 +1,16 @@
+import type { Type } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { MeModule } from './me/me.module';
+import { MemberModule } from './member/member.module';
+import { NotificationModule } from './notification/notification.module';
+import { OrganizationModule } from './organization/organization.module';
+import { PortalModule } from './portal/portal.module';
+
+export const FEATURE_MODULES: Type[] = [
+  AuthModule,
+  MeModule,
+  MemberModule,
+  NotificationModule,
+  OrganizationModule,
+  PortalModule,
+];

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  APP_SECRET: z.string().min(32, 'expected at least 32 characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'expected an e-mail address'),
+  FILES_DIR: z.string(),
+  PORT: z.coerce.number().int().min(0).max(65_535),
+  HOST: z.string(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** Number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** Size of each of the two pools, one for single statements and one for transactions. */
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  /** Comma-separated e-mail addresses and `@domain` entries, or `*` for anyone. */
+  ORGANIZATION_CREATORS: z
+    .string()
+    .default('*')
+    .transform((list) => list.split(',').map((entry) => entry.trim().toLowerCase()))
+    .pipe(z.array(z.string().regex(/^(\*|\S*@\S+)$/, 'expected *, an address or an @domain'))),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Injection token of the parsed `Settings`. */
+export const SETTINGS: symbol = Symbol('Settings');
+
+export class SettingsError extends Error {}
+
+/** Parses `environment`, treating empty values as unset. Throws a `SettingsError` naming each bad setting. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = settingsSchema.safeParse(values);
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in values ? `Setting ${name} is invalid: ${message}` : `Setting ${name} is missing`;
+  });
+  throw new SettingsError(lines.join('\n'));
+}

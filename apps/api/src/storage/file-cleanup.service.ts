@@ -1,0 +1,59 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { subDays } from 'date-fns/subDays';
+import { eq, lt, not, type SQL } from 'drizzle-orm';
+import type { Change } from '../change/change';
+import { ChangeService } from '../change/change.service';
+import { files } from '../database/schema';
+import { matchAll, matchExisting, matchIds } from '../database/sql';
+import { defineJob } from '../jobs/job';
+import { JobRunner } from '../jobs/job-runner';
+import { FileStore } from './file-store';
+import { FileService } from './file.service';
+
+/** A device can upload a file and then be offline for weeks before it sends the write that attaches it. */
+const UNATTACHED_RETENTION_DAYS = 90;
+
+const DELETE_CONTENT_JOB = defineJob<{ storageKeys: string[] }>('file:delete-content');
+
+@Injectable()
+export class FileCleanupService implements OnModuleInit {
+  constructor(
+    private readonly fileService: FileService,
+    private readonly store: FileStore,
+    private readonly changes: ChangeService,
+    private readonly jobs: JobRunner,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerHandler(DELETE_CONTENT_JOB, async ({ storageKeys }) => {
+      for (const storageKey of storageKeys) await this.store.deleteFile(storageKey);
+    });
+    this.jobs.registerPeriodicHandler('file:purge-unattached', () =>
+      this.changes.runChange((change) => this.purgeUnattachedFiles(change)),
+    );
+  }
+
+  /** Deletes those of `fileKeys` that no row references. Call it after removing references. */
+  async releaseFiles(change: Change, fileKeys: readonly string[]): Promise<void> {
+    if (fileKeys.length === 0) return;
+    await this.deleteUnreferencedFiles(change, matchIds(files.fileKey, fileKeys));
+  }
+
+  private purgeUnattachedFiles(change: Change): Promise<void> {
+    const cutoff = subDays(change.now, UNATTACHED_RETENTION_DAYS).toISOString();
+    const isAbandoned = matchAll(not(files.isAttached), lt(files.uploadedAt, cutoff));
+    return this.deleteUnreferencedFiles(change, isAbandoned);
+  }
+
+  private async deleteUnreferencedFiles(change: Change, condition: SQL): Promise<void> {
+    const hasNoReferences = this.fileService.references.map(({ column }) =>
+      not(matchExisting(column.table, eq(column, files.fileKey))),
+    );
+    const deleted = await change.tx
+      .delete(files)
+      .where(matchAll(condition, ...hasNoReferences))
+      .returning({ storageKey: files.storageKey });
+    const storageKeys = deleted.map(({ storageKey }) => storageKey);
+    if (storageKeys.length > 0) await change.enqueueJob(DELETE_CONTENT_JOB, { storageKeys });
+  }
+}
