@@ -1,0 +1,9 @@
+// Shared by the API tests, e2e/, dev/ and tools/. Nothing here imports the server's source.
+export * from './api-client';
+export * from './databases';
+export * from './factories';
+export * from './mail-inbox';
+export * from './sample-files';
+export * from './test-clock';
+export * from './test-server';
+export * from './wait-until';
