@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsRetrying } from '../../../shared/offline';
@@ -13,6 +14,7 @@ interface BannerRowProps {
   icon: IconName;
   message: string;
   pendingCount?: number;
+  onPress?(): void;
 }
 
 function useOpenUnsentWork(): () => void {
@@ -29,17 +31,12 @@ function useOpenUnsentWork(): () => void {
     ));
 }
 
-function BannerRow({ tone, icon, message, pendingCount = 0 }: BannerRowProps): ReactNode {
+function BannerRow({ tone, icon, message, pendingCount = 0, onPress }: BannerRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const openUnsentWork = useOpenUnsentWork();
-  return (
-    <Tappable
-      aria-label={pendingCount > 0 ? `${message}, ${pendingCount} waiting` : message}
-      accessibilityHint="Opens your unsent work"
-      onPress={openUnsentWork}
-      style={[styles.row, { backgroundColor: colors[`${tone}Tint`] }]}
-    >
+  const style = [styles.row, { backgroundColor: colors[`${tone}Tint`] }];
+  const content = (
+    <>
       <Icon name={icon} size={16} color={tone} />
       <Text variant="label" color={tone} style={styles.message}>
         {message}
@@ -49,6 +46,17 @@ function BannerRow({ tone, icon, message, pendingCount = 0 }: BannerRowProps): R
           {pendingCount}
         </Text>
       )}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Tappable
+      aria-label={pendingCount > 0 ? `${message}, ${pendingCount} waiting` : message}
+      accessibilityHint="Opens your unsent work"
+      onPress={onPress}
+      style={style}
+    >
+      {content}
       <Icon name="chevron-right" size={16} color={tone} />
     </Tappable>
   );
@@ -60,24 +68,29 @@ export function SyncBanner(): ReactNode {
   const { me, isOnline } = useSession();
   const { failed, pending } = useUnsentChanges();
   const isRetrying = useIsRetrying();
-  const isDelayed = !isOnline || isRetrying;
-  if (!me || (!isDelayed && failed.length === 0)) return null;
+  const openUnsentWork = useOpenUnsentWork();
+  const isListOpen = use(NavigationRouteContext)?.name === 'UnsentWork';
+  const hasDelayRow = !isOnline || isRetrying;
+  const hasFailureRow = failed.length > 0 && !isListOpen;
+  if (!me || (!hasDelayRow && !hasFailureRow)) return null;
 
   return (
     <View aria-live="polite" style={[styles.banner, isWide && styles.wideBanner]}>
-      {isDelayed && (
+      {hasDelayRow && (
         <BannerRow
           tone="warning"
           icon={isOnline ? 'refresh-cw' : 'wifi-off'}
           message={isOnline ? 'Still trying to send your changes' : 'Offline – changes will sync'}
           pendingCount={pending.length}
+          onPress={isListOpen ? undefined : openUnsentWork}
         />
       )}
-      {failed.length > 0 && (
+      {hasFailureRow && (
         <BannerRow
           tone="danger"
           icon="alert-circle"
           message={`${formatChangeCount(failed.length)} couldn't be sent`}
+          onPress={openUnsentWork}
         />
       )}
     </View>

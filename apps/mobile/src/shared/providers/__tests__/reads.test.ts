@@ -1,0 +1,210 @@
+import { act } from '@testing-library/react-native';
+import { advanceTime, createMemoryDevice, type MemoryDevice } from '../../../../test';
+import { NoteServer, addNoteWrite, buildNote, type Note } from '../../../../test/notes';
+import {
+  definePagedList,
+  defineRead,
+  usePagedList,
+  usePortals,
+  useRead,
+  useWrite,
+} from '../../api';
+import { useQueue, useQueuedEntries } from '../../offline';
+import { createSession } from '../../session';
+import { dumpDisk, noteList, renderDataHook } from './render-data-hook';
+
+const note = buildNote('Original text');
+const noteRead = defineRead<Note>('comment', `/notes/${note.id}`, {
+  fallback: async (cache) => (await cache.get(noteList))?.find(({ id }) => id === note.id),
+});
+const notePages = definePagedList<Note>('comment', '/notes', {
+  fallback: async (cache) => (await cache.get(noteList)) ?? [],
+});
+
+let server: NoteServer;
+let device: MemoryDevice;
+
+const useNote = () => useRead(noteRead);
+const useNotePages = () => usePagedList(notePages);
+
+/** Runs the app once with `useHook` mounted, which fills the disk cache. */
+async function warmCache(useHook: () => unknown = () => null) {
+  (await renderDataHook(device, useHook)).unmount();
+}
+
+async function setOnline(isOnline: boolean) {
+  await act(async () => device.setOnline(isOnline));
+  await advanceTime();
+}
+
+beforeEach(async () => {
+  server = new NoteServer();
+  server.addPortal();
+  server.notes = [note];
+  device = createMemoryDevice(server);
+  await createSession(device).actions.signIn(server.createSession());
+});
+
+describe('offline', () => {
+  test('a cold start shows a prefetched record that was never opened', async () => {
+    await warmCache();
+    device.setOnline(false);
+
+    const { result } = await renderDataHook(device, useNote);
+
+    expect(result.current).toMatchObject({ data: note, error: null });
+  });
+
+  test('a list that was never cached is an error, not an empty list', async () => {
+    device.setOnline(false);
+
+    const { result } = await renderDataHook(device, useNotePages);
+
+    expect(result.current.error?.isUnreachable).toBe(true);
+  });
+
+  test('paging past the cached pages continues from the prefetched list', async () => {
+    server.notes = Array.from({ length: 120 }, (_, index) => buildNote(String(index)));
+    const { result } = await renderDataHook(device, useNotePages);
+    await setOnline(false);
+
+    await act(() => result.current.fetchNextPage());
+    await advanceTime();
+
+    expect(result.current.items).toEqual(server.notes);
+  });
+});
+
+describe('a stalled request', () => {
+  test('times out after 15 s and keeps the cached data', async () => {
+    await warmCache(useNote);
+    server.stallRequests('GET /*path');
+    const { result } = await renderDataHook(device, useNote);
+    const onSettled = jest.fn();
+    void result.current.refetch().then(onSettled);
+
+    await advanceTime(14_000);
+    expect(onSettled).not.toHaveBeenCalled();
+    await advanceTime(1_000);
+
+    expect(onSettled).toHaveBeenCalled();
+    expect(result.current).toMatchObject({ data: note, error: null });
+  });
+
+  test('shows the fallback before the timeout', async () => {
+    await warmCache();
+    server.stallRequests('GET /notes/:id');
+
+    const { result } = await renderDataHook(device, useNote);
+
+    expect(result.current).toMatchObject({ data: note, isFetching: true });
+  });
+});
+
+describe('live updates', () => {
+  test('a changed event refetches an open read', async () => {
+    const { result } = await renderDataHook(device, useNote);
+
+    server.notes = [{ ...note, text: 'Edited' }];
+    server.emit('changed', { resource: 'comment' });
+    await advanceTime();
+
+    expect(result.current.data?.text).toBe('Edited');
+  });
+
+  test('a reconnect fetches changes that were missed', async () => {
+    const { result } = await renderDataHook(device, useNote);
+    await setOnline(false);
+    server.notes = [{ ...note, text: 'Edited' }];
+
+    await setOnline(true);
+
+    expect(result.current.data?.text).toBe('Edited');
+  });
+
+  test('a room join that fails with 503 is retried', async () => {
+    const removeFault = server.failRequests('SOCKET /portal/join', 503);
+    await renderDataHook(device, useNote);
+    const failedJoinCount = server.getRequests('SOCKET /portal/join').length;
+
+    removeFault();
+    await advanceTime(20_000);
+
+    expect(server.getRequests('SOCKET /portal/join')).toHaveLength(failedJoinCount + 1);
+  });
+});
+
+describe('lost access', () => {
+  test('a 404 hides the cached record and its fallback', async () => {
+    await warmCache(useNote);
+    server.failRequests('GET /notes/:id', 404);
+
+    const { result } = await renderDataHook(device, useNote);
+
+    expect(result.current).toMatchObject({ data: undefined, error: { statusCode: 404 } });
+  });
+
+  test('access:changed purges records from disk', async () => {
+    await warmCache(useNote);
+    await renderDataHook(device, usePortals);
+    expect(dumpDisk(device)).toContain(note.text);
+
+    server.notes = [];
+    server.emit('access:changed', {});
+    await advanceTime();
+
+    expect(dumpDisk(device)).not.toContain(note.text);
+  });
+
+  test('a portal lost while the app was closed is purged on the next start', async () => {
+    await warmCache(useNote);
+    server.portals = [];
+    server.notes = [];
+
+    await renderDataHook(device, usePortals);
+
+    expect(dumpDisk(device)).not.toMatch(/Original text|Harbor Expansion/);
+  });
+
+  test('removal from the organization wipes its data', async () => {
+    await warmCache(useNote);
+    server.me.organizations = [];
+
+    await renderDataHook(device, () => null);
+
+    expect(device.disk.cache.size).toBe(0);
+  });
+});
+
+describe('writes', () => {
+  test('an acknowledged entry stays in the overlay until the read is refetched', async () => {
+    const { result } = await renderDataHook(device, function useOverlay() {
+      return { queue: useQueue(), entries: useQueuedEntries(addNoteWrite, useRead(noteList)) };
+    });
+    const releaseRefetch = server.stallRequests('GET /notes');
+
+    await act(async () => result.current.queue.enqueue(addNoteWrite, buildNote('New')));
+    await advanceTime();
+    expect(result.current.entries).toMatchObject([{ state: 'sent' }]);
+
+    releaseRefetch();
+    await advanceTime();
+    expect(result.current.entries).toEqual([]);
+  });
+
+  test('useWrite creates one record when retried after a lost response', async () => {
+    const { result } = await renderDataHook(device, function useCreateNote() {
+      return useWrite((api, text: string) => api.post('/notes', { id: api.newId(), text }), []);
+    });
+    const removeFault = server.dropResponses('POST /notes');
+    result.current.mutate('New');
+    await advanceTime();
+    removeFault();
+
+    result.current.mutate('New');
+    await advanceTime();
+
+    expect(result.current.isSuccess).toBe(true);
+    expect(server.getNoteTexts()).toEqual([note.text, 'New']);
+  });
+});
