@@ -1,27 +1,17 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import type { Option } from '../../../shared/ui';
 
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
-}
-
 /**
- * Lists IANA zones with `currentZone` first, even when it is an alias that the database groups
- * under another name. The list is bundled because Hermes lacks `Intl.supportedValuesOf`.
+ * Lists IANA zones with `currentZone` first, even when it is an alias that the list omits.
+ * The list is bundled because Hermes lacks `Intl.supportedValuesOf`.
  */
 export function listTimeZoneOptions(currentZone: string): Option[] {
-  const options = rawTimeZones.map(({ name, alternativeName, countryName, mainCities }) => ({
-    value: name,
-    label: formatTimeZone(name),
-    detail: [alternativeName, countryName, mainCities.join(', ')].filter(Boolean).join(' · '),
+  return [...new Set([currentZone, ...timeZoneNames])].map((timeZone) => ({
+    value: timeZone,
+    label: timeZone.replaceAll('_', ' '),
   }));
-  const currentOption = options.find(({ value }) => value === currentZone);
-  return [
-    currentOption ?? { value: currentZone, label: formatTimeZone(currentZone) },
-    ...options.filter((option) => option !== currentOption),
-  ];
 }
