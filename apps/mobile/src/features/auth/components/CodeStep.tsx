@@ -40,7 +40,7 @@ export function CodeStep({ email, onResend, onBack }: CodeStepProps): ReactNode 
 
   return (
     <BrandPage
-      title="Check your e-mail"
+      title="Check your inbox"
       message={`We sent a six-digit code and a sign-in link to ${email}. They work for 10 minutes.`}
     >
       <TextField

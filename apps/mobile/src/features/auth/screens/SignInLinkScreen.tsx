@@ -43,7 +43,7 @@ export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNod
       {serverUrl !== session.serverUrl && (
         <Notice
           tone="warning"
-          message="This is not the server that this device uses now. Continue only if you asked for this link."
+          message="This server is new to this device. Continue only if you asked for this link."
         />
       )}
       {session.me && signIn.isIdle && (

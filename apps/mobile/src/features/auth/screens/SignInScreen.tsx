@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { usePublicApi } from '../../../shared/session';
+import { usePublicApi, useSession } from '../../../shared/session';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
+import { ServerStep } from '../components/ServerStep';
 
 export function SignInScreen(): ReactNode {
   const api = usePublicApi();
+  const { serverUrl } = useSession();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -14,6 +16,7 @@ export function SignInScreen(): ReactNode {
     setIsCodeSent(true);
   };
 
+  if (!serverUrl) return <ServerStep />;
   return isCodeSent ? (
     <CodeStep
       email={email}

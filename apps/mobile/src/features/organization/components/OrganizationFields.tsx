@@ -18,7 +18,7 @@ export function OrganizationFields({ form }: { form: Form<CreateOrganization> })
         control={form.control}
         name="timeZone"
         label="Time zone"
-        hint="Qualifications expire and tasks fall due at midnight here."
+        hint="Expiry and due dates follow this zone."
         options={timeZoneOptions}
       />
     </>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Slot } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
 import { BrandPage, SubmitButton, SubmitContext, useSubmit } from '../../../shared/ui';
 import { AccountFooter } from '../../auth/components/AccountFooter';
@@ -17,6 +18,7 @@ export function FirstOrganizationScreen(): ReactNode {
       <BrandPage
         title="You need an invite"
         message="Ask your safety lead to invite this e-mail address to a portal."
+        banner={<Slot name="banner" props={{}} />}
         footer={<AccountFooter />}
       >
         <CheckInvitesButton />
@@ -28,6 +30,7 @@ export function FirstOrganizationScreen(): ReactNode {
     <BrandPage
       title="Create organization"
       message="You will be its admin. Joining a team instead? Ask them to invite this e-mail address."
+      banner={<Slot name="banner" props={{}} />}
       footer={<AccountFooter />}
     >
       <SubmitContext value={submission.submit}>

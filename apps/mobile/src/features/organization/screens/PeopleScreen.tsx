@@ -22,6 +22,8 @@ export function PeopleScreen(): ReactNode {
         empty={{ icon: 'search', title: 'No matches', message: 'Try fewer letters.' }}
         renderItem={(user) => (
           <Row
+            singleLine
+            chevron
             title={user.id === me.id ? `${user.displayName} (you)` : user.displayName}
             subtitle={user.email}
             leading={<Avatar round name={user.displayName} />}

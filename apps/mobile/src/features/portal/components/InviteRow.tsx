@@ -34,6 +34,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
 
   return (
     <Row
+      singleLine
       chevron
       title={invite.email}
       subtitle={subtitle}

@@ -1,5 +1,5 @@
 import type { Portal, PortalMember } from '@toeboard/contracts';
-import { can, ROLE_LABELS } from '@toeboard/shared';
+import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../shared/session';
 import { Avatar, Badge, Row, useActionSheet, useDialog } from '../../../shared/ui';
@@ -14,7 +14,7 @@ export function MemberRow({ portal, member }: { portal: Portal; member: PortalMe
   const openMenu = (): void =>
     void showActions({
       title: member.displayName,
-      subtitle: ROLE_LABELS[member.role],
+      subtitle: member.email ?? undefined,
       actions: [
         {
           label: 'Change role',
@@ -34,8 +34,9 @@ export function MemberRow({ portal, member }: { portal: Portal; member: PortalMe
 
   return (
     <Row
+      singleLine
       title={member.userId === me.id ? `${member.displayName} (you)` : member.displayName}
-      subtitle={[member.companyName, member.email].filter(Boolean).join('\n')}
+      subtitle={[member.companyName, member.email].filter(Boolean).join(' · ')}
       leading={<Avatar round name={member.displayName} />}
       trailing={member.isAdmin && <Badge tone="accent" label="Admin" />}
       chevron={isEditable}

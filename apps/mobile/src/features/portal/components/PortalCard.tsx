@@ -52,18 +52,20 @@ export function PortalCard({ portal }: { portal: Portal }): ReactNode {
         />
       )}
       {(hasTasks || hasSubcontractors) && (
-        <Stack row wrap style={styles.counts}>
-          {hasTasks && (
-            <Count
-              value={counts.openTasks}
-              label={counts.openTasks === 1 ? 'open task' : 'open tasks'}
-            />
-          )}
-          {hasSubcontractors && (
-            <Count value={counts.expiringQualifications} label="expiring" tone="warning" />
-          )}
+        <Stack row wrap justify="space-between" style={styles.counts}>
+          <Stack row wrap gap="lg">
+            {hasTasks && (
+              <Count
+                value={counts.openTasks}
+                label={counts.openTasks === 1 ? 'open task' : 'open tasks'}
+              />
+            )}
+            {hasSubcontractors && (
+              <Count value={counts.expiringQualifications} label="expiring" tone="warning" />
+            )}
+          </Stack>
           {companyCount > 0 && (
-            <Text variant="caption" color="muted" style={styles.cleared}>
+            <Text variant="caption" color="muted">
               {counts.cleared.toLocaleString('en')} of {companyCount.toLocaleString('en')} cleared
             </Text>
           )}
@@ -75,6 +77,5 @@ export function PortalCard({ portal }: { portal: Portal }): ReactNode {
 
 const useStyles = makeStyles(({ space }) => ({
   card: { flexGrow: 1, justifyContent: 'space-between' },
-  counts: { rowGap: space.xs },
-  cleared: { marginLeft: 'auto' },
+  counts: { gap: space.xs },
 }));

@@ -51,7 +51,7 @@ function PortalBuilder({ portal }: { portal?: Portal }): ReactNode {
         control={form.control}
         name="typeLabel"
         label="Type"
-        hint={portal ? undefined : 'The type suggests modules and fields. You can change them.'}
+        hint={portal ? undefined : 'The type suggests modules and fields.'}
         options={TYPE_OPTIONS}
       />
       <ModulesField control={form.control} />

@@ -41,6 +41,7 @@ function IdentityCard(): ReactNode {
   return (
     <RowGroup>
       <Row
+        singleLine
         title={me.displayName}
         subtitle={me.email}
         leading={<Avatar round name={me.displayName} tone="accent" size={52} />}

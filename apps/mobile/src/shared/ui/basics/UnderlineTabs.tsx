@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+/** How much of the preceding tabs stays visible when the selected tab is scrolled into view. */
+const SCROLL_MARGIN = 160;
 
 interface UnderlineTabsProps<Value extends string> {
   /** The accessible name of the tab list. */
@@ -12,6 +15,7 @@ interface UnderlineTabsProps<Value extends string> {
   onChange(value: Value): void;
 }
 
+/** Must be inside a gutter: overflowing tabs scroll to the screen's edges. */
 export function UnderlineTabs<Value extends string>({
   label,
   options,
@@ -19,8 +23,21 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: UnderlineTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = value === undefined ? 0 : (tabOffsets[value] ?? 0);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       <View role="tablist" aria-label={label} style={styles.list}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -30,6 +47,9 @@ export function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
               style={styles.tab}
             >
               <Text variant="label" color={isSelected ? 'text' : 'muted'}>
@@ -45,8 +65,15 @@ export function UnderlineTabs<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.hairline },
-  list: { flexDirection: 'row', gap: space.lg },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  content: { flexGrow: 1, paddingHorizontal: space.lg },
+  list: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   tab: {
     minHeight: size.tap,
     minWidth: size.tap,

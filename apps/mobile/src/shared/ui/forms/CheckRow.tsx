@@ -4,7 +4,7 @@ import { makeStyles } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Row } from '../layout/Row';
 
-interface CheckRowProps extends Omit<ComponentProps<typeof Row>, 'role' | 'trailing'> {
+interface CheckRowProps extends Omit<ComponentProps<typeof Row>, 'role' | 'indicator'> {
   role?: 'checkbox' | 'radio';
   checked: boolean;
 }
@@ -17,7 +17,7 @@ export function CheckRow({ role = 'checkbox', checked, ...row }: CheckRowProps):
       haptic
       role={role}
       aria-checked={checked}
-      trailing={
+      indicator={
         <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.checked]}>
           {checked && <Icon name="check" size={15} color="onAccent" />}
         </View>

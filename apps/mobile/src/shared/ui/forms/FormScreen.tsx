@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Screen, type ScreenFrameProps } from '../layout/Screen';
-import { SubmitContext, type Form } from './form';
+import { SubmitContext, SubmitCountContext, type Form } from './form';
 import { SubmitButton } from './SubmitButton';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSubmit } from './useSubmit';
@@ -21,10 +21,12 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   footer,
+  children,
   ...screen
 }: FormScreenProps<Values, Output>): ReactNode {
   const submission = useSubmit(form, onSubmit);
-  useDiscardGuard(useFormState({ control: form.control }).isDirty, submission.isRunning);
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty, submission.isRunning);
   return (
     <SubmitContext value={submission.submit}>
       <Screen
@@ -36,7 +38,9 @@ export function FormScreen<Values extends FieldValues, Output>({
             {footer}
           </>
         }
-      />
+      >
+        <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
+      </Screen>
     </SubmitContext>
   );
 }

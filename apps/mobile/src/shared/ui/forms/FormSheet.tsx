@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
-import { SubmitContext, type Form } from './form';
+import { SubmitContext, SubmitCountContext, type Form } from './form';
 import { SubmitButton } from './SubmitButton';
 import { useAskToDiscard } from './useDiscardGuard';
 import { useSubmit } from './useSubmit';
@@ -28,9 +28,9 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheet
 }: FormSheetProps<Values, Output>): ReactNode {
   const askToDiscard = useAskToDiscard();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, submitCount } = useFormState({ control: form.control });
   const submission = useSubmit(form, async (values) => {
-    // A second tap can land while the sheet slides away.
+    // Ignores a second press during the closing animation.
     if (!sheet.visible) return;
     await onSubmit(values);
     onClose();
@@ -53,7 +53,9 @@ export function FormSheet<Values extends FieldValues, Output>({
         </>
       }
     >
-      <SubmitContext value={submission.submit}>{children}</SubmitContext>
+      <SubmitContext value={submission.submit}>
+        <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
+      </SubmitContext>
     </Sheet>
   );
 }

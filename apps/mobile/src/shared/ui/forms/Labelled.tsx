@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { ScrollIntoViewContext } from '../layout/useScrollIntoView';
+import { SubmitCountContext } from './form';
 
 interface LabelledProps {
   label?: string;
@@ -14,8 +16,16 @@ interface LabelledProps {
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, hint, error, children }: LabelledProps): ReactNode {
   const styles = useStyles();
+  const container = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const submitCount = use(SubmitCountContext);
+  // Depends on `submitCount`, so that each failed submit scrolls back to an unchanged error.
+  useEffect(() => {
+    if (error && container.current) scrollIntoView?.(container.current);
+  }, [error, submitCount, scrollIntoView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={container} collapsable={false} style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

@@ -52,6 +52,7 @@ export function PickerSheet({
   };
   const isMatch = ({ label, detail = '' }: Option): boolean =>
     searchKey(`${label} ${detail}`).includes(searchKey(text));
+  const canClear = onClear !== undefined && selected.length > 0;
 
   return (
     <Sheet
@@ -62,19 +63,21 @@ export function PickerSheet({
         sheet.onHidden?.();
       }}
       footer={
-        <>
-          {multiple && <Button label="Done" onPress={sheet.onClose} />}
-          {onClear && selected.length > 0 && (
-            <Button
-              variant="secondary"
-              label="Clear choice"
-              onPress={() => {
-                onClear();
-                sheet.onClose();
-              }}
-            />
-          )}
-        </>
+        (multiple || canClear) && (
+          <>
+            {multiple && <Button label="Done" onPress={sheet.onClose} />}
+            {canClear && (
+              <Button
+                variant="secondary"
+                label="Clear choice"
+                onPress={() => {
+                  onClear();
+                  sheet.onClose();
+                }}
+              />
+            )}
+          </>
+        )
       }
     >
       <Stack fill>

@@ -80,6 +80,12 @@ export function YesNoField<Values extends FieldValues, Output>(
   return <SegmentedField {...props} options={YES_OR_NO} />;
 }
 
-const useStyles = makeStyles(({ radius, size }) => ({
-  segment: { flexGrow: 1, maxWidth: '100%', minHeight: size.input, borderRadius: radius.md },
+const useStyles = makeStyles(({ radius, size, space }) => ({
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.input,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
 }));

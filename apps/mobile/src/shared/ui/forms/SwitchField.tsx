@@ -30,7 +30,7 @@ export function SwitchRow({ label, hint, value, onChange, ...row }: SwitchRowPro
       title={label}
       subtitle={hint}
       onPress={() => onChange(!value)}
-      trailing={
+      indicator={
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>

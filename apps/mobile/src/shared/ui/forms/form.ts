@@ -30,6 +30,9 @@ export function useZodForm<Values extends FieldValues, Output>(
 /** Lets the Enter key in a field submit the form around it. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
+/** The enclosing form's number of submit attempts. */
+export const SubmitCountContext = createContext(0);
+
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;

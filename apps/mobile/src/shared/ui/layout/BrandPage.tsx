@@ -13,20 +13,23 @@ interface BrandPageProps {
   title: string;
   message: string;
   children: ReactNode;
+  /** Full-width content above the scrolling column. */
+  banner?: ReactNode;
   footer?: ReactNode;
 }
 
 /** A single-column page under the logo, for sign-in, onboarding and public links. */
-export function BrandPage({ title, message, children, footer }: BrandPageProps): ReactNode {
+export function BrandPage({ title, message, children, banner, footer }: BrandPageProps): ReactNode {
   const styles = useStyles();
   const paddingTop = useWindowDimensions().height * TOP_MARGIN_RATIO;
   return (
     <Page>
+      {banner}
       <ScrollBody>
         <Stack gap="xl" style={[styles.column, { paddingTop }]}>
           <Logo />
           <Stack>
-            <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+            <Text role="heading" aria-level={1} variant="display" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
             <Text color="muted">{message}</Text>

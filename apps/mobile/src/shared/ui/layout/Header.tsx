@@ -23,10 +23,11 @@ export function Header({ title, subtitle, eyebrow, actions }: HeaderProps): Reac
   return (
     <View style={[styles.header, isWide && styles.wide]}>
       {goBack && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
-      <View style={styles.words}>
+      <View style={styles.titles}>
         {eyebrow}
         <Text
           role="heading"
+          aria-level={1}
           variant={goBack && !isWide ? 'heading' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
@@ -54,5 +55,5 @@ const useStyles = makeStyles(({ size, space }) => ({
     paddingVertical: space.md,
   },
   wide: { paddingTop: 20 },
-  words: { flex: 1, minHeight: size.tap, justifyContent: 'center' },
+  titles: { flex: 1, minHeight: size.tap, justifyContent: 'center' },
 }));

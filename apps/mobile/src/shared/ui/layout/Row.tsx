@@ -6,8 +6,9 @@ import { Tappable, type TappableProps } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { Card } from './Card';
 
-/** Past this text size there is no room beside the words, so `trailing` moves under them. */
-const LARGE_TEXT = 1.4;
+// `trailing` moves below the text above this font scale, or below this width if `leading` is set.
+const MAX_INLINE_FONT_SCALE = 1.4;
+const MIN_INLINE_WIDTH = 350;
 
 interface RowProps extends Omit<TappableProps, 'style'> {
   title: string;
@@ -20,19 +21,23 @@ interface RowProps extends Omit<TappableProps, 'style'> {
   /** Buttons of their own, beside the pressable part. */
   startControl?: ReactNode;
   endControl?: ReactNode;
+  /** A check mark or switch. Unlike `trailing`, it always stays at the end of the row. */
+  indicator?: ReactNode;
   chevron?: boolean;
+  /** Truncates `title` and `subtitle`, for text with no word breaks such as e-mail addresses. */
+  singleLine?: boolean;
 }
 
-function caption(content: ReactNode): ReactNode {
+function renderCaption(content: ReactNode, numberOfLines?: number): ReactNode {
   if (typeof content !== 'string') return content;
   return content ? (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" numberOfLines={numberOfLines}>
       {content}
     </Text>
   ) : null;
 }
 
-/** The line above a row. A group hides the first, so rows need not know their place. */
+/** The line above a row. A group clips the first one, so rows need not know their index. */
 export function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
@@ -46,12 +51,16 @@ export function Row({
   trailing,
   startControl,
   endControl,
+  indicator,
   chevron,
+  singleLine,
   children,
   ...press
 }: RowProps): ReactNode {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked =
+    fontScale > MAX_INLINE_FONT_SCALE || (Boolean(leading) && width < MIN_INLINE_WIDTH);
   const Body = press.onPress || press.onLongPress ? Tappable : View;
 
   return (
@@ -69,15 +78,20 @@ export function Row({
         >
           {icon && <Icon name={icon} color={color ?? 'muted'} />}
           {leading}
-          <View style={styles.words}>
-            <Text variant="strong" color={color} numberOfLines={3}>
+          <View style={styles.text}>
+            <Text variant="strong" color={color} numberOfLines={singleLine ? 1 : 3}>
               {title}
             </Text>
-            {caption(subtitle)}
-            {isStacked && caption(trailing)}
+            {renderCaption(subtitle, singleLine ? 1 : undefined)}
+            {trailing && isStacked ? (
+              <View style={styles.stacked}>{renderCaption(trailing)}</View>
+            ) : null}
             {children}
           </View>
-          {trailing && !isStacked ? <View style={styles.trailing}>{caption(trailing)}</View> : null}
+          {trailing && !isStacked ? (
+            <View style={styles.trailing}>{renderCaption(trailing)}</View>
+          ) : null}
+          {indicator}
           {chevron && <Icon name="chevron-right" size={18} color="muted" />}
         </Body>
         {endControl ? <View style={styles.endControl}>{endControl}</View> : null}
@@ -151,7 +165,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     paddingHorizontal: size.cardPadding,
     paddingVertical: space.md,
   },
-  words: { flex: 1, gap: 1 },
+  stacked: { alignItems: 'flex-start', gap: 2, paddingTop: space.xs },
+  text: { flex: 1, gap: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
   startControl: { paddingLeft: space.xs },
   endControl: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },

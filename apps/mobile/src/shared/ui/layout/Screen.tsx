@@ -65,5 +65,11 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   fill: { flex: 1 },
   wide: { paddingHorizontal: space.md },
   narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

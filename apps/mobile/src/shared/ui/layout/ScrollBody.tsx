@@ -1,7 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme';
+import { Keyboard, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { makeStyles } from '../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
+import { ScrollIntoViewContext, useScrollIntoView } from './useScrollIntoView';
+
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -11,33 +14,34 @@ interface ScrollBodyProps {
 /** Scrolling content with the screen's margins and a gap between its children. */
 export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode {
   const styles = useStyles();
-  const { space } = useTheme();
-  const scroller = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const viewport = useRef({ offset: 0, height: 0 });
+  const scrollIntoView = useScrollIntoView(scrollView, content, viewport);
 
-  // The keyboard shrinks this view, which can leave the field being typed in below the fold.
-  const revealFocusedField = (visibleHeight: number): void => {
-    if (!Keyboard.isVisible() || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      content.current,
-      (_x, top, _width, height) => {
-        scroller.current?.scrollTo({ y: Math.max(0, top + height + space.xxxl - visibleHeight) });
-      },
-    );
+  // The keyboard shrinks this view, which can move the focused input out of the viewport.
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    viewport.current.height = nativeEvent.layout.height;
+    const focusedInput = Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    if (focusedInput) scrollIntoView(focusedInput);
   };
 
   return (
     <ScrollView
-      ref={scroller}
-      // Lets a keyboard scroll a page that has nothing else to focus.
+      ref={scrollView}
+      // Makes a page with no focusable content scrollable by keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
-      onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
+      onLayout={handleLayout}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.offset = nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={styles.grow}
     >
       <View ref={content} collapsable={false} style={[styles.grow, styles.content]}>
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

@@ -77,12 +77,17 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layer = useLayer(props);
+  const isCovered = useStore(useOverlayStore(), ({ sheets }) =>
+    sheets.slice(0, -1).some(({ id }) => id === layer),
+  );
   const isBottomSheet = !isWide && !fullScreen;
   const hasFixedHeight = tall || fullScreen;
 
   return (
     <Modal
       aria-label={title}
+      // react-native-web removes the dialog role from a covered modal but leaves it readable.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       isVisible={visible}
       onBackButtonPress={onClose}
       onModalHide={unmount}

@@ -39,7 +39,7 @@ export function useActionSheet(): (menu: Menu) => Promise<void> {
                     subtitle={action.detail}
                     icon={action.icon}
                     color={action.destructive ? 'danger' : undefined}
-                    trailing={action.selected && <Icon name="check" color="accent" />}
+                    indicator={action.selected && <Icon name="check" color="accent" />}
                     {...selectedState(action.selected)}
                     onPress={() => answer(action)}
                   />
