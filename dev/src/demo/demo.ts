@@ -1,0 +1,30 @@
+import type { ServerEndpoint, TestClock, TestUser } from '@toeboard/api/testing';
+import type { CalendarDate, Portal, Subcontractor } from '@toeboard/contracts';
+import { addDays, dateIn } from '@toeboard/shared';
+
+export const DEMO_TIME_ZONE: string = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export interface DemoServer extends ServerEndpoint {
+  clock: TestClock;
+}
+
+/** The organization that each feature's seed adds to. */
+export interface Demo {
+  server: DemoServer;
+  /** Everyone is in `harbor`. `manager`, `member` and `advisor` are also in the other two portals. */
+  users: Record<'admin' | 'manager' | 'member' | 'advisor' | 'client' | 'contact', TestUser>;
+  portals: Record<'harbor' | 'depot' | 'audit', Portal>;
+  /** The company of `contact`, on `harbor`. */
+  apex: Subcontractor;
+}
+
+/** Returns the date `dayOffset` days from the real today. */
+export function getRelativeDate(dayOffset: number): CalendarDate {
+  return addDays(dateIn(DEMO_TIME_ZONE, new Date()), dayOffset);
+}
+
+/** Sets the server's clock to that long before the real time, so that the next writes are backdated. */
+export function backdateClock({ clock }: DemoServer, { days = 0, hours = 0, minutes = 0 }): void {
+  clock.resetTime();
+  clock.advanceTime({ days: -days, hours: -hours, minutes: -minutes });
+}

@@ -1,0 +1,18 @@
+import type { Demo, DemoServer } from './demo';
+import { seedOrganization } from './organization';
+
+export type { Demo };
+
+/** In dependency order. */
+const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [];
+
+/** Creates the demo organization through the HTTP API. */
+export async function seedDemo(server: DemoServer): Promise<Demo> {
+  const demo = await seedOrganization(server);
+  for (const seedFeature of FEATURE_SEEDS) {
+    server.clock.resetTime();
+    await seedFeature(demo);
+  }
+  server.clock.resetTime();
+  return demo;
+}
