@@ -114,6 +114,22 @@ export class ReadCache {
     return snapshot.value;
   }
 
+  /** Fetches `read` whatever its age, with a request that starts after this call. */
+  async refetch<Data>(read: Read<Data>): Promise<Data> {
+    const query = this.findQuery(read);
+    if (query?.state.fetchStatus === 'fetching') await query.fetch().catch(() => undefined);
+    const snapshot = await this.options.client.query({
+      ...this.getQueryOptions(read),
+      staleTime: 0,
+    });
+    return snapshot.value;
+  }
+
+  /** Whether a mounted component observes `read`. */
+  isActive(read: ReadDefinition): boolean {
+    return this.findQuery(read)?.isActive() ?? false;
+  }
+
   /** Returns the cached data of `read` without sending a request. */
   async peek<Data>(read: Read<Data>): Promise<Data | undefined> {
     return (await this.loadSnapshot(read))?.value;

@@ -115,6 +115,18 @@ describe('delivery', () => {
     expect(getStates()).toEqual(['pending']);
   });
 
+  test('discarding a sent entry keeps its dependants', async () => {
+    const parent = queue.addNote('parent');
+    queue.addNote('child', { parentId: parent.input.id });
+    server.addRoute('POST /notes', () => void server.stallRequests('POST /notes'));
+    await flushPromises();
+    expect(getStates()).toEqual(['sent', 'pending']);
+
+    queue.discard(parent.id);
+
+    expect(getStates()).toEqual(['pending']);
+  });
+
   test('stores at most 100 sent entries', async () => {
     for (let index = 0; index < 105; index++) queue.addNote(String(index));
     await flushPromises();

@@ -44,7 +44,8 @@ export function findRejections(id: string, entries: readonly QueueEntry[]): Queu
 /** Returns entry `id`, its dependants, and the attachments that only they use. Newest first. */
 export function findEntriesToDiscard(id: string, entries: readonly QueueEntry[]): QueueEntry[] {
   const unsent = entries.filter(isUnsent);
-  if (!unsent.some((entry) => entry.id === id)) return [];
+  // The dependants of a sent entry are valid without it.
+  if (!unsent.some((entry) => entry.id === id)) return entries.filter((entry) => entry.id === id);
   const discardedIds = new Set([id, ...findDependants([id], unsent).map((entry) => entry.id)]);
   const isOrphanedAttachment = (entry: QueueEntry): boolean => {
     if (entry.kind !== attachmentWrite.kind) return false;

@@ -44,7 +44,7 @@ export interface Queue {
   createWriter(orgId: string): QueueWriter;
   /** Resends entry `id` and any rejected entries that it depends on. */
   retry(id: string): void;
-  /** Removes entry `id` and its dependants, and aborts its request if one is in flight. */
+  /** Removes entry `id`. If it is unsent, also aborts its request and removes its dependants. */
   discard(id: string): void;
   /** Sends pending entries now, without waiting for the backoff. */
   flush(): void;

@@ -4,6 +4,7 @@ import { NoteServer, addNoteWrite, buildNote, type Note } from '../../../../test
 import {
   definePagedList,
   defineRead,
+  useCache,
   usePagedList,
   usePortals,
   useRead,
@@ -120,6 +121,13 @@ describe('live updates', () => {
     await setOnline(true);
 
     expect(result.current.data?.text).toBe('Edited');
+  });
+
+  test('cache.refetch fetches a read whose data is still fresh', async () => {
+    const { result } = await renderDataHook(device, useCache);
+    server.notes = [];
+
+    expect(await result.current.refetch(noteList)).toEqual([]);
   });
 
   test('a room join that fails with 503 is retried', async () => {
