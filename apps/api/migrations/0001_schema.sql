@@ -4,6 +4,8 @@ CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'assignment', 'statu
 CREATE TYPE "public"."org_role" AS ENUM('admin', 'member');--> statement-breakpoint
 CREATE TYPE "public"."portal_type" AS ENUM('client_project', 'subcontractor_tracking', 'document_control', 'audit_compliance', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."compliance_status" AS ENUM('missing', 'expired', 'expiring', 'compliant');--> statement-breakpoint
+CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
+CREATE TYPE "public"."task_repeat" AS ENUM('weekly', 'monthly');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('open', 'in_progress', 'blocked', 'done', 'cancelled');--> statement-breakpoint
 CREATE TABLE "identities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -192,16 +194,62 @@ CREATE TABLE "subcontractors" (
 	CONSTRAINT "subcontractors_portal_unique" UNIQUE("portal_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "task_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "task_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"task_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"old_value" text,
+	"new_value" text,
+	"at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "task_photos" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "task_photos_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"task_id" uuid NOT NULL,
+	"file_key" uuid NOT NULL,
+	"added_by" uuid NOT NULL,
+	CONSTRAINT "task_photos_file_unique" UNIQUE("task_id","file_key")
+);
+--> statement-breakpoint
+CREATE TABLE "task_scopes" (
+	"portal_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"open_count" integer NOT NULL,
+	CONSTRAINT "task_scopes_portal_id_kind_scope_id_pk" PRIMARY KEY("portal_id","kind","scope_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"portal_id" uuid NOT NULL,
 	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"search_text" text NOT NULL,
 	"status" "task_status" DEFAULT 'open' NOT NULL,
+	"priority" "task_priority" DEFAULT 'normal' NOT NULL,
 	"assignee_user_id" uuid,
 	"assignee_team_id" uuid,
+	"assignee_id" uuid GENERATED ALWAYS AS (coalesce(assignee_user_id, assignee_team_id)) STORED NOT NULL,
+	"due_on" date,
+	"repeat" "task_repeat",
+	"repeat_anchor_on" date,
+	"next_task_id" uuid,
 	"subcontractor_id" uuid,
-	CONSTRAINT "tasks_portal_unique" UNIQUE("portal_id","id")
+	"document_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"closed_at" timestamp(3) with time zone,
+	"completed_at" timestamp(3) with time zone GENERATED ALWAYS AS (case when status = 'done' then closed_at end) STORED,
+	"sort_key" bigint GENERATED ALWAYS AS (case when closed_at is null
+  then (coalesce(due_on, date '2200-01-01') - date '1900-01-01') * 3
+    + case priority when 'high' then 0 when 'normal' then 1 else 2 end
+  else (extract(epoch from timestamptz '3000-01-01 00:00+00' - closed_at) * 1000)::bigint end) STORED NOT NULL,
+	CONSTRAINT "tasks_portal_unique" UNIQUE("portal_id","id"),
+	CONSTRAINT "tasks_one_assignee" CHECK (num_nonnulls("tasks"."assignee_user_id", "tasks"."assignee_team_id") = 1),
+	CONSTRAINT "tasks_closed_at_matches_status" CHECK (("tasks"."status" in ('done', 'cancelled')) = ("tasks"."closed_at" is not null)),
+	CONSTRAINT "tasks_repeat_has_due_date" CHECK ("tasks"."repeat" is null or "tasks"."due_on" is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "team_members" (
@@ -215,6 +263,8 @@ CREATE TABLE "teams" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "teams_org_unique" UNIQUE("org_id","id")
 );
 --> statement-breakpoint
@@ -235,6 +285,17 @@ ALTER TABLE "portals" ADD CONSTRAINT "portals_org_id_organizations_id_fk" FOREIG
 ALTER TABLE "companies" ADD CONSTRAINT "companies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_events" ADD CONSTRAINT "task_events_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_events" ADD CONSTRAINT "task_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_photos" ADD CONSTRAINT "task_photos_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_photos" ADD CONSTRAINT "task_photos_file_key_files_file_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_photos" ADD CONSTRAINT "task_photos_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_scopes" ADD CONSTRAINT "task_scopes_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_next_task_id_tasks_id_fk" FOREIGN KEY ("next_task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_user_fk" FOREIGN KEY ("org_id","assignee_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_team_fk" FOREIGN KEY ("org_id","assignee_team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,7 +308,15 @@ CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statem
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
+CREATE INDEX "task_events_task_id_id_index" ON "task_events" USING btree ("task_id","id");--> statement-breakpoint
+CREATE INDEX "task_photos_file_key_index" ON "task_photos" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "tasks_portal_order_index" ON "tasks" USING btree ("org_id","portal_id","sort_key","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_assignee_order_index" ON "tasks" USING btree ("assignee_id","portal_id","sort_key","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_subcontractor_order_index" ON "tasks" USING btree ("subcontractor_id","portal_id","sort_key","created_at","id") WHERE "tasks"."subcontractor_id" is not null;--> statement-breakpoint
+CREATE INDEX "tasks_document_index" ON "tasks" USING btree ("document_id") WHERE "tasks"."document_id" is not null;--> statement-breakpoint
+CREATE INDEX "tasks_search_index" ON "tasks" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "teams_name_unique" ON "teams" USING btree ("org_id","name_key") WHERE "teams"."deleted_at" is null;--> statement-breakpoint
 CREATE VIEW "public"."effective_roles" AS (
   select p.id as portal_id, u.id as user_id, 'manager'::portal_role as role,
     null::uuid as subcontractor_id, null::uuid as company_id, p.modules, p.archived

@@ -1,1 +1,4 @@
-export {};
+export * from './permissions';
+export * from './repeat';
+export * from './search';
+export * from './status';

@@ -1,6 +1,18 @@
-import { foreignKey, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
 import { organizations, users } from './organization';
 
+/** Rows are soft-deleted, so closed tasks and their history keep the team's name. */
 export const teams = pgTable(
   'teams',
   {
@@ -9,8 +21,16 @@ export const teams = pgTable(
       .notNull()
       .references(() => organizations.id),
     name: text().notNull(),
+    /** `nameKey(name)`. */
+    nameKey: text().notNull(),
+    deletedAt: instant(),
   },
-  (table) => [unique('teams_org_unique').on(table.orgId, table.id)],
+  (table) => [
+    unique('teams_org_unique').on(table.orgId, table.id),
+    uniqueIndex('teams_name_unique')
+      .on(table.orgId, table.nameKey)
+      .where(sql`${table.deletedAt} is null`),
+  ],
 );
 
 export const teamMembers = pgTable(

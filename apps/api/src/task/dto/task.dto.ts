@@ -1,0 +1,21 @@
+import {
+  createTaskSchema,
+  pageSchema,
+  taskDetailSchema,
+  taskEventSchema,
+  taskQuerySchema,
+  taskSchema,
+  updateTaskSchema,
+  workloadQuerySchema,
+  workloadSchema,
+} from '@toeboard/contracts';
+import { createZodDto } from 'nestjs-zod';
+
+export class TaskDetailDto extends createZodDto(taskDetailSchema) {}
+export class TaskPageDto extends createZodDto(pageSchema(taskSchema)) {}
+export class TaskQueryDto extends createZodDto(taskQuerySchema) {}
+export class CreateTaskDto extends createZodDto(createTaskSchema) {}
+export class UpdateTaskDto extends createZodDto(updateTaskSchema) {}
+export class TaskEventPageDto extends createZodDto(pageSchema(taskEventSchema)) {}
+export class WorkloadDto extends createZodDto(workloadSchema) {}
+export class WorkloadQueryDto extends createZodDto(workloadQuerySchema) {}

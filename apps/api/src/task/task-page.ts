@@ -1,0 +1,104 @@
+import type { TaskQuery } from '@toeboard/contracts';
+import { eq, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Grant } from '../access/grant';
+import { EVERYONE_SEES_ALL } from '../access/role-conditions';
+import {
+  matchOwnTeams,
+  matchVisibleTasks,
+  matchVisibleTaskScopes,
+  TASK_SCOPE_KINDS,
+} from '../access/task.access';
+import { Keyset } from '../database/keyset';
+import {
+  buildDueSortKey,
+  CLOSED_SORT_KEY_BOUNDARY,
+  tasks,
+  taskScopes,
+  type TaskScopeKind,
+} from '../database/schema';
+import { matchAll, matchSearch, SQL_FALSE } from '../database/sql';
+
+export const TASK_ORDER = new Keyset({
+  sortKey: tasks.sortKey,
+  createdAt: tasks.createdAt,
+  id: tasks.id,
+});
+
+export const TASK_STATE_CONDITIONS = {
+  open: lt(tasks.sortKey, CLOSED_SORT_KEY_BOUNDARY),
+  closed: gt(tasks.sortKey, CLOSED_SORT_KEY_BOUNDARY),
+};
+
+interface ScopeSelection {
+  kinds: TaskScopeKind[];
+  /** A condition on `taskScopes`. */
+  condition: SQL;
+}
+
+function matchAssigneeFilter(
+  grant: Grant,
+  { filter }: TaskQuery,
+  column: SQLWrapper,
+): SQL | undefined {
+  if (filter === 'mine') return eq(column, grant.userId);
+  return filter === 'teams' ? matchOwnTeams(grant, column) : undefined;
+}
+
+/** Returns the narrowest scopes that contain every result of `query`. */
+function selectScopes(grant: Grant, query: TaskQuery): ScopeSelection {
+  const isInPortals = grant.matchRoles(taskScopes.portalId, 'tasks', EVERYONE_SEES_ALL);
+  if (query.subcontractorId) {
+    const condition = matchAll(isInPortals, eq(taskScopes.scopeId, query.subcontractorId));
+    return { kinds: ['subcontractor'], condition };
+  }
+  const isAssignee = matchAssigneeFilter(grant, query, taskScopes.scopeId);
+  if (isAssignee) return { kinds: ['assignee'], condition: matchAll(isInPortals, isAssignee) };
+
+  const kinds = new Set(grant.portals.map(({ role }) => TASK_SCOPE_KINDS[role]));
+  return { kinds: [...kinds], condition: matchVisibleTaskScopes(grant) };
+}
+
+/** Matches the tasks of the current `taskScopes` row, by the leading columns of that kind's index. */
+function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
+  const conditions: Record<TaskScopeKind, SQL> = {
+    portal: eq(tasks.orgId, grant.orgId),
+    assignee: eq(tasks.assigneeId, taskScopes.scopeId),
+    subcontractor: eq(tasks.subcontractorId, taskScopes.scopeId),
+  };
+  return matchAll(conditions[kind], eq(tasks.portalId, taskScopes.portalId));
+}
+
+/** Matches every visible task that `query` selects after its cursor. */
+function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
+  const isOverdue = lt(tasks.sortKey, buildDueSortKey(sql`${grant.today}::date`));
+  return matchAll(
+    matchVisibleTasks(grant),
+    matchAssigneeFilter(grant, query, tasks.assigneeId),
+    query.filter === 'overdue' ? isOverdue : undefined,
+    query.subcontractorId ? eq(tasks.subcontractorId, query.subcontractorId) : undefined,
+    query.state && TASK_STATE_CONDITIONS[query.state],
+    matchSearch(tasks.searchText, query.q),
+    TASK_ORDER.matchAfterCursor(query),
+  );
+}
+
+/**
+ * Matches the first `limit + 1` tasks of `query`. No index orders tasks across portals or teams, so
+ * it reads one page from each scope and merges them: the cost does not grow with the task count.
+ */
+export function matchTaskPage(grant: Grant, query: TaskQuery): SQL {
+  const { kinds, condition } = selectScopes(grant, query);
+  if (kinds.length === 0) return SQL_FALSE;
+
+  const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${query.limit + 1}`;
+  const scopePages = kinds.map(
+    (kind) => sql`
+      select page.* from ${taskScopes} cross join lateral (
+        select ${tasks.id}, ${tasks.sortKey}, ${tasks.createdAt} from ${tasks}
+        where ${matchScopeTasks(grant, kind)} and ${matchTaskQuery(grant, query)} ${orderAndLimit}
+      ) page
+      where ${taskScopes.kind} = ${kind} and ${condition}`,
+  );
+  return sql`${tasks.id} = any(array(
+    select id from (${sql.join(scopePages, sql` union all `)}) as ${tasks} ${orderAndLimit}))`;
+}
