@@ -58,14 +58,59 @@ CREATE TABLE "idempotency_receipts" (
 	CONSTRAINT "idempotency_receipts_auth_id_key_pk" PRIMARY KEY("auth_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "document_confirmations" (
+	"doc_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"confirmed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "document_confirmations_doc_id_user_id_version_pk" PRIMARY KEY("doc_id","user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "document_pages" (
+	"doc_id" uuid NOT NULL,
+	"page_number" integer NOT NULL,
+	"text" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	CONSTRAINT "document_pages_doc_id_page_number_pk" PRIMARY KEY("doc_id","page_number")
+);
+--> statement-breakpoint
+CREATE TABLE "document_read_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"doc_id" uuid NOT NULL,
+	"user_id" uuid,
+	"team_id" uuid,
+	CONSTRAINT "document_read_requests_unique" UNIQUE NULLS NOT DISTINCT("doc_id","user_id","team_id"),
+	CONSTRAINT "document_read_requests_one_subject" CHECK (num_nonnulls("document_read_requests"."user_id", "document_read_requests"."team_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "document_versions" (
+	"doc_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"file_key" uuid NOT NULL,
+	"thumbnail_key" uuid,
+	CONSTRAINT "document_versions_doc_id_version_pk" PRIMARY KEY("doc_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"portal_id" uuid NOT NULL,
+	"folder" text NOT NULL,
 	"title" text NOT NULL,
+	"tags" text[] NOT NULL,
 	"audience" "document_audience" NOT NULL,
 	"subcontractor_id" uuid,
-	CONSTRAINT "documents_portal_unique" UNIQUE("portal_id","id")
+	"is_evidence" boolean DEFAULT false NOT NULL,
+	"current_version" integer DEFAULT 0 NOT NULL,
+	"search_text" text NOT NULL,
+	"created_by" uuid,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"purged_at" timestamp(3) with time zone,
+	CONSTRAINT "documents_portal_unique" UNIQUE("portal_id","id"),
+	CONSTRAINT "documents_company_audience_has_company" CHECK ("documents"."audience" <> 'company' or "documents"."subcontractor_id" is not null),
+	CONSTRAINT "documents_evidence_has_company_audience" CHECK (not "documents"."is_evidence" or "documents"."audience" = 'company')
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -269,6 +314,18 @@ CREATE TABLE "teams" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_file_key_files_file_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_thumbnail_key_files_file_key_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +360,17 @@ CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> 
 CREATE INDEX "audit_entries_org_id_resource_id_index" ON "audit_entries" USING btree ("org_id","resource","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_portal_id_id_index" ON "audit_entries" USING btree ("portal_id","id");--> statement-breakpoint
 CREATE INDEX "idempotency_receipts_created_at_index" ON "idempotency_receipts" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "document_read_requests_user_id_index" ON "document_read_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "document_read_requests_team_id_index" ON "document_read_requests" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "document_versions_file_key_index" ON "document_versions" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "document_versions_thumbnail_key_index" ON "document_versions" USING btree ("thumbnail_key");--> statement-breakpoint
+CREATE INDEX "documents_recent_index" ON "documents" USING btree ("portal_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "documents_folder_index" ON "documents" USING btree ("portal_id","folder","updated_at","id");--> statement-breakpoint
+CREATE INDEX "documents_subcontractor_index" ON "documents" USING btree ("subcontractor_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "documents_search_index" ON "documents" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "documents_bin_index" ON "documents" USING btree ("portal_id","deleted_at","id") WHERE "documents"."deleted_at" is not null and "documents"."purged_at" is null;--> statement-breakpoint
+CREATE INDEX "documents_without_file_index" ON "documents" USING btree ("updated_at") WHERE "documents"."current_version" = 0;--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHERE not "files"."is_attached";--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint

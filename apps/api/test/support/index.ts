@@ -1,6 +1,7 @@
 // Shared by the API tests, e2e/, dev/ and tools/. Nothing here imports the server's source.
 export * from './api-client';
 export * from './databases';
+export * from './document-factories';
 export * from './factories';
 export * from './mail-inbox';
 export * from './sample-files';
