@@ -1,5 +1,6 @@
 import type { Type } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { ChatModule } from './chat/chat.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
@@ -8,6 +9,7 @@ import { PortalModule } from './portal/portal.module';
 
 export const FEATURE_MODULES: Type[] = [
   AuthModule,
+  ChatModule,
   MeModule,
   MemberModule,
   NotificationModule,

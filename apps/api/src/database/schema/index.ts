@@ -1,5 +1,6 @@
 export * from './auth';
 export * from './change';
+export * from './chat';
 export * from './document';
 export * from './file';
 export * from './infrastructure';

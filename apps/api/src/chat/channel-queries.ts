@@ -1,0 +1,90 @@
+import type { ChannelSummary, Page, PageQuery } from '@toeboard/contracts';
+import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { matchVisibleChannels } from '../access/chat.access';
+import type { Grant } from '../access/grant';
+import { findViewerIds } from '../access/recipients';
+import type { UserChange } from '../change/change';
+import type { Executor } from '../database/database';
+import { Keyset, mapPage } from '../database/keyset';
+import { requireVisibleRow } from '../database/rows';
+import { channels, messages, readMarkers, type ChannelRow } from '../database/schema';
+import { matchAll } from '../database/sql';
+import { messageColumns } from './message-columns';
+
+const sortName = sql<string>`lower(${channels.name})`;
+const CHANNEL_ORDER = new Keyset({ portalId: channels.portalId, sortName });
+
+const lastReadPosition = sql<number>`coalesce(${readMarkers.lastReadPosition}, 0)`;
+
+function countAfterMarker(condition: SQL): SQL {
+  const isAfterMarker = matchAll(
+    eq(messages.channelId, channels.id),
+    gt(messages.position, lastReadPosition),
+  );
+  return sql`(select count(*)::int from ${messages} where ${isAfterMarker} and ${condition})`;
+}
+
+/** Positions have no gaps, so the unread messages themselves are never scanned. */
+function selectUnreadCount(userId: string): SQL<number> {
+  const deletedCount = countAfterMarker(isNotNull(messages.deletedAt));
+  const ownCount = countAfterMarker(
+    matchAll(eq(messages.authorId, userId), isNull(messages.deletedAt)),
+  );
+  return sql`${channels.lastPosition} - ${lastReadPosition} - ${deletedCount} - ${ownCount}`;
+}
+
+/** Lists the channels that `grant` may read and that satisfy `condition`. */
+export async function queryChannels(
+  executor: Executor,
+  grant: Grant,
+  query: PageQuery,
+  condition?: SQL,
+): Promise<Page<ChannelSummary>> {
+  const rows = await executor
+    .select({
+      ...getTableColumns(channels),
+      sortName,
+      lastReadPosition,
+      unreadCount: selectUnreadCount(grant.userId),
+      lastMessage: messageColumns,
+    })
+    .from(channels)
+    .leftJoin(
+      readMarkers,
+      and(eq(readMarkers.userId, grant.userId), eq(readMarkers.channelId, channels.id)),
+    )
+    .leftJoin(
+      messages,
+      and(eq(messages.channelId, channels.id), eq(messages.position, channels.lastPosition)),
+    )
+    .where(and(matchVisibleChannels(grant), condition, CHANNEL_ORDER.matchAfterCursor(query)))
+    .orderBy(...CHANNEL_ORDER.orderBy)
+    .limit(query.limit + 1);
+
+  return mapPage(CHANNEL_ORDER.toPage(rows, query), (row) => {
+    const { sortName: _, lastPosition, lastMessage, ...channel } = row;
+    return { ...channel, lastMessage: lastPosition > 0 ? lastMessage : null };
+  });
+}
+
+/** Locks a visible channel until `change` ends, which blocks sends to it. */
+export async function lockChannel(
+  { tx, grant }: UserChange,
+  channelId: string,
+): Promise<ChannelRow> {
+  return requireVisibleRow(
+    await tx
+      .select()
+      .from(channels)
+      .where(and(eq(channels.id, channelId), matchVisibleChannels(grant)))
+      .for('no key update'),
+  );
+}
+
+export function findChannelViewerIds(
+  executor: Executor,
+  { id, portalId }: ChannelRow,
+): Promise<string[]> {
+  const row = { table: channels, id, rule: matchVisibleChannels };
+  return findViewerIds(executor, portalId, { row });
+}

@@ -1,0 +1,110 @@
+import { Injectable } from '@nestjs/common';
+import type {
+  Message,
+  MessagePage,
+  MessageQuery,
+  MessageSearchQuery,
+  MessageSearchResult,
+  Page,
+} from '@toeboard/contracts';
+import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { matchVisibleChannels, matchVisibleMessages } from '../access/chat.access';
+import type { Grant } from '../access/grant';
+import { Database, type Executor } from '../database/database';
+import { Keyset } from '../database/keyset';
+import { requireVisibleRow } from '../database/rows';
+import { channels, messages } from '../database/schema';
+import { matchIds, matchSearch } from '../database/sql';
+import { messageColumns } from './message-columns';
+
+const HISTORY_ORDER = new Keyset({ position: messages.position }, 'desc');
+const CHANGE_ORDER = new Keyset({ revision: messages.revision });
+const SEARCH_ORDER = new Keyset({ createdAt: messages.createdAt, id: messages.id }, 'desc');
+
+@Injectable()
+export class MessageQueryService {
+  constructor(private readonly database: Database) {}
+
+  async listMessages(grant: Grant, channelId: string, query: MessageQuery): Promise<MessagePage> {
+    const { afterRevision, beforePosition, parentId } = query;
+    // Read before the messages, so that no item is older than the revision reported with it.
+    const { revision } = requireVisibleRow(
+      await this.database.orm
+        .select({ revision: channels.revision })
+        .from(channels)
+        .where(and(eq(channels.id, channelId), matchVisibleChannels(grant))),
+    );
+    const isCatchUp = afterRevision !== undefined;
+    const order = isCatchUp ? CHANGE_ORDER : HISTORY_ORDER;
+    const rows = await this.database.orm
+      .select(messageColumns)
+      .from(messages)
+      .where(
+        and(
+          eq(messages.channelId, channelId),
+          parentId === undefined ? undefined : eq(messages.parentId, parentId),
+          beforePosition === undefined ? undefined : lt(messages.position, beforePosition),
+          isCatchUp ? gt(messages.revision, afterRevision) : undefined,
+          order.matchAfterCursor(query),
+        ),
+      )
+      .orderBy(...order.orderBy)
+      .limit(query.limit + 1);
+    const page = isCatchUp ? CHANGE_ORDER.toPage(rows, query) : HISTORY_ORDER.toPage(rows, query);
+    return { ...page, revision };
+  }
+
+  async getMessage(
+    grant: Grant,
+    messageId: string,
+    executor: Executor = this.database.orm,
+  ): Promise<Message> {
+    return requireVisibleRow(
+      await executor
+        .select(messageColumns)
+        .from(messages)
+        .where(and(eq(messages.id, messageId), matchVisibleMessages(grant))),
+    );
+  }
+
+  /** Newest first. Archived portals are searched only when `portalId` or `channelId` names one. */
+  async searchMessages(
+    grant: Grant,
+    query: MessageSearchQuery,
+  ): Promise<Page<MessageSearchResult>> {
+    const rows = await this.database.orm
+      .select({ ...messageColumns, portalId: channels.portalId, channelName: channels.name })
+      .from(messages)
+      .innerJoin(channels, eq(channels.id, messages.channelId))
+      .where(
+        and(
+          matchIds(messages.channelId, await this.findSearchedChannelIds(grant, query)),
+          isNull(messages.deletedAt),
+          matchSearch(messages.searchText, query.q),
+          SEARCH_ORDER.matchAfterCursor(query),
+        ),
+      )
+      .orderBy(...SEARCH_ORDER.orderBy)
+      .limit(query.limit + 1);
+    return SEARCH_ORDER.toPage(rows, query);
+  }
+
+  /** Literal ids let the planner estimate the size of these channels, and choose an index by it. */
+  private async findSearchedChannelIds(
+    grant: Grant,
+    { portalId, channelId }: MessageSearchQuery,
+  ): Promise<string[]> {
+    const viewer = portalId || channelId ? grant : grant.restrictToActivePortals();
+    const rows = await this.database.orm
+      .select({ id: channels.id })
+      .from(channels)
+      .where(
+        and(
+          matchVisibleChannels(viewer),
+          portalId ? eq(channels.portalId, portalId) : undefined,
+          channelId ? eq(channels.id, channelId) : undefined,
+        ),
+      );
+    return rows.map(({ id }) => id);
+  }
+}
