@@ -58,6 +58,42 @@ CREATE TABLE "idempotency_receipts" (
 	CONSTRAINT "idempotency_receipts_auth_id_key_pk" PRIMARY KEY("auth_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"is_client_visible" boolean DEFAULT false NOT NULL,
+	"is_subcontractor_visible" boolean DEFAULT false NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"parent_id" uuid,
+	"reply_number" integer,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"search_text" text NOT NULL,
+	"attachment_key" uuid,
+	"mentions" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	CONSTRAINT "messages_position_unique" UNIQUE("channel_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"user_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"last_read_position" integer NOT NULL,
+	"last_read_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "read_markers_user_id_channel_id_pk" PRIMARY KEY("user_id","channel_id")
+);
+--> statement-breakpoint
 CREATE TABLE "document_confirmations" (
 	"doc_id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -314,6 +350,13 @@ CREATE TABLE "teams" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_key_files_file_key_fk" FOREIGN KEY ("attachment_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +403,14 @@ CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> 
 CREATE INDEX "audit_entries_org_id_resource_id_index" ON "audit_entries" USING btree ("org_id","resource","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_portal_id_id_index" ON "audit_entries" USING btree ("portal_id","id");--> statement-breakpoint
 CREATE INDEX "idempotency_receipts_created_at_index" ON "idempotency_receipts" USING brin ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_name_unique" ON "channels" USING btree ("portal_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "messages_channel_id_revision_index" ON "messages" USING btree ("channel_id","revision");--> statement-breakpoint
+CREATE INDEX "messages_thread_index" ON "messages" USING btree ("parent_id","position") WHERE "messages"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_attachment_index" ON "messages" USING btree ("attachment_key") WHERE "messages"."attachment_key" is not null;--> statement-breakpoint
+CREATE INDEX "messages_author_index" ON "messages" USING btree ("channel_id","author_id","position") WHERE "messages"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_deleted_index" ON "messages" USING btree ("channel_id","position") WHERE "messages"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "messages_created_at_id_index" ON "messages" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "document_read_requests_user_id_index" ON "document_read_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_read_requests_team_id_index" ON "document_read_requests" USING btree ("team_id");--> statement-breakpoint

@@ -6,6 +6,8 @@ import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
 import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
+import { TaskModule } from './task/task.module';
+import { TeamModule } from './team/team.module';
 
 export const FEATURE_MODULES: Type[] = [
   AuthModule,
@@ -15,4 +17,6 @@ export const FEATURE_MODULES: Type[] = [
   NotificationModule,
   OrganizationModule,
   PortalModule,
+  TaskModule,
+  TeamModule,
 ];
