@@ -1,5 +1,6 @@
 import type { Feature } from '../../shared/feature';
 import { OrganizationAdminRows, OrganizationRow } from './components/OrganizationRows';
+import { WaitingInviteNotice } from './components/WaitingInviteNotice';
 import { FirstOrganizationScreen } from './screens/FirstOrganizationScreen';
 import { NewOrganizationScreen } from './screens/NewOrganizationScreen';
 import { OrganizationSettingsScreen } from './screens/OrganizationSettingsScreen';
@@ -13,6 +14,7 @@ export const organizationFeature: Feature = {
   },
   slots: {
     needsOrganization: FirstOrganizationScreen,
+    homeSections: WaitingInviteNotice,
     profileRows: OrganizationRow,
     adminRows: OrganizationAdminRows,
   },

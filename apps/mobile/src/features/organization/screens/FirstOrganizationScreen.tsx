@@ -3,8 +3,8 @@ import { Slot } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
 import { BrandPage, SubmitButton, SubmitContext, useSubmit } from '../../../shared/ui';
 import { AccountFooter } from '../../auth/components/AccountFooter';
-import { CheckInvitesButton } from '../components/CheckInvitesButton';
 import { OrganizationFields } from '../components/OrganizationFields';
+import { WaitingInviteNotice } from '../components/WaitingInviteNotice';
 import { useNewOrganizationForm } from '../hooks/useNewOrganizationForm';
 
 /** The onboarding step for a signed-in user who belongs to no organization. */
@@ -17,11 +17,11 @@ export function FirstOrganizationScreen(): ReactNode {
     return (
       <BrandPage
         title="You need an invite"
-        message="Ask your safety lead to invite this e-mail address to a portal."
+        message="Ask your safety lead to invite this e-mail address. The invite will appear here."
         banner={<Slot name="banner" props={{}} />}
         footer={<AccountFooter />}
       >
-        <CheckInvitesButton />
+        <WaitingInviteNotice />
       </BrandPage>
     );
   }
@@ -33,11 +33,11 @@ export function FirstOrganizationScreen(): ReactNode {
       banner={<Slot name="banner" props={{}} />}
       footer={<AccountFooter />}
     >
+      <WaitingInviteNotice />
       <SubmitContext value={submission.submit}>
         <OrganizationFields form={form} />
       </SubmitContext>
       <SubmitButton submission={submission} label="Create organization" />
-      <CheckInvitesButton />
     </BrandPage>
   );
 }

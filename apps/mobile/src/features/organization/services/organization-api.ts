@@ -1,19 +1,24 @@
 import type {
   CreateOrganization,
   HandOverQuery,
+  Me,
   Organization,
   UpdateOrganization,
   UpdateUser,
   User,
+  WaitingInvite,
   Workload,
 } from '@toeboard/contracts';
 import {
+  defineFullList,
   definePagedList,
   defineRead,
   type Api,
   type PagedList,
   type Read,
 } from '../../../shared/api';
+
+export const waitingInviteList = defineFullList<WaitingInvite>('invite', '/me/invites');
 
 export function defineUserList(q: string): PagedList<User> {
   return definePagedList(['user', 'member'], '/users', { params: { q } });
@@ -22,6 +27,10 @@ export function defineUserList(q: string): PagedList<User> {
 /** Counts the user's open tasks in `portalId`, or in every portal when it is undefined. */
 export function defineWorkloadRead(userId: string, portalId?: string): Read<Workload> {
   return defineRead('task', `/users/${userId}/workload`, { params: { portalId } });
+}
+
+export function acceptInvites(api: Api): Promise<Me> {
+  return api.post('/me/invites/accept');
 }
 
 export function createOrganization(api: Api, input: CreateOrganization): Promise<Organization> {

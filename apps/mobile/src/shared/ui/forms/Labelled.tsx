@@ -1,9 +1,9 @@
-import { use, useEffect, useRef, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { ScrollIntoViewContext } from '../layout/useScrollIntoView';
+import { useScrollTarget } from '../layout/useScrollTarget';
 import { SubmitCountContext } from './form';
 
 interface LabelledProps {
@@ -16,13 +16,8 @@ interface LabelledProps {
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, hint, error, children }: LabelledProps): ReactNode {
   const styles = useStyles();
-  const container = useRef<View>(null);
-  const scrollIntoView = use(ScrollIntoViewContext);
-  const submitCount = use(SubmitCountContext);
-  // Depends on `submitCount`, so that each failed submit scrolls back to an unchanged error.
-  useEffect(() => {
-    if (error && container.current) scrollIntoView?.(container.current);
-  }, [error, submitCount, scrollIntoView]);
+  // Keyed by the submit count, so that each failed submit scrolls back to an unchanged error.
+  const container = useScrollTarget(Boolean(error), use(SubmitCountContext));
 
   return (
     <View ref={container} collapsable={false} style={styles.field}>
