@@ -5,11 +5,11 @@ import { calendarDateSchema, idSchema, instantSchema, requiredText } from './fie
 export const complianceStatusSchema = z.enum(['missing', 'expired', 'expiring', 'compliant']);
 export type ComplianceStatus = z.infer<typeof complianceStatusSchema>;
 
-/** The first and last day of unbroken cover, both included. A null end never comes. */
+/** The first and last day of unbroken cover, both included. A null end is unbounded. */
 const coverSpanSchema = z.tuple([calendarDateSchema, calendarDateSchema.nullable()]);
 export type CoverSpan = z.infer<typeof coverSpanSchema>;
 
-/** A type that someone owes on a portal, with all that is needed to judge it on any day. */
+/** A type required of a holder on a portal, with the data to evaluate it on any date. */
 export const requirementSchema = z.object({
   typeId: idSchema,
   name: z.string(),
@@ -20,28 +20,31 @@ export const requirementSchema = z.object({
 });
 export type Requirement = z.infer<typeof requirementSchema>;
 
-export const REASON_LENGTH = 500;
+export const MAX_REASON_LENGTH = 500;
 
 /** The body of a suspension, and the form of a rejection or a revocation. */
-export const giveReasonSchema = z.object({ reason: requiredText(REASON_LENGTH, 'Give a reason') });
-export type GiveReason = z.infer<typeof giveReasonSchema>;
+export const reasonInputSchema = z.object({
+  reason: requiredText(MAX_REASON_LENGTH, 'Give a reason'),
+});
+export type ReasonInput = z.infer<typeof reasonInputSchema>;
 
 /** Clients learn that there is an exception, but not why. */
 const exceptionSchema = z.object({ reason: z.string().nullable(), since: instantSchema });
 
 export const suspensionSchema = exceptionSchema;
+export type Suspension = z.infer<typeof suspensionSchema>;
 
 export const waiverSchema = exceptionSchema.extend({ typeId: idSchema, until: calendarDateSchema });
 export type Waiver = z.infer<typeof waiverSchema>;
 
-export const createWaiverSchema = giveReasonSchema.extend({
+export const createWaiverSchema = reasonInputSchema.extend({
   typeId: z.string('Choose a requirement').min(1, 'Choose a requirement').pipe(idSchema),
   until: z.string('Enter the last day').min(1, 'Enter the last day').pipe(calendarDateSchema),
 });
 export type CreateWaiver = z.infer<typeof createWaiverSchema>;
 
-/** A waiver's rules that depend on the day. */
-export function waiverSchemaOn(today: string): typeof createWaiverSchema {
+/** Extends `createWaiverSchema` to reject an `until` before `today`. */
+export function buildWaiverSchema(today: string): typeof createWaiverSchema {
   return createWaiverSchema.refine(({ until }) => until >= today, {
     path: ['until'],
     message: 'Choose today or a later day',

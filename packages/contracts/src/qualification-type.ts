@@ -25,14 +25,14 @@ export const qualificationTypeSchema = z.object({
   /** Whether its records must have an expiry date. */
   expires: z.boolean(),
   heldBy: holderSchema,
-  /** The trades that owe it. Empty means all. */
+  /** The trades that require it. Empty means all. */
   tradeIds: z.array(idSchema),
   /** The portals that require it. Empty means all. */
   portalIds: z.array(idSchema),
 });
 export type QualificationType = z.infer<typeof qualificationTypeSchema>;
 
-const BAD_WARN_DAYS = 'Enter a whole number of days from 0 to 3,650';
+const WARN_DAYS_ERROR = 'Enter a whole number of days from 0 to 3,650';
 
 const idSetSchema = z
   .array(idSchema)
@@ -42,7 +42,7 @@ const idSetSchema = z
 const typeFields = z.object({
   name: requiredText(LIMITS.titleLength, 'Enter a name'),
   required: z.boolean(),
-  warnDays: z.int(BAD_WARN_DAYS).min(0, BAD_WARN_DAYS).max(3650, BAD_WARN_DAYS),
+  warnDays: z.int(WARN_DAYS_ERROR).min(0, WARN_DAYS_ERROR).max(3650, WARN_DAYS_ERROR),
   expires: z.boolean(),
   heldBy: holderSchema,
   tradeIds: idSetSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { REASON_LENGTH } from './compliance';
+import { MAX_REASON_LENGTH } from './compliance';
 import { calendarDateSchema, idSchema, instantSchema, optionalText } from './fields';
 import { storedFileSchema } from './file';
 import { pageQuerySchema } from './page';
@@ -38,13 +38,16 @@ export const qualificationSchema = z.object({
 });
 export type Qualification = z.infer<typeof qualificationSchema>;
 
-interface Dates {
+interface RecordDates {
   issuedOn?: string | null;
   expiresOn?: string | null;
 }
 
-/** What is wrong with a record's expiry date, if anything. */
-export function expiryProblem(dates: Dates, type?: { expires: boolean }): string | undefined {
+/** Returns the validation message for `expiresOn`, if it is invalid. */
+export function getExpiryError(
+  dates: RecordDates,
+  type?: { expires: boolean },
+): string | undefined {
   const { issuedOn, expiresOn } = dates;
   if (!expiresOn) return type?.expires ? 'Enter the expiry date' : undefined;
   if (issuedOn && expiresOn < issuedOn) return 'The expiry date cannot be before the issue date';
@@ -65,24 +68,24 @@ const qualificationFields = z.object({
   state: qualificationStateSchema.extract(['pending', 'approved']).default('pending'),
 });
 
-/** The rules for a new record. Given the types, it also knows which need an expiry date. */
-export function newQualificationSchemaFor(
+/** Builds the schema of a new record. `expiresOn` is required for those of `types` that expire. */
+export function buildQualificationSchema(
   types: readonly { id: string; expires: boolean }[],
 ): typeof qualificationFields {
   return qualificationFields.superRefine((record, context) => {
     const type = types.find(({ id }) => id === record.typeId);
-    const message = expiryProblem(record, type);
+    const message = getExpiryError(record, type);
     if (message) context.addIssue({ code: 'custom', path: ['expiresOn'], message });
   });
 }
 
-export const createQualificationSchema = newQualificationSchemaFor([]);
+export const createQualificationSchema = buildQualificationSchema([]);
 export type CreateQualification = z.infer<typeof createQualificationSchema>;
 
 /** A decision. While a record is pending, its reviewer may also correct what was typed. */
 export const updateQualificationSchema = qualificationFields
   .pick({ issuedOn: true, expiresOn: true, number: true, evidenceDocId: true })
-  .extend({ state: qualificationStateSchema, reason: optionalText(REASON_LENGTH).nullable() })
+  .extend({ state: qualificationStateSchema, reason: optionalText(MAX_REASON_LENGTH).nullable() })
   .partial()
   .refine(({ state, reason }) => reason || (state !== 'rejected' && state !== 'revoked'), {
     path: ['reason'],

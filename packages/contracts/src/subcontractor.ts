@@ -31,36 +31,36 @@ export const subcontractorSchema = z.object({
 });
 export type Subcontractor = z.infer<typeof subcontractorSchema>;
 
-const EXTENSION = /(?:x|ext\.?|extension|#):? ?(\d{1,8})$/i;
+const EXTENSION_PATTERN = /(?:x|ext\.?|extension|#):? ?(\d{1,8})$/i;
 
-/** A phone number as a dialler takes it, with a pause before any extension. Null if it is not one. */
-export function dialString(phone: string): string | null {
-  const extension = EXTENSION.exec(phone);
+/** Converts `phone` for a `tel:` URL, with a pause before any extension. Returns null if it is invalid. */
+export function toDialString(phone: string): string | null {
+  const extension = EXTENSION_PATTERN.exec(phone);
   const main = phone.slice(0, extension?.index);
-  const dialled = main.replace(/^(\(?\+.*)\(0\)/, '$1').replace(/[\s().,/–-]/g, '');
-  if (!/^\+?\d{6,17}$/.test(dialled)) return null;
-  return extension ? `${dialled},${extension[1]}` : dialled;
+  const dialString = main.replace(/^(\(?\+.*)\(0\)/, '$1').replace(/[\s().,/–-]/g, '');
+  if (!/^\+?\d{6,17}$/.test(dialString)) return null;
+  return extension ? `${dialString},${extension[1]}` : dialString;
 }
 
-/** Text that may be left out. A blank is stored as null. */
-function blankOr(filled: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
+/** Parses blank text as null, and any other text with `schema`. */
+function allowBlank(schema: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
   return z
     .string('Enter some text')
     .nullable()
     .overwrite((text) => text?.trim() || null)
-    .pipe(filled.nullable());
+    .pipe(schema.nullable());
 }
 
 const phoneSchema = optionalText(60).refine(
-  (phone) => dialString(phone) !== null,
+  (phone) => toDialString(phone) !== null,
   'Enter a phone number such as +44 20 7946 0958',
 );
 
 const subcontractorFields = z.object({
   companyName: requiredText(LIMITS.companyNameLength, 'Enter the company name'),
-  trade: blankOr(optionalText(LIMITS.titleLength)).optional(),
-  contactEmail: blankOr(emailSchema).optional(),
-  phone: blankOr(phoneSchema).optional(),
+  trade: allowBlank(optionalText(LIMITS.titleLength)).optional(),
+  contactEmail: allowBlank(emailSchema).optional(),
+  phone: allowBlank(phoneSchema).optional(),
   customValues: customValuesSchema.optional(),
 });
 

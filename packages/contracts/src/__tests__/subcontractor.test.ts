@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { dialString, updateSubcontractorSchema } from '../subcontractor';
+import { toDialString, updateSubcontractorSchema } from '../subcontractor';
 
 it.each([
   ['020 7946 0958', '02079460958'],
@@ -7,9 +7,9 @@ it.each([
   ['+1 555.010.0199, ext. 12', '+15550100199,12'],
   ['+44 (0)20 7946 0958', '+442079460958'],
   ['(+65) 6555 0100', '+6565550100'],
-])('keeps the phone number %s as typed, and dials %s', (phone, dialled) => {
+])('keeps the phone number %s as typed, and dials %s', (phone, dialString) => {
   expect(updateSubcontractorSchema.parse({ phone })).toEqual({ phone });
-  expect(dialString(phone)).toBe(dialled);
+  expect(toDialString(phone)).toBe(dialString);
 });
 
 it.each(['call the office', '12', '555-CALL-NOW', '020+79460958', '------', 'x204'])(

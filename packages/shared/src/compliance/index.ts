@@ -1,5 +1,5 @@
 export * from './cover';
-export * from './judge';
+export * from './evaluation';
 export * from './reasons';
 export * from './record';
 export * from './requirements';

@@ -1,7 +1,7 @@
 import type { ComplianceStatus } from '@toeboard/contracts';
 import { formatDate } from '../calendar';
 import { counted } from '../text';
-import { blocks, isUncovered, type Finding, type Verdict } from './judge';
+import { isBlocking, isUncovered, type RequirementResult, type Evaluation } from './evaluation';
 
 export const COMPLIANCE_LABELS: Record<ComplianceStatus, string> = {
   missing: 'Missing',
@@ -13,7 +13,7 @@ export const COMPLIANCE_LABELS: Record<ComplianceStatus, string> = {
 export const NO_REQUIREMENTS = 'No requirements set';
 
 /** `expires in 10 days`, `expires today`, `expired yesterday`. */
-export function expiryPhrase(daysLeft: number): string {
+function formatDaysLeft(daysLeft: number): string {
   if (daysLeft < -1) return `expired ${counted(-daysLeft, 'day')} ago`;
   if (daysLeft === -1) return 'expired yesterday';
   if (daysLeft === 0) return 'expires today';
@@ -21,14 +21,19 @@ export function expiryPhrase(daysLeft: number): string {
 }
 
 /** A few words for a list row: `Trade licence expired 3 days ago`. */
-export function briefReason({ name, status, daysLeft, resumesOn }: Finding): string {
+export function formatShortReason({
+  name,
+  status,
+  daysLeft,
+  resumesOn,
+}: RequirementResult): string {
   if (status === 'missing') {
     return resumesOn ? `${name} starts on ${formatDate(resumesOn)}` : `No ${name}`;
   }
-  return daysLeft === null ? `${name} does not expire` : `${name} ${expiryPhrase(daysLeft)}`;
+  return daysLeft === null ? `${name} does not expire` : `${name} ${formatDaysLeft(daysLeft)}`;
 }
 
-function coverSentence({ name, status, endsOn, resumesOn }: Finding): string {
+function formatCover({ name, status, endsOn, resumesOn }: RequirementResult): string {
   if (status === 'missing') {
     return resumesOn
       ? `${name} does not start until ${formatDate(resumesOn)}.`
@@ -41,27 +46,27 @@ function coverSentence({ name, status, endsOn, resumesOn }: Finding): string {
 }
 
 /** Whole sentences with dates, which stay true in a mail or a report. */
-export function fullReason(finding: Finding): string {
-  const waiver = finding.waivedUntil ? ` Waived until ${formatDate(finding.waivedUntil)}.` : '';
-  return coverSentence(finding) + waiver;
+export function formatFullReason(result: RequirementResult): string {
+  const waiver = result.waivedUntil ? ` Waived until ${formatDate(result.waivedUntil)}.` : '';
+  return formatCover(result) + waiver;
 }
 
-/** The finding to show first: what keeps the holder off site, or else the worst. */
-export function leadingFinding({ findings }: Verdict): Finding | undefined {
-  return findings.find(blocks) ?? findings[0];
+/** Returns the first blocking result, or else the one with the worst status. */
+export function getPrimaryResult({ results }: Evaluation): RequirementResult | undefined {
+  return results.find(isBlocking) ?? results[0];
 }
 
-/** What goes beside a badge. Null when all is well. */
-export function badgeReason(verdict: Verdict): string | null {
-  const leading = leadingFinding(verdict);
-  if (!leading) return NO_REQUIREMENTS;
-  if (leading.status === 'compliant') return null;
-  const others = verdict.findings.filter(({ status }) => status !== 'compliant').length - 1;
-  return briefReason(leading) + (others > 0 ? `, and ${others} more` : '');
+/** Returns the text beside a status badge, or null if every requirement is met. */
+export function formatBadgeReason(evaluation: Evaluation): string | null {
+  const primary = getPrimaryResult(evaluation);
+  if (!primary) return NO_REQUIREMENTS;
+  if (primary.status === 'compliant') return null;
+  const otherCount = evaluation.results.filter(({ status }) => status !== 'compliant').length - 1;
+  return formatShortReason(primary) + (otherCount > 0 ? `, and ${otherCount} more` : '');
 }
 
-/** Why "cleared" may differ from what the status alone says. */
-export function exceptionOf(verdict: Verdict): 'suspended' | 'waived' | null {
-  if (verdict.suspended) return 'suspended';
-  return verdict.cleared && isUncovered(verdict.status) ? 'waived' : null;
+/** Returns the exception that overrides `status` in `cleared`, if any. */
+export function getExceptionKind(evaluation: Evaluation): 'suspended' | 'waived' | null {
+  if (evaluation.suspended) return 'suspended';
+  return evaluation.cleared && isUncovered(evaluation.status) ? 'waived' : null;
 }

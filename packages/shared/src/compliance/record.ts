@@ -1,7 +1,7 @@
 import type { CalendarDate, Qualification, QualificationState } from '@toeboard/contracts';
 import { daysBetween } from '../calendar';
-import { coverOf, isReplaced, type DatedRecord } from './cover';
-import { statusWith } from './judge';
+import { mergeCover, isReplaced, type DatedRecord } from './cover';
+import { getExpiryStatus } from './evaluation';
 
 const NEXT_STATES: Record<QualificationState, readonly QualificationState[]> = {
   pending: ['approved', 'rejected'],
@@ -10,11 +10,14 @@ const NEXT_STATES: Record<QualificationState, readonly QualificationState[]> = {
   revoked: [],
 };
 
-export function canBecome(from: QualificationState, to: QualificationState): boolean {
+export function canChangeQualificationState(
+  from: QualificationState,
+  to: QualificationState,
+): boolean {
   return NEXT_STATES[from].includes(to);
 }
 
-export const RECORD_LABELS = {
+export const RECORD_STATUS_LABELS = {
   pending: 'In review',
   rejected: 'Rejected',
   revoked: 'Revoked',
@@ -24,14 +27,14 @@ export const RECORD_LABELS = {
   expired: 'Expired',
   replaced: 'Replaced',
 } as const;
-export type RecordStatus = keyof typeof RECORD_LABELS;
+export type RecordStatus = keyof typeof RECORD_STATUS_LABELS;
 
-type HeldRecord = DatedRecord & Pick<Qualification, 'typeId'>;
+type TypedRecord = DatedRecord & Pick<Qualification, 'typeId'>;
 
-/** How one record reads on a day, among all the records of its holder. */
-export function recordStatus(
-  record: HeldRecord & Pick<Qualification, 'warnDays'>,
-  held: readonly HeldRecord[],
+/** Returns the display status of `record`. `holderRecords` are all the records of its holder. */
+export function getRecordStatus(
+  record: TypedRecord & Pick<Qualification, 'warnDays'>,
+  holderRecords: readonly TypedRecord[],
   today: CalendarDate,
 ): RecordStatus {
   const { state, startsOn, expiresOn } = record;
@@ -39,8 +42,8 @@ export function recordStatus(
   if (startsOn > today) return 'upcoming';
   if (expiresOn === null) return 'valid';
 
-  const cover = coverOf(held.filter(({ typeId }) => typeId === record.typeId));
+  const cover = mergeCover(holderRecords.filter(({ typeId }) => typeId === record.typeId));
   if (isReplaced(expiresOn, cover)) return expiresOn < today ? 'replaced' : 'valid';
-  const status = statusWith(daysBetween(today, expiresOn), record.warnDays);
+  const status = getExpiryStatus(daysBetween(today, expiresOn), record.warnDays);
   return status === 'compliant' ? 'valid' : status;
 }

@@ -1,29 +1,32 @@
 import type { Holder, QualificationType, Requirement, Trade, Waiver } from '@toeboard/contracts';
 import { nameKey } from '../text';
-import { coverOf, type DatedRecord } from './cover';
+import { mergeCover, type DatedRecord } from './cover';
 
 export type TypeRule = Omit<QualificationType, 'orgId' | 'expires'>;
 
-/** What an organization asks for, today or on a past day. */
-export interface Rulebook {
+/** An organization's types and trades, current or rebuilt for a past date. */
+export interface RequirementRules {
   types: readonly TypeRule[];
   trades: readonly Trade[];
 }
 
 /** A company or a worker on one portal. */
-export interface Placement {
+export interface HolderContext {
   heldBy: Holder;
   portalId: string;
   trade: string | null;
 }
 
-/** Reads a rulebook once, and gives the function that says which types a placement owes. */
-export function typesOwedUnder({ types, trades }: Rulebook): (placement: Placement) => TypeRule[] {
+/** Indexes the rules once, and returns a function that selects the types required of a holder. */
+export function createRequiredTypeSelector({
+  types,
+  trades,
+}: RequirementRules): (holder: HolderContext) => TypeRule[] {
   const required = types.filter((type) => type.required);
   const tradeIdByName = new Map(trades.map(({ id, name }) => [nameKey(name), id]));
 
   return ({ heldBy, portalId, trade }) => {
-    // A blank or unlisted trade owes every trade's types, so that a typo never clears anyone.
+    // A blank or unlisted trade requires every trade's types, so that a typo never clears anyone.
     const tradeId = tradeIdByName.get(nameKey(trade ?? ''));
     return required.filter(
       (type) =>
@@ -34,14 +37,14 @@ export function typesOwedUnder({ types, trades }: Rulebook): (placement: Placeme
   };
 }
 
-/** Sets one holder's records and waivers against the types it owes. The result holds for any day. */
-export function requirementsOf(
-  owed: readonly TypeRule[],
+/** Combines `requiredTypes` with one holder's `records` and `waivers`. The result is independent of the date. */
+export function buildRequirements(
+  requiredTypes: readonly TypeRule[],
   records: readonly (DatedRecord & { typeId: string })[],
   waivers: readonly Pick<Waiver, 'typeId' | 'until'>[] = [],
 ): Requirement[] {
-  return owed.map(({ id, name, warnDays }) => {
-    const cover = coverOf(records.filter(({ typeId }) => typeId === id));
+  return requiredTypes.map(({ id, name, warnDays }) => {
+    const cover = mergeCover(records.filter(({ typeId }) => typeId === id));
     const waiver = waivers.find(({ typeId }) => typeId === id);
     return { typeId: id, name, warnDays, cover, ...(waiver && { waivedUntil: waiver.until }) };
   });

@@ -6,8 +6,8 @@ export const FIRST_WARNING_DAYS = 30;
 /** Days before expiry at which a warning is due, most urgent first. */
 const THRESHOLDS = [0, 7, FIRST_WARNING_DAYS];
 
-/** The most urgent threshold that a record has reached: 30, 7 or 0. Null before the first. */
-export function thresholdPassed(
+/** Returns the lowest threshold (30, 7 or 0) that `expiresOn` has reached on `today`, or null if none. */
+export function getWarningThreshold(
   expiresOn: CalendarDate | null,
   today: CalendarDate,
 ): number | null {

@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './change';
 export * from './chat';
+export * from './compliance';
 export * from './document';
 export * from './file';
 export * from './infrastructure';
@@ -8,6 +9,9 @@ export * from './member';
 export * from './notification';
 export * from './organization';
 export * from './portal';
+export * from './qualification';
+export * from './qualification-type';
 export * from './subcontractor';
 export * from './task';
 export * from './team';
+export * from './worker';

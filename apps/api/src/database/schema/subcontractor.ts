@@ -1,10 +1,20 @@
-import { complianceStatusSchema, type CustomValues } from '@toeboard/contracts';
+import {
+  complianceStatusSchema,
+  type CustomValues,
+  type Requirement,
+  type Suspension,
+  type Waiver,
+} from '@toeboard/contracts';
 import {
   boolean,
+  date,
   foreignKey,
+  index,
   integer,
+  json,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -25,6 +35,8 @@ export const companies = pgTable(
     name: text().notNull(),
     /** `nameKey(name)`. */
     nameKey: text().notNull(),
+    /** `searchKey(name)`. */
+    searchName: text().notNull(),
     trade: text(),
     contactEmail: text(),
     phone: text(),
@@ -32,8 +44,13 @@ export const companies = pgTable(
   (table) => [
     unique('companies_name_unique').on(table.orgId, table.nameKey),
     unique('companies_org_unique').on(table.orgId, table.id),
+    // Every search scans the pending list, so it is kept far below the default 4 MB.
+    index('companies_search_index')
+      .using('gin', table.searchName.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 128 }),
   ],
 );
+export type CompanyRow = typeof companies.$inferSelect;
 
 /** A company on one portal. */
 export const subcontractors = pgTable(
@@ -44,13 +61,29 @@ export const subcontractors = pgTable(
     portalId: uuid().notNull(),
     companyId: uuid().notNull(),
     customValues: jsonb().$type<CustomValues>().notNull().default({}),
-    complianceStatus: complianceStatus().notNull(),
-    cleared: boolean().notNull(),
-    expiringCount: integer().notNull().default(0),
+    waivers: jsonb().$type<Waiver[]>().notNull().default([]),
+    suspension: jsonb().$type<Suspension>(),
+    /** A copy of `companies.searchName`, so that one index gives the order of the list. */
+    sortName: text().notNull(),
     updatedAt: instant().notNull(),
+
+    // `ComplianceService` derives the remaining columns, for `organizations.complianceDate`.
+    requirements: json().$type<Requirement[]>().notNull().default([]),
+    complianceStatus: complianceStatus().notNull().default('missing'),
+    cleared: boolean().notNull().default(false),
+    expiringCount: integer().notNull().default(0),
+    nextChangeOn: date(),
   },
   (table) => [
-    unique('subcontractors_company_unique').on(table.companyId, table.portalId),
+    unique('subcontractors_company_unique').on(table.portalId, table.companyId),
+    index().on(table.companyId),
+    index('subcontractors_list_index').on(
+      table.portalId,
+      table.complianceStatus,
+      table.sortName,
+      table.id,
+    ),
+    index().on(table.orgId, table.nextChangeOn),
     unique('subcontractors_portal_unique').on(table.portalId, table.id),
     foreignKey({
       name: 'subcontractors_portal_fk',
@@ -61,6 +94,27 @@ export const subcontractors = pgTable(
       name: 'subcontractors_company_fk',
       columns: [table.orgId, table.companyId],
       foreignColumns: [companies.orgId, companies.id],
+    }),
+  ],
+);
+export type SubcontractorRow = typeof subcontractors.$inferSelect;
+
+/** Totals of `subcontractors` by portal, status and clearance. Triggers maintain them. */
+export const subcontractorTallies = pgTable(
+  'subcontractor_tallies',
+  {
+    portalId: uuid()
+      .notNull()
+      .references(() => portals.id),
+    complianceStatus: complianceStatus().notNull(),
+    cleared: boolean().notNull(),
+    subcontractorCount: integer().notNull(),
+    expiringCount: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'subcontractor_tallies_pk',
+      columns: [table.portalId, table.complianceStatus, table.cleared],
     }),
   ],
 );

@@ -1,10 +1,10 @@
 import { addDays } from '../../calendar';
-import { judge, requirementsOf } from '..';
+import { evaluateCompliance, buildRequirements } from '..';
 
 export const TODAY = '2027-01-07';
-export const day = (offset: number) => addDays(TODAY, offset);
+export const getDate = (offset: number) => addDays(TODAY, offset);
 
-export const aType = (overrides = {}) => ({
+export const buildType = (overrides = {}) => ({
   id: 'heights',
   name: 'Working at Heights',
   required: true,
@@ -15,15 +15,17 @@ export const aType = (overrides = {}) => ({
   ...overrides,
 });
 
-/** A record that runs between two days, counted from today. */
-export const aRecord = (from: number, until: number | null, overrides = {}) => ({
+/** `from` and `until` are day offsets from `TODAY`. */
+export const buildRecord = (from: number, until: number | null, overrides = {}) => ({
   typeId: 'heights',
   warnDays: 30,
   state: 'approved' as const,
-  startsOn: day(from),
-  expiresOn: until === null ? null : day(until),
+  startsOn: getDate(from),
+  expiresOn: until === null ? null : getDate(until),
   ...overrides,
 });
 
-export const verdictOf = (records, { types = [aType()], waivers = [], on = TODAY } = {}) =>
-  judge({ requirements: requirementsOf(types, records, waivers) }, on);
+export const evaluateRecords = (
+  records,
+  { types = [buildType()], waivers = [], on = TODAY } = {},
+) => evaluateCompliance({ requirements: buildRequirements(types, records, waivers) }, on);

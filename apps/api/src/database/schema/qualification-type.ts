@@ -1,0 +1,38 @@
+import { holderSchema } from '@toeboard/contracts';
+import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { defineEnum } from './columns';
+import { organizations } from './organization';
+
+export const qualificationHolder = defineEnum('qualification_holder', holderSchema);
+
+const namedColumns = {
+  id: uuid().primaryKey().defaultRandom(),
+  orgId: uuid()
+    .notNull()
+    .references(() => organizations.id),
+  name: text().notNull(),
+  /** `nameKey(name)`. */
+  nameKey: text().notNull(),
+};
+
+export const trades = pgTable('trades', namedColumns, (table) => [
+  unique('trades_name_unique').on(table.orgId, table.nameKey),
+]);
+
+export const qualificationTypes = pgTable(
+  'qualification_types',
+  {
+    ...namedColumns,
+    required: boolean().notNull(),
+    warnDays: integer().notNull(),
+    expires: boolean().notNull(),
+    heldBy: qualificationHolder().notNull(),
+    tradeIds: uuid().array().notNull(),
+    portalIds: uuid().array().notNull(),
+  },
+  (table) => [
+    unique('qualification_types_name_unique').on(table.orgId, table.nameKey),
+    unique('qualification_types_org_unique').on(table.orgId, table.id),
+  ],
+);
+export type QualificationTypeRow = typeof qualificationTypes.$inferSelect;
