@@ -3,6 +3,8 @@ CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subco
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'assignment', 'status', 'expiry');--> statement-breakpoint
 CREATE TYPE "public"."org_role" AS ENUM('admin', 'member');--> statement-breakpoint
 CREATE TYPE "public"."portal_type" AS ENUM('client_project', 'subcontractor_tracking', 'document_control', 'audit_compliance', 'custom');--> statement-breakpoint
+CREATE TYPE "public"."qualification_state" AS ENUM('pending', 'approved', 'rejected', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."qualification_holder" AS ENUM('company', 'worker');--> statement-breakpoint
 CREATE TYPE "public"."compliance_status" AS ENUM('missing', 'expired', 'expiring', 'compliant');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
 CREATE TYPE "public"."task_repeat" AS ENUM('weekly', 'monthly');--> statement-breakpoint
@@ -92,6 +94,11 @@ CREATE TABLE "read_markers" (
 	"last_read_position" integer NOT NULL,
 	"last_read_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "read_markers_user_id_channel_id_pk" PRIMARY KEY("user_id","channel_id")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_runs" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"run_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "document_confirmations" (
@@ -249,16 +256,73 @@ CREATE TABLE "portals" (
 	CONSTRAINT "portals_org_unique" UNIQUE("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"type_id" uuid NOT NULL,
+	"source_portal_id" uuid NOT NULL,
+	"number" text,
+	"issued_on" date,
+	"starts_on" date NOT NULL,
+	"expires_on" date,
+	"evidence_doc_id" uuid,
+	"evidence_version" integer,
+	"evidence_file_key" uuid,
+	"state" "qualification_state" NOT NULL,
+	"reason" text,
+	"submitted_by" uuid,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp(3) with time zone,
+	"warned_threshold" integer,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "qualifications_date_order" CHECK ("qualifications"."expires_on" >= "qualifications"."starts_on")
+);
+--> statement-breakpoint
+CREATE TABLE "qualification_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"required" boolean NOT NULL,
+	"warn_days" integer NOT NULL,
+	"expires" boolean NOT NULL,
+	"held_by" "qualification_holder" NOT NULL,
+	"trade_ids" uuid[] NOT NULL,
+	"portal_ids" uuid[] NOT NULL,
+	CONSTRAINT "qualification_types_name_unique" UNIQUE("org_id","name_key"),
+	CONSTRAINT "qualification_types_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	CONSTRAINT "trades_name_unique" UNIQUE("org_id","name_key")
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
+	"search_name" text NOT NULL,
 	"trade" text,
 	"contact_email" text,
 	"phone" text,
 	CONSTRAINT "companies_name_unique" UNIQUE("org_id","name_key"),
 	CONSTRAINT "companies_org_unique" UNIQUE("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "subcontractor_tallies" (
+	"portal_id" uuid NOT NULL,
+	"compliance_status" "compliance_status" NOT NULL,
+	"cleared" boolean NOT NULL,
+	"subcontractor_count" integer NOT NULL,
+	"expiring_count" integer NOT NULL,
+	CONSTRAINT "subcontractor_tallies_pk" PRIMARY KEY("portal_id","compliance_status","cleared")
 );
 --> statement-breakpoint
 CREATE TABLE "subcontractors" (
@@ -267,11 +331,16 @@ CREATE TABLE "subcontractors" (
 	"portal_id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
 	"custom_values" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"compliance_status" "compliance_status" NOT NULL,
-	"cleared" boolean NOT NULL,
-	"expiring_count" integer DEFAULT 0 NOT NULL,
+	"waivers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"suspension" jsonb,
+	"sort_name" text NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "subcontractors_company_unique" UNIQUE("company_id","portal_id"),
+	"requirements" json DEFAULT '[]'::json NOT NULL,
+	"compliance_status" "compliance_status" DEFAULT 'missing' NOT NULL,
+	"cleared" boolean DEFAULT false NOT NULL,
+	"expiring_count" integer DEFAULT 0 NOT NULL,
+	"next_change_on" date,
+	CONSTRAINT "subcontractors_company_unique" UNIQUE("portal_id","company_id"),
 	CONSTRAINT "subcontractors_portal_unique" UNIQUE("portal_id","id")
 );
 --> statement-breakpoint
@@ -349,6 +418,16 @@ CREATE TABLE "teams" (
 	CONSTRAINT "teams_org_unique" UNIQUE("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "workers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"trade" text,
+	"removed_at" timestamp(3) with time zone,
+	CONSTRAINT "workers_company_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channels" ADD CONSTRAINT "channels_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +436,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_key_files_file_key_fk" FOREIGN KEY ("attachment_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_runs" ADD CONSTRAINT "daily_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -382,7 +462,16 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_portal_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "portals" ADD CONSTRAINT "portals_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_evidence_file_key_files_file_key_fk" FOREIGN KEY ("evidence_file_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_submitted_by_users_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_type_fk" FOREIGN KEY ("org_id","type_id") REFERENCES "public"."qualification_types"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_worker_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualification_types" ADD CONSTRAINT "qualification_types_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subcontractor_tallies" ADD CONSTRAINT "subcontractor_tallies_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_events" ADD CONSTRAINT "task_events_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -399,6 +488,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_team_fk" FOREIGN KEY ("org_id
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workers" ADD CONSTRAINT "workers_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_resource_id_index" ON "audit_entries" USING btree ("org_id","resource","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_portal_id_id_index" ON "audit_entries" USING btree ("portal_id","id");--> statement-breakpoint
@@ -427,6 +517,15 @@ CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statem
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
+CREATE INDEX "qualifications_company_id_id_index" ON "qualifications" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "qualifications_type_id_index" ON "qualifications" USING btree ("type_id");--> statement-breakpoint
+CREATE INDEX "qualifications_evidence_version_index" ON "qualifications" USING btree ("evidence_doc_id","evidence_version") WHERE "qualifications"."evidence_doc_id" is not null;--> statement-breakpoint
+CREATE INDEX "qualifications_evidence_file_index" ON "qualifications" USING btree ("evidence_file_key") WHERE "qualifications"."evidence_file_key" is not null;--> statement-breakpoint
+CREATE INDEX "qualifications_warning_index" ON "qualifications" USING btree ("org_id","expires_on") WHERE "qualifications"."state" = 'approved' and "qualifications"."warned_threshold" is distinct from 0;--> statement-breakpoint
+CREATE INDEX "companies_search_index" ON "companies" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
+CREATE INDEX "subcontractors_company_id_index" ON "subcontractors" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "subcontractors_list_index" ON "subcontractors" USING btree ("portal_id","compliance_status","sort_name","id");--> statement-breakpoint
+CREATE INDEX "subcontractors_org_id_next_change_on_index" ON "subcontractors" USING btree ("org_id","next_change_on");--> statement-breakpoint
 CREATE INDEX "task_events_task_id_id_index" ON "task_events" USING btree ("task_id","id");--> statement-breakpoint
 CREATE INDEX "task_photos_file_key_index" ON "task_photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "tasks_portal_order_index" ON "tasks" USING btree ("org_id","portal_id","sort_key","created_at","id");--> statement-breakpoint

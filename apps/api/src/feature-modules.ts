@@ -1,22 +1,28 @@
 import type { Type } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
+import { ComplianceModule } from './compliance/compliance.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
 import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
+import { QualificationTypeModule } from './qualification-type/qualification-type.module';
+import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
 
 export const FEATURE_MODULES: Type[] = [
   AuthModule,
   ChatModule,
+  ComplianceModule,
   MeModule,
   MemberModule,
   NotificationModule,
   OrganizationModule,
   PortalModule,
+  QualificationTypeModule,
+  SubcontractorModule,
   TaskModule,
   TeamModule,
 ];

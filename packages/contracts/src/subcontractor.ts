@@ -8,7 +8,7 @@ import {
 import { customValuesSchema } from './custom-field';
 import { emailSchema, idSchema, instantSchema, optionalText, requiredText } from './fields';
 import { LIMITS } from './limits';
-import { searchPageQuerySchema } from './page';
+import { pageQuerySchema, searchPageQuerySchema } from './page';
 
 /** A company on one portal. Clients get no contact details, custom values or worker count. */
 export const subcontractorSchema = z.object({
@@ -90,3 +90,11 @@ export const knownCompanySchema = z.object({
   subcontractorId: idSchema.nullable(),
 });
 export type KnownCompany = z.infer<typeof knownCompanySchema>;
+
+export const knownCompanyQuerySchema = pageQuerySchema.extend({
+  q: subcontractorFields.shape.companyName,
+});
+export type KnownCompanyQuery = z.infer<typeof knownCompanyQuerySchema>;
+
+/** The error code of a create that names a known company without confirming its `companyId`. */
+export const KNOWN_COMPANY_CODE = 'known_company';

@@ -47,3 +47,14 @@ export function getRecordStatus(
   const status = getExpiryStatus(daysBetween(today, expiresOn), record.warnDays);
   return status === 'compliant' ? 'valid' : status;
 }
+
+interface RecordNames {
+  typeName: string;
+  companyName: string;
+  workerName?: string | null;
+}
+
+/** `First aid for Apex Scaffold`, or for a worker's record `First aid for NAME (Apex Scaffold)`. */
+export function formatRecordLabel({ typeName, companyName, workerName }: RecordNames): string {
+  return `${typeName} for ${workerName ? `${workerName} (${companyName})` : companyName}`;
+}

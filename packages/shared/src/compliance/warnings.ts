@@ -1,17 +1,24 @@
 import type { CalendarDate } from '@toeboard/contracts';
-import { daysBetween } from '../calendar';
+import { addDays, dateIn, daysBetween, formatInstant } from '../calendar';
 
-export const FIRST_WARNING_DAYS = 30;
+/** Days before expiry at which a warning is due, in ascending order. */
+export const WARNING_THRESHOLDS: readonly number[] = [0, 7, 30];
 
-/** Days before expiry at which a warning is due, most urgent first. */
-const THRESHOLDS = [0, 7, FIRST_WARNING_DAYS];
+const DAILY_RUN_HOUR = 6;
 
-/** Returns the lowest threshold (30, 7 or 0) that `expiresOn` has reached on `today`, or null if none. */
+/** Returns the lowest threshold that `expiresOn` has reached on `today`, or null if none. */
 export function getWarningThreshold(
   expiresOn: CalendarDate | null,
   today: CalendarDate,
 ): number | null {
   if (expiresOn === null) return null;
   const daysLeft = daysBetween(today, expiresOn);
-  return THRESHOLDS.find((threshold) => daysLeft <= threshold) ?? null;
+  return WARNING_THRESHOLDS.find((threshold) => daysLeft <= threshold) ?? null;
+}
+
+/** Returns the date of the latest daily run that is due at `now`: the previous date until 06:00 in `timeZone`. */
+export function getDailyRunDate(timeZone: string, now: Date): CalendarDate {
+  const today = dateIn(timeZone, now);
+  const hour = Number(formatInstant(timeZone, now, 'H'));
+  return hour < DAILY_RUN_HOUR ? addDays(today, -1) : today;
 }

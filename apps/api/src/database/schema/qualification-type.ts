@@ -35,4 +35,19 @@ export const qualificationTypes = pgTable(
     unique('qualification_types_org_unique').on(table.orgId, table.id),
   ],
 );
-export type QualificationTypeRow = typeof qualificationTypes.$inferSelect;
+
+/** Selects a `Trade`. */
+export const tradeColumns = { id: trades.id, name: trades.name };
+
+/** Selects a `QualificationType`. */
+export const qualificationTypeColumns = {
+  id: qualificationTypes.id,
+  orgId: qualificationTypes.orgId,
+  name: qualificationTypes.name,
+  required: qualificationTypes.required,
+  warnDays: qualificationTypes.warnDays,
+  expires: qualificationTypes.expires,
+  heldBy: qualificationTypes.heldBy,
+  tradeIds: qualificationTypes.tradeIds,
+  portalIds: qualificationTypes.portalIds,
+};

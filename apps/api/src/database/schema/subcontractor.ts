@@ -67,7 +67,7 @@ export const subcontractors = pgTable(
     sortName: text().notNull(),
     updatedAt: instant().notNull(),
 
-    // `ComplianceService` derives the remaining columns, for `organizations.complianceDate`.
+    // `recalculateCompliance` derives the remaining columns, for `organizations.complianceDate`.
     requirements: json().$type<Requirement[]>().notNull().default([]),
     complianceStatus: complianceStatus().notNull().default('missing'),
     cleared: boolean().notNull().default(false),

@@ -1,0 +1,41 @@
+import type { PortalRole, Qualification } from '@toeboard/contracts';
+import { isStaff } from '@toeboard/shared';
+import { eq, isNull, type SQL } from 'drizzle-orm';
+import { qualifications, subcontractors } from '../database/schema';
+import { matchAll, matchExisting } from '../database/sql';
+import { SUBCONTRACTOR_ROLES } from './subcontractor.access';
+import type { Viewer } from './viewer';
+
+/** The join condition between a record and each subcontractor through which `viewer` may read it. */
+export function matchReadableThroughSubcontractor(viewer: Viewer): SQL {
+  return matchAll(
+    eq(subcontractors.companyId, qualifications.companyId),
+    viewer.matchRoles(subcontractors.portalId, 'subcontractors', {
+      ...SUBCONTRACTOR_ROLES,
+      client: isNull(qualifications.workerId),
+    }),
+  );
+}
+
+/** Records whose evidence `viewer` may open. The portal of the evidence's document is irrelevant. */
+export function matchQualificationsWithVisibleEvidence(viewer: Viewer): SQL {
+  const { client: _, ...roles } = SUBCONTRACTOR_ROLES;
+  return matchExisting(
+    subcontractors,
+    eq(subcontractors.companyId, qualifications.companyId),
+    viewer.matchRoles(subcontractors.portalId, 'subcontractors', roles),
+  );
+}
+
+/** Guests get no reviewer or submitter, who may belong to another of the company's portals. */
+export function redactQualification(qualification: Qualification, role: PortalRole): Qualification {
+  if (isStaff(role)) return qualification;
+  const anonymized = {
+    ...qualification,
+    reviewedBy: null,
+    reviewerName: null,
+    submitterName: null,
+  };
+  if (role !== 'client') return anonymized;
+  return { ...anonymized, evidenceDocId: null, evidence: null, reason: null };
+}

@@ -1,0 +1,70 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { CalendarDate } from '@toeboard/contracts';
+import { getDailyRunDate } from '@toeboard/shared';
+import { sql } from 'drizzle-orm';
+import { GrantService } from '../access/grant.service';
+import type { Change } from '../change/change';
+import { ChangeService } from '../change/change.service';
+import { Hook } from '../common/hook';
+import { dailyRuns, organizations } from '../database/schema';
+import { defineJob } from '../jobs/job';
+import { JobRunner } from '../jobs/job-runner';
+import { ExpiryWarningService } from './expiry-warning.service';
+import { updateComplianceDate } from './recalculation';
+
+type DailyRun = { orgId: string; runDate: CalendarDate };
+
+const DAILY_RUN_JOB = defineJob<DailyRun>('compliance:daily-run');
+
+/** Applies the passage of time: statuses change at local midnight, and warnings go out at 06:00. */
+@Injectable()
+export class DailyRunService implements OnModuleInit {
+  /** Runs in the daily run's transaction, after its warnings. A retried job repeats it. */
+  readonly onDailyRun = new Hook<[change: Change, run: DailyRun]>();
+
+  constructor(
+    private readonly changes: ChangeService,
+    private readonly grants: GrantService,
+    private readonly jobs: JobRunner,
+    private readonly warnings: ExpiryWarningService,
+  ) {}
+
+  onModuleInit(): void {
+    this.grants.onDateChange.addHandler((orgId) =>
+      this.changes.runChange((change) => updateComplianceDate(change, orgId)),
+    );
+    this.jobs.registerPeriodicHandler('compliance:schedule-daily-runs', () =>
+      this.changes.runChange((change) => this.scheduleDueRuns(change)),
+    );
+    this.jobs.registerHandler(DAILY_RUN_JOB, (run) =>
+      this.changes.runChange((change) => this.executeRun(change, run)),
+    );
+  }
+
+  /** Claims each organization's run date and enqueues its job in one transaction, so it runs once. */
+  private async scheduleDueRuns(change: Change): Promise<void> {
+    const zones = await change.tx
+      .selectDistinct({ timeZone: organizations.timeZone })
+      .from(organizations);
+    const runDates = zones.map(({ timeZone }) => [timeZone, getDailyRunDate(timeZone, change.now)]);
+    const claimed = await change.tx.execute<DailyRun>(sql`
+      insert into ${dailyRuns} (org_id, run_date)
+      select ${organizations.id}, due.value::date
+      from ${organizations}
+      join json_each_text(${JSON.stringify(Object.fromEntries(runDates))}::json) as due
+        on due.key = ${organizations.timeZone}
+      left join ${dailyRuns} as previous on previous.org_id = ${organizations.id}
+      where previous.run_date is null or previous.run_date < due.value::date
+      order by ${organizations.id}
+      on conflict (org_id) do update set run_date = excluded.run_date
+        where ${dailyRuns.runDate} < excluded.run_date
+      returning org_id as "orgId", run_date as "runDate"`);
+    for (const run of claimed.rows) await change.enqueueJob(DAILY_RUN_JOB, run);
+  }
+
+  private async executeRun(change: Change, run: DailyRun): Promise<void> {
+    await updateComplianceDate(change, run.orgId);
+    await this.warnings.raiseWarnings(change, run.orgId, run.runDate);
+    await this.onDailyRun.runHandlers(change, run);
+  }
+}

@@ -1,0 +1,142 @@
+import { Injectable } from '@nestjs/common';
+import type { CalendarDate } from '@toeboard/contracts';
+import {
+  addDays,
+  formatDate,
+  formatRecordLabel,
+  getWarningThreshold,
+  WARNING_THRESHOLDS,
+} from '@toeboard/shared';
+import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { Change } from '../change/change';
+import { buildBulkUpdate } from '../database/bulk-update';
+import { companies, qualifications, qualificationTypes, workers } from '../database/schema';
+import { matchAll, matchAny } from '../database/sql';
+import {
+  CompanyNotifier,
+  MANAGERS_AND_CONTACTS,
+  type CompanyNotification,
+} from './company-notifier';
+
+/** Bounds the size of one INSERT, which has a row per record and recipient. */
+const BATCH_SIZE = 2000;
+
+interface DueRecord {
+  id: string;
+  companyId: string;
+  companyName: string;
+  workerId: string | null;
+  workerName: string | null;
+  typeName: string;
+  expiresOn: CalendarDate;
+  isSuperseded: boolean;
+}
+
+/** Approved records that have reached a lower threshold on `date` than their `warnedThreshold`. */
+function matchDueRecords(date: CalendarDate): SQL {
+  const { state, expiresOn, warnedThreshold } = qualifications;
+  return matchAll(
+    // Repeats the predicate of `qualifications_warning_index`.
+    sql`${state} = 'approved' and ${warnedThreshold} is distinct from 0`,
+    matchAny(
+      ...WARNING_THRESHOLDS.map((threshold) =>
+        matchAll(
+          lte(expiresOn, addDays(date, threshold)),
+          matchAny(isNull(warnedThreshold), gt(warnedThreshold, threshold)),
+        ),
+      ),
+    ),
+  );
+}
+
+/** Whether a later record of the same holder and type continues this one, or has started by `date`. */
+function selectIsSuperseded(date: CalendarDate): SQL<boolean> {
+  const { companyId, workerId, typeId, expiresOn } = qualifications;
+  return sql`exists (
+    select 1 from ${qualifications} as successor
+    where successor.company_id = ${companyId}
+      and successor.worker_id is not distinct from ${workerId}
+      and successor.type_id = ${typeId}
+      and successor.state = 'approved'
+      and successor.starts_on <= greatest(${expiresOn} + 1, ${date}::date)
+      and (successor.expires_on is null or successor.expires_on > ${expiresOn}))`;
+}
+
+function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotification {
+  const { id, companyId, workerId, expiresOn } = record;
+  const verb = expiresOn < date ? 'expired' : 'expires';
+  return {
+    companyId,
+    kind: 'expiry',
+    text: `${formatRecordLabel(record)} ${verb} on ${formatDate(expiresOn)}.`,
+    focus: { qualificationId: id, workerId: workerId ?? undefined },
+    deduplicationKey: `expiry:${id}:${getWarningThreshold(expiresOn, date)}`,
+  };
+}
+
+@Injectable()
+export class ExpiryWarningService {
+  constructor(private readonly notifier: CompanyNotifier) {}
+
+  /** Raises the warnings due on `date`, for `companyId` or else the whole organization. Needs the compliance lock. */
+  async raiseWarnings(
+    change: Change,
+    orgId: string,
+    date: CalendarDate,
+    companyId?: string,
+  ): Promise<void> {
+    const records = await this.findDueRecords(change, orgId, date, companyId);
+    for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
+      const batch = records.slice(offset, offset + BATCH_SIZE);
+      const warnings = batch
+        .filter(({ isSuperseded }) => !isSuperseded)
+        .map((record) => buildWarning(record, date));
+      // No actor: expiry is nobody's action, so the user who approved the record is warned too.
+      await this.notifier.notifyViewers(
+        change,
+        { orgId, userId: null },
+        MANAGERS_AND_CONTACTS,
+        warnings,
+      );
+
+      // A superseded record stays due until it expires, in case its successor is revoked.
+      const updates = batch
+        .filter(({ isSuperseded, expiresOn }) => !isSuperseded || expiresOn < date)
+        .map(({ id, expiresOn }) => ({
+          id,
+          warnedThreshold: getWarningThreshold(expiresOn, date),
+        }));
+      await change.tx.execute(buildBulkUpdate(qualifications, ['warnedThreshold'], updates));
+    }
+  }
+
+  private findDueRecords(
+    { tx }: Change,
+    orgId: string,
+    date: CalendarDate,
+    companyId?: string,
+  ): Promise<DueRecord[]> {
+    return tx
+      .select({
+        id: qualifications.id,
+        companyId: qualifications.companyId,
+        companyName: companies.name,
+        workerId: qualifications.workerId,
+        workerName: workers.name,
+        typeName: qualificationTypes.name,
+        expiresOn: sql<CalendarDate>`${qualifications.expiresOn}`,
+        isSuperseded: selectIsSuperseded(date),
+      })
+      .from(qualifications)
+      .innerJoin(companies, eq(companies.id, qualifications.companyId))
+      .innerJoin(qualificationTypes, eq(qualificationTypes.id, qualifications.typeId))
+      .leftJoin(workers, eq(workers.id, qualifications.workerId))
+      .where(
+        and(
+          companyId ? eq(qualifications.companyId, companyId) : eq(qualifications.orgId, orgId),
+          isNull(workers.removedAt),
+          matchDueRecords(date),
+        ),
+      );
+  }
+}

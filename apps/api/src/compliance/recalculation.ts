@@ -1,0 +1,167 @@
+import type { CalendarDate, Requirement } from '@toeboard/contracts';
+import {
+  buildRequirements,
+  createRequiredTypeSelector,
+  dateIn,
+  evaluateCompliance,
+  getNextChangeDate,
+  type DatedRecord,
+} from '@toeboard/shared';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { findCompanyViewers } from '../access/company-viewers';
+import { findOrganizationUserIds } from '../access/recipients';
+import type { Change } from '../change/change';
+import { buildBulkUpdate } from '../database/bulk-update';
+import { getSingleRow, pickChangedFields } from '../database/rows';
+import {
+  companies,
+  organizations,
+  qualifications,
+  subcontractors,
+  type SubcontractorRow,
+} from '../database/schema';
+import { matchIds, selectScalar } from '../database/sql';
+import { loadRequirementRules } from '../qualification-type/qualification-type-queries';
+import { lockCompliance } from './compliance-lock';
+
+const DERIVED_KEYS = [
+  'requirements',
+  'complianceStatus',
+  'cleared',
+  'expiringCount',
+  'nextChangeOn',
+] as const;
+type DerivedColumns = Pick<SubcontractorRow, (typeof DERIVED_KEYS)[number]>;
+
+/** Bounds memory, and the time for which one batch blocks the event loop. */
+const BATCH_SIZE = 2000;
+
+const approvedRecords = selectScalar<(DatedRecord & { typeId: string })[]>(sql`
+  select coalesce(json_agg(json_build_object(
+    'typeId', type_id, 'state', state, 'startsOn', starts_on, 'expiresOn', expires_on)), '[]')
+  from ${qualifications}
+  where company_id = ${subcontractors.companyId} and worker_id is null and state = 'approved'`);
+
+/**
+ * Recalculates the stored status of `companyIds` on all their portals, or of every company if it is
+ * omitted, and tells open screens. Call it once, after the change has written the rule's inputs.
+ */
+export async function recalculateCompliance(
+  change: Change,
+  orgId: string,
+  companyIds?: readonly string[],
+): Promise<void> {
+  // Not the request's date: one that began before midnight can get the lock after the date change.
+  const { complianceDate } = await lockComplianceDate(change, orgId);
+  if (!companyIds) {
+    await updateDerivedColumns(change, orgId, complianceDate);
+    return publishToOrganization(change, orgId);
+  }
+  await updateDerivedColumns(
+    change,
+    orgId,
+    complianceDate,
+    matchIds(subcontractors.companyId, companyIds),
+  );
+  await publishToCompanyViewers(change, companyIds);
+}
+
+/** Moves the stored statuses to the organization's current date. A zone change can move it backwards. */
+export async function updateComplianceDate(change: Change, orgId: string): Promise<void> {
+  const { complianceDate, timeZone } = await lockComplianceDate(change, orgId);
+  const today = dateIn(timeZone, change.now);
+  if (today === complianceDate) return;
+
+  const isStale = today > complianceDate ? lte(subcontractors.nextChangeOn, today) : undefined;
+  await updateDerivedColumns(change, orgId, today, isStale);
+  await change.tx
+    .update(organizations)
+    .set({ complianceDate: today })
+    .where(eq(organizations.id, orgId));
+  await publishToOrganization(change, orgId);
+}
+
+/** Sends one event per portal, however many companies changed. */
+export async function publishToCompanyViewers(
+  change: Change,
+  companyIds: readonly string[],
+): Promise<void> {
+  const userIdsByPortal = new Map<string, Set<string>>();
+  for (const { portalId, userIds } of await findCompanyViewers(change.tx, companyIds)) {
+    const portalUserIds = userIdsByPortal.get(portalId) ?? new Set();
+    userIds.forEach((userId) => portalUserIds.add(userId));
+    userIdsByPortal.set(portalId, portalUserIds);
+  }
+  for (const [portalId, userIds] of userIdsByPortal) {
+    change.publishChanged({ portalId, userIds: [...userIds] }, 'subcontractor');
+  }
+}
+
+async function publishToOrganization(change: Change, orgId: string): Promise<void> {
+  change.publishChanged(
+    { userIds: await findOrganizationUserIds(change.tx, orgId) },
+    'subcontractor',
+  );
+}
+
+async function lockComplianceDate(
+  change: Change,
+  orgId: string,
+): Promise<{ complianceDate: CalendarDate; timeZone: string }> {
+  await lockCompliance(change, orgId);
+  const { id, complianceDate, timeZone } = organizations;
+  return getSingleRow(
+    await change.tx.select({ complianceDate, timeZone }).from(organizations).where(eq(id, orgId)),
+  );
+}
+
+async function updateDerivedColumns(
+  { tx }: Change,
+  orgId: string,
+  date: CalendarDate,
+  condition?: SQL,
+): Promise<void> {
+  const selectRequiredTypes = createRequiredTypeSelector(await loadRequirementRules(tx, orgId));
+  const targets = await tx
+    .select({ id: subcontractors.id })
+    .from(subcontractors)
+    .where(and(eq(subcontractors.orgId, orgId), condition));
+
+  for (let offset = 0; offset < targets.length; offset += BATCH_SIZE) {
+    const ids = targets.slice(offset, offset + BATCH_SIZE).map(({ id }) => id);
+    const rows = await tx
+      .select({ subcontractor: subcontractors, trade: companies.trade, records: approvedRecords })
+      .from(subcontractors)
+      .innerJoin(companies, eq(companies.id, subcontractors.companyId))
+      .where(matchIds(subcontractors.id, ids));
+
+    const updates = rows.flatMap(({ subcontractor, trade, records }) => {
+      const { id, portalId, waivers } = subcontractor;
+      const types = selectRequiredTypes({ heldBy: 'company', portalId, trade });
+      const derived = deriveColumns(
+        subcontractor,
+        buildRequirements(types, records, waivers),
+        date,
+      );
+      const hasChanged = Object.keys(pickChangedFields(subcontractor, derived)).length > 0;
+      return hasChanged ? [{ id, ...derived }] : [];
+    });
+    if (updates.length > 0)
+      await tx.execute(buildBulkUpdate(subcontractors, DERIVED_KEYS, updates));
+  }
+}
+
+function deriveColumns(
+  { suspension }: SubcontractorRow,
+  requirements: Requirement[],
+  date: CalendarDate,
+): DerivedColumns {
+  const { status, cleared, results } = evaluateCompliance({ requirements, suspension }, date);
+  return {
+    requirements,
+    complianceStatus: status,
+    cleared,
+    expiringCount: results.filter((result) => result.status === 'expiring').length,
+    nextChangeOn: getNextChangeDate(requirements, date),
+  };
+}
