@@ -2,6 +2,7 @@ import type { Type } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
 import { ComplianceModule } from './compliance/compliance.module';
+import { CommentModule } from './comment/comment.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
@@ -16,6 +17,7 @@ export const FEATURE_MODULES: Type[] = [
   AuthModule,
   ChatModule,
   ComplianceModule,
+  CommentModule,
   MeModule,
   MemberModule,
   NotificationModule,

@@ -12,6 +12,7 @@ export * from './inspection';
 export * from './limits';
 export * from './me';
 export * from './member';
+export * from './mention';
 export * from './notification';
 export * from './organization';
 export * from './page';

@@ -1,5 +1,23 @@
 import { Module } from '@nestjs/common';
+import { DeliveryController } from './delivery.controller';
+import { DigestMailJob } from './digest-mail.job';
+import { FeedController } from './feed.controller';
+import { FeedService } from './feed.service';
+import { NotificationSettingsService } from './notification-settings.service';
+import { NotificationTargets } from './notification-targets';
 import { NotificationService } from './notification.service';
+import { PushService } from './push.service';
 
-@Module({ providers: [NotificationService], exports: [NotificationService] })
+@Module({
+  controllers: [DeliveryController, FeedController],
+  providers: [
+    DigestMailJob,
+    FeedService,
+    NotificationService,
+    NotificationSettingsService,
+    NotificationTargets,
+    PushService,
+  ],
+  exports: [NotificationService, NotificationTargets],
+})
 export class NotificationModule {}

@@ -1,1 +1,2 @@
-export {};
+export * from './mention-query';
+export * from './mention-text';

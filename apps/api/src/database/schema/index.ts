@@ -2,6 +2,7 @@ export * from './auth';
 export * from './change';
 export * from './chat';
 export * from './compliance';
+export * from './comment';
 export * from './document';
 export * from './file';
 export * from './infrastructure';

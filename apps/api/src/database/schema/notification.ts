@@ -1,14 +1,27 @@
 import {
+  deliveryMethodSchema,
   notificationKindSchema,
   type NotificationFocus,
   type NotificationTarget,
 } from '@toeboard/contracts';
-import { foreignKey, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  foreignKey,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { identities } from './auth';
 import { defineEnum, instant } from './columns';
 import { users } from './organization';
 import { portals } from './portal';
 
 export const notificationKind = defineEnum('notification_kind', notificationKindSchema);
+export const deliveryMethod = defineEnum('delivery_method', deliveryMethodSchema);
 
 export const notifications = pgTable(
   'notifications',
@@ -26,9 +39,18 @@ export const notifications = pgTable(
     deduplicationKey: text(),
     createdAt: instant().notNull(),
     readAt: instant(),
+    /** The run of the e-mail digest that claimed this row. Null until one does. */
+    digestId: uuid(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`${table.readAt} is null`),
+    index('notifications_digest_index')
+      .on(table.createdAt)
+      .where(sql`${table.readAt} is null and ${table.digestId} is null`),
+    index().on(table.targetId),
     unique('notifications_deduplication_unique').on(table.userId, table.deduplicationKey),
     foreignKey({
       name: 'notifications_user_fk',
@@ -41,4 +63,17 @@ export const notifications = pgTable(
       foreignColumns: [portals.orgId, portals.id],
     }),
   ],
+);
+
+/** A row disables one delivery method for one kind, in all of the identity's organizations. */
+export const notificationOptOuts = pgTable(
+  'notification_opt_outs',
+  {
+    authId: uuid()
+      .notNull()
+      .references(() => identities.id, { onDelete: 'cascade' }),
+    method: deliveryMethod().notNull(),
+    kind: notificationKind().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.authId, table.method, table.kind] })],
 );
