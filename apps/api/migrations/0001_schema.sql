@@ -1,5 +1,6 @@
 CREATE TYPE "public"."document_audience" AS ENUM('internal', 'company', 'portal', 'everyone');--> statement-breakpoint
 CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subcontractor');--> statement-breakpoint
+CREATE TYPE "public"."delivery_method" AS ENUM('push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'assignment', 'status', 'expiry');--> statement-breakpoint
 CREATE TYPE "public"."org_role" AS ENUM('admin', 'member');--> statement-breakpoint
 CREATE TYPE "public"."portal_type" AS ENUM('client_project', 'subcontractor_tracking', 'document_control', 'audit_compliance', 'custom');--> statement-breakpoint
@@ -99,6 +100,21 @@ CREATE TABLE "read_markers" (
 CREATE TABLE "daily_runs" (
 	"org_id" uuid PRIMARY KEY NOT NULL,
 	"run_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"task_id" uuid,
+	"document_id" uuid,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"mentioned_users" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "comments_one_target" CHECK (num_nonnulls("comments"."task_id", "comments"."document_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "document_confirmations" (
@@ -205,6 +221,13 @@ CREATE TABLE "portal_members" (
 	CONSTRAINT "portal_members_contact_has_company" CHECK (("portal_members"."role" = 'subcontractor') = ("portal_members"."subcontractor_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "notification_opt_outs" (
+	"auth_id" uuid NOT NULL,
+	"method" "delivery_method" NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	CONSTRAINT "notification_opt_outs_auth_id_method_kind_pk" PRIMARY KEY("auth_id","method","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -218,6 +241,7 @@ CREATE TABLE "notifications" (
 	"deduplication_key" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"read_at" timestamp(3) with time zone,
+	"digest_id" uuid,
 	CONSTRAINT "notifications_deduplication_unique" UNIQUE("user_id","deduplication_key")
 );
 --> statement-breakpoint
@@ -437,6 +461,9 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_key_files_file_key_fk
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_runs" ADD CONSTRAINT "daily_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_task_fk" FOREIGN KEY ("portal_id","task_id") REFERENCES "public"."tasks"("portal_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_document_fk" FOREIGN KEY ("portal_id","document_id") REFERENCES "public"."documents"("portal_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_fk" FOREIGN KEY ("org_id","author_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -457,6 +484,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_subcontractor_fk" FOREIGN KEY ("po
 ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "portal_members" ADD CONSTRAINT "portal_members_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_opt_outs" ADD CONSTRAINT "notification_opt_outs_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_auth_id_identities_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."identities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -501,6 +529,8 @@ CREATE INDEX "messages_author_index" ON "messages" USING btree ("channel_id","au
 CREATE INDEX "messages_deleted_index" ON "messages" USING btree ("channel_id","position") WHERE "messages"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "messages_created_at_id_index" ON "messages" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_task_id_sequence_index" ON "comments" USING btree ("task_id","sequence");--> statement-breakpoint
+CREATE INDEX "comments_document_id_sequence_index" ON "comments" USING btree ("document_id","sequence");--> statement-breakpoint
 CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "document_read_requests_user_id_index" ON "document_read_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_read_requests_team_id_index" ON "document_read_requests" USING btree ("team_id");--> statement-breakpoint
@@ -516,6 +546,9 @@ CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHE
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_digest_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."read_at" is null and "notifications"."digest_id" is null;--> statement-breakpoint
+CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
 CREATE INDEX "qualifications_company_id_id_index" ON "qualifications" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "qualifications_type_id_index" ON "qualifications" USING btree ("type_id");--> statement-breakpoint
