@@ -1,6 +1,6 @@
 import { createLocalLocks, fetchTransport, socketTransport, type Device } from '@toeboard/mobile';
 import { v4 as uuid } from 'uuid';
-import { browserName } from './browser-name';
+import { getBrowserName } from './browser-name';
 import { files } from './files';
 import { network } from './network';
 import { pickers } from './pickers';
@@ -14,13 +14,13 @@ import { LongPressView } from './views/LongPressView';
 import { PdfView } from './views/PdfView';
 import { Scanner } from './views/Scanner';
 
-const acrossTabs: Device['runExclusive'] = async (name, work) =>
+const runWithWebLock: Device['runExclusive'] = async (name, work) =>
   navigator.locks.request(name, work);
 
 export function createBrowserDevice(): Device {
   return {
     kind: 'browser',
-    name: browserName(navigator.userAgent),
+    name: getBrowserName(navigator.userAgent),
     defaultServerUrl: location.origin,
     secrets,
     store,
@@ -35,6 +35,6 @@ export function createBrowserDevice(): Device {
     views: { PdfView, ImageView, DateInput, Scanner, KeyboardAvoidingView, LongPressView },
     newId: () => uuid(),
     // Browsers withhold Web Locks from a page served over plain HTTP, as in a trial on a LAN.
-    runExclusive: isSecureContext ? acrossTabs : createLocalLocks(),
+    runExclusive: isSecureContext ? runWithWebLock : createLocalLocks(),
   };
 }

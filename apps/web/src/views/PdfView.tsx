@@ -15,10 +15,13 @@ interface LoadedPdf {
   firstPageAspectRatio: number;
 }
 
-/** The probe moves from the viewport's top to its bottom, so the first and last page are reachable. */
+/** Probes the viewport's centre, shifted near both ends so that a short first or last page counts. */
 function getVisiblePageNumber(scroller: HTMLElement): number {
   const { children, scrollTop, scrollHeight, clientHeight } = scroller;
-  const probeY = scrollTop + (clientHeight * scrollTop) / Math.max(1, scrollHeight - clientHeight);
+  const halfHeight = clientHeight / 2;
+  const scrollBottom = scrollHeight - clientHeight - scrollTop;
+  const probeY =
+    scrollTop + Math.min(halfHeight, scrollTop) + Math.max(0, halfHeight - scrollBottom);
   const pages = [...children] as HTMLElement[];
   return Math.max(1, pages.filter((page) => page.offsetTop <= probeY).length);
 }

@@ -3,9 +3,9 @@
   inset: 0;
   overflow: auto;
   overflow-anchor: none;
-  scrollbar-gutter: stable;
+  scrollbar-gutter: stable both-edges;
   scrollbar-width: thin;
-  padding: 12px;
+  padding: 12px 6px;
 }
 
 .pdf-page {

@@ -14,7 +14,7 @@ interface ZoomControlsProps {
 export function ZoomControls({ zoom, onZoom }: ZoomControlsProps): ReactNode {
   const styles = useStyles();
   return (
-    <Stack row gap="sm" style={styles.container}>
+    <Stack row gap="xs" style={styles.container}>
       <IconButton
         icon="zoom-out"
         label="Zoom out"
@@ -31,6 +31,13 @@ export function ZoomControls({ zoom, onZoom }: ZoomControlsProps): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  container: { position: 'absolute', left: space.md, bottom: space.md },
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  container: {
+    position: 'absolute',
+    left: space.md,
+    bottom: space.md,
+    padding: space.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.page,
+  },
 }));
