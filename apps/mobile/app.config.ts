@@ -8,8 +8,9 @@ const CAMERA_USAGE =
   "Toeboard uses the camera to photograph certificates and site conditions, and to scan workers' cards.";
 const PHOTOS_USAGE = 'Toeboard attaches the photos that you choose to your records and messages.';
 const SAVE_PHOTO_USAGE = 'Toeboard saves a photo to your library when you choose Save Image.';
+const LOCAL_NETWORK_USAGE = "Toeboard connects to your organization's server on this network.";
 
-// Expo's config loader cannot import TypeScript modules, so a test compares these with the theme.
+// Copied from src/shared/theme/tokens.ts: Expo's config loader cannot import TypeScript modules.
 const ACCENT_COLOR = '#FFC800';
 const LIGHT_PAGE_COLOR = '#F7F7F5';
 const DARK_PAGE_COLOR = '#0B0B0C';
@@ -53,8 +54,12 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
-      // "Save Image" in the share sheet requires this key.
-      infoPlist: { NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_USAGE },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE,
+        // "Save Image" in the share sheet requires this key.
+        NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_USAGE,
+      },
     },
     android: {
       package: APP_ID,
