@@ -16,6 +16,10 @@ const PHONE_ADAPTERS = {
   regex: '^\\..*/native(/|$)',
   message: "Only the phone's entry point may name its adapters. Use useDevice().",
 };
+const PHONE_LIBRARIES = {
+  regex: '^react-native-(gesture-handler|keyboard-controller|pdf|reanimated|worklets|zoom-toolkit)',
+  message: 'Import it in src/native and use useDevice().views, to keep it out of the web bundle.',
+};
 const MOBILE_INTERNALS = {
   regex: '/mobile/',
   message: 'The browser app uses the one public entry, @toeboard/mobile.',
@@ -31,6 +35,6 @@ export const importDirection = [
   forbid(['apps/**/*.{ts,tsx}']),
   forbid(['packages/**/*.ts'], APPS),
   forbid(['apps/web/**/*.{ts,tsx}'], MOBILE_INTERNALS),
-  forbid(['apps/mobile/src/{features,navigation}/**/*.{ts,tsx}'], PHONE_ADAPTERS),
-  forbid(['apps/mobile/src/shared/**/*.{ts,tsx}'], FEATURES, PHONE_ADAPTERS),
+  forbid(['apps/mobile/src/{features,navigation}/**/*.{ts,tsx}'], PHONE_ADAPTERS, PHONE_LIBRARIES),
+  forbid(['apps/mobile/src/shared/**/*.{ts,tsx}'], FEATURES, PHONE_ADAPTERS, PHONE_LIBRARIES),
 ];
