@@ -52,8 +52,8 @@ interface ReadCacheOptions {
   diskCache?: DiskCache;
   /** Called on each invalidation, with a predicate for the affected resources. */
   onInvalidate?(isStale: (resource: Resource) => boolean): Promise<void>;
-  /** Called when a read that had cached data gets a 403 or 404. */
-  onInaccessible?(): void;
+  /** Called with the resources of a read that had cached data and got a 403 or 404. */
+  onInaccessible?(resources: readonly Resource[]): void;
 }
 
 export function createQueryClient(): QueryClient {
@@ -222,7 +222,7 @@ export class ReadCache {
     if (!query?.state.data) return;
     query.setState({ data: undefined });
     await this.evictRoute(read.route);
-    this.options.onInaccessible?.();
+    this.options.onInaccessible?.(query.queryKey[1].resources);
   }
 
   private async loadSnapshot<Data>(read: Read<Data>): Promise<Snapshot<Data> | undefined> {

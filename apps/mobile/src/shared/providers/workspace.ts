@@ -52,8 +52,9 @@ export function openWorkspace(options: WorkspaceOptions): Workspace {
       prefetchScheduler.requestRun();
       if (isStale('user') || isStale('organization')) await session.actions.refresh();
     },
-    onInaccessible() {
-      void cache.invalidate(['portal']);
+    onInaccessible(resources) {
+      // Cached lists may still contain the record, and the whole portal may be lost.
+      void cache.invalidate([...resources, 'portal']);
       emitEvent('accessCheck');
     },
   });

@@ -50,6 +50,16 @@ test('the banner leads to a rejected change when no portal is left', async () =>
   expect(screen.getByText('Sling is frayed')).toBeVisible();
 });
 
+test('a user removed from their only organization can still read a rejected change', async () => {
+  server.failRequests('POST /notes', 403, REJECTION_REASON);
+  server.me.organizations = [];
+  const { user } = await renderWithQueue('');
+
+  await user.press(await findButton("1 change couldn't be sent"));
+
+  expect(await screen.findByText('Sling is frayed')).toBeOnTheScreen();
+});
+
 test('Retry resends a rejected change', async () => {
   const removeFault = server.failRequests('POST /notes', 409);
   const { user } = await renderWithQueue('unsent');

@@ -152,6 +152,31 @@ describe('lost access', () => {
     expect(result.current).toMatchObject({ data: undefined, error: { statusCode: 404 } });
   });
 
+  test('a 404 also refreshes the prefetched list that contains the record', async () => {
+    const { result } = await renderDataHook(device, useNote);
+    server.notes = [];
+
+    await act(() => result.current.refetch());
+    await advanceTime();
+
+    expect(dumpDisk(device)).not.toContain(note.text);
+  });
+
+  test('a response that was in flight during a purge is not persisted', async () => {
+    const { result } = await renderDataHook(device, useNote);
+    const releaseRequest = server.stallRequests('GET /notes/:id');
+    void result.current.refetch();
+    await advanceTime();
+    server.addRoute('GET /notes', () => ({ items: [], nextCursor: null }));
+    server.emit('access:changed', {});
+
+    releaseRequest();
+    server.stallRequests('GET /notes/:id');
+    await advanceTime();
+
+    expect(dumpDisk(device)).not.toContain(note.text);
+  });
+
   test('access:changed purges records from disk', async () => {
     await warmCache(useNote);
     await renderDataHook(device, usePortals);
