@@ -104,6 +104,18 @@ test('the banner reports server errors while online', async () => {
   expect(screen.getByText('Still trying to send your changes')).toBeVisible();
 });
 
+test('a reconnect clears the retry banner while the change is being sent', async () => {
+  const removeFault = server.failRequests('POST /notes', 503);
+  const app = await renderWithQueue('unsent');
+  await app.setOnline(false);
+  removeFault();
+  server.stallRequests('POST /notes');
+
+  await app.setOnline(true);
+
+  expect(screen.queryByText('Still trying to send your changes')).toBeNull();
+});
+
 test('cancelling the sign-out warning keeps unsent work', async () => {
   server.failRequests('POST /notes', 403);
   const { user, restart } = await renderWithQueue('profile');

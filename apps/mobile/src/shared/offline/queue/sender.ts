@@ -45,6 +45,12 @@ export function createSender(lane: Lane, store: EntryStore, options: SenderOptio
   const isStopped = (): boolean => phase === 'stopped';
   const getEntries = (): readonly QueueEntry[] => store.state.getState().entries;
 
+  function setRetryingEntryId(id: string | undefined): void {
+    store.state.setState(({ retryingEntryIds }) => ({
+      retryingEntryIds: { ...retryingEntryIds, [lane]: id },
+    }));
+  }
+
   function recordOutcome(id: string, outcome: Partial<QueueEntry>): void {
     // During the request, the entry may have been discarded, wiped, or sent by another tab.
     const entry = store.reload(id);
@@ -75,9 +81,7 @@ export function createSender(lane: Lane, store: EntryStore, options: SenderOptio
       const reason = error.details[0]?.message ?? error.message;
       return recordOutcome(id, { state: 'rejected', reason });
     }
-    store.state.setState(({ retryingEntryIds }) => ({
-      retryingEntryIds: { ...retryingEntryIds, [lane]: id },
-    }));
+    setRetryingEntryId(id);
     throw error;
   }
 
@@ -146,6 +150,7 @@ export function createSender(lane: Lane, store: EntryStore, options: SenderOptio
     },
     flush() {
       failureCount = 0;
+      setRetryingEntryId(undefined);
       endBackoff();
     },
     stop,
