@@ -3,6 +3,7 @@ import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
 import { ComplianceModule } from './compliance/compliance.module';
 import { CommentModule } from './comment/comment.module';
+import { DocumentModule } from './document/document.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
@@ -18,6 +19,7 @@ export const FEATURE_MODULES: Type[] = [
   ChatModule,
   ComplianceModule,
   CommentModule,
+  DocumentModule,
   MeModule,
   MemberModule,
   NotificationModule,
