@@ -18,6 +18,8 @@ interface PhotoStripProps<Photo extends Attachment> {
   onAdd?(photos: PickedFile[]): unknown;
   /** Enables the remove button on each photo. */
   onRemove?(photo: Photo): void;
+  /** Restricts the remove button to some photos. */
+  canRemove?(photo: Photo): boolean;
 }
 
 /** Thumbnails that open in the viewer. Read-only without `onAdd` and `onRemove`. */
@@ -26,6 +28,7 @@ export function PhotoStrip<Photo extends Attachment>({
   maxCount = Infinity,
   onAdd,
   onRemove,
+  canRemove = () => true,
 }: PhotoStripProps<Photo>): ReactNode {
   const styles = useStyles();
   const pickFiles = usePickFiles();
@@ -55,7 +58,7 @@ export function PhotoStrip<Photo extends Attachment>({
           <Tappable aria-label={`Open photo ${index + 1}`} onPress={() => void openFile(photo)}>
             <FileImage source={photo} style={styles.thumbnail} />
           </Tappable>
-          {onRemove && (
+          {onRemove && canRemove(photo) && (
             <Tappable
               aria-label={`Remove photo ${index + 1}`}
               onPress={() => onRemove(photo)}
