@@ -2,13 +2,11 @@ const path = require('node:path');
 const nodeExternals = require('webpack-node-externals');
 
 // Workspace packages export TypeScript source, so they are bundled. Everything else stays external.
-module.exports = {
+const commonConfig = {
   mode: 'none',
   target: 'node',
   devtool: 'source-map',
   stats: 'errors-warnings',
-  entry: { main: './src/main.ts', server: './src/server.ts' },
-  output: { clean: true, library: { type: 'commonjs-static' } },
   resolve: { extensions: ['.ts', '.js'] },
   externals: [
     nodeExternals({
@@ -17,6 +15,8 @@ module.exports = {
     }),
   ],
   module: {
+    // Leaves `createRequire(…).resolve` to Node, so that it returns a path and not a module id.
+    parser: { javascript: { createRequire: false } },
     rules: [
       {
         test: /\.ts$/,
@@ -36,3 +36,20 @@ module.exports = {
     ],
   },
 };
+
+const library = { type: 'commonjs-static' };
+
+module.exports = [
+  {
+    ...commonConfig,
+    name: 'server',
+    entry: { main: './src/main.ts', server: './src/server.ts' },
+    output: { library, clean: { keep: 'workers' } },
+  },
+  {
+    ...commonConfig,
+    name: 'workers',
+    entry: { extraction: './src/document/extraction/extraction.worker.ts' },
+    output: { library, clean: true, path: path.resolve(__dirname, 'dist/workers') },
+  },
+];

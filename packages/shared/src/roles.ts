@@ -32,6 +32,7 @@ const PERMITTED = {
   'activity.read': MANAGERS,
   'document.upload': [...STAFF, 'subcontractor'],
   'document.manage': MANAGERS,
+  'documentControl.read': MANAGERS,
   'task.create': STAFF,
   'channel.manage': MANAGERS,
   'inspection.run': STAFF,

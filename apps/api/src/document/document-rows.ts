@@ -5,7 +5,7 @@ import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
 import { findViewerIds } from '../access/recipients';
 import type { VisibilityRule } from '../access/viewer';
-import type { Actor, Change, UserChange } from '../change/change';
+import type { Actor, AuditEntry, Change, UserChange } from '../change/change';
 import type { Executor } from '../database/database';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
 import { documents, subcontractors, type DocumentRow } from '../database/schema';
@@ -54,6 +54,10 @@ export async function lockDocument(
   );
 }
 
+export function getAuditSubject({ id, portalId, title }: DocumentRow): AuditEntry {
+  return { resource: 'document', resourceId: id, portalId, label: title };
+}
+
 function toAuditState(document: DocumentRow | null): object | null {
   if (!document) return null;
   const { title, folder, tags, audience, subcontractorId, currentVersion, deletedAt } = document;
@@ -76,11 +80,8 @@ async function auditDocument(
   after: DocumentRow,
 ): Promise<void> {
   change.recordAuditAs(actor, {
-    resource: 'document',
-    resourceId: after.id,
-    portalId: after.portalId,
+    ...getAuditSubject(after),
     companyId: await findCompanyId(change.tx, after),
-    label: after.title,
     before: toAuditState(before),
     after: after.deletedAt ? null : toAuditState(after),
   });

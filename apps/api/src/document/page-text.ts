@@ -35,7 +35,7 @@ export function buildSnippet(text: string, word: string): string {
   const matchIndex = wordStartIndex >= 0 ? wordStartIndex : normalizedText.indexOf(composedWord);
 
   const leadIndex = Math.max(0, matchIndex - SNIPPET_LEAD_LENGTH);
-  const spaceIndex = text.indexOf(' ', leadIndex);
+  const spaceIndex = text.indexOf(' ', leadIndex - 1);
   const canStartAtWord = leadIndex > 0 && spaceIndex >= 0 && spaceIndex < matchIndex;
   const startIndex = canStartAtWord ? spaceIndex + 1 : leadIndex;
   const endIndex = startIndex + SNIPPET_LENGTH;

@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   /** Size of each of the two pools, one for single statements and one for transactions. */
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  /** Time limit for reading one document's text and rendering its thumbnail. */
+  EXTRACTION_TIMEOUT_MS: z.coerce.number().int().min(1).default(30_000),
   /** Comma-separated e-mail addresses and `@domain` entries, or `*` for anyone. */
   ORGANIZATION_CREATORS: z
     .string()

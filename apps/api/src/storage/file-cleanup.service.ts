@@ -11,7 +11,7 @@ import { FileStore } from './file-store';
 import { FileService } from './file.service';
 
 /** A device can upload a file and then be offline for weeks before it sends the write that attaches it. */
-const UNATTACHED_RETENTION_DAYS = 90;
+export const UNATTACHED_RETENTION_DAYS = 90;
 
 const DELETE_CONTENT_JOB = defineJob<{ storageKeys: string[] }>('file:delete-content');
 
