@@ -1,8 +1,8 @@
 import type { Type } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
-import { ComplianceModule } from './compliance/compliance.module';
 import { CommentModule } from './comment/comment.module';
+import { ComplianceModule } from './compliance/compliance.module';
 import { DocumentModule } from './document/document.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
@@ -10,6 +10,7 @@ import { NotificationModule } from './notification/notification.module';
 import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
 import { QualificationTypeModule } from './qualification-type/qualification-type.module';
+import { QualificationModule } from './qualification/qualification.module';
 import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
@@ -17,14 +18,15 @@ import { TeamModule } from './team/team.module';
 export const FEATURE_MODULES: Type[] = [
   AuthModule,
   ChatModule,
-  ComplianceModule,
   CommentModule,
+  ComplianceModule,
   DocumentModule,
   MeModule,
   MemberModule,
   NotificationModule,
   OrganizationModule,
   PortalModule,
+  QualificationModule,
   QualificationTypeModule,
   SubcontractorModule,
   TaskModule,

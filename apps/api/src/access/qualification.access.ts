@@ -1,5 +1,5 @@
 import type { PortalRole, Qualification } from '@toeboard/contracts';
-import { isStaff } from '@toeboard/shared';
+import { isStaff, STAFF } from '@toeboard/shared';
 import { eq, isNull, type SQL } from 'drizzle-orm';
 import { qualifications, subcontractors } from '../database/schema';
 import { matchAll, matchExisting } from '../database/sql';
@@ -15,6 +15,11 @@ export function matchReadableThroughSubcontractor(viewer: Viewer): SQL {
       client: isNull(qualifications.workerId),
     }),
   );
+}
+
+/** The roles that may read a record of a company that they can see. */
+export function getReaderRoles({ workerId }: Pick<Qualification, 'workerId'>): PortalRole[] {
+  return workerId ? [...STAFF, 'subcontractor'] : [...STAFF, 'subcontractor', 'client'];
 }
 
 /** Records whose evidence `viewer` may open. The portal of the evidence's document is irrelevant. */

@@ -78,14 +78,14 @@ function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotificatio
 export class ExpiryWarningService {
   constructor(private readonly notifier: CompanyNotifier) {}
 
-  /** Raises the warnings due on `date`, for `companyId` or else the whole organization. Needs the compliance lock. */
+  /** Raises the warnings due on `date`, for `qualificationId` or else the whole organization. Needs the compliance lock. */
   async raiseWarnings(
     change: Change,
     orgId: string,
     date: CalendarDate,
-    companyId?: string,
+    qualificationId?: string,
   ): Promise<void> {
-    const records = await this.findDueRecords(change, orgId, date, companyId);
+    const records = await this.findDueRecords(change, orgId, date, qualificationId);
     for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
       const batch = records.slice(offset, offset + BATCH_SIZE);
       const warnings = batch
@@ -114,7 +114,7 @@ export class ExpiryWarningService {
     { tx }: Change,
     orgId: string,
     date: CalendarDate,
-    companyId?: string,
+    qualificationId?: string,
   ): Promise<DueRecord[]> {
     return tx
       .select({
@@ -133,7 +133,9 @@ export class ExpiryWarningService {
       .leftJoin(workers, eq(workers.id, qualifications.workerId))
       .where(
         and(
-          companyId ? eq(qualifications.companyId, companyId) : eq(qualifications.orgId, orgId),
+          qualificationId
+            ? eq(qualifications.id, qualificationId)
+            : eq(qualifications.orgId, orgId),
           isNull(workers.removedAt),
           matchDueRecords(date),
         ),

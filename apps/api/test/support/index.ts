@@ -1,5 +1,6 @@
 // Shared by the API tests, e2e/, dev/ and tools/. Nothing here imports the server's source.
 export * from './api-client';
+export * from './compliance-factories';
 export * from './databases';
 export * from './document-factories';
 export * from './factories';

@@ -2,6 +2,7 @@ import { qualificationStateSchema } from '@toeboard/contracts';
 import { sql } from 'drizzle-orm';
 import { check, date, foreignKey, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineEnum, instant } from './columns';
+import { documentVersions } from './document';
 import { files } from './file';
 import { users } from './organization';
 import { qualificationTypes } from './qualification-type';
@@ -65,6 +66,11 @@ export const qualifications = pgTable(
       name: 'qualifications_worker_fk',
       columns: [table.companyId, table.workerId],
       foreignColumns: [workers.companyId, workers.id],
+    }),
+    foreignKey({
+      name: 'qualifications_evidence_fk',
+      columns: [table.evidenceDocId, table.evidenceVersion],
+      foreignColumns: [documentVersions.docId, documentVersions.version],
     }),
   ],
 );
