@@ -55,7 +55,7 @@ export const unreadCountSchema = z.object({ unreadCount: z.number().int() });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 
 /** With `createdUntil` (inclusive), a request that was queued offline leaves later items unread. */
-export const markAllReadSchema = z.object({ createdUntil: instantSchema.optional() });
+export const markAllReadSchema = z.object({ createdUntil: instantSchema.optional() }).default({});
 export type MarkAllRead = z.infer<typeof markAllReadSchema>;
 
 /** The maximum number of items that `GET /me/pushes` returns. */
