@@ -52,6 +52,13 @@ export function createTray(): NotificationTray {
       });
     },
 
+    async listShownIds() {
+      const presented = await Notifications.getPresentedNotificationsAsync();
+      return presented.map(({ request }) => request.identifier);
+    },
+
+    dismiss: (notificationId) => Notifications.dismissNotificationAsync(notificationId),
+
     onTap(handler) {
       function handleResponse(response: Notifications.NotificationResponse): void {
         // Otherwise the next subscriber would receive the same tap as a cold-start tap.

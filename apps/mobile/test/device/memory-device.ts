@@ -76,6 +76,8 @@ export function createMemoryDevice(server: MemoryServer, disk = createDisk()) {
     pickResult: [buildPickedFile()] as PickedFile[] | 'denied',
     trayPermission: 'granted' as 'granted' | 'denied',
     trayNotifications: [] as Notification[],
+    /** The notification whose tap launches the app. */
+    coldStartTap: undefined as Notification | undefined,
     sharedFiles: [] as { fileName: string }[],
     tapNotification: trayTaps.emit,
   };
@@ -107,7 +109,17 @@ export function createMemoryDevice(server: MemoryServer, disk = createDisk()) {
       getPermission: async () => system.trayPermission,
       requestPermission: async () => system.trayPermission,
       show: async (notification) => void system.trayNotifications.push(notification),
-      onTap: trayTaps.subscribe,
+      listShownIds: async () => system.trayNotifications.map(({ id }) => id),
+      async dismiss(notificationId) {
+        system.trayNotifications = system.trayNotifications.filter(
+          ({ id }) => id !== notificationId,
+        );
+      },
+      onTap(handler) {
+        if (system.coldStartTap) handler(system.coldStartTap);
+        system.coldStartTap = undefined;
+        return trayTaps.subscribe(handler);
+      },
     },
     views,
     newId: generateId,

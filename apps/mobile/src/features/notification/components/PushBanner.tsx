@@ -1,0 +1,75 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../../shared/theme';
+import { Avatar, IconButton, Tappable, Text } from '../../../shared/ui';
+import { useOpenNotification } from '../hooks/useOpenNotification';
+import { KIND_APPEARANCE } from '../services/notification-kinds';
+import type { Push } from '../services/push-presenter';
+
+const DISPLAY_DURATION_MS = 6000;
+
+interface PushBannerProps {
+  push: Push;
+  onDismiss(): void;
+}
+
+/** Shows a push over the app when the system tray is not permitted. */
+export function PushBanner({ push, onDismiss }: PushBannerProps): ReactNode {
+  const { title, notification } = push;
+  const { icon, tone } = KIND_APPEARANCE[notification.kind];
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const openNotification = useOpenNotification();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.notification.text}`);
+    const timer = setTimeout(onDismiss, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [push, onDismiss]);
+
+  function handlePress(): void {
+    onDismiss();
+    openNotification(notification);
+  }
+
+  return (
+    <View style={[styles.container, { marginTop: top }]}>
+      <View role="alert" style={styles.banner}>
+        <Tappable style={styles.body} onPress={handlePress}>
+          <Avatar icon={icon} tone={tone} />
+          <View style={styles.content}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="detail" numberOfLines={3}>
+              {notification.text}
+            </Text>
+          </View>
+        </Tappable>
+        <IconButton variant="plain" color="muted" icon="x" label="Dismiss" onPress={onDismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
+  container: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    width: '100%',
+    maxWidth: size.dialog,
+    flexDirection: 'row',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.raised,
+    boxShadow: shadow.floating,
+  },
+  body: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.md, paddingRight: 0 },
+  content: { flex: 1, gap: 2 },
+}));
