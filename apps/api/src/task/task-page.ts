@@ -68,14 +68,14 @@ function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
   return matchAll(conditions[kind], eq(tasks.portalId, taskScopes.portalId));
 }
 
-/** Matches every visible task that `query` selects after its cursor. */
+/** Matches the visible tasks that `query` selects after its cursor, within one of its scopes. */
 function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
   const isOverdue = lt(tasks.sortKey, buildDueSortKey(sql`${grant.today}::date`));
   return matchAll(
     matchVisibleTasks(grant),
-    matchAssigneeFilter(grant, query, tasks.assigneeId),
+    // Otherwise the scope implies it, and repeating it would make the planner underestimate rows.
+    query.subcontractorId ? matchAssigneeFilter(grant, query, tasks.assigneeId) : undefined,
     query.filter === 'overdue' ? isOverdue : undefined,
-    query.subcontractorId ? eq(tasks.subcontractorId, query.subcontractorId) : undefined,
     query.state && TASK_STATE_CONDITIONS[query.state],
     matchSearch(tasks.searchText, query.q),
     TASK_ORDER.matchAfterCursor(query),
