@@ -1,10 +1,11 @@
 import type { Demo, DemoServer } from './demo';
 import { seedOrganization } from './organization';
+import { seedSubcontractors } from './subcontractor';
 
 export type { Demo };
 
 /** In dependency order. */
-const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [];
+const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [seedSubcontractors];
 
 /** Creates the demo organization through the HTTP API. */
 export async function seedDemo(server: DemoServer): Promise<Demo> {

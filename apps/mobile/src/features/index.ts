@@ -11,6 +11,7 @@ import { organizationFeature } from './organization/feature';
 import { portalFeature } from './portal/feature';
 import { profileFeature } from './profile/feature';
 import { qualificationFeature } from './qualification/feature';
+import { qualificationTypeFeature } from './qualification-type/feature';
 import { renewalFeature } from './renewal/feature';
 import { reportFeature } from './report/feature';
 import { searchFeature } from './search/feature';
@@ -29,6 +30,7 @@ export const features: readonly Feature[] = [
   searchFeature,
   subcontractorFeature,
   qualificationFeature,
+  qualificationTypeFeature,
   renewalFeature,
   workerFeature,
   gateFeature,

@@ -3,6 +3,7 @@ import {
   defineFullList,
   definePagedList,
   defineRead,
+  type Api,
   type PagedList,
   type Read,
 } from '../../../shared/api';
@@ -44,4 +45,13 @@ export function defineKnownCompanySearch(portalId: string, q: string): Read<Page
   return defineRead('subcontractor', `/portals/${portalId}/known-companies`, {
     params: { q, limit: 3 },
   });
+}
+
+export function searchKnownCompanies(
+  api: Api,
+  portalId: string,
+  q: string,
+): Promise<Page<KnownCompany>> {
+  const { route, params } = defineKnownCompanySearch(portalId, q);
+  return api.get(route, params);
 }

@@ -1,0 +1,113 @@
+import type { ComplianceStatus, Portal } from '@toeboard/contracts';
+import { can } from '@toeboard/shared';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Slot } from '../../../shared/feature';
+import { makeStyles } from '../../../shared/theme';
+import {
+  AddButton,
+  Chip,
+  Notice,
+  QueryList,
+  SearchBox,
+  Stack,
+  StatRow,
+  type EmptyStateProps,
+  type Stat,
+} from '../../../shared/ui';
+import { STATUS_BADGES } from '../../compliance/components/ComplianceBadge';
+import { RequirementSetupNotice } from '../../qualification-type/components/RequirementSetupNotice';
+import { useSubcontractorList } from '../hooks/useSubcontractorList';
+import type { SubcontractorFilter } from '../services/subcontractor-filter';
+import { MAX_OFFLINE_SUBCONTRACTORS } from '../services/subcontractor-reads';
+import { SubcontractorRow } from './SubcontractorRow';
+
+const STAT_ORDER: ComplianceStatus[] = ['compliant', 'expiring', 'expired', 'missing'];
+
+function getEmptyState(isFiltered: boolean, canAdd: boolean): EmptyStateProps {
+  if (isFiltered) {
+    return {
+      icon: 'search',
+      title: 'No companies match',
+      message: 'Try another name, or clear the filter.',
+    };
+  }
+  return {
+    icon: 'truck',
+    title: 'No subcontractors yet',
+    message: canAdd
+      ? 'Add a company to see whether it is cleared to work.'
+      : 'Companies appear here once a manager adds them.',
+  };
+}
+
+export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [q, setQ] = useState('');
+  const [selection, setSelection] = useState<Omit<SubcontractorFilter, 'q'>>({});
+  const filter = useMemo(() => ({ q, ...selection }), [q, selection]);
+  const { query, items, counts, isTruncated } = useSubcontractorList(portal, filter);
+
+  const canAdd = can(portal, 'subcontractor.manage');
+  const isFiltered = q !== '' || Object.keys(selection).length > 0;
+  const showsNotCleared = selection.cleared === false;
+  const totalCount = STAT_ORDER.reduce((sum, status) => sum + counts[status], 0);
+  const stats = STAT_ORDER.map((status): Stat => ({
+    label: STATUS_BADGES[status].label,
+    tone: STATUS_BADGES[status].tone,
+    value: counts[status],
+    selected: selection.status === status,
+    onPress: () => setSelection(selection.status === status ? {} : { status }),
+  }));
+
+  const header = (
+    <>
+      <RequirementSetupNotice />
+      {totalCount > 0 && <StatRow stats={stats} />}
+      <Stack row wrap gap="sm">
+        <Stack style={styles.search}>
+          <SearchBox placeholder="Search by name" onSearch={setQ} />
+        </Stack>
+        {(showsNotCleared || totalCount > counts.cleared) && (
+          <Chip
+            label="Not cleared"
+            count={totalCount - counts.cleared}
+            selected={showsNotCleared}
+            onPress={() => setSelection(showsNotCleared ? {} : { cleared: false })}
+          />
+        )}
+        <Slot name="subcontractorTools" props={{ portal }} />
+      </Stack>
+      {isTruncated && (
+        <Notice
+          tone="warning"
+          message={`Only the first ${MAX_OFFLINE_SUBCONTRACTORS.toLocaleString('en')} companies are available offline.`}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={items}
+        keyExtractor={({ id }) => id}
+        header={portal.role !== 'subcontractor' && header}
+        empty={getEmptyState(isFiltered, canAdd)}
+        renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
+      />
+      {canAdd && (
+        <AddButton
+          label="Add subcontractor"
+          onPress={() => navigation.navigate('SubcontractorForm', { portalId: portal.id })}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  search: { flexGrow: 1, flexBasis: 190 },
+}));

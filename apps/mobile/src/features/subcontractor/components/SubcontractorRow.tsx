@@ -1,0 +1,52 @@
+import type { Subcontractor } from '@toeboard/contracts';
+import { counted, formatBadgeReason } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { makeStyles, useIsWide } from '../../../shared/theme';
+import { Avatar, Row, Stack, Text } from '../../../shared/ui';
+import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
+import { useEvaluation } from '../../compliance/hooks/useEvaluation';
+
+export function SubcontractorRow({ subcontractor }: { subcontractor: Subcontractor }): ReactNode {
+  const { id, companyName, trade, workerCount } = subcontractor;
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const evaluation = useEvaluation(subcontractor);
+  const reason = formatBadgeReason(evaluation);
+  const description = [trade, workerCount && counted(workerCount, 'worker')]
+    .filter(Boolean)
+    .join(' · ');
+  const badge = <ComplianceBadge evaluation={evaluation} />;
+  const rowProps = {
+    title: companyName,
+    leading: <Avatar name={companyName} />,
+    onPress: (): void => navigation.navigate('SubcontractorDetail', { subcontractorId: id }),
+  };
+
+  if (!isWide) return <Row {...rowProps} subtitle={reason ?? description} trailing={badge} />;
+  return (
+    <Row
+      {...rowProps}
+      chevron
+      subtitle={description}
+      indicator={
+        <Stack row style={styles.columns}>
+          <Stack row wrap gap="xs" style={styles.badgeColumn}>
+            {badge}
+          </Stack>
+          <Stack fill>
+            <Text variant="detail" color="muted">
+              {reason}
+            </Text>
+          </Stack>
+        </Stack>
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  columns: { width: '60%' },
+  badgeColumn: { width: '37%' },
+}));
