@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider, useAppFonts, useTheme } from '../theme';
 import { createOverlayStore, OverlayContext } from './overlays/overlay-store';
+import { ReducedMotionContext, useSystemReducedMotion } from './overlays/reduced-motion';
 
 function Canvas({ children }: { children: ReactNode }): ReactNode {
   const { colors, scheme } = useTheme();
@@ -19,11 +20,14 @@ function Canvas({ children }: { children: ReactNode }): ReactNode {
 /** Everything that the kit's components expect above them. */
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const [overlays] = useState(createOverlayStore);
+  const isMotionReduced = useSystemReducedMotion();
   return (
     <ThemeProvider>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <OverlayContext value={overlays}>
-          <Canvas>{children}</Canvas>
+          <ReducedMotionContext value={isMotionReduced}>
+            <Canvas>{children}</Canvas>
+          </ReducedMotionContext>
         </OverlayContext>
       </SafeAreaProvider>
     </ThemeProvider>

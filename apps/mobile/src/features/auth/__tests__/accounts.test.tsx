@@ -114,6 +114,17 @@ describe('sign-in by link', () => {
     expect(screen.getByText('No portals yet')).toBeOnTheScreen();
   });
 
+  test('a used link leads to sign-in by code', async () => {
+    const server = createServer();
+    server.failRequests('POST /auth/verify-link', 400, 'This link has been used or has expired.');
+    await renderApp(server, { isSignedIn: false, path: 'sign-in/link?token=abc' });
+    await pressButton('Continue in the app');
+    expect(screen.getByText('This link has been used or has expired.')).toBeOnTheScreen();
+
+    await pressButton('Sign in with a new code');
+    expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
   test('a link to another server shows a warning', async () => {
     const path = 'sign-in/link?token=abc&server=https%3A%2F%2Fother.example';
     await renderApp(createServer(), { path });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { APP_LINK_PREFIX } from '../../../navigation/linking';
 import { authPaths } from '../../../navigation/routes/auth';
 import { useResetToHome } from '../../../navigation/useResetToHome';
-import { appendQuery } from '../../../shared/api';
+import { ApiError, appendQuery } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
 import type { ScreenProps } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
@@ -13,8 +13,7 @@ import { useSignIn } from '../hooks/useSignIn';
 import { formatServerUrl, serverUrlSchema } from '../services/server-url';
 
 /** Sends no request on load: mail scanners open links, and the token is single-use. */
-export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNode {
-  const { token, server } = route.params ?? {};
+function SignInLink({ token, server }: { token?: string; server?: string }): ReactNode {
   const session = useSession();
   const resetToHome = useResetToHome();
   const { kind, defaultServerUrl } = useDevice();
@@ -29,6 +28,14 @@ export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNod
   if (!token || !serverUrl) {
     return (
       <BrandPage title="This link is incomplete" message="Open it again from your e-mail.">
+        <Button label={exitLabel} onPress={resetToHome} />
+      </BrandPage>
+    );
+  }
+
+  if (signIn.error instanceof ApiError && !signIn.error.isRetryable) {
+    return (
+      <BrandPage title="This link no longer works" message={signIn.error.message}>
         <Button label={exitLabel} onPress={resetToHome} />
       </BrandPage>
     );
@@ -71,4 +78,9 @@ export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNod
       <Button variant="link" label={exitLabel} onPress={resetToHome} />
     </BrandPage>
   );
+}
+
+export function SignInLinkScreen({ route }: ScreenProps<'SignInLink'>): ReactNode {
+  // A newer link updates this route's parameters; the key clears the previous link's error.
+  return <SignInLink key={route.params?.token} {...route.params} />;
 }

@@ -22,7 +22,7 @@ function PortalHome({
   navigation,
 }: ScreenProps<'PortalHome'> & { portal: Portal }): ReactNode {
   const features = use(FeaturesContext);
-  const members = useMembers(portal.id).data;
+  const members = useMembers(portal.archived ? undefined : portal.id).data;
   const { restorePortal } = useArchiveActions(portal);
   const typeLabel = PORTAL_TYPE_LABELS[portal.typeLabel];
   // The `tab` parameter can name a module that has since been disabled.

@@ -9,7 +9,9 @@ export function OverlayOutlet({ layer = ROOT_LAYER }: { layer?: string }): React
   return (
     <>
       {overlays.dialogs.filter((dialog) => dialog.layer === layer).map(({ node }) => node)}
-      {overlays.toast && topLayer(overlays) === layer && <ToastView toast={overlays.toast} />}
+      {overlays.toast && topLayer(overlays) === layer && (
+        <ToastView toast={overlays.toast} isOverSheet={layer !== ROOT_LAYER} />
+      )}
     </>
   );
 }

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +18,11 @@ import { Text } from '../basics/Text';
 import { ScrollBody } from '../layout/ScrollBody';
 import { isAnyClosing, useOverlayStore } from './overlay-store';
 import { OverlayOutlet } from './OverlayOutlet';
+import { ReducedMotionContext } from './reduced-motion';
 
-const OPEN_MS = 200;
-const CLOSE_MS = 140;
+const DURATIONS = { openMs: 200, closeMs: 140 };
+// react-native-animatable replaces a duration of 0 with its default of 1000 ms.
+const REDUCED_DURATIONS = { openMs: 1, closeMs: 1 };
 
 export interface SheetControl {
   visible: boolean;
@@ -80,6 +90,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const isCovered = useStore(useOverlayStore(), ({ sheets }) =>
     sheets.slice(0, -1).some(({ id }) => id === layer),
   );
+  const { openMs, closeMs } = use(ReducedMotionContext) ? REDUCED_DURATIONS : DURATIONS;
   const isBottomSheet = !isWide && !fullScreen;
   const hasFixedHeight = tall || fullScreen;
 
@@ -93,10 +104,10 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
       onModalHide={unmount}
       animationIn={isBottomSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isBottomSheet ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={OPEN_MS}
-      animationOutTiming={CLOSE_MS}
-      backdropTransitionInTiming={OPEN_MS}
-      backdropTransitionOutTiming={CLOSE_MS}
+      animationInTiming={openMs}
+      animationOutTiming={closeMs}
+      backdropTransitionInTiming={openMs}
+      backdropTransitionOutTiming={closeMs}
       backdropOpacity={1}
       // The library's own backdrop is a nameless stop for the Tab key.
       customBackdrop={

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme';
 import { Button } from '../basics/Button';
@@ -7,26 +7,35 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { useOverlayStore, type Toast } from './overlay-store';
 
-const READING_MS = 3500;
-const DECIDING_MS = 8000;
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
 
-export function ToastView({ toast }: { toast: Toast }): ReactNode {
+export function ToastView({
+  toast,
+  isOverSheet,
+}: {
+  toast: Toast;
+  isOverSheet: boolean;
+}): ReactNode {
   const styles = useStyles();
   const store = useOverlayStore();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { message, tone = 'success', action } = toast;
+  // At the bottom it would cover a sheet's content, or be covered by the keyboard.
+  const position = isOverSheet || Keyboard.isVisible() ? styles.top : styles.bottom;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const lasts = toast.action || toast.tone === 'danger' ? DECIDING_MS : READING_MS;
-    const timer = setTimeout(() => store.setState({ toast: null }), lasts);
+    const durationMs =
+      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, toast]);
 
   return (
-    <View style={[styles.place, { marginBottom: bottom }]}>
+    <View style={[styles.container, position, { marginTop: top, marginBottom: bottom }]}>
       <View style={styles.toast}>
-        <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.words}>
+        <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.content}>
           <Icon
             name={tone === 'success' ? 'check-circle' : 'alert-circle'}
             size={18}
@@ -52,12 +61,13 @@ export function ToastView({ toast }: { toast: Toast }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
-  place: {
+  top: { top: space.sm },
+  // Above the tab bar and the add button.
+  bottom: { bottom: 140 },
+  container: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    // Above the tab bar and the add button.
-    bottom: 140,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -75,7 +85,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
     boxShadow: shadow.floating,
     pointerEvents: 'box-none',
   },
-  words: {
+  content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
