@@ -73,3 +73,19 @@ test("removing a member closes the portal on the member's screen", async ({ serv
 
   await expect(memberPage.getByText('No longer available')).toBeVisible();
 });
+
+test('a failed submit scrolls to an error that is outside the viewport', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await createAdmin(server);
+  const page = await openApp(admin, {
+    path: '/portal-builder',
+    viewport: { width: 320, height: 568 },
+  });
+  await page.getByRole('textbox', { name: 'Portal name' }).fill('Harbor Expansion');
+  await page.getByRole('radio', { name: 'Custom' }).check();
+  await page.getByRole('button', { name: 'Save portal' }).click();
+
+  await expect(page.getByText('Turn on at least one module')).toBeInViewport();
+});

@@ -28,9 +28,9 @@ function measureBounds(target: Measurable, content: View): Promise<Bounds> {
   );
 }
 
-/** Returns the offset nearest to the current one that shows `bounds`, or its top if too tall. */
+/** Returns the nearest offset that shows `bounds`. If too tall, it shows the end, where errors are. */
 function getNearestOffset({ top, bottom }: Bounds, { offset, height }: Viewport): number {
-  return Math.max(0, Math.min(top, Math.max(offset, bottom - height)));
+  return Math.max(0, bottom - height, Math.min(top, offset));
 }
 
 /** Calls within one tick are batched, and the topmost target wins. */
