@@ -11,19 +11,20 @@ import type { ThreadComment } from '../hooks/useComments';
 interface CommentRowProps {
   comment: ThreadComment;
   isHighlighted: boolean;
-  isScrollTarget: boolean;
+  /** While defined, the row scrolls into view whenever the value changes. */
+  scrollTrigger: number | undefined;
   onEdit?(): void;
 }
 
 export function CommentRow({
   comment,
   isHighlighted,
-  isScrollTarget,
+  scrollTrigger,
   onEdit,
 }: CommentRowProps): ReactNode {
   const { authorName, body, mentionedUsers, createdAt, editedAt, unsentEntry } = comment;
   const styles = useStyles();
-  const ref = useScrollTarget(isScrollTarget);
+  const ref = useScrollTarget(scrollTrigger !== undefined, scrollTrigger);
   const { timeZone } = useOrganization();
   const isToday = useToday() === dateIn(timeZone, createdAt);
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useQueue } from '../../../shared/offline';
-import { Sheet, useConfirm, type SheetControl } from '../../../shared/ui';
+import { Sheet, type SheetControl } from '../../../shared/ui';
+import { useAskToDiscard } from '../../../shared/ui/forms/useDiscardGuard';
 import { MentionComposer, type MentionDraft } from '../../mention';
 import type { ThreadComment } from '../hooks/useComments';
 import { editCommentWrite, getMentionSource, type CommentTarget } from '../services/comment-api';
@@ -13,7 +14,7 @@ interface EditCommentSheetProps extends SheetControl {
 export function EditCommentSheet({ target, comment, ...sheet }: EditCommentSheetProps): ReactNode {
   const { id, body, mentionedUsers } = comment;
   const queue = useQueue();
-  const confirm = useConfirm();
+  const askToDiscard = useAskToDiscard();
   const [draft, setDraft] = useState<MentionDraft>({ body, mentionedUsers });
 
   function saveEdit(edit: MentionDraft): void {
@@ -22,14 +23,7 @@ export function EditCommentSheet({ target, comment, ...sheet }: EditCommentSheet
   }
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      draft.body === body ||
-      (await confirm({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        destructive: true,
-      }));
-    if (canClose) sheet.onClose();
+    if (draft.body === body || (await askToDiscard())) sheet.onClose();
   }
 
   return (
