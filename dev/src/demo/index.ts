@@ -1,11 +1,12 @@
 import type { Demo, DemoServer } from './demo';
+import { seedDocuments } from './document';
 import { seedOrganization } from './organization';
 import { seedSubcontractors } from './subcontractor';
 
 export type { Demo };
 
 /** In dependency order. */
-const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [seedSubcontractors];
+const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [seedSubcontractors, seedDocuments];
 
 /** Creates the demo organization through the HTTP API. */
 export async function seedDemo(server: DemoServer): Promise<Demo> {
