@@ -3,6 +3,7 @@ export * from './chat';
 export * from './compliance';
 export * from './document';
 export * from './gate';
+export * from './import';
 export * from './inspection';
 export * from './mention';
 export * from './portal';

@@ -1,0 +1,3 @@
+export * from './date-order';
+export * from './fields';
+export * from './formula-escape';
