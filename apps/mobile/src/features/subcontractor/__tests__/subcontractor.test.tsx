@@ -1,0 +1,134 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Portal } from '@toeboard/contracts';
+import { advanceTime, MemoryServer, renderApp } from '../../../../test';
+import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
+
+function createScenario(portalFields: Partial<Portal> = {}) {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const portal = server.addPortal({ modules: ['subcontractors'], ...portalFields });
+  const routes = addSubcontractorRoutes(server, portal);
+  const apex = routes.addSubcontractor();
+  return {
+    ...routes,
+    server,
+    apex,
+    listPath: `portals/${portal.id}`,
+    path: `subcontractors/${apex.id}`,
+  };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+describe('offline', () => {
+  test('a company that was never opened shows its records after a cold start', async () => {
+    const { server, apex, addRecord, path } = createScenario();
+    addRecord(apex, { number: 'WH-20417' });
+    const app = await renderApp(server);
+    await advanceTime(5000);
+    await app.setOnline(false);
+    await app.restart(path);
+    expect(await screen.findByText(/WH-20417/)).toBeOnTheScreen();
+  });
+
+  test('badges and counts follow the date', async () => {
+    const { server, apex, addRecord, listPath } = createScenario();
+    addRecord(apex, { expiresOn: getRelativeDate(0) });
+    const app = await renderApp(server, { path: listPath });
+    await advanceTime(5000);
+    await app.setOnline(false);
+    jest.setSystemTime(new Date(getRelativeDate(1)));
+    await advanceTime(2000);
+    expect(screen.getByText('Working at Heights expired yesterday')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 Expired')).toBeOnTheScreen();
+  });
+
+  test('a queued record clears the company only once it is sent', async () => {
+    const { server, path } = createScenario();
+    const app = await renderApp(server, { path });
+    await advanceTime(5000);
+    await app.setOnline(false);
+    await pressButton('Add qualification');
+    await fillField('Issue date', getRelativeDate(0));
+    await fillField('Expiry date', getRelativeDate(365));
+    await pressButton('Save qualification');
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+    expect(screen.getByText('Not cleared')).toBeOnTheScreen();
+
+    await app.setOnline(true);
+    expect(await screen.findByText('Cleared to work')).toBeOnTheScreen();
+  });
+});
+
+test('search narrows the list by name', async () => {
+  const { server, addSubcontractor, listPath } = createScenario();
+  addSubcontractor({ companyName: 'Delta Cranes' });
+  await renderApp(server, { path: listPath });
+  await fillField('Search by name', 'delta');
+  await advanceTime();
+  await advanceTime();
+  expect(screen.getByText('Delta Cranes')).toBeOnTheScreen();
+  expect(screen.queryByText('Apex Scaffold')).toBeNull();
+});
+
+test('an edit sends only the changed fields', async () => {
+  const { server, path } = createScenario({
+    customFields: [
+      { key: 'crew', label: 'Crew size', kind: 'number', required: false, options: [] },
+    ],
+  });
+  await renderApp(server, { path });
+  await pressButton('Edit company');
+  await fillField('Crew size', '0');
+  await pressButton('Save changes');
+  expect(server.getRequests('PATCH /subcontractors/:id')[0]?.body).toEqual({
+    customValues: { crew: 0 },
+  });
+});
+
+test('a rejection shows its reason on the record', async () => {
+  const { server, apex, addRecord, path } = createScenario();
+  const { id } = addRecord(apex, { state: 'pending' });
+  await renderApp(server, { path: `${path}?qualificationId=${id}` });
+  await pressButton('Reject');
+  await fillField('Reason', 'Blurred scan');
+  await pressButton('Reject record');
+  await advanceTime();
+  expect(await screen.findByRole('button', { name: /Blurred scan/ })).toBeOnTheScreen();
+});
+
+test('a member is offered no decision on a pending record', async () => {
+  const { server, apex, addRecord, path } = createScenario({ role: 'member' });
+  const { id } = addRecord(apex, { state: 'pending' });
+  await renderApp(server, { path: `${path}?qualificationId=${id}` });
+  await screen.findByText('No evidence was attached.');
+  expect(screen.queryByText('Approve')).toBeNull();
+});
+
+test('a waiver clears a company whose requirement is missing', async () => {
+  const { server, path } = createScenario();
+  await renderApp(server, { path });
+  await pressButton('Company actions');
+  await pressButton(/Waive a requirement/);
+  await fillField('Last day', getRelativeDate(7));
+  await fillField('Reason', 'Course is booked');
+  await pressButton('Waive requirement');
+  expect(await screen.findByText('Cleared to work')).toBeOnTheScreen();
+});
+
+test('a suspension withdraws the clearance of a compliant company', async () => {
+  const { server, apex, addRecord, path } = createScenario();
+  addRecord(apex);
+  await renderApp(server, { path });
+  await pressButton('Company actions');
+  await pressButton(/Suspend/);
+  await fillField('Reason', 'Unsafe lift');
+  await pressButton('Suspend company');
+  expect(await screen.findByText('Not cleared')).toBeOnTheScreen();
+});
