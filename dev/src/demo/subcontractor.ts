@@ -176,6 +176,9 @@ export async function seedSubcontractors(demo: Demo): Promise<void> {
   const { admin, manager } = demo.users;
   backdateClock(demo.server, { days: 100 });
   const types = await seedTypes(admin);
+  await admin.patch(`/subcontractors/${demo.apex.id}`, {
+    customValues: { area: 'North quay', crew: 6, inducted: true },
+  });
 
   const subcontractors = await Promise.all(
     DEMO_COMPANIES.map(async (company, index) => {

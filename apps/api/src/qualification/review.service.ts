@@ -76,7 +76,7 @@ export class ReviewService {
       return getQualification(tx, grant, target.subcontractorId, id);
 
     // The type may have begun to require an expiry date since the record was submitted.
-    const needsExpiry = target.expires && patch.state !== 'rejected';
+    const needsExpiry = target.expires && patch.state !== 'rejected' && patch.state !== 'revoked';
     const expiryError = getExpiryError({ ...before, ...patch }, { expires: needsExpiry });
     if (expiryError) throw new InvalidFieldError('expiresOn', expiryError);
 

@@ -36,8 +36,8 @@ export function WaiverSheet({
       onSubmit={(values) => creation.mutateAsync({ ...values, id: subcontractor.id })}
     >
       <Text variant="detail" color="muted">
-        {subcontractor.companyName} may work on this portal without it through the last day. Its
-        status stays as it is.
+        Until the waiver ends, {subcontractor.companyName} may work on this portal without this
+        qualification.
       </Text>
       <ChoiceField control={form.control} name="typeId" label="Requirement" options={options} />
       <DateField control={form.control} name="until" label="Last day" />
