@@ -15,6 +15,8 @@ export const portalFeature: Feature = {
   },
   tabs: { Portals: { component: PortalListScreen } },
   slots: { adminRows: ArchivedPortalsRow },
-  prefetch: ({ portals, prefetchRead }) =>
-    Promise.all(portals.map(({ id }) => prefetchRead(defineMemberList(id)))),
+  async prefetch({ portals, prefetchRead }) {
+    // Sequential, so that the open screen's requests do not queue behind one request per portal.
+    for (const { id } of portals) await prefetchRead(defineMemberList(id));
+  },
 };

@@ -2,14 +2,13 @@ import {
   portalRoleSchema,
   type Portal,
   type PortalRole,
-  type Subcontractor,
   type UpdateMember,
 } from '@toeboard/contracts';
 import { ROLE_LABELS } from '@toeboard/shared';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { definePagedList, usePagedList } from '../../../shared/api';
-import { PickerField, RadioField, type Option } from '../../../shared/ui';
+import { RadioField, type Option } from '../../../shared/ui';
+import { SubcontractorPickerField } from '../../subcontractor/components/SubcontractorPickerField';
 
 const ROLE_DETAILS: Record<PortalRole, string> = {
   manager: 'Runs the portal, approves and invites',
@@ -33,15 +32,6 @@ interface RoleFieldsProps {
 export function RoleFields({ portal, initialCompanies }: RoleFieldsProps): ReactNode {
   const { control } = useFormContext<UpdateMember>();
   const isContact = useWatch({ control, name: 'role' }) === 'subcontractor';
-  const [searchText, setSearchText] = useState('');
-  const companyList = definePagedList<Subcontractor>(
-    'subcontractor',
-    `/portals/${portal.id}/subcontractors`,
-    {
-      params: { q: searchText },
-    },
-  );
-  const companies = usePagedList(isContact ? companyList : null, { keepPrevious: true });
   const roleOptions = portalRoleSchema.options
     .filter((role) => role !== 'subcontractor' || portal.modules.includes('subcontractors'))
     .map((role) => ({ value: role, label: ROLE_LABELS[role], detail: ROLE_DETAILS[role] }));
@@ -50,19 +40,13 @@ export function RoleFields({ portal, initialCompanies }: RoleFieldsProps): React
     <>
       <RadioField control={control} name="role" label="Role" options={roleOptions} />
       {isContact && (
-        <PickerField
+        <SubcontractorPickerField
           control={control}
           name="subcontractorId"
           label="Company"
-          avatars="companies"
-          emptyMessage="Add the company under Subcontractors first."
-          options={companies.items.map(({ id, companyName }) => ({
-            value: id,
-            label: companyName,
-          }))}
+          portalId={portal.id}
+          clearable={false}
           initialOptions={initialCompanies}
-          query={companies}
-          onSearch={setSearchText}
         />
       )}
     </>
