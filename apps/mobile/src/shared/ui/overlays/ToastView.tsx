@@ -80,7 +80,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     backgroundColor: colors.raised,
     boxShadow: shadow.floating,
     pointerEvents: 'box-none',
