@@ -74,31 +74,38 @@ const PHOTOS = selectScalar<TaskPhoto[]>(sql`
   ) order by ${taskPhotos.id}), '[]')
   from ${taskPhotos} where ${taskPhotos.taskId} = ${tasks.id}`);
 
+const STORED_COLUMNS = {
+  id: tasks.id,
+  portalId: tasks.portalId,
+  title: tasks.title,
+  description: tasks.description,
+  status: tasks.status,
+  priority: tasks.priority,
+  dueOn: tasks.dueOn,
+  repeat: tasks.repeat,
+  assigneeUserId: tasks.assigneeUserId,
+  assigneeTeamId: tasks.assigneeTeamId,
+  subcontractorId: tasks.subcontractorId,
+  documentId: tasks.documentId,
+  createdBy: tasks.createdBy,
+  createdAt: tasks.createdAt,
+  completedAt: tasks.completedAt,
+  closedAt: tasks.closedAt,
+};
+
+type ComputedField = Exclude<keyof Task, keyof typeof STORED_COLUMNS>;
+type TaskColumns = typeof STORED_COLUMNS & { [Field in ComputedField]: SQL<Task[Field]> };
+
 /** Selects a `Task` as `grant` may see it. Pass each row to `redactDocumentId`. */
-export function selectTaskColumns(grant: Grant) {
+export function selectTaskColumns(grant: Grant): TaskColumns {
   return {
-    id: tasks.id,
-    portalId: tasks.portalId,
-    title: tasks.title,
-    description: tasks.description,
-    status: tasks.status,
-    priority: tasks.priority,
-    dueOn: tasks.dueOn,
-    repeat: tasks.repeat,
-    assigneeUserId: tasks.assigneeUserId,
-    assigneeTeamId: tasks.assigneeTeamId,
+    ...STORED_COLUMNS,
     assigneeName: selectAssigneeName(grant, tasks.assigneeId),
     isAssignedToMyTeam: selectIsAssignedToMyTeam(grant),
-    subcontractorId: tasks.subcontractorId,
     companyName: selectCompanyName(grant, tasks.subcontractorId),
-    documentId: tasks.documentId,
     documentTitle: selectDocumentTitle(grant, tasks.documentId),
     photos: PHOTOS,
-    createdBy: tasks.createdBy,
     creatorName: selectUserName(grant, tasks.createdBy),
-    createdAt: tasks.createdAt,
-    completedAt: tasks.completedAt,
-    closedAt: tasks.closedAt,
   };
 }
 

@@ -90,7 +90,12 @@ export function matchTaskPage(grant: Grant, query: TaskQuery): SQL {
   const { kinds, condition } = selectScopes(grant, query);
   if (kinds.length === 0) return SQL_FALSE;
 
-  const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${query.limit + 1}`;
+  const rowCount = query.limit + 1;
+  // Statistics describe the average scope, for which sorting every row looks cheap. A limit that the
+  // planner cannot evaluate makes it prefer the ordered scan. A search needs the real limit, to
+  // choose between that scan and the trigram index.
+  const limit = query.q ? rowCount : sql`(select ${rowCount}::int)`;
+  const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${limit}`;
   const scopePages = kinds.map(
     (kind) => sql`
       select page.* from ${taskScopes} cross join lateral (
