@@ -1,0 +1,166 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { PortalRole } from '@toeboard/contracts';
+import {
+  advanceTime,
+  buildPickedFile,
+  generateId,
+  MemoryServer,
+  renderApp,
+} from '../../../../test';
+import { addCommentRoutes } from '../../../../test/routes/comment';
+import { addTaskRoutes } from '../../../../test/routes/task';
+
+function setUpServer(role: PortalRole = 'member') {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const portal = server.addPortal({ role });
+  addCommentRoutes(server);
+  return { server, portal, ...addTaskRoutes(server, portal) };
+}
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+describe('the task list', () => {
+  test('opens offline after a cold start, though it was never visited', async () => {
+    const { server, addTask } = setUpServer();
+    addTask();
+    addTask({ title: "Someone else's task", assigneeUserId: generateId() });
+    const app = await renderApp(server);
+    await app.setOnline(false);
+    await app.restart('tasks');
+    expect(screen.getByText('Check spill kits')).toBeOnTheScreen();
+    expect(screen.queryByText("Someone else's task")).toBeNull();
+  });
+
+  test('counts a task as overdue from midnight while offline', async () => {
+    jest.setSystemTime(new Date('2027-01-17T23:59:00Z'));
+    const { server, addTask } = setUpServer();
+    addTask({ dueOn: '2027-01-17' });
+    const app = await renderApp(server, { path: 'tasks' });
+    await app.setOnline(false);
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    await advanceTime(120_000);
+    expect(screen.getByRole('button', { name: 'Overdue 1' })).toBeOnTheScreen();
+  });
+
+  test("shows another user's new task live", async () => {
+    const { server, addTask } = setUpServer();
+    await renderApp(server, { path: 'tasks' });
+    await act(async () => server.emit('changed', { resource: 'task', id: addTask().id }));
+    expect(await screen.findByText('Check spill kits')).toBeOnTheScreen();
+  });
+
+  test('lets a manager undo a one-tap completion', async () => {
+    const { server, addTask } = setUpServer('manager');
+    addTask();
+    await renderApp(server, { path: 'tasks' });
+    await pressControl('Mark done: Check spill kits');
+    await pressControl('Undo');
+    expect(server.getRequests('PATCH /tasks/:id').map(({ body }) => body)).toEqual([
+      { status: 'done' },
+      { status: 'open' },
+    ]);
+  });
+});
+
+describe('task detail', () => {
+  test('offers an unassigned contact no action', async () => {
+    const { server, addTask } = setUpServer('subcontractor');
+    await renderApp(server, { path: `tasks/${addTask({ assigneeUserId: generateId() }).id}` });
+    expect(screen.getByRole('heading', { name: 'Check spill kits' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Mark done|Edit task|Add photo/ })).toBeNull();
+  });
+
+  test('shows a new status before the server answers', async () => {
+    const { server, addTask } = setUpServer();
+    server.stallRequests('PATCH /tasks/:id');
+    await renderApp(server, { path: `tasks/${addTask().id}` });
+    await pressControl('Start');
+    expect(screen.getByText('In progress')).toBeOnTheScreen();
+  });
+
+  test('shows "Not sent" and the real status when a queued "done" is rejected', async () => {
+    const { server, addTask } = setUpServer();
+    const task = addTask();
+    const app = await renderApp(server, { path: `tasks/${task.id}` });
+    await app.setOnline(false);
+    await pressControl('Mark done');
+    task.status = 'cancelled';
+    server.failRequests('PATCH /tasks/:id', 409, 'This task was cancelled.');
+    await app.setOnline(true);
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+});
+
+describe('the task form', () => {
+  test('sends a task created offline before its photo and its status', async () => {
+    const { server, tasks } = setUpServer();
+    const app = await renderApp(server, { path: 'tasks' });
+    await app.setOnline(false);
+    await pressControl('New task');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Replace sling');
+    await pressControl(/^Assign to/);
+    await pressControl(/Safety lead/, 'radio');
+    await pressControl('Create task');
+    await pressControl('View');
+    app.device.system.pickResult = [buildPickedFile()];
+    await pressControl('Add photo');
+    await pressControl('Take a photo');
+    await pressControl('Mark done');
+    await app.restart();
+    await app.setOnline(true);
+
+    expect(tasks).toMatchObject([{ title: 'Replace sling' }]);
+    expect(server.getRequests('PATCH /tasks/:id').map(({ body }) => body)).toEqual([
+      { addPhotoKeys: server.files.map(({ fileKey }) => fileKey) },
+      { status: 'done' },
+    ]);
+  });
+
+  test('sends only the edited field when another user changes the task meanwhile', async () => {
+    const { server, addTask } = setUpServer();
+    const task = addTask();
+    await renderApp(server, { path: `task-form?taskId=${task.id}` });
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Restock spill kits');
+    task.priority = 'high';
+    await act(async () => server.emit('changed', { resource: 'task', id: task.id }));
+    await advanceTime();
+    await pressControl('Save task');
+    expect(server.getRequests('PATCH /tasks/:id').map(({ body }) => body)).toEqual([
+      { title: 'Restock spill kits' },
+    ]);
+  });
+
+  test('names the team members who lack access', async () => {
+    const { server, portal, teams } = setUpServer();
+    const nonMember = { id: generateId(), displayName: 'Depot Foreman' };
+    teams.push({
+      id: generateId(),
+      orgId: portal.orgId,
+      name: 'Site A',
+      memberIds: [nonMember.id],
+      members: [nonMember],
+    });
+    await renderApp(server, { path: 'task-form' });
+    await pressControl(/^Assign to/);
+    await pressControl(/Site A/, 'radio');
+    expect(screen.getByText(/Depot Foreman cannot see this task/)).toBeOnTheScreen();
+  });
+
+  test("links the chosen contact's company", async () => {
+    const { server, addMember } = setUpServer();
+    addMember({
+      role: 'subcontractor',
+      displayName: 'Scaffold Foreman',
+      companyName: 'Apex',
+      subcontractorId: generateId(),
+    });
+    await renderApp(server, { path: 'task-form' });
+    await pressControl(/^Assign to/);
+    await pressControl(/Scaffold Foreman/, 'radio');
+    expect(screen.getByRole('button', { name: 'Subcontractor: Apex' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,36 @@
+import type { TaskStatus } from '@toeboard/contracts';
+import { isTaskOpen } from '@toeboard/shared';
+import { useQueue } from '../../../shared/offline';
+import { useToast } from '../../../shared/ui';
+import type { LocalTask } from '../services/task-overlay';
+import { updateTaskWrite, type TaskUpdate } from '../services/task-writes';
+
+interface TaskUpdates {
+  /** Throws if the device's storage is full. */
+  enqueueUpdate(update: Omit<TaskUpdate, 'task'>): void;
+  /** Returns false, after showing the error, if the change could not be queued. */
+  setStatus(status: TaskStatus): boolean;
+}
+
+export function useTaskUpdates({ unsentEntries: _, ...task }: LocalTask): TaskUpdates {
+  const queue = useQueue();
+  const toast = useToast();
+
+  function enqueueUpdate(update: Omit<TaskUpdate, 'task'>): void {
+    queue.enqueue(updateTaskWrite, { ...update, task });
+  }
+
+  function setStatus(status: TaskStatus): boolean {
+    const closedAt = isTaskOpen({ status }) ? null : new Date().toISOString();
+    const completedAt = status === 'done' ? closedAt : null;
+    try {
+      enqueueUpdate({ patch: { status }, derived: { closedAt, completedAt } });
+      return true;
+    } catch (error) {
+      toast.error(error);
+      return false;
+    }
+  }
+
+  return { enqueueUpdate, setStatus };
+}

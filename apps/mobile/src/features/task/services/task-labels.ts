@@ -1,0 +1,38 @@
+import type { CalendarDate, Task, TaskPriority, TaskRepeat, TaskStatus } from '@toeboard/contracts';
+import { daysBetween, isTaskOpen } from '@toeboard/shared';
+import type { ColorName, Tone } from '../../../shared/theme';
+import type { IconName } from '../../../shared/ui';
+
+export const PRIORITY_LABELS: Record<TaskPriority, string> = {
+  low: 'Low',
+  normal: 'Normal',
+  high: 'High',
+};
+
+export const REPEAT_LABELS: Record<TaskRepeat, string> = { weekly: 'Weekly', monthly: 'Monthly' };
+
+export const STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone }> = {
+  open: { icon: 'circle', tone: 'neutral' },
+  in_progress: { icon: 'play-circle', tone: 'info' },
+  blocked: { icon: 'pause-circle', tone: 'warning' },
+  done: { icon: 'check-circle', tone: 'success' },
+  cancelled: { icon: 'x-circle', tone: 'neutral' },
+};
+
+/** Shown to a guest instead of a name that they may not see. */
+export const HIDDEN_NAME = 'Someone';
+
+export function getSectionTitle(task: Task, today: CalendarDate): string {
+  if (!isTaskOpen(task)) return 'Done or cancelled';
+  if (!task.dueOn) return 'No due date';
+  const dayCount = daysBetween(today, task.dueOn);
+  if (dayCount < 0) return 'Overdue';
+  if (dayCount === 0) return 'Today';
+  return dayCount === 1 ? 'Tomorrow' : 'Later';
+}
+
+export function getDueColor(task: Task, today: CalendarDate): ColorName {
+  if (!isTaskOpen(task)) return 'muted';
+  if (!task.dueOn || task.dueOn > today) return 'text';
+  return task.dueOn === today ? 'warning' : 'danger';
+}
