@@ -2,11 +2,16 @@ import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
 import { seedOrganization } from './organization';
 import { seedSubcontractors } from './subcontractor';
+import { seedTasks } from './task';
 
 export type { Demo };
 
 /** In dependency order. */
-const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [seedSubcontractors, seedDocuments];
+const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
+  seedSubcontractors,
+  seedDocuments,
+  seedTasks,
+];
 
 /** Creates the demo organization through the HTTP API. */
 export async function seedDemo(server: DemoServer): Promise<Demo> {
