@@ -23,6 +23,12 @@ export function formatDate(date: CalendarDate, pattern: string = 'dd MMM yyyy'):
   return formatInTimeZone(new Date(date), 'UTC', pattern);
 }
 
+/** `Today`, `Yesterday` or `17 Jan 2027`. */
+export function formatDayHeading(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return 'Today';
+  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date);
+}
+
 /** `17 Jan 2027, 09:30` on the organization's clock, or another date-fns pattern. */
 export function formatInstant(
   timeZone: string,

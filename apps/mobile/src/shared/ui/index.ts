@@ -32,7 +32,7 @@ export { SubmitButton } from './forms/SubmitButton';
 export { SwitchField, SwitchRow } from './forms/SwitchField';
 export { TextBox } from './forms/TextBox';
 export { NumberField, TextField } from './forms/TextField';
-export { useDiscardGuard } from './forms/useDiscardGuard';
+export { useAskToDiscard, useDiscardGuard } from './forms/useDiscardGuard';
 export { usePrompt } from './forms/usePrompt';
 export { useSubmit } from './forms/useSubmit';
 export { KitProvider } from './KitProvider';

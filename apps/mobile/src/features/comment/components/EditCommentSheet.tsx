@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useQueue } from '../../../shared/offline';
-import { Sheet, type SheetControl } from '../../../shared/ui';
-import { useAskToDiscard } from '../../../shared/ui/forms/useDiscardGuard';
+import { Sheet, useAskToDiscard, type SheetControl } from '../../../shared/ui';
 import { MentionComposer, type MentionDraft } from '../../mention';
 import type { ThreadComment } from '../hooks/useComments';
 import { editCommentWrite, getMentionSource, type CommentTarget } from '../services/comment-api';

@@ -1,5 +1,4 @@
-import type { CalendarDate } from '@toeboard/contracts';
-import { addDays, dateIn, formatDate } from '@toeboard/shared';
+import { dateIn, formatDayHeading } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals } from '../../../shared/api';
@@ -32,11 +31,6 @@ const EMPTY_STATES: Record<FeedFilter, EmptyStateProps> = {
     message: 'Choose All to see earlier notifications.',
   },
 };
-
-function formatDayHeading(date: CalendarDate, today: CalendarDate): string {
-  if (date === today) return 'Today';
-  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date);
-}
 
 export function FeedScreen(): ReactNode {
   const navigation = useAppNavigation();
