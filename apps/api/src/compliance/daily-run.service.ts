@@ -9,6 +9,7 @@ import { Hook } from '../common/hook';
 import { dailyRuns, organizations } from '../database/schema';
 import { defineJob } from '../jobs/job';
 import { JobRunner } from '../jobs/job-runner';
+import { lockCompliance } from './compliance-lock';
 import { ExpiryWarningService } from './expiry-warning.service';
 import { updateComplianceDate } from './recalculation';
 
@@ -30,15 +31,11 @@ export class DailyRunService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.grants.onDateChange.addHandler((orgId) =>
-      this.changes.runChange((change) => updateComplianceDate(change, orgId)),
-    );
+    this.grants.onDateChange.addHandler((orgId) => this.applyDateChange(orgId));
     this.jobs.registerPeriodicHandler('compliance:schedule-daily-runs', () =>
       this.changes.runChange((change) => this.scheduleDueRuns(change)),
     );
-    this.jobs.registerHandler(DAILY_RUN_JOB, (run) =>
-      this.changes.runChange((change) => this.executeRun(change, run)),
-    );
+    this.jobs.registerHandler(DAILY_RUN_JOB, (run) => this.executeRun(run));
   }
 
   /** Claims each organization's run date and enqueues its job in one transaction, so it runs once. */
@@ -62,9 +59,17 @@ export class DailyRunService implements OnModuleInit {
     for (const run of claimed.rows) await change.enqueueJob(DAILY_RUN_JOB, run);
   }
 
-  private async executeRun(change: Change, run: DailyRun): Promise<void> {
-    await updateComplianceDate(change, run.orgId);
-    await this.warnings.raiseWarnings(change, run.orgId, run.runDate);
-    await this.onDailyRun.runHandlers(change, run);
+  /** Commits separately from the warnings, because every request of the organization waits for it. */
+  private applyDateChange(orgId: string): Promise<void> {
+    return this.changes.runChange((change) => updateComplianceDate(change, orgId));
+  }
+
+  private async executeRun(run: DailyRun): Promise<void> {
+    await this.applyDateChange(run.orgId);
+    await this.changes.runChange(async (change) => {
+      await lockCompliance(change, run.orgId);
+      await this.warnings.raiseWarnings(change, run.orgId, run.runDate);
+      await this.onDailyRun.runHandlers(change, run);
+    });
   }
 }

@@ -10,7 +10,7 @@ import { counted, nameKey } from '@toeboard/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import { matchVisibleRules, redactQualificationType } from '../access/qualification-type.access';
-import type { UserChange } from '../change/change';
+import type { AuditEntry, UserChange } from '../change/change';
 import { ConflictError, NotVisibleError } from '../common/errors';
 import { lockCompliance } from '../compliance/compliance-lock';
 import { Database } from '../database/database';
@@ -45,23 +45,35 @@ export class QualificationTypeService {
   }
 
   async createType(change: UserChange, input: CreateQualificationType): Promise<QualificationType> {
+    return getSingleRow(await this.createTypes(change, [input]));
+  }
+
+  /** Returns the new types in the order of `inputs`. */
+  async createTypes(
+    change: UserChange,
+    inputs: readonly CreateQualificationType[],
+  ): Promise<QualificationType[]> {
+    if (inputs.length === 0) return [];
     const { orgId } = change.grant;
     await lockCompliance(change, orgId);
-    await requireUniqueName(change, qualificationTypes, input.name);
-    await this.requireVisibleScope(change, input);
-    const after = getSingleRow(
-      await change.tx
+    const types: QualificationType[] = [];
+    for (const input of inputs) {
+      await requireUniqueName(change, qualificationTypes, input.name);
+      await this.requireVisibleScope(change, input);
+      const rows = await change.tx
         .insert(qualificationTypes)
         .values({ ...input, orgId, nameKey: nameKey(input.name) })
-        .returning(qualificationTypeColumns),
-    );
-    await completeRuleChange(change, {
+        .returning(qualificationTypeColumns);
+      types.push(getSingleRow(rows));
+    }
+    const entries = types.map((after): AuditEntry => ({
       resource: 'qualificationType',
       resourceId: after.id,
       label: after.name,
       after,
-    });
-    return after;
+    }));
+    await completeRuleChange(change, ...entries);
+    return types;
   }
 
   async updateType(

@@ -23,13 +23,15 @@ export async function requireUniqueName(
   throw new ConflictError(message, 'duplicate', [{ path: 'name', message }]);
 }
 
-/** Audits and publishes a change to a type or a trade, and recalculates every company. */
-export async function completeRuleChange(change: UserChange, entry: AuditEntry): Promise<void> {
+/** Audits and publishes changes to types or trades, and recalculates every company once. */
+export async function completeRuleChange(
+  change: UserChange,
+  ...entries: AuditEntry[]
+): Promise<void> {
   const { orgId } = change.grant;
-  change.recordAudit(entry);
-  change.publishChanged(
-    { userIds: await findOrganizationUserIds(change.tx, orgId) },
-    entry.resource,
-  );
+  entries.forEach((entry) => change.recordAudit(entry));
+  const userIds = await findOrganizationUserIds(change.tx, orgId);
+  const resources = new Set(entries.map(({ resource }) => resource));
+  resources.forEach((resource) => change.publishChanged({ userIds }, resource));
   await recalculateCompliance(change, orgId);
 }

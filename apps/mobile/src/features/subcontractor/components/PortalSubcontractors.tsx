@@ -24,22 +24,11 @@ import { SubcontractorRow } from './SubcontractorRow';
 
 const STAT_ORDER: ComplianceStatus[] = ['compliant', 'expiring', 'expired', 'missing'];
 
-function getEmptyState(isFiltered: boolean, canAdd: boolean): EmptyStateProps {
-  if (isFiltered) {
-    return {
-      icon: 'search',
-      title: 'No companies match',
-      message: 'Try another name, or clear the filter.',
-    };
-  }
-  return {
-    icon: 'truck',
-    title: 'No subcontractors yet',
-    message: canAdd
-      ? 'Add a company to see whether it is cleared to work.'
-      : 'Companies appear here once a manager adds them.',
-  };
-}
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: 'No companies match',
+  message: 'Try another name, or clear the filter.',
+};
 
 export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode {
   const styles = useStyles();
@@ -60,6 +49,20 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
     selected: selection.status === status,
     onPress: () => setSelection(selection.status === status ? {} : { status }),
   }));
+
+  const noSubcontractors: EmptyStateProps = {
+    icon: 'truck',
+    title: 'No subcontractors yet',
+    message: canAdd
+      ? 'Add a company to see whether it is cleared to work.'
+      : 'Companies appear here once a manager adds them.',
+    action: can(portal, 'import.run')
+      ? {
+          label: 'Import a spreadsheet',
+          onPress: () => navigation.navigate('Import', { portalId: portal.id }),
+        }
+      : undefined,
+  };
 
   const header = (
     <>
@@ -95,7 +98,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
         items={items}
         keyExtractor={({ id }) => id}
         header={portal.role !== 'subcontractor' && header}
-        empty={getEmptyState(isFiltered, canAdd)}
+        empty={isFiltered ? NO_MATCHES : noSubcontractors}
         renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
       />
       {canAdd && (
