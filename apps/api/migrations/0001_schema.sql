@@ -84,6 +84,7 @@ CREATE TABLE "messages" (
 	"search_text" text NOT NULL,
 	"attachment_key" uuid,
 	"mentions" uuid[] DEFAULT '{}' NOT NULL,
+	"mentioned_users" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "messages_position_unique" UNIQUE("channel_id","position")

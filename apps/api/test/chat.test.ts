@@ -129,6 +129,11 @@ describe('threads', () => {
     expect(response.status).toBe(403);
   });
 
+  it('refuse a message that is its own parent', async () => {
+    const id = randomUUID();
+    expect((await member.request('POST', route, { id, body: 'A', parentId: id })).status).toBe(403);
+  });
+
   it('do not nest', async () => {
     const parent = await sendMessage(manager, channel, 'Question');
     const reply = await sendMessage(member, channel, 'A', { parentId: parent.id });

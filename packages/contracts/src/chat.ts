@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { idSchema, instantSchema, optionalText, requiredText } from './fields';
 import { storedFileSchema } from './file';
 import { LIMITS } from './limits';
+import { mentionedUserSchema, mentionsSchema } from './mention';
 import { pageQuerySchema, pageSchema } from './page';
 
 const MAX_CHANNEL_NAME_LENGTH = 60;
-const MAX_MENTION_COUNT = 200;
 
 const counterSchema = z.int32().min(0);
 const counterParamSchema = z.coerce.number().pipe(counterSchema);
@@ -21,6 +21,7 @@ export const messageSchema = z.object({
   attachmentKey: idSchema.nullable(),
   attachment: storedFileSchema.nullable(),
   mentions: z.array(idSchema),
+  mentionedUsers: z.array(mentionedUserSchema),
   /** 1, 2, 3… within the channel, with no gaps. Replies are numbered too. It never changes. */
   position: counterSchema,
   /** The channel's revision when the message was sent or, later, deleted. */
@@ -53,7 +54,7 @@ export const createMessageSchema = z
     id: idSchema.optional(),
     body: optionalText(LIMITS.messageLength).default(''),
     parentId: idSchema.nullish(),
-    mentions: z.array(idSchema).max(MAX_MENTION_COUNT).optional(),
+    mentions: mentionsSchema.optional(),
     attachmentKey: idSchema.nullish(),
   })
   .refine(({ body, attachmentKey }) => body || attachmentKey, {

@@ -2,6 +2,7 @@ import type { ChannelSummary, Page, PageQuery } from '@toeboard/contracts';
 import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { matchVisibleChannels } from '../access/chat.access';
 import type { Grant } from '../access/grant';
+import type { MentionTarget } from '../access/mention.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import type { Executor } from '../database/database';
@@ -67,6 +68,19 @@ export async function queryChannels(
   });
 }
 
+export async function getVisibleChannel(
+  executor: Executor,
+  grant: Grant,
+  channelId: string,
+): Promise<ChannelRow> {
+  return requireVisibleRow(
+    await executor
+      .select()
+      .from(channels)
+      .where(and(eq(channels.id, channelId), matchVisibleChannels(grant))),
+  );
+}
+
 /** Locks a visible channel until `change` ends, which blocks sends to it. */
 export async function lockChannel(
   { tx, grant }: UserChange,
@@ -81,10 +95,14 @@ export async function lockChannel(
   );
 }
 
+export function getChannelTarget(portalId: string, channelId: string): MentionTarget {
+  return { portalId, row: { table: channels, id: channelId, rule: matchVisibleChannels } };
+}
+
 export function findChannelViewerIds(
   executor: Executor,
   { id, portalId }: ChannelRow,
 ): Promise<string[]> {
-  const row = { table: channels, id, rule: matchVisibleChannels };
+  const { row } = getChannelTarget(portalId, id);
   return findViewerIds(executor, portalId, { row });
 }

@@ -1,11 +1,12 @@
 import { Body, Controller, Get, Patch, Post, Put, Query } from '@nestjs/common';
-import type { Channel, ChannelSummary, Page, ReadMarker } from '@toeboard/contracts';
+import type { Channel, ChannelSummary, Page, PortalMember, ReadMarker } from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
 import { SkipReceipt } from '../change/change.interceptor';
-import { PageQueryDto } from '../http/page-query.dto';
+import { PageQueryDto, SearchPageQueryDto } from '../http/page-query.dto';
 import { CurrentChange, CurrentGrant, IdParam, Returns } from '../http/route.decorators';
+import { PortalMemberPageDto } from '../member/dto/member.dto';
 import { ChannelService } from './channel.service';
 import {
   ChannelDto,
@@ -45,6 +46,16 @@ export class ChannelController {
   @Returns(ChannelSummaryDto)
   getChannel(@CurrentGrant() grant: Grant, @IdParam() id: string): Promise<ChannelSummary> {
     return this.channelService.getChannel(grant, id);
+  }
+
+  @Get('channels/:id/mentionable')
+  @Returns(PortalMemberPageDto)
+  listMentionable(
+    @CurrentGrant() grant: Grant,
+    @IdParam() id: string,
+    @Query() query: SearchPageQueryDto,
+  ): Promise<Page<PortalMember>> {
+    return this.channelService.listMentionable(grant, id, query);
   }
 
   @Post('portals/:id/channels')

@@ -5,20 +5,28 @@ import type {
   CreateChannel,
   Page,
   PageQuery,
+  PortalMember,
   ReadMarker,
+  SearchPageQuery,
   UpdateChannel,
   UpdateReadMarker,
 } from '@toeboard/contracts';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { matchVisibleChannels } from '../access/chat.access';
 import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
 import { ConflictError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { getSingleRow, pickChangedFields, requireVisibleRow } from '../database/rows';
 import { channels, readMarkers, type ChannelRow, type PortalRow } from '../database/schema';
+import { MentionService } from '../mention/mention.service';
 import { PortalService } from '../portal/portal.service';
-import { findChannelViewerIds, lockChannel, queryChannels } from './channel-queries';
+import {
+  findChannelViewerIds,
+  getChannelTarget,
+  getVisibleChannel,
+  lockChannel,
+  queryChannels,
+} from './channel-queries';
 
 const DEFAULT_CHANNELS: CreateChannel[] = [
   { name: 'general', isClientVisible: true, isSubcontractorVisible: true },
@@ -35,6 +43,7 @@ export class ChannelService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly portalService: PortalService,
+    private readonly mentionService: MentionService,
   ) {}
 
   onModuleInit(): void {
@@ -63,6 +72,15 @@ export class ChannelService implements OnModuleInit {
       eq(channels.id, channelId),
     );
     return requireVisibleRow(page.items);
+  }
+
+  async listMentionable(
+    grant: Grant,
+    channelId: string,
+    query: SearchPageQuery,
+  ): Promise<Page<PortalMember>> {
+    const { portalId } = await getVisibleChannel(this.database.orm, grant, channelId);
+    return this.mentionService.listCandidates(grant, getChannelTarget(portalId, channelId), query);
   }
 
   async createChannel(
@@ -107,12 +125,7 @@ export class ChannelService implements OnModuleInit {
     input: UpdateReadMarker,
   ): Promise<ReadMarker> {
     const { tx, grant, timestamp: lastReadAt } = change;
-    const { lastPosition } = requireVisibleRow(
-      await tx
-        .select({ lastPosition: channels.lastPosition })
-        .from(channels)
-        .where(and(eq(channels.id, channelId), matchVisibleChannels(grant))),
-    );
+    const { lastPosition } = await getVisibleChannel(tx, grant, channelId);
     const lastReadPosition = Math.min(input.lastReadPosition, lastPosition);
     const marker = getSingleRow(
       await tx

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MentionModule } from '../mention/mention.module';
+import { NotificationModule } from '../notification/notification.module';
 import { PortalModule } from '../portal/portal.module';
 import { ChannelController } from './channel.controller';
 import { ChannelService } from './channel.service';
@@ -8,7 +10,7 @@ import { MessageController } from './message.controller';
 import { MessageService } from './message.service';
 
 @Module({
-  imports: [PortalModule],
+  imports: [MentionModule, NotificationModule, PortalModule],
   controllers: [ChannelController, MessageController],
   providers: [ChannelService, ChatGateway, MessageQueryService, MessageService],
   exports: [MessageQueryService],

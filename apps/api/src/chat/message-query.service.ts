@@ -15,6 +15,7 @@ import { Keyset } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
 import { channels, messages } from '../database/schema';
 import { matchIds, matchSearch } from '../database/sql';
+import { getVisibleChannel } from './channel-queries';
 import { messageColumns } from './message-columns';
 
 const HISTORY_ORDER = new Keyset({ position: messages.position }, 'desc');
@@ -28,12 +29,7 @@ export class MessageQueryService {
   async listMessages(grant: Grant, channelId: string, query: MessageQuery): Promise<MessagePage> {
     const { afterRevision, beforePosition, parentId } = query;
     // Read before the messages, so that no item is older than the revision reported with it.
-    const { revision } = requireVisibleRow(
-      await this.database.orm
-        .select({ revision: channels.revision })
-        .from(channels)
-        .where(and(eq(channels.id, channelId), matchVisibleChannels(grant))),
-    );
+    const { revision } = await getVisibleChannel(this.database.orm, grant, channelId);
     const isCatchUp = afterRevision !== undefined;
     const order = isCatchUp ? CHANGE_ORDER : HISTORY_ORDER;
     const rows = await this.database.orm

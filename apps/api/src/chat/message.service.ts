@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Message, SendMessage } from '@toeboard/contracts';
-import { isWithinDeletionWindow, searchKey } from '@toeboard/shared';
+import { formatMentionText, isWithinDeletionWindow, searchKey } from '@toeboard/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { matchVisibleMessages } from '../access/chat.access';
 import type { UserChange } from '../change/change';
@@ -12,13 +12,24 @@ import {
 } from '../common/errors';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
 import { channels, messages } from '../database/schema';
+import { MentionService } from '../mention/mention.service';
+import { NotificationTargets } from '../notification/notification-targets';
+import { NotificationService } from '../notification/notification.service';
 import { FileCleanupService } from '../storage/file-cleanup.service';
 import { FileService } from '../storage/file.service';
-import { appendMessage } from './append-message';
-import { findChannelViewerIds, lockChannel } from './channel-queries';
+import { appendMessage, type AppendResult } from './append-message';
+import { findChannelViewerIds, getChannelTarget, lockChannel } from './channel-queries';
 import { messageColumns } from './message-columns';
 import { generateMessageId } from './message-id';
 import { MessageQueryService } from './message-query.service';
+
+const CLEARED_CONTENT = {
+  body: '',
+  searchText: '',
+  attachmentKey: null,
+  mentions: [],
+  mentionedUsers: [],
+};
 
 /** A deleted message has no content left to compare. */
 function isSameMessage(stored: Message, input: SendMessage, authorId: string): boolean {
@@ -38,9 +49,16 @@ export class MessageService implements OnModuleInit {
     private readonly messageQueries: MessageQueryService,
     private readonly fileService: FileService,
     private readonly fileCleanup: FileCleanupService,
+    private readonly mentionService: MentionService,
+    private readonly notifications: NotificationService,
+    private readonly notificationTargets: NotificationTargets,
   ) {}
 
   onModuleInit(): void {
+    this.notificationTargets.registerTarget('message', {
+      table: messages,
+      rule: matchVisibleMessages,
+    });
     this.fileService.registerReference({
       column: messages.attachmentKey,
       matchVisible: matchVisibleMessages,
@@ -56,11 +74,13 @@ export class MessageService implements OnModuleInit {
     const { tx, grant, timestamp: createdAt } = change;
     const { channelId, body, parentId = null, attachmentKey = null } = input;
     const id = input.id ?? generateMessageId(grant.userId, idempotencyKey);
+    // The parent is looked up after the insert, where the message would find itself.
+    if (parentId === id) throw new NotVisibleError();
     const row = { id, channelId, authorId: grant.userId, body, createdAt };
     const appended = await appendMessage(tx, { ...row, searchText: searchKey(body) });
     if (!appended) return this.requireRepeatedMessage(change, id, input);
 
-    // A plain message needs no further query.
+    // A message with no parent, attachment or mention needs no further query.
     const { portalId, viewerIds, position, revision } = appended;
     const replyNumber = parentId
       ? await this.incrementReplyCount(change, channelId, parentId)
@@ -69,8 +89,10 @@ export class MessageService implements OnModuleInit {
       change,
       attachmentKey ? [attachmentKey] : [],
     );
-    const mentions: string[] = [];
-    const references = { parentId, replyNumber, attachmentKey, mentions };
+    const target = getChannelTarget(portalId, channelId);
+    const mentionedUsers = await this.mentionService.resolveMentions(change, target, input);
+    const mentions = mentionedUsers.map(({ userId }) => userId);
+    const references = { parentId, replyNumber, attachmentKey, mentions, mentionedUsers };
     if (parentId || attachment || mentions.length > 0) {
       const searchText = searchKey(`${body} ${attachment?.fileName ?? ''}`);
       await tx
@@ -90,6 +112,7 @@ export class MessageService implements OnModuleInit {
       deletedAt: null,
     };
     change.publishEvent({ portalId, userIds: viewerIds }, 'message:new', message);
+    if (mentions.length > 0) await this.notifyMentionedUsers(change, message, appended);
     return message;
   }
 
@@ -111,15 +134,15 @@ export class MessageService implements OnModuleInit {
 
     const revision = channel.revision + 1;
     await tx.update(channels).set({ revision }).where(eq(channels.id, channelId));
-    const clearedContent = { body: '', searchText: '', attachmentKey: null, mentions: [] };
     const after = getSingleRow(
       await tx
         .update(messages)
-        .set({ ...clearedContent, revision, deletedAt: change.timestamp })
+        .set({ ...CLEARED_CONTENT, revision, deletedAt: change.timestamp })
         .where(eq(messages.id, messageId))
         .returning(messageColumns),
     );
     if (before.attachmentKey) await this.fileCleanup.releaseFiles(change, [before.attachmentKey]);
+    await this.notifications.deleteNotifications(change, 'message', [messageId]);
 
     // The audit log is append-only, so the entry must not hold the message's content.
     change.recordAudit({
@@ -151,6 +174,24 @@ export class MessageService implements OnModuleInit {
       `Message id ${id} was already used for a different message`,
       'idempotency_key_reused',
     );
+  }
+
+  private async notifyMentionedUsers(
+    change: UserChange,
+    { id, channelId, parentId, authorName, body, mentions }: Message,
+    { portalId, channelName }: AppendResult,
+  ): Promise<void> {
+    await this.notifications.createNotifications(change, change.grant, [
+      {
+        kind: 'mention',
+        userIds: mentions,
+        portalId,
+        targetType: 'message',
+        targetId: id,
+        focus: { channelId, parentId: parentId ?? undefined },
+        text: formatMentionText({ authorName, location: `#${channelName}`, body }),
+      },
+    ]);
   }
 
   /** Returns the new count. */

@@ -1,8 +1,10 @@
+import type { MentionedUser } from '@toeboard/contracts';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -55,6 +57,7 @@ export const messages = pgTable(
     searchText: text().notNull(),
     attachmentKey: uuid().references(() => files.fileKey),
     mentions: uuid().array().notNull().default([]),
+    mentionedUsers: jsonb().$type<MentionedUser[]>().notNull().default([]),
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
