@@ -1,0 +1,38 @@
+import type { ChannelSummary, MessageSearchQuery, MessageSearchResult } from '@toeboard/contracts';
+import {
+  defineFullList,
+  definePagedList,
+  defineRead,
+  type Api,
+  type PagedList,
+  type Read,
+} from '../../../shared/api';
+import { catchUpLog, type PageFetcher } from './catch-up';
+import type { MessageLog } from './message-log';
+
+/** The channels of every portal that is not archived. */
+export const channelList = defineFullList<ChannelSummary>('channel', '/channels');
+
+export function definePortalChannels(portalId: string): Read<ChannelSummary[]> {
+  return defineFullList('channel', `/portals/${portalId}/channels`);
+}
+
+export function defineChannelRead(channelId: string): Read<ChannelSummary> {
+  return defineRead('channel', `/channels/${channelId}`);
+}
+
+export function createPageFetcher(api: Api, channelId: string): PageFetcher {
+  return (query) => api.get(`/channels/${channelId}/messages`, query);
+}
+
+export function defineMessageLog(channelId: string): Read<MessageLog> {
+  return defineRead<MessageLog>('message', `/channels/${channelId}/messages`, {
+    load: (api, getPrevious) => catchUpLog(createPageFetcher(api, channelId), getPrevious),
+  });
+}
+
+export function defineMessageSearch(
+  params: Pick<MessageSearchQuery, 'q' | 'channelId'>,
+): PagedList<MessageSearchResult> {
+  return definePagedList('message', '/messages', { params });
+}

@@ -1,0 +1,48 @@
+import { LIMITS, type CalendarDate, type Message } from '@toeboard/contracts';
+import { dateIn, daysBetween, formatDate, formatInstant, searchKey } from '@toeboard/shared';
+import { getFileKind } from '../../../shared/files';
+
+export const DELETED_MESSAGE_TEXT = 'Message deleted';
+const SNIPPET_LEAD_LENGTH = 40;
+
+type MessageContent = Pick<Message, 'body' | 'attachment' | 'deletedAt'>;
+
+export function hasPhoto({ attachment }: MessageContent): boolean {
+  return attachment !== null && getFileKind(attachment.mimeType) === 'image';
+}
+
+/** The message as one line. */
+export function formatPreview(message: MessageContent): string {
+  const { body, attachment, deletedAt } = message;
+  if (deletedAt) return DELETED_MESSAGE_TEXT;
+  if (body || !attachment) return body.replace(/\s+/g, ' ');
+  return hasPhoto(message) ? 'Photo' : attachment.fileName;
+}
+
+/** The preview, starting at a word shortly before the first match of `query`. */
+export function formatSnippet(message: MessageContent, query: string): string {
+  const preview = formatPreview(message);
+  const matchIndex = searchKey(preview).indexOf(searchKey(query));
+  const startIndex = preview.lastIndexOf(' ', matchIndex - SNIPPET_LEAD_LENGTH);
+  return startIndex > 0 ? `…${preview.slice(startIndex + 1)}` : preview;
+}
+
+/** The first line of `body`, shortened to fit a title without splitting a surrogate pair. */
+export function formatTaskTitle(body: string): string {
+  const [firstLine = ''] = body.split('\n');
+  if (firstLine.length <= LIMITS.titleLength) return firstLine;
+  return `${firstLine.slice(0, LIMITS.titleLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+export function formatDay(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return 'Today';
+  return daysBetween(date, today) === 1 ? 'Yesterday' : formatDate(date);
+}
+
+/** `07:42` today, `17 Jan` this year, and otherwise the full date. */
+export function formatSentAt(timeZone: string, instant: string, today: CalendarDate): string {
+  const date = dateIn(timeZone, instant);
+  if (date === today) return formatInstant(timeZone, instant, 'HH:mm');
+  const isThisYear = formatDate(date, 'yyyy') === formatDate(today, 'yyyy');
+  return isThisYear ? formatDate(date, 'dd MMM') : formatDate(date);
+}
