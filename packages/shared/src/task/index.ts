@@ -1,3 +1,4 @@
+export * from './labels';
 export * from './permissions';
 export * from './repeat';
 export * from './search';

@@ -1,13 +1,5 @@
 import type { CalendarDate, Task, TaskStatus } from '@toeboard/contracts';
 
-export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
-  open: 'Open',
-  in_progress: 'In progress',
-  blocked: 'Blocked',
-  done: 'Done',
-  cancelled: 'Cancelled',
-};
-
 export const TASK_TRANSITIONS: Record<TaskStatus, readonly TaskStatus[]> = {
   open: ['in_progress', 'blocked', 'done', 'cancelled'],
   in_progress: ['blocked', 'done', 'cancelled'],

@@ -1,10 +1,10 @@
 import type { Portal, Task } from '@toeboard/contracts';
-import { formatDate, formatInstant } from '@toeboard/shared';
+import { formatDate, formatInstant, PRIORITY_LABELS, REPEAT_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useOrganization } from '../../../shared/session';
 import { Badge, FactRow, Row, RowGroup } from '../../../shared/ui';
-import { HIDDEN_NAME, PRIORITY_LABELS, REPEAT_LABELS } from '../services/task-labels';
+import { HIDDEN_NAME } from '../services/task-labels';
 
 export function TaskFacts({ task, portal }: { task: Task; portal: Portal | undefined }): ReactNode {
   const navigation = useAppNavigation();

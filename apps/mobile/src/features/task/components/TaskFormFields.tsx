@@ -1,5 +1,5 @@
 import type { Portal, Task } from '@toeboard/contracts';
-import { addDays } from '@toeboard/shared';
+import { addDays, PRIORITY_LABELS, REPEAT_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../../shared/session';
@@ -18,7 +18,6 @@ import { DocumentPickerField } from '../../document/components/DocumentPickerFie
 import { useMembers } from '../../portal/hooks/useMembers';
 import { SubcontractorPickerField } from '../../subcontractor/components/SubcontractorPickerField';
 import type { TaskFormValues } from '../services/task-form';
-import { PRIORITY_LABELS, REPEAT_LABELS } from '../services/task-labels';
 import { AssigneeField } from './AssigneeField';
 
 const PRIORITY_OPTIONS = createOptions(PRIORITY_LABELS);

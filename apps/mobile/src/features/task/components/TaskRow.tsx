@@ -1,5 +1,11 @@
 import type { CalendarDate, Portal, Task } from '@toeboard/contracts';
-import { formatDate, getTaskPermissions, isTaskOpen, TASK_STATUS_LABELS } from '@toeboard/shared';
+import {
+  formatDate,
+  getTaskPermissions,
+  isTaskOpen,
+  PRIORITY_LABELS,
+  TASK_STATUS_LABELS,
+} from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -8,7 +14,7 @@ import { SyncBadge } from '../../../shared/sync';
 import { makeStyles } from '../../../shared/theme';
 import { Icon, Row, Tappable, Text, useConfirm, useToast } from '../../../shared/ui';
 import { useTaskUpdates } from '../hooks/useTaskUpdates';
-import { getDueColor, PRIORITY_LABELS, STATUS_STYLES } from '../services/task-labels';
+import { getDueColor, STATUS_STYLES } from '../services/task-labels';
 import type { LocalTask } from '../services/task-overlay';
 
 const CONTROL_ICON_SIZE = 24;

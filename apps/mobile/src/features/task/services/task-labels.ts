@@ -1,15 +1,7 @@
-import type { CalendarDate, Task, TaskPriority, TaskRepeat, TaskStatus } from '@toeboard/contracts';
+import type { CalendarDate, Task, TaskStatus } from '@toeboard/contracts';
 import { daysBetween, isTaskOpen } from '@toeboard/shared';
 import type { ColorName, Tone } from '../../../shared/theme';
 import type { IconName } from '../../../shared/ui';
-
-export const PRIORITY_LABELS: Record<TaskPriority, string> = {
-  low: 'Low',
-  normal: 'Normal',
-  high: 'High',
-};
-
-export const REPEAT_LABELS: Record<TaskRepeat, string> = { weekly: 'Weekly', monthly: 'Monthly' };
 
 export const STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone }> = {
   open: { icon: 'circle', tone: 'neutral' },
