@@ -1,3 +1,4 @@
+import { seedComments } from './comment';
 import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
 import { seedOrganization } from './organization';
@@ -11,6 +12,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedSubcontractors,
   seedDocuments,
   seedTasks,
+  seedComments,
 ];
 
 /** Creates the demo organization through the HTTP API. */
