@@ -49,7 +49,10 @@ module.exports = [
   {
     ...commonConfig,
     name: 'workers',
-    entry: { extraction: './src/document/extraction/extraction.worker.ts' },
+    entry: {
+      extraction: './src/document/extraction/extraction.worker.ts',
+      sheet: './src/import/sheet.worker.ts',
+    },
     output: { library, clean: true, path: path.resolve(__dirname, 'dist/workers') },
   },
 ];

@@ -1,4 +1,5 @@
 CREATE TYPE "public"."document_audience" AS ENUM('internal', 'company', 'portal', 'everyone');--> statement-breakpoint
+CREATE TYPE "public"."import_state" AS ENUM('draft', 'running', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subcontractor');--> statement-breakpoint
 CREATE TYPE "public"."delivery_method" AS ENUM('push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'assignment', 'status', 'expiry');--> statement-breakpoint
@@ -184,6 +185,21 @@ CREATE TABLE "files" (
 	"is_attached" boolean NOT NULL,
 	"uploaded_by" uuid,
 	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"content" "bytea",
+	"layout" json NOT NULL,
+	"mapping" json,
+	"state" "import_state" DEFAULT 'draft' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"summary" json,
+	"failure_reason" text,
+	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -479,6 +495,7 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_portal_fk" FOREIGN KEY ("org_i
 ALTER TABLE "documents" ADD CONSTRAINT "documents_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -545,6 +562,7 @@ CREATE INDEX "documents_search_index" ON "documents" USING gin ("search_text" gi
 CREATE INDEX "documents_bin_index" ON "documents" USING btree ("portal_id","deleted_at","id") WHERE "documents"."deleted_at" is not null and "documents"."purged_at" is null;--> statement-breakpoint
 CREATE INDEX "documents_without_file_index" ON "documents" USING btree ("updated_at") WHERE "documents"."current_version" = 0;--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHERE not "files"."is_attached";--> statement-breakpoint
+CREATE INDEX "imports_updated_at_index" ON "imports" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { ChatModule } from './chat/chat.module';
 import { CommentModule } from './comment/comment.module';
 import { ComplianceModule } from './compliance/compliance.module';
 import { DocumentModule } from './document/document.module';
+import { ImportModule } from './import/import.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
@@ -21,6 +22,7 @@ export const FEATURE_MODULES: Type[] = [
   CommentModule,
   ComplianceModule,
   DocumentModule,
+  ImportModule,
   MeModule,
   MemberModule,
   NotificationModule,

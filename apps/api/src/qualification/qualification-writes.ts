@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@toeboard/contracts';
+import type { CalendarDate, QualificationState } from '@toeboard/contracts';
 import { getCoverStart, getWarningThreshold } from '@toeboard/shared';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -24,8 +24,8 @@ type EvidenceColumns = Pick<
 interface NewQualification
   extends
     Pick<QualificationRow, 'companyId' | 'typeId' | 'sourcePortalId' | 'issuedOn' | 'expiresOn'>,
-    Partial<Pick<QualificationRow, 'id' | 'workerId' | 'number'>> {
-  state: 'pending' | 'approved';
+    Partial<Pick<QualificationRow, 'id' | 'workerId' | 'number' | 'reason'>> {
+  state: QualificationState;
   evidence?: EvidenceVersion | null;
   /** `formatRecordLabel` of the record, for its audit entry. */
   label: string;
@@ -79,7 +79,7 @@ function buildRow(
   { today, suppressWarnings }: InsertOptions,
 ): QualificationRow {
   const { companyId, typeId, sourcePortalId, issuedOn, expiresOn, state } = input;
-  const isApproved = state === 'approved';
+  const isReviewed = state !== 'pending';
   const isAlreadyExpired = expiresOn !== null && expiresOn < today;
   return {
     id: input.id ?? randomUUID(),
@@ -94,17 +94,17 @@ function buildRow(
     expiresOn,
     ...toEvidenceColumns(input.evidence),
     state,
-    reason: null,
+    reason: input.reason ?? null,
     submittedBy: actor.userId,
-    reviewedBy: isApproved ? actor.userId : null,
-    reviewedAt: isApproved ? change.timestamp : null,
+    reviewedBy: isReviewed ? actor.userId : null,
+    reviewedAt: isReviewed ? change.timestamp : null,
     warnedThreshold:
       isAlreadyExpired || suppressWarnings ? getWarningThreshold(expiresOn, today) : null,
     createdAt: change.timestamp,
   };
 }
 
-/** Returns the new rows in the order of `inputs`. `actor` submits them, and reviews the approved ones. */
+/** Returns the new rows in the order of `inputs`. `actor` submits them, and reviews those that are not pending. */
 export async function insertQualifications(
   change: Change,
   actor: Actor,

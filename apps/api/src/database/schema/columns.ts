@@ -6,6 +6,8 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
+export const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
 /** Declares a PostgreSQL enum with the values, and so the sort order, of a contract's enum. */
 export function defineEnum<Value extends string>(
   name: string,

@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { bigserial, customType, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+import { bigserial, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { bytea, instant } from './columns';
 
 export const rateLimitCounters = pgTable('rate_limit_counters', {
   key: text().primaryKey(),

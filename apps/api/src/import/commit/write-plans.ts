@@ -1,0 +1,120 @@
+import { formatRecordLabel } from '@toeboard/shared';
+import type { UserChange } from '../../change/change';
+import { recalculateCompliance } from '../../compliance/recalculation';
+import type { CompanyRow, ImportRow } from '../../database/schema';
+import {
+  insertQualifications,
+  updateQualification,
+} from '../../qualification/qualification-writes';
+import { insertCompanies, updateCompanies } from '../../subcontractor/company-writes';
+import {
+  insertSubcontractors,
+  updateSubcontractors,
+} from '../../subcontractor/subcontractor-writes';
+import { insertWorkers } from '../../worker/worker-writes';
+import { getOutcome, hasEntries, type CompanyPlan } from '../planning/company-plan';
+import type { ImportedRecord } from '../planning/record-plan';
+
+type ImportSource = Pick<ImportRow, 'portalId' | 'fileName'>;
+type PlanWithCompany = CompanyPlan & { company: CompanyRow };
+
+async function writeCompanies(
+  change: UserChange,
+  plans: readonly CompanyPlan[],
+): Promise<PlanWithCompany[]> {
+  const updates = plans.flatMap(({ stored, changedDetails: patch }) =>
+    stored && hasEntries(patch) ? [{ before: stored.company, patch }] : [],
+  );
+  await updateCompanies(change, change.grant, updates);
+
+  const inputs = plans
+    .filter(({ stored }) => !stored)
+    .map(({ source: { name, details } }) => ({
+      name,
+      trade: null,
+      contactEmail: null,
+      phone: null,
+      ...details,
+    }));
+  const insertedRows = await insertCompanies(change, change.grant, inputs);
+  const insertedByName = new Map(insertedRows.map((row) => [row.name, row]));
+  return plans.map((plan) => {
+    const company = plan.stored?.company ?? insertedByName.get(plan.source.name);
+    if (!company) throw new Error(`insertCompanies returned no row named "${plan.source.name}"`);
+    return { ...plan, company };
+  });
+}
+
+async function writeSubcontractors(
+  change: UserChange,
+  { portalId }: ImportSource,
+  plans: readonly PlanWithCompany[],
+): Promise<void> {
+  const updates = plans.flatMap(({ stored, company, changedValues }) => {
+    if (!stored?.subcontractor || !hasEntries(changedValues)) return [];
+    const customValues = { ...stored.subcontractor.customValues, ...changedValues };
+    return [{ before: { ...stored.subcontractor, company }, patch: { customValues } }];
+  });
+  await updateSubcontractors(change, change.grant, updates);
+
+  const inputs = plans
+    .filter(({ stored }) => !stored?.subcontractor)
+    .map(({ company, changedValues }) => ({ portalId, company, customValues: changedValues }));
+  await insertSubcontractors(change, change.grant, inputs);
+}
+
+function formatReason({ state, row }: ImportedRecord, fileName: string): string | null {
+  const needsReason = state === 'revoked' || state === 'rejected';
+  return needsReason ? `Listed as not in force in ${fileName}, row ${row}.` : null;
+}
+
+async function writeRecords(
+  change: UserChange,
+  { portalId, fileName }: ImportSource,
+  plans: readonly PlanWithCompany[],
+): Promise<void> {
+  const { grant, timestamp } = change;
+  const inputs = plans.flatMap(({ company, newRecords }) =>
+    newRecords.map((record) => ({
+      ...record,
+      companyId: company.id,
+      sourcePortalId: portalId,
+      reason: formatReason(record, fileName),
+      label: formatRecordLabel({ ...record, companyName: company.name }),
+    })),
+  );
+  await insertQualifications(change, grant, inputs, { today: grant.today, suppressWarnings: true });
+
+  for (const { company, revocations } of plans) {
+    for (const { before, source } of revocations) {
+      const reason = formatReason(source, fileName);
+      await updateQualification(change, grant, {
+        before,
+        patch: { state: 'revoked', reason, reviewedBy: grant.userId, reviewedAt: timestamp },
+        label: formatRecordLabel({ ...source, companyName: company.name }),
+      });
+    }
+  }
+}
+
+/** Applies one batch of plans, and recalculates its companies. The caller holds the compliance lock. */
+export async function writePlans(
+  change: UserChange,
+  source: ImportSource,
+  allPlans: readonly CompanyPlan[],
+): Promise<void> {
+  const changedPlans = allPlans.filter((plan) => getOutcome(plan) !== 'unchanged');
+  if (changedPlans.length === 0) return;
+
+  const plans = await writeCompanies(change, changedPlans);
+  await writeSubcontractors(change, source, plans);
+  const newWorkers = plans.flatMap((plan) =>
+    plan.newWorkers.map((worker) => ({ ...worker, companyId: plan.company.id })),
+  );
+  await insertWorkers(change, change.grant, newWorkers);
+  await writeRecords(change, source, plans);
+  await change.flushAuditEntries();
+
+  const companyIds = plans.map(({ company }) => company.id);
+  await recalculateCompliance(change, change.grant.orgId, companyIds);
+}

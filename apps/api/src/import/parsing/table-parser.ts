@@ -1,0 +1,173 @@
+import {
+  createSubcontractorSchema,
+  type CustomField,
+  type CustomValue,
+  type CustomValues,
+  type ImportSummary,
+} from '@toeboard/contracts';
+import { nameKey } from '@toeboard/shared';
+import type { ImportContext } from '../import-context';
+import type { Table } from '../layout/table';
+import type { SheetRow } from '../reading/sheet';
+import { CellReader } from './cell-reader';
+import {
+  abbreviateText,
+  createCustomValueParser,
+  createTextParser,
+  findOption,
+  type CellParser,
+} from './cell-values';
+import type { ResolvedMapping } from './mapping';
+import { RecordParser, type ParsedRecord, type ParsedType } from './record-parser';
+import { createRowValidator } from './row-validation';
+
+export interface ParsedWorker {
+  name: string;
+  trade: string | null;
+}
+
+/** Everything that a table says about one company. Blank and invalid cells leave no entry. */
+export interface ParsedCompany {
+  /** The first row that names it. */
+  row: number;
+  name: string;
+  details: Partial<Record<DetailField, string>>;
+  customValues: CustomValues;
+  /** By `nameKey`. */
+  workers: Map<string, ParsedWorker>;
+  records: ParsedRecord[];
+}
+
+export interface ParsedTable extends Pick<
+  ImportSummary,
+  'rowsSkipped' | 'problems' | 'problemCount'
+> {
+  companies: ParsedCompany[];
+  newTypes: ParsedType[];
+}
+
+const DETAIL_FIELDS = ['trade', 'contactEmail', 'phone'] as const;
+type DetailField = (typeof DETAIL_FIELDS)[number];
+
+const { shape } = createSubcontractorSchema;
+const parseName = createTextParser(shape.companyName);
+const parseTrade = createTextParser(shape.trade);
+const DETAIL_PARSERS: Record<DetailField, CellParser<string | null | undefined>> = {
+  // The lines of a cell are separate trades.
+  trade: (text) => parseTrade(text.replace(/ ?\n+/g, ', ')),
+  contactEmail: createTextParser(shape.contactEmail),
+  phone: createTextParser(shape.phone),
+};
+
+/** Merges the rows of one table into companies. */
+export class TableParser {
+  private readonly companiesByKey = new Map<string, ParsedCompany>();
+  private readonly reader: CellReader;
+  private readonly recordParser: RecordParser;
+  private readonly customColumns: {
+    index: number;
+    field: CustomField;
+    parse: CellParser<CustomValue>;
+  }[];
+
+  constructor(
+    private readonly table: Table,
+    private readonly mapping: ResolvedMapping,
+    context: ImportContext & { hasDecimalPoint: boolean },
+  ) {
+    this.reader = new CellReader(table.headers);
+    this.recordParser = new RecordParser(this.reader, mapping, context);
+    this.customColumns = mapping.customColumns.map((column) => ({
+      ...column,
+      parse: createCustomValueParser(column.field, { ...context, dateOrder: mapping.dateOrder }),
+    }));
+  }
+
+  parseTable(): ParsedTable {
+    const { reader, table } = this;
+    const nameIndex = this.mapping.indexes.companyName;
+    const getRowError = createRowValidator(table, nameIndex);
+    let rowsSkipped = 0;
+    for (const row of table.rows) {
+      const rowError = getRowError(row);
+      if (rowError) reader.reportProblem(row, nameIndex, rowError);
+      const name = rowError ? undefined : reader.readCell(row, nameIndex, parseName);
+      if (name) this.parseRow(row, name);
+      else rowsSkipped += 1;
+    }
+    return {
+      companies: [...this.companiesByKey.values()],
+      newTypes: this.recordParser.newTypes,
+      rowsSkipped,
+      problems: reader.problems,
+      problemCount: reader.problemCount,
+    };
+  }
+
+  private parseRow(row: SheetRow, name: string): void {
+    const { reader, mapping } = this;
+    const company = this.getOrCreateCompany(row, name);
+    for (const field of DETAIL_FIELDS) {
+      const index = mapping.indexes[field];
+      if (index === undefined) continue;
+      const value = reader.readCell(row, index, DETAIL_PARSERS[field]);
+      this.mergeValue(company.details, field, value, { row, index });
+    }
+    for (const { index, field, parse } of this.customColumns) {
+      // An option such as "None" would otherwise count as a blank.
+      const value = findOption(field, row.cells[index] ?? '') ?? reader.readCell(row, index, parse);
+      this.mergeValue(company.customValues, field.key, value, { row, index });
+    }
+
+    const workerKey = this.parseWorker(row, company);
+    const hasInvalidWorker = !workerKey && reader.hasValue(row, mapping.indexes.workerName);
+    if (hasInvalidWorker) return;
+    for (const columns of mapping.recordColumns) {
+      const record = this.recordParser.parseRecord(row, columns, workerKey);
+      if (record) company.records.push(record);
+    }
+  }
+
+  private getOrCreateCompany({ rowNumber }: SheetRow, name: string): ParsedCompany {
+    const companyKey = nameKey(name);
+    const company = this.companiesByKey.get(companyKey) ?? {
+      row: rowNumber,
+      name,
+      details: {},
+      customValues: {},
+      workers: new Map(),
+      records: [],
+    };
+    this.companiesByKey.set(companyKey, company);
+    return company;
+  }
+
+  /** Adds the row's worker to `company`, and returns its key. Returns null if the row names none. */
+  private parseWorker(row: SheetRow, { workers }: ParsedCompany): string | null {
+    const { workerName, workerTrade } = this.mapping.indexes;
+    const name = this.reader.readCell(row, workerName, parseName);
+    if (!name) return null;
+    const workerKey = nameKey(name);
+    const worker = workers.get(workerKey) ?? { name, trade: null };
+    worker.trade ??= this.reader.readCell(row, workerTrade, parseTrade) ?? null;
+    workers.set(workerKey, worker);
+    return workerKey;
+  }
+
+  /** Keeps a company's first value for `key`, and reports a later one that contradicts it. */
+  private mergeValue(
+    values: Partial<CustomValues>,
+    key: string,
+    value: CustomValue | undefined,
+    { row, index }: { row: SheetRow; index: number },
+  ): void {
+    if (value === undefined) return;
+    values[key] ??= value;
+    if (values[key] === value) return;
+    const firstText = String(values[key]);
+    // A list of trades is not contradicted by one of its own items.
+    if (key === 'trade' && nameKey(firstText).includes(nameKey(String(value)))) return;
+    const message = `An earlier row gives this company “${abbreviateText(firstText)}”, which is kept.`;
+    this.reader.reportProblem(row, index, message);
+  }
+}

@@ -1,0 +1,52 @@
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import path from 'node:path';
+import { Tinypool } from 'tinypool';
+import { ApiError, TooLargeError } from '../common/errors';
+import { WORKERS_DIRECTORY } from '../paths';
+import type { TaskInput, TaskName, TaskOutput, TaskResult } from './sheet.worker';
+
+/** Long enough for a user to check the columns and the preview. */
+const IDLE_TIMEOUT_MS = 120_000;
+const MAX_HEAP_MEGABYTES = 512;
+
+function isOutOfMemory(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
+
+/** Reads and parses spreadsheets in worker threads, so that other requests stay responsive. */
+@Injectable()
+export class SheetPool implements OnApplicationShutdown {
+  private readonly logger = new Logger(SheetPool.name);
+  private readonly pool = new Tinypool({
+    filename: path.join(WORKERS_DIRECTORY, 'sheet.js'),
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+  });
+
+  constructor() {
+    // Emitted when a thread dies outside a task. Unhandled, it would end the server.
+    this.pool.on('error', (error) => this.logger.error(error));
+  }
+
+  async runTask<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+  ): Promise<TaskOutput<Name>> {
+    let result: TaskResult<TaskOutput<Name>>;
+    try {
+      result = await this.pool.run({ name, input });
+    } catch (error) {
+      if (!isOutOfMemory(error)) throw error;
+      throw new TooLargeError('This file has too many cells. Split it into smaller files.');
+    }
+    if ('output' in result) return result.output;
+    const { statusCode, code, message, details } = result.error;
+    throw new ApiError(statusCode, code, message, details);
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.destroy();
+  }
+}
