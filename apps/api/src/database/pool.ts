@@ -16,6 +16,8 @@ export function createPool(connectionString: string, size: number): Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Stale statistics after a bulk change inflate cost estimates, and JIT compilation then takes longer than the query.
+    options: '-c jit=off',
   });
   // An unhandled `error` event ends the process. The pool emits it only for idle clients.
   pool.on('error', logConnectionError);
