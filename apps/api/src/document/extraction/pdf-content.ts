@@ -37,7 +37,8 @@ export async function renderFirstPage(pdf: PDFDocumentProxy, sizePixels: number)
   const viewport = page.getViewport({ scale: sizePixels / Math.max(width, height) });
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({ canvas, viewport }).promise;
-  return canvas.encode('png');
+  // The asynchronous `encode` does not keep `canvas` from being garbage-collected while it runs.
+  return canvas.encodeSync('png');
 }
 
 async function readPageText(pdf: PDFDocumentProxy, pageNumber: number): Promise<string> {

@@ -5,6 +5,7 @@ export { PhotosField } from './picking/PhotosField';
 export { PhotoStrip } from './picking/PhotoStrip';
 export { useEnqueueAttachments } from './picking/useEnqueueAttachments';
 export { usePickFiles } from './picking/usePickFiles';
+export type { DownloadOptions, FileStore } from './storage/file-store';
 export { useFileStore } from './storage/useFileStore';
 export { useShareFile } from './storage/useShareFile';
 export { FileCard } from './viewing/FileCard';

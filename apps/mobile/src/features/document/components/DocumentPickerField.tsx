@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { usePagedList } from '../../../shared/api';
 import { PickerField, type FieldProps, type Option } from '../../../shared/ui';
-import { defineDocumentPages } from '../services/document-reads';
+import { defineDocumentPages, hasFile } from '../services/document-reads';
 
 interface DocumentPickerFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -20,14 +20,12 @@ export function DocumentPickerField<Values extends FieldValues, Output>({
 }: DocumentPickerFieldProps<Values, Output>): ReactNode {
   const [q, setQ] = useState('');
   const documents = usePagedList(defineDocumentPages(portalId, { q }), { keepPrevious: true });
-  const options = documents.items
-    .filter(({ latestVersion }) => latestVersion)
-    .map(({ id, title, folder }): Option => ({
-      value: id,
-      label: title,
-      detail: folder || undefined,
-      icon: 'file-text',
-    }));
+  const options = documents.items.filter(hasFile).map(({ id, title, folder }): Option => ({
+    value: id,
+    label: title,
+    detail: folder || undefined,
+    icon: 'file-text',
+  }));
 
   return (
     <PickerField

@@ -17,7 +17,7 @@ interface FileStoreOptions {
   getQueuedPath(fileKey: string): string | undefined;
 }
 
-interface DownloadOptions {
+export interface DownloadOptions {
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
 }

@@ -10,12 +10,14 @@ interface FileImageProps {
   source: FileSource;
   /** The accessible name. Without it the image is decorative. */
   label?: string;
+  /** Replaces the default icon. */
+  placeholder?: ReactNode;
   /** Must set the size. The image is cropped to fill it. */
   style: StyleProp<ViewStyle>;
 }
 
 /** A picked, queued or stored image. Shows a placeholder while it loads or if it is unavailable. */
-export function FileImage({ source, label, style }: FileImageProps): ReactNode {
+export function FileImage({ source, label, placeholder, style }: FileImageProps): ReactNode {
   const styles = useStyles();
   const { uri, error } = useFileUri(source);
   const [undecodableUri, setUndecodableUri] = useState<string>();
@@ -34,7 +36,7 @@ export function FileImage({ source, label, style }: FileImageProps): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name={error ? 'cloud-off' : 'image'} color="muted" />
+        (placeholder ?? <Icon name={error ? 'cloud-off' : 'image'} color="muted" />)
       )}
     </View>
   );

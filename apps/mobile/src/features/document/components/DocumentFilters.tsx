@@ -1,0 +1,140 @@
+import type { Portal } from '@toeboard/contracts';
+import { counted } from '@toeboard/shared';
+import { useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePagedList, useRead } from '../../../shared/api';
+import { useToday } from '../../../shared/session';
+import {
+  Chip,
+  ChipRow,
+  PickerSheet,
+  SearchBox,
+  useDialog,
+  type Option,
+  type SheetControl,
+} from '../../../shared/ui';
+import { defineSubcontractorList } from '../../subcontractor/services/subcontractor-reads';
+import { defineFolderList } from '../services/document-reads';
+import { FolderTiles } from './FolderTiles';
+
+export interface FilterValues {
+  q?: string;
+  folder?: string;
+  company?: Option;
+}
+
+interface DocumentFiltersProps {
+  portal: Portal;
+  values: FilterValues;
+  /** Receives only the values that changed. */
+  onChange(changedValues: FilterValues): void;
+}
+
+interface CompanySheetProps extends SheetControl {
+  portalId: string;
+  onPick(company: Option): void;
+}
+
+function CompanySheet({ portalId, ...sheet }: CompanySheetProps): ReactNode {
+  const [q, setQ] = useState('');
+  const list = defineSubcontractorList(portalId, { q }, useToday());
+  const companies = usePagedList(list, { keepPrevious: true });
+  return (
+    <PickerSheet
+      {...sheet}
+      title="Subcontractor"
+      avatars="companies"
+      selected={[]}
+      query={companies}
+      onSearch={setQ}
+      options={companies.items.map(({ id, companyName }) => ({ value: id, label: companyName }))}
+    />
+  );
+}
+
+export function DocumentFilters({ portal, values, onChange }: DocumentFiltersProps): ReactNode {
+  const { q, folder, company } = values;
+  const navigation = useAppNavigation();
+  const openDialog = useDialog();
+  const folders = useRead(defineFolderList(portal.id)).data ?? [];
+  const canFilterByCompany =
+    portal.modules.includes('subcontractors') && portal.role !== 'subcontractor';
+
+  function pickFolder(): void {
+    void openDialog((sheet) => (
+      <PickerSheet
+        {...sheet}
+        title="Folder"
+        selected={[]}
+        options={folders.map(({ name, documentCount }) => ({
+          value: name,
+          label: name,
+          detail: counted(documentCount, 'file'),
+          icon: 'folder',
+        }))}
+        emptyMessage="Folders appear here once a document is filed in one."
+        onPick={({ value }) => onChange({ folder: value })}
+      />
+    ));
+  }
+
+  function pickCompany(): void {
+    void openDialog((sheet) => (
+      <CompanySheet
+        {...sheet}
+        portalId={portal.id}
+        onPick={(option) => onChange({ company: option })}
+      />
+    ));
+  }
+
+  return (
+    <>
+      <SearchBox placeholder="Search documents" onSearch={(text) => onChange({ q: text })} />
+      <ChipRow>
+        <FilterChip
+          name="Folder"
+          value={folder}
+          onPick={pickFolder}
+          onClear={() => onChange({ folder: undefined })}
+        />
+        {canFilterByCompany && (
+          <FilterChip
+            name="Subcontractor"
+            value={company?.label}
+            onPick={pickCompany}
+            onClear={() => onChange({ company: undefined })}
+          />
+        )}
+        <Chip icon="download" label="Downloads" onPress={() => navigation.navigate('Downloads')} />
+      </ChipRow>
+      {!q && !folder && !company && (
+        <FolderTiles
+          folders={folders}
+          onSelect={(name) => onChange({ folder: name })}
+          onShowAll={pickFolder}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterChipProps {
+  name: string;
+  value: string | undefined;
+  onPick(): void;
+  onClear(): void;
+}
+
+function FilterChip({ name, value, onPick, onClear }: FilterChipProps): ReactNode {
+  if (!value) return <Chip label={name} endIcon="chevron-down" onPress={onPick} />;
+  return (
+    <Chip
+      selected
+      label={value}
+      aria-label={`Clear filter: ${value}`}
+      endIcon="x"
+      onPress={onClear}
+    />
+  );
+}
