@@ -5,6 +5,7 @@ import {
   buildPickedFile,
   generateId,
   MemoryServer,
+  paginateRows,
   renderApp,
 } from '../../../../test';
 import { addCommentRoutes } from '../../../../test/routes/comment';
@@ -163,4 +164,22 @@ describe('the task form', () => {
     await pressControl(/Scaffold Foreman/, 'radio');
     expect(screen.getByRole('button', { name: 'Subcontractor: Apex' })).toBeOnTheScreen();
   });
+});
+
+test("editing a team's members sends only the member list", async () => {
+  const server = new MemoryServer();
+  const members = ['Rigger', 'Banksman'].map((displayName) => ({ id: generateId(), displayName }));
+  const memberIds = members.map(({ id }) => id);
+  const team = { id: generateId(), name: 'Site A', memberIds, members };
+  server.addRoute('GET /users', ({ query }) => paginateRows(members, query));
+  server.addRoute('GET /teams/:id', () => team);
+  server.addRoute('PATCH /teams/:id', () => team);
+  await renderApp(server, { path: `team-form?teamId=${team.id}` });
+  await pressControl(/^Members/);
+  await pressControl(/Banksman/, 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save team');
+  expect(server.getRequests('PATCH /teams/:id').map(({ body }) => body)).toEqual([
+    { memberIds: memberIds.slice(0, 1) },
+  ]);
 });

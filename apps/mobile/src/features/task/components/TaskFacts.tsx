@@ -1,14 +1,12 @@
 import type { Portal, Task } from '@toeboard/contracts';
-import { formatDate, formatInstant, PRIORITY_LABELS, REPEAT_LABELS } from '@toeboard/shared';
+import { formatDate, PRIORITY_LABELS, REPEAT_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useOrganization } from '../../../shared/session';
 import { Badge, FactRow, Row, RowGroup } from '../../../shared/ui';
 import { HIDDEN_NAME } from '../services/task-labels';
 
 export function TaskFacts({ task, portal }: { task: Task; portal: Portal | undefined }): ReactNode {
   const navigation = useAppNavigation();
-  const { timeZone } = useOrganization();
   const { subcontractorId, documentId } = task;
   const priorityLabel = PRIORITY_LABELS[task.priority];
 
@@ -30,9 +28,6 @@ export function TaskFacts({ task, portal }: { task: Task; portal: Portal | undef
           )
         }
       />
-      {task.completedAt && (
-        <FactRow mono label="Completed" value={formatInstant(timeZone, task.completedAt)} />
-      )}
       {subcontractorId && portal?.modules.includes('subcontractors') && (
         <Row
           chevron

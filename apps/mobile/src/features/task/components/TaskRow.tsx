@@ -79,7 +79,7 @@ function formatDueDate(dueOn: CalendarDate, today: CalendarDate): string {
 function describeState(task: Task): string {
   const statusLabel = TASK_STATUS_LABELS[task.status];
   if (task.priority !== 'high' || !isTaskOpen(task)) return statusLabel;
-  return task.status === 'open' ? PRIORITY_LABELS.high : `${PRIORITY_LABELS.high} · ${statusLabel}`;
+  return task.status === 'open' ? PRIORITY_LABELS.high : `${PRIORITY_LABELS.high}\n${statusLabel}`;
 }
 
 export const TaskRow = memo(function TaskRow({
@@ -115,7 +115,7 @@ export const TaskRow = memo(function TaskRow({
           {unsentEntry ? (
             <SyncBadge entry={unsentEntry} />
           ) : (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" align="right">
               {describeState(task)}
             </Text>
           )}

@@ -1,9 +1,15 @@
-import { counted, daysBetween, isTaskOverdue, TASK_STATUS_LABELS } from '@toeboard/shared';
+import {
+  counted,
+  daysBetween,
+  formatInstant,
+  isTaskOverdue,
+  TASK_STATUS_LABELS,
+} from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useEntryStatus, type QueueEntry } from '../../../shared/offline';
-import { useToday } from '../../../shared/session';
+import { useOrganization, useToday } from '../../../shared/session';
 import { SyncBadge, SyncStatus } from '../../../shared/sync';
-import { Badge, Card, Stack, Text } from '../../../shared/ui';
+import { Badge, Card, Notice, Stack, Text } from '../../../shared/ui';
 import { STATUS_STYLES } from '../services/task-labels';
 import type { LocalTask } from '../services/task-overlay';
 
@@ -26,6 +32,7 @@ function RejectionCard({ entry }: { entry: QueueEntry }): ReactNode {
 
 export function TaskSummary({ task }: { task: LocalTask }): ReactNode {
   const today = useToday();
+  const { timeZone } = useOrganization();
   const { unsentEntries = [] } = task;
   const latestEntry = unsentEntries.at(-1);
   return (
@@ -48,6 +55,13 @@ export function TaskSummary({ task }: { task: LocalTask }): ReactNode {
         <RejectionCard key={entry.id} entry={entry} />
       ))}
       {task.description ? <Text selectable>{task.description}</Text> : null}
+      {task.completedAt && (
+        <Notice
+          tone="success"
+          icon="check"
+          message={`Completed ${formatInstant(timeZone, task.completedAt)}`}
+        />
+      )}
     </Stack>
   );
 }
