@@ -176,6 +176,24 @@ describe('roles', async () => {
   });
 });
 
+describe.each(['member', 'client', 'contact'] as const)('a %s', (role) => {
+  const user = { member, client, contact }[role];
+  const reason = 'Agreed on site';
+
+  it.each([
+    [
+      'waive a requirement',
+      `/subcontractors/${apex.id}/waivers`,
+      { typeId: heights.id, until: '2099-01-01', reason },
+    ],
+    ['suspend a company', `/subcontractors/${apex.id}/suspension`, { reason }],
+    ['add a company', listRoute, { companyName: 'Uninvited Ltd' }],
+    ['add a type', '/qualification-types', { name: 'First aid', required: false }],
+  ])('cannot %s', async (_, route, body) => {
+    expect((await user.request('POST', route, body)).status).toBe(403);
+  });
+});
+
 describe('removing a subcontractor', () => {
   it('frees the name of a company that has no records', async () => {
     const { id, companyId } = await addSubcontractor(manager, portal, { companyName: 'Typo Ltd' });

@@ -31,7 +31,7 @@ export const qualificationSchema = z.object({
   reason: z.string().nullable(),
   reviewedBy: idSchema.nullable(),
   reviewedAt: instantSchema.nullable(),
-  /** Null for guests, as is `submitterName`. */
+  /** Null for guests, as are `reviewedBy` and `submitterName`. */
   reviewerName: z.string().nullable(),
   submitterName: z.string().nullable(),
   createdAt: instantSchema,
