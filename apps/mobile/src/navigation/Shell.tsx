@@ -25,7 +25,7 @@ export function Shell({ state, children }: ShellProps): ReactNode {
   const isWide = useIsWide();
   const top = state.routes[state.index];
   const screen = useScreens().get(top?.name ?? 'Tabs');
-  useLinkedOrganization(top?.params);
+  useLinkedOrganization(state);
   useResetOnSignOut();
   if (status === 'loading') return null;
 
