@@ -11,20 +11,19 @@ import type { ThreadComment } from '../hooks/useComments';
 interface CommentRowProps {
   comment: ThreadComment;
   isHighlighted: boolean;
-  /** While defined, the row scrolls into view whenever the value changes. */
-  scrollTrigger: number | undefined;
+  isScrollTarget: boolean;
   onEdit?(): void;
 }
 
 export function CommentRow({
   comment,
   isHighlighted,
-  scrollTrigger,
+  isScrollTarget,
   onEdit,
 }: CommentRowProps): ReactNode {
   const { authorName, body, mentionedUsers, createdAt, editedAt, unsentEntry } = comment;
   const styles = useStyles();
-  const ref = useScrollTarget(scrollTrigger !== undefined, scrollTrigger);
+  const ref = useScrollTarget(isScrollTarget);
   const { timeZone } = useOrganization();
   const isToday = useToday() === dateIn(timeZone, createdAt);
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { usePortal } from '../../../shared/api';
 import { useMe } from '../../../shared/session';
 import { Button, Notice, Section, Skeleton, Text, useDialog } from '../../../shared/ui';
@@ -10,8 +10,6 @@ import { EditCommentSheet } from './EditCommentSheet';
 
 /** The thread is not virtualized, so it renders this many comments at a time. */
 const PAGE_SIZE = 30;
-/** Later layout shifts come from the user's own actions, and must not scroll the screen. */
-const LAYOUT_TRACKING_MS = 2000;
 
 interface CommentThreadProps {
   target: CommentTarget;
@@ -26,8 +24,6 @@ export function CommentThread({ target, focusedCommentId }: CommentThreadProps):
   const isArchived = usePortal(target.portalId).data?.archived;
   const { query, comments, lastQueued } = useComments(target);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  // Changes when content above the thread loads, which moves the scroll target out of view.
-  const [offsetY, setOffsetY] = useState(0);
   const [mountedAt] = useState(Date.now);
 
   const hasJustCommented = lastQueued !== undefined && lastQueued.queuedAt >= mountedAt;
@@ -36,54 +32,48 @@ export function CommentThread({ target, focusedCommentId }: CommentThreadProps):
   const pageStartIndex = Math.max(0, comments.length - visibleCount);
   const startIndex = focusedIndex < 0 ? pageStartIndex : Math.min(pageStartIndex, focusedIndex);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    if (Date.now() - mountedAt < LAYOUT_TRACKING_MS) setOffsetY(nativeEvent.layout.y);
-  }
-
   function editComment(comment: ThreadComment): void {
     void openDialog((sheet) => <EditCommentSheet {...sheet} target={target} comment={comment} />);
   }
 
   return (
-    <View onLayout={handleLayout}>
-      <Section title="Comments">
-        {query.isPending && !target.isUnsent && <Skeleton rows={2} />}
-        {query.error && (
-          <Notice
-            message={
-              query.error.isUnreachable
-                ? 'Earlier comments will show when you are back online.'
-                : query.error.message
+    <Section title="Comments">
+      {query.isPending && !target.isUnsent && <Skeleton rows={2} />}
+      {query.error && (
+        <Notice
+          message={
+            query.error.isUnreachable
+              ? 'Earlier comments will show when you are back online.'
+              : query.error.message
+          }
+          action={{ label: 'Try again', onPress: query.refetch }}
+        />
+      )}
+      {(query.data || target.isUnsent) && comments.length === 0 && (
+        <Text variant="detail" color="muted">
+          No comments yet. Type @ to bring someone in.
+        </Text>
+      )}
+      {startIndex > 0 && (
+        <Button
+          variant="link"
+          label="Show earlier comments"
+          onPress={() => setVisibleCount(comments.length - startIndex + PAGE_SIZE)}
+        />
+      )}
+      <View>
+        {comments.slice(startIndex).map((comment) => (
+          <CommentRow
+            key={comment.id}
+            comment={comment}
+            isHighlighted={comment.id === focusedCommentId}
+            isScrollTarget={comment.id === scrollTargetId}
+            onEdit={
+              comment.authorId === me.id && !isArchived ? () => editComment(comment) : undefined
             }
-            action={{ label: 'Try again', onPress: query.refetch }}
           />
-        )}
-        {(query.data || target.isUnsent) && comments.length === 0 && (
-          <Text variant="detail" color="muted">
-            No comments yet. Type @ to bring someone in.
-          </Text>
-        )}
-        {startIndex > 0 && (
-          <Button
-            variant="link"
-            label="Show earlier comments"
-            onPress={() => setVisibleCount(comments.length - startIndex + PAGE_SIZE)}
-          />
-        )}
-        <View>
-          {comments.slice(startIndex).map((comment) => (
-            <CommentRow
-              key={comment.id}
-              comment={comment}
-              isHighlighted={comment.id === focusedCommentId}
-              scrollTrigger={comment.id === scrollTargetId ? offsetY : undefined}
-              onEdit={
-                comment.authorId === me.id && !isArchived ? () => editComment(comment) : undefined
-              }
-            />
-          ))}
-        </View>
-      </Section>
-    </View>
+        ))}
+      </View>
+    </Section>
   );
 }

@@ -1,10 +1,13 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { makeStyles } from '../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 import { ScrollIntoViewContext, useScrollIntoView } from './useScrollIntoView';
+import { InitialHeightContext } from './useScrollTarget';
 
 const SCROLL_EVENT_INTERVAL_MS = 100;
+/** Later height changes come from the user's actions or live updates, and must not scroll. */
+const INITIAL_LOAD_MS = 3000;
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -18,6 +21,8 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode 
   const content = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
   const scrollIntoView = useScrollIntoView(scrollView, content, viewport);
+  const [mountedAt] = useState(Date.now);
+  const [initialHeight, setInitialHeight] = useState(0);
 
   // The keyboard shrinks this view, which can move the focused input out of the viewport.
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -37,11 +42,16 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode 
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
       }}
+      onContentSizeChange={(_width, height) => {
+        if (Date.now() - mountedAt < INITIAL_LOAD_MS) setInitialHeight(height);
+      }}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={styles.grow}
     >
       <View ref={content} collapsable={false} style={[styles.grow, styles.content]}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrollIntoView}>
+          <InitialHeightContext value={initialHeight}>{children}</InitialHeightContext>
+        </ScrollIntoViewContext>
       </View>
     </ScrollView>
   );
