@@ -17,11 +17,16 @@ export interface Realtime {
 
 export const RealtimeContext = createContext<Realtime | null>(null);
 
+/** Undefined unless the session has an organization. */
+export function useSocket(): LiveSocket | undefined {
+  return useRequiredContext(RealtimeContext).socket;
+}
+
 export function useSocketEvent<Name extends keyof ServerEvents>(
   name: Name,
   listener: (event: ServerEvents[Name]) => void,
 ): void {
-  const { socket } = useRequiredContext(RealtimeContext);
+  const socket = useSocket();
   const onEvent = useEffectEvent(listener);
   useEffect(() => socket?.on(name, (event) => onEvent(event)), [socket, name]);
 }

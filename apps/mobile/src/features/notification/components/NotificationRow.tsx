@@ -32,7 +32,7 @@ export function NotificationRow({
         <Tappable style={styles.body} onPress={() => onOpen(notification)}>
           <Avatar icon={icon} tone={readAt ? 'neutral' : tone} size={36} />
           <View style={styles.content}>
-            <Text variant="label" color={readAt ? 'muted' : 'text'}>
+            <Text variant="label" numberOfLines={4} color={readAt ? 'muted' : 'text'}>
               {text}
             </Text>
             <Text variant="caption" color="muted">

@@ -2,7 +2,7 @@ import { use, useCallback, useEffect, useMemo, useState, type ReactNode } from '
 import { useApi } from '../../../shared/api';
 import { useDevice, type LiveSocket, type PushGateway } from '../../../shared/device';
 import { PushGatewayContext } from '../../../shared/providers';
-import { RealtimeContext } from '../../../shared/realtime/use-realtime';
+import { useSocket } from '../../../shared/realtime';
 import { useMe, useSession } from '../../../shared/session';
 import { ensureUserDirectory } from '../../../shared/session/storage';
 import { usePushGateway } from '../hooks/usePushGateway';
@@ -37,7 +37,7 @@ function SocketPushListener({ socket }: { socket: LiveSocket }): ReactNode {
 /** Runs the PushGateway passed to `createApp`, or else the shipped one. */
 export function PushListener(): ReactNode {
   const gateway = use(PushGatewayContext);
-  const socket = use(RealtimeContext)?.socket;
+  const socket = useSocket();
   if (gateway) return <InjectedPushListener gateway={gateway} />;
   return socket && <SocketPushListener socket={socket} />;
 }

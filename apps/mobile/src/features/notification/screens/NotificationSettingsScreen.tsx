@@ -23,7 +23,8 @@ const SECTIONS: { method: DeliveryMethod; title: string; description: string }[]
   {
     method: 'push',
     title: 'Push',
-    description: 'Alerts arrive at once while Toeboard is open, and later when it is closed.',
+    description:
+      'Alerts arrive at once while Toeboard is open. When it is closed they can be late, so keep e-mail on for what matters.',
   },
   {
     method: 'email',
