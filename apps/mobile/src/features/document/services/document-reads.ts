@@ -36,7 +36,7 @@ function matchesFilter(document: Document, filter: DocumentFilter): boolean {
   return splitSearchTerms(q).every((term) => searchText.includes(term));
 }
 
-function defineOfflineDocuments(portalId: string): Read<Document[]> {
+export function defineOfflineDocuments(portalId: string): Read<Document[]> {
   return defineFullList('document', `/portals/${portalId}/documents`, {
     maxRows: MAX_OFFLINE_DOCUMENTS,
   });
