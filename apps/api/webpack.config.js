@@ -51,6 +51,7 @@ module.exports = [
     name: 'workers',
     entry: {
       extraction: './src/document/extraction/extraction.worker.ts',
+      pdf: './src/output/pdf/pdf.worker.ts',
       sheet: './src/import/sheet.worker.ts',
     },
     output: { library, clean: true, path: path.resolve(__dirname, 'dist/workers') },

@@ -537,8 +537,9 @@ ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_fk" FOREIGN KEY ("o
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> statement-breakpoint
-CREATE INDEX "audit_entries_org_id_resource_id_index" ON "audit_entries" USING btree ("org_id","resource","id");--> statement-breakpoint
-CREATE INDEX "audit_entries_portal_id_id_index" ON "audit_entries" USING btree ("portal_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_resource_at_id_index" ON "audit_entries" USING btree ("org_id","resource","at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_portal_index" ON "audit_entries" USING btree ("portal_id","resource","at","id") WHERE "audit_entries"."portal_id" is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_company_index" ON "audit_entries" USING btree ("company_id") WHERE "audit_entries"."company_id" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_receipts_created_at_index" ON "idempotency_receipts" USING brin ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "channels_name_unique" ON "channels" USING btree ("portal_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "messages_channel_id_revision_index" ON "messages" USING btree ("channel_id","revision");--> statement-breakpoint

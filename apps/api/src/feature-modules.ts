@@ -1,4 +1,5 @@
 import type { Type } from '@nestjs/common';
+import { ActivityModule } from './activity/activity.module';
 import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
 import { CommentModule } from './comment/comment.module';
@@ -12,11 +13,13 @@ import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
 import { QualificationTypeModule } from './qualification-type/qualification-type.module';
 import { QualificationModule } from './qualification/qualification.module';
+import { ReportModule } from './report/report.module';
 import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
 
 export const FEATURE_MODULES: Type[] = [
+  ActivityModule,
   AuthModule,
   ChatModule,
   CommentModule,
@@ -30,6 +33,7 @@ export const FEATURE_MODULES: Type[] = [
   PortalModule,
   QualificationModule,
   QualificationTypeModule,
+  ReportModule,
   SubcontractorModule,
   TaskModule,
   TeamModule,

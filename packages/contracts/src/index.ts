@@ -1,3 +1,4 @@
+export * from './activity';
 export * from './auth';
 export * from './chat';
 export * from './comment';

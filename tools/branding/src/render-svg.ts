@@ -1,5 +1,5 @@
 import { palettes } from '../../../apps/mobile/src/shared/theme/tokens';
-import { LOGO } from '../../../apps/mobile/src/shared/ui/basics/logo-drawing';
+import { LOGO } from '../../../packages/shared/src/logo';
 
 const { accentFill, onAccent, paper } = palettes.dark;
 

@@ -66,7 +66,9 @@ export function formatBadgeReason(evaluation: Evaluation): string | null {
 }
 
 /** Returns the exception that overrides `status` in `cleared`, if any. */
-export function getExceptionKind(evaluation: Evaluation): 'suspended' | 'waived' | null {
+export function getExceptionKind(
+  evaluation: Omit<Evaluation, 'results'>,
+): 'suspended' | 'waived' | null {
   if (evaluation.suspended) return 'suspended';
   return evaluation.cleared && isUncovered(evaluation.status) ? 'waived' : null;
 }

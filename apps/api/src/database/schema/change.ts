@@ -1,4 +1,5 @@
 import type { Resource } from '@toeboard/contracts';
+import { sql } from 'drizzle-orm';
 import { bigint, index, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
@@ -23,8 +24,13 @@ export const auditEntries = pgTable(
     at: instant().notNull(),
   },
   (table) => [
-    index().on(table.orgId, table.resource, table.id),
-    index().on(table.portalId, table.id),
+    index().on(table.orgId, table.resource, table.at, table.id),
+    index('audit_entries_portal_index')
+      .on(table.portalId, table.resource, table.at, table.id)
+      .where(sql`${table.portalId} is not null`),
+    index('audit_entries_company_index')
+      .on(table.companyId)
+      .where(sql`${table.companyId} is not null`),
   ],
 );
 

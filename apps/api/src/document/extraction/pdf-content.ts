@@ -36,7 +36,8 @@ export async function renderFirstPage(pdf: PDFDocumentProxy, sizePixels: number)
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: sizePixels / Math.max(width, height) });
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
-  await page.render({ canvas, viewport }).promise;
+  // pdf.js supports this canvas in Node, but its types name only the DOM one.
+  await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
   // The asynchronous `encode` does not keep `canvas` from being garbage-collected while it runs.
   return canvas.encodeSync('png');
 }

@@ -16,7 +16,11 @@ const EXCEPTION_BADGES: Record<'suspended' | 'waived', BadgeProps> = {
 };
 
 /** The status badge, followed by a second one when a waiver or a suspension overrides it. */
-export function ComplianceBadge({ evaluation }: { evaluation: Evaluation }): ReactNode {
+export function ComplianceBadge({
+  evaluation,
+}: {
+  evaluation: Omit<Evaluation, 'results'>;
+}): ReactNode {
   const exceptionKind = getExceptionKind(evaluation);
   return (
     <>

@@ -1,8 +1,8 @@
+import { LOGO } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
-import { LOGO } from './logo-drawing';
 
 export function Logo({ size = LOGO.side }: { size?: number }): ReactNode {
   const { accentFill, onAccent } = useTheme().colors;

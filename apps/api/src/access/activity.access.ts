@@ -1,0 +1,72 @@
+import type { PortalModule, Resource } from '@toeboard/contracts';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { auditEntries, subcontractors } from '../database/schema';
+import { matchAll, matchAny, matchExisting, SQL_FALSE, SQL_TRUE } from '../database/sql';
+import type { PortalGrant } from './grant';
+
+type EntryRule = (portal: PortalGrant) => SQL;
+
+const matchNone: EntryRule = () => SQL_FALSE;
+const matchOrganization: EntryRule = () => SQL_TRUE;
+const matchPortal: EntryRule = ({ portalId }) => eq(auditEntries.portalId, portalId);
+
+const matchPortalCompanies: EntryRule = ({ portalId }) =>
+  matchExisting(
+    subcontractors,
+    eq(subcontractors.portalId, portalId),
+    eq(subcontractors.companyId, auditEntries.companyId),
+  );
+
+function requireModule(module: PortalModule, rule: EntryRule): EntryRule {
+  return (portal) => (portal.modules.includes(module) ? rule(portal) : SQL_FALSE);
+}
+
+function matchCommentsOn(targetType: 'task' | 'document'): EntryRule {
+  return (portal) =>
+    matchAll(matchPortal(portal), sql`${auditEntries.after} ->> 'targetType' = ${targetType}`);
+}
+
+const PORTAL_ENTRY_RULES: Record<Resource, EntryRule> = {
+  organization: matchNone,
+  user: matchNone,
+  team: matchNone,
+  notification: matchNone,
+  portal: matchPortal,
+  member: matchPortal,
+  invite: matchPortal,
+  trade: requireModule('subcontractors', matchOrganization),
+  qualificationType: requireModule('subcontractors', matchOrganization),
+  company: requireModule('subcontractors', matchPortalCompanies),
+  qualification: requireModule('subcontractors', matchPortalCompanies),
+  worker: requireModule('subcontractors', matchPortalCompanies),
+  subcontractor: requireModule('subcontractors', matchPortal),
+  waiver: requireModule('subcontractors', matchPortal),
+  gateCheck: requireModule('subcontractors', matchPortal),
+  renewal: requireModule('subcontractors', matchPortal),
+  import: requireModule('subcontractors', matchPortal),
+  task: requireModule('tasks', matchPortal),
+  document: requireModule('documents', matchPortal),
+  comment: (portal) =>
+    matchAny(
+      requireModule('tasks', matchCommentsOn('task'))(portal),
+      requireModule('documents', matchCommentsOn('document'))(portal),
+    ),
+  channel: requireModule('chat', matchPortal),
+  message: requireModule('chat', matchPortal),
+  template: requireModule('inspections', matchOrganization),
+  inspection: requireModule('inspections', matchPortal),
+  hazard: requireModule('inspections', matchPortal),
+};
+
+/** The entries about `resource` that a manager of `portal` may read. Without `portal`, an admin's: all. */
+export function matchVisibleEntries(
+  orgId: string,
+  portal: PortalGrant | undefined,
+  resource: Resource,
+): SQL {
+  return matchAll(
+    eq(auditEntries.orgId, orgId),
+    eq(auditEntries.resource, resource),
+    portal && PORTAL_ENTRY_RULES[resource](portal),
+  );
+}

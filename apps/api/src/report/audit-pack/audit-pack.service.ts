@@ -1,0 +1,128 @@
+import { Injectable } from '@nestjs/common';
+import { holderSchema, REPORT_MIME_TYPES, type AsOfQuery } from '@toeboard/contracts';
+import {
+  evaluateCompliance,
+  formatDate,
+  formatReportFileName,
+  MatrixBuilder,
+} from '@toeboard/shared';
+import type { Grant } from '../../access/grant';
+import { Clock } from '../../common/clock';
+import { InvalidFieldError } from '../../common/errors';
+import { Database } from '../../database/database';
+import { files } from '../../database/schema';
+import { matchIds } from '../../database/sql';
+import type { Download } from '../../http/send-download';
+import { PdfRenderer } from '../../output/pdf/pdf-renderer';
+import { createXlsxStream } from '../../output/sheet/xlsx';
+import { createZipStream, type ZipEntry } from '../../output/zip';
+import { FileStore } from '../../storage/file-store';
+import { getSubcontractor } from '../../subcontractor/subcontractor-queries';
+import { loadReportScope } from '../report-scope';
+import { buildMatrixSheet } from '../sheets/matrix-sheet';
+import { buildRegisterSheet } from '../sheets/register-sheet';
+import { iterateHolders } from '../snapshot/holders';
+import type { RegisterRow } from '../snapshot/register';
+import { loadSnapshot, splitIntoBatches, type Snapshot } from '../snapshot/snapshot';
+import { EvidenceIndex } from './evidence-index';
+import { buildReportDocument, type AuditPackRequest, type HoldersByKind } from './report-document';
+
+const EVIDENCE_PATH_WIDTH = 70;
+
+@Injectable()
+export class AuditPackService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly fileStore: FileStore,
+    private readonly pdfRenderer: PdfRenderer,
+  ) {}
+
+  async createPortalPack(grant: Grant, portalId: string, query: AsOfQuery): Promise<Download> {
+    // A report that is titled with the portal would misdescribe a contact's view of one company.
+    const { subcontractorId } = grant.requirePortal(portalId);
+    if (subcontractorId) return this.createCompanyPack(grant, subcontractorId, query);
+
+    const { orm } = this.database;
+    const scope = await loadReportScope(orm, grant, portalId, 'subcontractors');
+    const snapshot = await loadSnapshot(orm, scope.grant, query);
+    return this.createDownload({ scope, snapshot, createdAt: this.clock.now() });
+  }
+
+  async createCompanyPack(
+    grant: Grant,
+    subcontractorId: string,
+    query: AsOfQuery,
+  ): Promise<Download> {
+    const { orm } = this.database;
+    const { portalId } = await getSubcontractor(orm, grant, subcontractorId);
+    const scope = await loadReportScope(orm, grant, portalId, 'subcontractors');
+    const snapshot = await loadSnapshot(orm, scope.grant, { ...query, subcontractorId });
+    const companyName = snapshot.subcontractors[0]?.companyName;
+    if (!companyName) {
+      const message = `This company was not on ${scope.name} on ${formatDate(snapshot.date)}.`;
+      throw new InvalidFieldError('asOf', message);
+    }
+    return this.createDownload({ scope, snapshot, companyName, createdAt: this.clock.now() });
+  }
+
+  private createDownload(request: AuditPackRequest): Download {
+    return {
+      fileName: formatReportFileName({
+        subject: request.companyName ?? request.scope.name,
+        title: 'Audit pack',
+        date: request.snapshot.date,
+        extension: 'zip',
+      }),
+      mimeType: REPORT_MIME_TYPES.zip,
+      content: createZipStream(this.generateEntries(request)),
+    };
+  }
+
+  private async *generateEntries(request: AuditPackRequest): AsyncGenerator<ZipEntry> {
+    yield* this.generateMatricesAndReport(request);
+    yield* this.generateRegisterAndEvidence(request.snapshot);
+  }
+
+  /** One load feeds the matrices and the report, so that they always agree. */
+  private async *generateMatricesAndReport(request: AuditPackRequest): AsyncGenerator<ZipEntry> {
+    const { scope, snapshot } = request;
+    const holders: HoldersByKind = { company: [], worker: [] };
+    for (const kind of holderSchema.options) {
+      const builder = new MatrixBuilder(kind, snapshot.date);
+      for await (const subject of iterateHolders(snapshot, kind)) {
+        builder.addSubject(subject);
+        holders[kind].push({ ...subject, ...evaluateCompliance(subject, snapshot.date) });
+      }
+      if (holders[kind].length === 0) continue;
+      const sheet = buildMatrixSheet(scope, builder.buildMatrix());
+      yield { path: `${sheet.name}.xlsx`, content: createXlsxStream(sheet) };
+    }
+    const report = await this.pdfRenderer.renderPdf(buildReportDocument(request, holders));
+    yield { path: 'Report.pdf', content: report };
+  }
+
+  /** Writing the register collects the files, so the pack holds exactly those that it names. */
+  private async *generateRegisterAndEvidence(snapshot: Snapshot): AsyncGenerator<ZipEntry> {
+    const evidence = new EvidenceIndex();
+    const register = buildRegisterSheet(snapshot);
+    const pathColumn = {
+      header: 'Evidence file',
+      width: EVIDENCE_PATH_WIDTH,
+      getValue: (row: RegisterRow) => evidence.addEvidence(row),
+    };
+    const content = createXlsxStream({ ...register, columns: [...register.columns, pathColumn] });
+    yield { path: 'Register.xlsx', content };
+
+    for (const fileKeys of splitIntoBatches([...evidence.pathsByFileKey.keys()])) {
+      const rows = await this.database.orm
+        .select({ fileKey: files.fileKey, storageKey: files.storageKey })
+        .from(files)
+        .where(matchIds(files.fileKey, fileKeys));
+      for (const { fileKey, storageKey } of rows) {
+        const path = evidence.pathsByFileKey.get(fileKey);
+        if (path) yield { path, content: await this.fileStore.openStream(storageKey) };
+      }
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import type { PortalModule } from '@toeboard/contracts';
+import { eq } from 'drizzle-orm';
+import type { Grant } from '../access/grant';
+import { restrictToReportScope } from '../access/report.access';
+import type { Executor } from '../database/database';
+import { getSingleRow } from '../database/rows';
+import { organizations, portals, type PortalRow } from '../database/schema';
+import { matchIds } from '../database/sql';
+
+/** One portal, or every active portal of the organization. */
+export interface ReportScope {
+  grant: Grant;
+  /** The portal's name, or else the organization's. */
+  name: string;
+  organizationName: string;
+  isAcrossPortals: boolean;
+  portalsById: Map<string, PortalRow>;
+}
+
+export async function loadReportScope(
+  executor: Executor,
+  callerGrant: Grant,
+  portalId: string | undefined,
+  module: PortalModule,
+): Promise<ReportScope> {
+  const grant = restrictToReportScope(callerGrant, portalId, module);
+  const portalIds = grant.portals.map((portal) => portal.portalId);
+  const portalRows = await executor
+    .select()
+    .from(portals)
+    .where(matchIds(portals.id, portalIds))
+    .orderBy(portals.name);
+  const organization = getSingleRow(
+    await executor
+      .select({ name: organizations.name })
+      .from(organizations)
+      .where(eq(organizations.id, grant.orgId)),
+  );
+  return {
+    grant,
+    name: portalId ? getSingleRow(portalRows).name : organization.name,
+    organizationName: organization.name,
+    isAcrossPortals: !portalId,
+    portalsById: new Map(portalRows.map((portal) => [portal.id, portal])),
+  };
+}

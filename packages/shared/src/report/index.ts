@@ -1,0 +1,4 @@
+export * from './cover-gaps';
+export * from './expiry-forecast';
+export * from './matrix';
+export * from './titles';

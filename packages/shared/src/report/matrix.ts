@@ -1,0 +1,87 @@
+import type {
+  CalendarDate,
+  Holder,
+  Matrix,
+  MatrixCell,
+  MatrixColumn,
+  MatrixRow,
+} from '@toeboard/contracts';
+import {
+  compareStatuses,
+  COMPLIANCE_LABELS,
+  evaluateCompliance,
+  isUncovered,
+  type ComplianceSubject,
+} from '../compliance';
+import { searchKey } from '../text';
+
+export const NOT_REQUIRED_LABEL = 'Not required';
+
+export type MatrixSubject = ComplianceSubject &
+  Omit<MatrixRow, 'status' | 'cleared' | 'suspended' | 'cells'>;
+
+interface EvaluatedRow {
+  fields: Omit<MatrixRow, 'cells'>;
+  sortName: string;
+  cellsByTypeId: Map<string, MatrixCell>;
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+function compareRows(a: EvaluatedRow, b: EvaluatedRow): number {
+  return (
+    Number(a.fields.cleared) - Number(b.fields.cleared) ||
+    compareStatuses(a.fields.status, b.fields.status) ||
+    compareText(a.sortName, b.sortName)
+  );
+}
+
+/** Evaluates holders on `date`, one at a time, so that a caller can load them in batches. */
+export class MatrixBuilder {
+  private readonly typeNamesById = new Map<string, string>();
+  private readonly rows: EvaluatedRow[] = [];
+
+  constructor(
+    private readonly holder: Holder,
+    private readonly date: CalendarDate,
+  ) {}
+
+  addSubject(subject: MatrixSubject): void {
+    const { subcontractorId, portalId, companyName, workerId, workerName, trade } = subject;
+    const { results, ...outcome } = evaluateCompliance(subject, this.date);
+    const cellsByTypeId = new Map<string, MatrixCell>();
+    for (const { typeId, name, status, endsOn, waivedUntil } of results) {
+      this.typeNamesById.set(typeId, name);
+      cellsByTypeId.set(typeId, waivedUntil ? { status, endsOn, waivedUntil } : { status, endsOn });
+    }
+    this.rows.push({
+      fields: { subcontractorId, portalId, companyName, workerId, workerName, trade, ...outcome },
+      sortName: `${searchKey(companyName)}\n${searchKey(workerName ?? '')}`,
+      cellsByTypeId,
+    });
+  }
+
+  buildMatrix(): Matrix {
+    const columns = [...this.typeNamesById]
+      .map(([typeId, name]): MatrixColumn => ({ typeId, name }))
+      .sort((a, b) => compareText(searchKey(a.name), searchKey(b.name)));
+    const rows = this.rows.sort(compareRows).map(({ fields, cellsByTypeId }) => ({
+      ...fields,
+      cells: columns.map(({ typeId }) => cellsByTypeId.get(typeId) ?? null),
+    }));
+    return { date: this.date, holder: this.holder, columns, rows };
+  }
+}
+
+/** Whether a waiver is what keeps `cell` from blocking its holder. */
+export function isCellWaived({ status, waivedUntil }: MatrixCell): boolean {
+  return waivedUntil !== undefined && isUncovered(status);
+}
+
+/** Returns the text of a cell whose `endsOn` is null. */
+export function getUndatedCellLabel(cell: MatrixCell): string {
+  if (isCellWaived(cell)) return 'Waived';
+  return cell.status === 'missing' ? COMPLIANCE_LABELS.missing : 'No expiry';
+}
