@@ -1,8 +1,9 @@
 import { LIMITS, type Channel, type Message } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { createServer, parseSettings } from '../src/server';
 import { createChannel, getMessagesRoute, sendMessage, uploadPhoto } from './chat-support';
-import { addCompanyWithContact, addMember, createProject, waitUntil } from './support';
+import { addCompanyWithContact, addMember, ApiClient, createProject, waitUntil } from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
 
@@ -25,11 +26,8 @@ function emitSend({ socket }: Connection, fields: object) {
   return socket.emitWithAck('message:send', { id: randomUUID(), channelId: channel.id, ...fields });
 }
 
-/** Resolves once every event published so far has reached `connection`, if it was addressed to it. */
+/** A write emits its events before it responds, so they all precede this acknowledgement. */
 async function flushEvents(connection: Connection): Promise<void> {
-  const observer = await connectSocket(admin, portal.id);
-  await admin.put(`/channels/${publicChannel.id}/read-marker`, { lastReadPosition: 0 });
-  await observer.waitForEvent('read:update');
   await connection.socket.emitWithAck('portal:join', { portalId: portal.id });
 }
 
@@ -185,6 +183,26 @@ describe('an open socket receives no message', () => {
     expect(connection.getPayloads('message:new')).toEqual([]);
     expect(connection.getPayloads('access:changed')).toHaveLength(1);
   });
+
+  it('from a send that was waiting for the lock while the channel was hidden', async () => {
+    const sharedChannel = await createChannel(project, VISIBLE_TO_ALL);
+    const connection = await connectSocket(client, portal.id);
+    await server.runQuery('BEGIN');
+    await server.runQuery('UPDATE channels SET is_client_visible = false WHERE id = $1', [
+      sharedChannel.id,
+    ]);
+    const send = sendMessage(manager, sharedChannel, 'secret');
+    await waitUntil('the send to block on the channel row', async () => {
+      const waitingLocks = await server.runQuery(
+        'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+      );
+      return waitingLocks.length > 0;
+    });
+    await server.runQuery('COMMIT');
+    await send;
+    await flushEvents(connection);
+    expect(connection.getPayloads('message:new')).toEqual([]);
+  });
 });
 
 describe('a device that was disconnected', () => {
@@ -215,6 +233,24 @@ describe('a device that was disconnected', () => {
     const deleted = await manager.delete(`/messages/${id}`);
     expect(await fetchChanges(revision)).toEqual([deleted]);
   });
+});
+
+it('delivers short and long messages once to a socket on another server', async () => {
+  const otherServer = await createServer(parseSettings(server.environment), server.clock);
+  onTestFinished(() => otherServer.close());
+  await otherServer.listen(0, '127.0.0.1');
+  const remoteClient = new ApiClient(await otherServer.getUrl(), member.token);
+  const connection = await connectSocket(remoteClient, portal.id);
+
+  const bodies = ['1', '2', '3', '安'.repeat(LIMITS.messageLength)];
+  const messages = await Promise.all(bodies.map((body) => sendMessage(manager, channel, body)));
+  for (const { id } of messages) await connection.waitForEvent('message:new', { id });
+  expect(
+    connection
+      .getPayloads('message:new')
+      .map(({ body }) => body)
+      .sort(),
+  ).toEqual(bodies);
 });
 
 it('publishes a deletion without the text', async () => {

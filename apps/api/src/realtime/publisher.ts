@@ -1,6 +1,11 @@
-import { WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
+import { Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { WebSocketGateway, WebSocketServer, type OnGatewayInit } from '@nestjs/websockets';
+import type { PostgresAdapter } from '@socket.io/postgres-adapter';
 import type { ServerEvents } from '@toeboard/contracts';
 import type { Server } from 'socket.io';
+
+const RELAY_EVENT = 'relay';
+const MAX_RELAY_BATCH_SIZE = 200;
 
 export interface SocketEvent {
   rooms: string[];
@@ -8,14 +13,48 @@ export interface SocketEvent {
   payload: unknown;
 }
 
-/** The only emitter of socket events. `ChangeService` calls it after a commit. */
+/**
+ * The only emitter of socket events. `ChangeService` calls it after a commit.
+ *
+ * It emits to this server's sockets at once, and relays to the other servers in batches. The
+ * adapter's own broadcast waits for PostgreSQL once per event, and falls behind concurrent writers.
+ */
 @WebSocketGateway()
-export class Publisher {
+export class Publisher implements OnGatewayInit, BeforeApplicationShutdown {
   @WebSocketServer() private readonly server!: Server;
+  private readonly relayQueue: SocketEvent[] = [];
+  private activeRelay: Promise<void> | undefined;
 
-  emitEvent({ rooms, name, payload }: SocketEvent): void {
+  afterInit(server: Server): void {
+    server.on(RELAY_EVENT, (events: SocketEvent[]) => {
+      for (const event of events) this.emitLocally(event);
+    });
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.activeRelay;
+  }
+
+  emitEvent(event: SocketEvent): void {
     // Socket.IO treats an empty room list as every socket.
-    if (rooms.length === 0) return;
-    this.server.to(rooms).emit(name, payload);
+    if (event.rooms.length === 0) return;
+    this.emitLocally(event);
+    this.relayQueue.push(event);
+    this.activeRelay ??= this.drainRelayQueue();
+  }
+
+  private emitLocally({ rooms, name, payload }: SocketEvent): void {
+    this.server.local.to(rooms).emit(name, payload);
+  }
+
+  private async drainRelayQueue(): Promise<void> {
+    // Unlike the server's `serverSideEmit`, the adapter's resolves when the batch is published.
+    const adapter = this.server.sockets.adapter as PostgresAdapter;
+    while (this.relayQueue.length > 0) {
+      await adapter
+        .serverSideEmit([RELAY_EVENT, this.relayQueue.splice(0, MAX_RELAY_BATCH_SIZE)])
+        .catch((error: unknown) => Logger.error(error, Publisher.name));
+    }
+    this.activeRelay = undefined;
   }
 }
