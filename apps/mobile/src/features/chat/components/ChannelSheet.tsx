@@ -60,7 +60,7 @@ export function ChannelSheet({ portalId, channel, ...sheet }: ChannelSheetProps)
         control={control}
         name="isSubcontractorVisible"
         label="Visible to subcontractors"
-        hint="Every company's contacts can read and write"
+        hint="All companies can read and write"
       />
       {isWidening && (
         <Notice

@@ -1,7 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { usePortal } from '../../../shared/api';
-import { makeStyles } from '../../../shared/theme';
 import { EmptyState, Notice, QueryView, Screen } from '../../../shared/ui';
 import { formatAudience } from '../services/channel-audience';
 import { MessageComposer } from './MessageComposer';
@@ -17,7 +15,6 @@ interface ConversationProps extends MessageListProps {
 
 /** The screen layout that a channel and a thread share. */
 export function Conversation({ parentId, actions, notice, ...list }: ConversationProps): ReactNode {
-  const styles = useStyles();
   const listRef = useRef<MessageListRef>(null);
   const { channel, timeline } = list;
   const portal = usePortal(channel.portalId).data;
@@ -48,26 +45,20 @@ export function Conversation({ parentId, actions, notice, ...list }: Conversatio
         </>
       }
     >
-      <View style={styles.body}>
-        {isEmpty ? (
-          <QueryView query={timeline.query}>
-            {() => (
-              <EmptyState
-                icon="message-circle"
-                title="No messages yet"
-                message="Write the first one below. Type @ to notify someone."
-              />
-            )}
-          </QueryView>
-        ) : (
-          // The list reads its initial scroll position only when it mounts.
-          <MessageList {...list} key={timeline.initialMessageId} ref={listRef} />
-        )}
-      </View>
+      {isEmpty ? (
+        <QueryView query={timeline.query}>
+          {() => (
+            <EmptyState
+              icon="message-circle"
+              title="No messages yet"
+              message="Write the first one below. Type @ to notify someone."
+            />
+          )}
+        </QueryView>
+      ) : (
+        // The list reads its initial scroll position only when it mounts.
+        <MessageList {...list} key={timeline.initialMessageId} ref={listRef} />
+      )}
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  body: { flex: 1, borderBottomWidth: 1, borderColor: colors.hairline },
-}));

@@ -1,10 +1,9 @@
-import { dateIn } from '@toeboard/shared';
+import { dateIn, formatDayHeading } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOrganization, useToday } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
-import { formatDay } from '../services/message-format';
 
 interface DayDividerProps {
   instant: string;
@@ -20,7 +19,7 @@ export function DayDivider({ instant, previousInstant }: DayDividerProps): React
   if (previousInstant && dateIn(timeZone, previousInstant) === date) return null;
   return (
     <Text variant="overline" color="muted" align="center" style={styles.day}>
-      {formatDay(date, today)}
+      {formatDayHeading(date, today)}
     </Text>
   );
 }

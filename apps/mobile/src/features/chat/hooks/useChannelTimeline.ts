@@ -33,11 +33,10 @@ export function useChannelTimeline(
   const { isOnline } = useSession();
   const log = useRead(defineMessageLog(channel.id));
   const [loader, history] = useHistoryLoader(channel.id);
-  // Captured on opening, because the marker then moves to the end.
+  // Captured on opening, because the marker then moves.
   const [unreadRange] = useState(() => getUnreadRange(channel));
   const [isAnchored, setIsAnchored] = useState(true);
   const { messages } = log.data ?? EMPTY_LOG;
-  useMarkRead(channel, messages.at(-1)?.position ?? 0);
 
   const anchor = messages.find(({ id, position }) =>
     messageId ? id === messageId : position === unreadRange?.from,
@@ -55,6 +54,8 @@ export function useChannelTimeline(
   const firstPosition = range[0]?.position ?? 1;
   const lastPosition = range.at(-1)?.position ?? 0;
   const includesLatest = range.at(-1) === messages.at(-1);
+  // While the anchor loads, `range` is the latest one, which the user is about to leave.
+  useMarkRead(channel, needsAnchor && !history.error ? 0 : lastPosition);
 
   function isUnread({ position, authorId, deletedAt }: Message): boolean {
     if (!unreadRange || deletedAt || authorId === me.id) return false;

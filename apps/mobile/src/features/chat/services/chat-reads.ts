@@ -17,8 +17,12 @@ export function definePortalChannels(portalId: string): Read<ChannelSummary[]> {
   return defineFullList('channel', `/portals/${portalId}/channels`);
 }
 
+/** Omits `lastMessage`: socket events do not update this read, so a deletion would not reach it. */
 export function defineChannelRead(channelId: string): Read<ChannelSummary> {
-  return defineRead('channel', `/channels/${channelId}`);
+  const route = `/channels/${channelId}`;
+  return defineRead<ChannelSummary>('channel', route, {
+    load: async (api) => ({ ...(await api.get<ChannelSummary>(route)), lastMessage: null }),
+  });
 }
 
 export function createPageFetcher(api: Api, channelId: string): PageFetcher {

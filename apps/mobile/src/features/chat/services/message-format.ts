@@ -1,5 +1,5 @@
 import { LIMITS, type CalendarDate, type Message } from '@toeboard/contracts';
-import { dateIn, daysBetween, formatDate, formatInstant, searchKey } from '@toeboard/shared';
+import { dateIn, formatDate, formatInstant, searchKey } from '@toeboard/shared';
 import { getFileKind } from '../../../shared/files';
 
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
@@ -32,11 +32,6 @@ export function formatTaskTitle(body: string): string {
   const [firstLine = ''] = body.split('\n');
   if (firstLine.length <= LIMITS.titleLength) return firstLine;
   return `${firstLine.slice(0, LIMITS.titleLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
-
-export function formatDay(date: CalendarDate, today: CalendarDate): string {
-  if (date === today) return 'Today';
-  return daysBetween(date, today) === 1 ? 'Yesterday' : formatDate(date);
 }
 
 /** `07:42` today, `17 Jan` this year, and otherwise the full date. */
