@@ -1,3 +1,4 @@
+import { seedChat } from './chat';
 import { seedComments } from './comment';
 import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
@@ -13,6 +14,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedDocuments,
   seedTasks,
   seedComments,
+  seedChat,
 ];
 
 /** Creates the demo organization through the HTTP API. */
