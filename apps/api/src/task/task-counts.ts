@@ -10,9 +10,13 @@ const OPEN_TASK_TOTAL = sql<number>`coalesce(sum(${taskScopes.openCount}), 0)::i
 
 /** Selects the number of open tasks that `grant` may see in the current `portals` row. */
 export function selectOpenTaskCount(grant: Grant): SQL<number> {
-  return selectScalar(sql`
-    select ${OPEN_TASK_TOTAL} from ${taskScopes}
-    where ${taskScopes.portalId} = ${portals.id} and ${matchVisibleTaskScopes(grant)}`);
+  // The subquery is uncorrelated, so it runs once for the whole portal list.
+  return selectScalar(sql`coalesce(((
+    select jsonb_object_agg(portal_id, total) from (
+      select ${taskScopes.portalId}, ${OPEN_TASK_TOTAL} as total from ${taskScopes}
+      where ${matchVisibleTaskScopes(grant)} group by ${taskScopes.portalId}
+    ) totals
+  ) ->> ${portals.id}::text)::int, 0)`);
 }
 
 /** Counts the open tasks in `portalGrants` that are assigned to the user or team `assigneeId`. */

@@ -72,8 +72,10 @@ function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
 function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
   const isOverdue = lt(tasks.sortKey, buildDueSortKey(sql`${grant.today}::date`));
   return matchAll(
-    matchVisibleTasks(grant),
-    // Otherwise the scope implies it, and repeating it would make the planner underestimate rows.
+    // The rule mostly repeats the scope. COALESCE hides it from the planner, which would otherwise
+    // count its selectivity twice and abandon the ordered scan.
+    sql`coalesce(${matchVisibleTasks(grant)}, false)`,
+    // An assignee scope implies this filter, and a subcontractor scope does not.
     query.subcontractorId ? matchAssigneeFilter(grant, query, tasks.assigneeId) : undefined,
     query.filter === 'overdue' ? isOverdue : undefined,
     query.state && TASK_STATE_CONDITIONS[query.state],
