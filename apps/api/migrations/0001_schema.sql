@@ -1,4 +1,6 @@
 CREATE TYPE "public"."document_audience" AS ENUM('internal', 'company', 'portal', 'everyone');--> statement-breakpoint
+CREATE TYPE "public"."gate_method" AS ENUM('card', 'name');--> statement-breakpoint
+CREATE TYPE "public"."gate_outcome" AS ENUM('cleared', 'not_cleared', 'cannot_confirm');--> statement-breakpoint
 CREATE TYPE "public"."import_state" AS ENUM('draft', 'running', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subcontractor');--> statement-breakpoint
 CREATE TYPE "public"."delivery_method" AS ENUM('push', 'email');--> statement-breakpoint
@@ -185,6 +187,22 @@ CREATE TABLE "files" (
 	"is_attached" boolean NOT NULL,
 	"uploaded_by" uuid,
 	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gate_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"worker_name" text,
+	"company_name" text,
+	"search_text" text NOT NULL,
+	"method" "gate_method" NOT NULL,
+	"outcome" "gate_outcome" NOT NULL,
+	"reasons" text[] NOT NULL,
+	"was_offline" boolean NOT NULL,
+	"roster_generated_at" timestamp(3) with time zone NOT NULL,
+	"checked_by" uuid NOT NULL,
+	"checked_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "imports" (
@@ -464,7 +482,13 @@ CREATE TABLE "workers" (
 	"org_id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"search_name" text NOT NULL,
 	"trade" text,
+	"photo_key" uuid,
+	"card_id" uuid,
+	"card_changed_at" timestamp(3) with time zone NOT NULL,
+	"withdrawn_card_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"removed_at" timestamp(3) with time zone,
 	CONSTRAINT "workers_company_unique" UNIQUE("company_id","id")
 );
@@ -495,6 +519,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_portal_fk" FOREIGN KEY ("org_i
 ALTER TABLE "documents" ADD CONSTRAINT "documents_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_checked_by_users_id_fk" FOREIGN KEY ("checked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -535,6 +562,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_team_fk" FOREIGN KEY ("org_id
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workers" ADD CONSTRAINT "workers_photo_key_files_file_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_company_fk" FOREIGN KEY ("org_id","company_id") REFERENCES "public"."companies"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_auth_id_index" ON "sessions" USING btree ("auth_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_resource_at_id_index" ON "audit_entries" USING btree ("org_id","resource","at","id");--> statement-breakpoint
@@ -563,6 +591,9 @@ CREATE INDEX "documents_search_index" ON "documents" USING gin ("search_text" gi
 CREATE INDEX "documents_bin_index" ON "documents" USING btree ("portal_id","deleted_at","id") WHERE "documents"."deleted_at" is not null and "documents"."purged_at" is null;--> statement-breakpoint
 CREATE INDEX "documents_without_file_index" ON "documents" USING btree ("updated_at") WHERE "documents"."current_version" = 0;--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHERE not "files"."is_attached";--> statement-breakpoint
+CREATE INDEX "gate_checks_list_index" ON "gate_checks" USING btree ("portal_id","checked_at","id");--> statement-breakpoint
+CREATE INDEX "gate_checks_outcome_index" ON "gate_checks" USING btree ("portal_id","outcome","checked_at","id");--> statement-breakpoint
+CREATE INDEX "gate_checks_search_index" ON "gate_checks" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "imports_updated_at_index" ON "imports" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
@@ -573,6 +604,7 @@ CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("ta
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
 CREATE INDEX "qualifications_company_id_id_index" ON "qualifications" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "qualifications_type_id_index" ON "qualifications" USING btree ("type_id");--> statement-breakpoint
+CREATE INDEX "qualifications_worker_id_company_id_index" ON "qualifications" USING btree ("worker_id","company_id");--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_version_index" ON "qualifications" USING btree ("evidence_doc_id","evidence_version") WHERE "qualifications"."evidence_doc_id" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_file_index" ON "qualifications" USING btree ("evidence_file_key") WHERE "qualifications"."evidence_file_key" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_warning_index" ON "qualifications" USING btree ("org_id","expires_on") WHERE "qualifications"."state" = 'approved' and "qualifications"."warned_threshold" is distinct from 0;--> statement-breakpoint
@@ -589,6 +621,10 @@ CREATE INDEX "tasks_document_index" ON "tasks" USING btree ("document_id") WHERE
 CREATE INDEX "tasks_search_index" ON "tasks" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_name_unique" ON "teams" USING btree ("org_id","name_key") WHERE "teams"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "workers_name_unique" ON "workers" USING btree ("company_id","name_key") WHERE "workers"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "workers_company_list_index" ON "workers" USING btree ("company_id","search_name","id");--> statement-breakpoint
+CREATE INDEX "workers_organization_list_index" ON "workers" USING btree ("org_id","search_name","id");--> statement-breakpoint
+CREATE INDEX "workers_photo_index" ON "workers" USING btree ("photo_key") WHERE "workers"."photo_key" is not null;--> statement-breakpoint
 CREATE VIEW "public"."effective_roles" AS (
   select p.id as portal_id, u.id as user_id, 'manager'::portal_role as role,
     null::uuid as subcontractor_id, null::uuid as company_id, p.modules, p.archived

@@ -5,6 +5,7 @@ import { ChatModule } from './chat/chat.module';
 import { CommentModule } from './comment/comment.module';
 import { ComplianceModule } from './compliance/compliance.module';
 import { DocumentModule } from './document/document.module';
+import { GateModule } from './gate/gate.module';
 import { ImportModule } from './import/import.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
@@ -17,6 +18,7 @@ import { ReportModule } from './report/report.module';
 import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
+import { WorkerModule } from './worker/worker.module';
 
 export const FEATURE_MODULES: Type[] = [
   ActivityModule,
@@ -25,6 +27,7 @@ export const FEATURE_MODULES: Type[] = [
   CommentModule,
   ComplianceModule,
   DocumentModule,
+  GateModule,
   ImportModule,
   MeModule,
   MemberModule,
@@ -37,4 +40,5 @@ export const FEATURE_MODULES: Type[] = [
   SubcontractorModule,
   TaskModule,
   TeamModule,
+  WorkerModule,
 ];

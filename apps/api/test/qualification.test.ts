@@ -4,6 +4,7 @@ import {
   addMember,
   addQualification,
   addSubcontractor,
+  addWorker,
   createAdmin,
   createPortal,
   createProject,
@@ -151,10 +152,7 @@ describe('reading records', () => {
 
   it("hides a worker's records from a client", async () => {
     const type = await createQualificationType(admin, { name: 'First aid', heldBy: 'worker' });
-    const [{ id: workerId }] = await server.runQuery(
-      `INSERT INTO workers (org_id, company_id, name) VALUES ($1, $2, 'Lead Scaffolder') RETURNING id`,
-      [portal.orgId, apex.companyId],
-    );
+    const { id: workerId } = await addWorker(manager, apex);
     await addQualification(manager, apex, type, { workerId });
     expect(await member.listAll(`${listRoute}?workerId=${workerId}`)).toHaveLength(1);
     expect(await client.listAll(`${listRoute}?workerId=${workerId}`)).toEqual([]);

@@ -7,6 +7,7 @@ export * from './custom-field';
 export * from './document';
 export * from './fields';
 export * from './file';
+export * from './gate';
 export * from './http';
 export * from './import';
 export * from './inspection';

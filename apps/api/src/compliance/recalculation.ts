@@ -5,9 +5,8 @@ import {
   dateIn,
   evaluateCompliance,
   getNextChangeDate,
-  type DatedRecord,
 } from '@toeboard/shared';
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { findCompanyViewers } from '../access/company-viewers';
 import { findOrganizationUserIds } from '../access/recipients';
 import type { Change } from '../change/change';
@@ -20,8 +19,9 @@ import {
   subcontractors,
   type SubcontractorRow,
 } from '../database/schema';
-import { matchIds, selectScalar } from '../database/sql';
+import { matchAll, matchIds } from '../database/sql';
 import { loadRequirementRules } from '../qualification-type/qualification-type-queries';
+import { selectApprovedRecords } from '../qualification/approved-records';
 import { lockCompliance } from './compliance-lock';
 
 const DERIVED_KEYS = [
@@ -36,11 +36,9 @@ type DerivedColumns = Pick<SubcontractorRow, (typeof DERIVED_KEYS)[number]>;
 /** Bounds memory, and the time for which one batch blocks the event loop. */
 const BATCH_SIZE = 2000;
 
-const approvedRecords = selectScalar<(DatedRecord & { typeId: string })[]>(sql`
-  select coalesce(json_agg(json_build_object(
-    'typeId', type_id, 'state', state, 'startsOn', starts_on, 'expiresOn', expires_on)), '[]')
-  from ${qualifications}
-  where company_id = ${subcontractors.companyId} and worker_id is null and state = 'approved'`);
+const approvedRecords = selectApprovedRecords(
+  matchAll(eq(qualifications.companyId, subcontractors.companyId), isNull(qualifications.workerId)),
+);
 
 /**
  * Recalculates the stored status of `companyIds` on all their portals, or of every company if it is

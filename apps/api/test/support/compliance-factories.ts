@@ -2,10 +2,12 @@ import type {
   CreateQualification,
   CreateQualificationType,
   CreateSubcontractor,
+  CreateWorker,
   Portal,
   Qualification,
   QualificationType,
   Subcontractor,
+  Worker,
 } from '@toeboard/contracts';
 import type { ApiClient } from './api-client';
 
@@ -27,6 +29,17 @@ export function addSubcontractor(
 ): Promise<Subcontractor> {
   return manager.post(`/portals/${portal.id}/subcontractors`, {
     companyName: 'Apex Scaffold',
+    ...fields,
+  });
+}
+
+export function addWorker(
+  user: ApiClient,
+  subcontractor: Pick<Subcontractor, 'id'>,
+  fields: Partial<CreateWorker> = {},
+): Promise<Worker> {
+  return user.post(`/subcontractors/${subcontractor.id}/workers`, {
+    name: 'Lead Scaffolder',
     ...fields,
   });
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './card-code';
+export * from './decision';
+export * from './search';

@@ -5,6 +5,7 @@ export * from './comment';
 export * from './compliance';
 export * from './document';
 export * from './file';
+export * from './gate';
 export * from './import';
 export * from './infrastructure';
 export * from './member';

@@ -42,6 +42,7 @@ export const qualifications = pgTable(
   (table) => [
     index().on(table.companyId, table.id),
     index().on(table.typeId),
+    index().on(table.workerId, table.companyId),
     index('qualifications_evidence_version_index')
       .on(table.evidenceDocId, table.evidenceVersion)
       .where(sql`${table.evidenceDocId} is not null`),

@@ -1,5 +1,7 @@
-import { foreignKey, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { foreignKey, index, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { files } from './file';
 import { companies } from './subcontractor';
 
 /** An employee of a company. Rows are never deleted, because qualifications reference them. */
@@ -10,11 +12,29 @@ export const workers = pgTable(
     orgId: uuid().notNull(),
     companyId: uuid().notNull(),
     name: text().notNull(),
+    /** `nameKey(name)`. */
+    nameKey: text().notNull(),
+    /** `searchKey(name)`. */
+    searchName: text().notNull(),
     trade: text(),
+    photoKey: uuid().references(() => files.fileKey),
+    /** A random id, which is all that the card's QR code holds. Null while the card is withdrawn. */
+    cardId: uuid(),
+    cardChangedAt: instant().notNull(),
+    /** The most recent ones, oldest first. */
+    withdrawnCardIds: uuid().array().notNull().default([]),
     removedAt: instant(),
   },
   (table) => [
     unique('workers_company_unique').on(table.companyId, table.id),
+    uniqueIndex('workers_name_unique')
+      .on(table.companyId, table.nameKey)
+      .where(sql`${table.removedAt} is null`),
+    index('workers_company_list_index').on(table.companyId, table.searchName, table.id),
+    index('workers_organization_list_index').on(table.orgId, table.searchName, table.id),
+    index('workers_photo_index')
+      .on(table.photoKey)
+      .where(sql`${table.photoKey} is not null`),
     foreignKey({
       name: 'workers_company_fk',
       columns: [table.orgId, table.companyId],
@@ -22,3 +42,4 @@ export const workers = pgTable(
     }),
   ],
 );
+export type WorkerRow = typeof workers.$inferSelect;
