@@ -130,6 +130,7 @@ CREATE TABLE "document_confirmations" (
 );
 --> statement-breakpoint
 CREATE TABLE "document_pages" (
+	"portal_id" uuid NOT NULL,
 	"doc_id" uuid NOT NULL,
 	"page_number" integer NOT NULL,
 	"text" text NOT NULL,
@@ -507,7 +508,7 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_author_fk" FOREIGN KEY ("org_id"
 ALTER TABLE "daily_runs" ADD CONSTRAINT "daily_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_document_fk" FOREIGN KEY ("portal_id","doc_id") REFERENCES "public"."documents"("portal_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_doc_id_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_read_requests" ADD CONSTRAINT "document_read_requests_team_fk" FOREIGN KEY ("org_id","team_id") REFERENCES "public"."teams"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -579,7 +580,7 @@ CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_
 CREATE INDEX "messages_created_at_id_index" ON "messages" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_task_id_sequence_index" ON "comments" USING btree ("task_id","sequence");--> statement-breakpoint
 CREATE INDEX "comments_document_id_sequence_index" ON "comments" USING btree ("document_id","sequence");--> statement-breakpoint
-CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words","portal_id") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "document_read_requests_user_id_index" ON "document_read_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_read_requests_team_id_index" ON "document_read_requests" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "document_versions_file_key_index" ON "document_versions" USING btree ("file_key");--> statement-breakpoint

@@ -276,6 +276,19 @@ describe('search', () => {
     ]);
   });
 
+  it('finds a word that is on more pages than the index lookup returns', async () => {
+    for (const title of ['Older', 'Newer']) {
+      const { id } = await uploadDocument(admin, portal, { title });
+      await server.runQuery(
+        `INSERT INTO document_pages (portal_id, doc_id, page_number, text, words)
+         SELECT $1, $2, generate_series(1, 1000), 'Harness', 'harness'`,
+        [portal.id, id],
+      );
+    }
+    await uploadDocument(admin, portal, { title: 'Unrelated' });
+    expect(await listTitles({ q: 'harness' })).toEqual(['Newer', 'Older']);
+  });
+
   it('looks only inside the current version', async () => {
     const document = await uploadAndProcess(await buildPdfFile('Tower crane'));
     await uploadVersion(admin, document, await buildPdfFile('Mobile crane'));

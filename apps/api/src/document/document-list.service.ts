@@ -18,6 +18,9 @@ interface DocumentHit {
   id: string;
 }
 
+/** Words on at least this many pages are common enough to turn up early in a scan by recency. */
+const COMMON_PAGE_COUNT = 1000;
+
 const RECENCY_COLUMNS = { updatedAt: documents.updatedAt, id: documents.id };
 const RECENCY_ORDER = new Keyset(RECENCY_COLUMNS, 'desc');
 const FOLDER_ORDER = new Keyset({ name: documents.folder });
@@ -89,10 +92,6 @@ export class DocumentListService {
     const matchesName = matchAll(
       ...splitSearchTerms(searchText).map((term) => matchSearch(documents.searchText, term)),
     );
-    const matchesContentOnly = matchAll(
-      not(matchesName),
-      matchExisting(documentPages, eq(documentPages.docId, documents.id), matchPageWords(words)),
-    );
 
     const hits: DocumentHit[] = [];
     const appendHits = async (isNameMatch: boolean, matchesQuery: SQL): Promise<void> => {
@@ -103,7 +102,12 @@ export class DocumentListService {
       hits.push(...rows.map((row) => ({ ...row, isNameMatch })));
     };
     await appendHits(true, matchesName);
-    if (hits.length <= query.limit && words.length > 0) await appendHits(false, matchesContentOnly);
+    if (hits.length <= query.limit && words.length > 0) {
+      await appendHits(
+        false,
+        matchAll(not(matchesName), await this.buildContentCondition(grant, words)),
+      );
+    }
 
     const { items, nextCursor } = createSearchOrder(true).toPage(hits, query);
     const ids = items.map(({ id }) => id);
@@ -116,6 +120,25 @@ export class DocumentListService {
       items: found.map((item) => ({ ...item, contentMatch: contentMatches.get(item.id) })),
       nextCursor,
     };
+  }
+
+  /**
+   * Returns the condition that a document has `words` on one page. PostgreSQL assumes that any prefix
+   * matches 2% of rows, so for rare words it would scan every document instead of using the index.
+   */
+  private async buildContentCondition(grant: Grant, words: readonly string[]): Promise<SQL> {
+    const portalIds = grant.portals.map(({ portalId }) => portalId);
+    // MATERIALIZED keeps the LIMIT from influencing the plan.
+    const { rows } = await this.database.orm.execute<{ id: string }>(sql`
+      with matches as materialized (
+        select ${documentPages.docId} as id from ${documentPages}
+        where ${matchAll(matchIds(documentPages.portalId, portalIds), matchPageWords(words))}
+      )
+      select id from matches limit ${COMMON_PAGE_COUNT}`);
+    const ids = rows.map(({ id }) => id);
+    return ids.length < COMMON_PAGE_COUNT
+      ? matchIds(documents.id, ids)
+      : matchExisting(documentPages, eq(documentPages.docId, documents.id), matchPageWords(words));
   }
 
   private findRecent(condition: SQL, limit: number): Promise<Omit<DocumentHit, 'isNameMatch'>[]> {

@@ -103,8 +103,9 @@ export async function loadDocuments(
     .leftJoin(companies, eq(companies.id, subcontractors.companyId))
     .where(matchIds(documents.id, documentIds));
 
-  return rows
-    .sort((a, b) => documentIds.indexOf(a.id) - documentIds.indexOf(b.id))
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return documentIds
+    .flatMap((id) => rowsById.get(id) ?? [])
     .map((row) => ({
       ...row,
       // The outer joins make each column nullable, but they are null only together.

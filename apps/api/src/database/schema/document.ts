@@ -104,9 +104,8 @@ export const documentVersions = pgTable(
 export const documentPages = pgTable(
   'document_pages',
   {
-    docId: uuid()
-      .notNull()
-      .references(() => documents.id, { onDelete: 'cascade' }),
+    portalId: uuid().notNull(),
+    docId: uuid().notNull(),
     pageNumber: integer().notNull(),
     text: text().notNull(),
     words: tsvector().notNull(),
@@ -114,7 +113,14 @@ export const documentPages = pgTable(
   (table) => [
     primaryKey({ columns: [table.docId, table.pageNumber] }),
     // Every search would scan the pending list that `fastupdate` keeps.
-    index('document_pages_words_index').using('gin', table.words).with({ fastupdate: 'off' }),
+    index('document_pages_words_index')
+      .using('gin', table.words, table.portalId)
+      .with({ fastupdate: 'off' }),
+    foreignKey({
+      name: 'document_pages_document_fk',
+      columns: [table.portalId, table.docId],
+      foreignColumns: [documents.portalId, documents.id],
+    }).onDelete('cascade'),
   ],
 );
 

@@ -124,7 +124,7 @@ export class ExtractionJob implements OnModuleInit {
       .set({ thumbnailKey: thumbnail.fileKey })
       .where(matchUnprocessedVersion(key));
     if (currentVersion === key.version && pages.length > 0) {
-      const pageRows = pages.map((page) => ({ ...page, docId }));
+      const pageRows = pages.map((page) => ({ ...page, portalId, docId }));
       await tx.execute(buildBulkInsert(documentPages, pageRows));
     }
     const userIds = await findDocumentViewerIds(tx, row.document);
