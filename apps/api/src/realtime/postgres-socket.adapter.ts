@@ -8,6 +8,8 @@ import { createPool } from '../database/pool';
 
 /** One connection listens and one publishes. A second publishing connection would reorder bursts. */
 const POOL_SIZE = 2;
+/** Events are relayed only once another server is known, so this bounds the time to discover one. */
+const HEARTBEAT_INTERVAL_MS = 1000;
 
 /** Fans socket events out to every server through PostgreSQL's LISTEN and NOTIFY. */
 export class PostgresSocketAdapter extends IoAdapter {
@@ -22,7 +24,7 @@ export class PostgresSocketAdapter extends IoAdapter {
     const errorHandler = (error: Error): void => Logger.error(error, PostgresSocketAdapter.name);
     return super.createIOServer(port, {
       ...options,
-      adapter: createAdapter(this.pool, { errorHandler }),
+      adapter: createAdapter(this.pool, { errorHandler, heartbeatInterval: HEARTBEAT_INTERVAL_MS }),
       cors: { origin: '*' },
       serveClient: false,
       maxHttpBufferSize: LIMITS.jsonBytes,

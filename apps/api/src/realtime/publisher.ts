@@ -1,6 +1,5 @@
 import { Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { WebSocketGateway, WebSocketServer, type OnGatewayInit } from '@nestjs/websockets';
-import type { PostgresAdapter } from '@socket.io/postgres-adapter';
 import type { ServerEvents } from '@toeboard/contracts';
 import type { Server } from 'socket.io';
 
@@ -26,8 +25,9 @@ export class Publisher implements OnGatewayInit, BeforeApplicationShutdown {
   private activeRelay: Promise<void> | undefined;
 
   afterInit(server: Server): void {
-    server.on(RELAY_EVENT, (events: SocketEvent[]) => {
+    server.on(RELAY_EVENT, (events: SocketEvent[], acknowledge: () => void) => {
       for (const event of events) this.emitLocally(event);
+      acknowledge();
     });
   }
 
@@ -47,12 +47,11 @@ export class Publisher implements OnGatewayInit, BeforeApplicationShutdown {
     this.server.local.to(rooms).emit(name, payload);
   }
 
+  /** One batch is in flight at a time, which keeps their order. With no other server, none is sent. */
   private async drainRelayQueue(): Promise<void> {
-    // Unlike the server's `serverSideEmit`, the adapter's resolves when the batch is published.
-    const adapter = this.server.sockets.adapter as PostgresAdapter;
     while (this.relayQueue.length > 0) {
-      await adapter
-        .serverSideEmit([RELAY_EVENT, this.relayQueue.splice(0, MAX_RELAY_BATCH_SIZE)])
+      await this.server
+        .serverSideEmitWithAck(RELAY_EVENT, this.relayQueue.splice(0, MAX_RELAY_BATCH_SIZE))
         .catch((error: unknown) => Logger.error(error, Publisher.name));
     }
     this.activeRelay = undefined;
