@@ -2,7 +2,7 @@ import { getDatabaseUrl } from '@toeboard/api/testing';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY: string = path.resolve(import.meta.dirname, '../..');
+export const ROOT_DIRECTORY: string = path.resolve(__dirname, '../..');
 
 const BASE_PORT = Number(process.env.DEV_PORT ?? 4000);
 

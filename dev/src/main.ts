@@ -1,15 +1,22 @@
-import { MailInbox, waitUntil } from '@toeboard/api/testing';
+import { MailInbox } from '@toeboard/api/testing';
 import { parseArgs } from 'node:util';
 import { buildApi, watchApi } from './api-process';
+import { exitWithChildren } from './child-processes';
 import { createApiEnvironment, getLanAddress, PORTS } from './config';
 import { ensureDatabase } from './database';
-import { startGateway } from './gateway';
+import { fetchWhenReady, startGateway } from './gateway';
 import { startPhoneMetro, startWebMetro } from './metro';
 import { seedDemoOnce } from './seed';
 import { serveStartPage } from './start-page';
 
-async function waitForUrl(url: string): Promise<void> {
-  await waitUntil(`${url} to respond`, async () => (await fetch(url, { method: 'HEAD' })).ok);
+async function startSeededApi(
+  environment: Record<string, string>,
+  inbox: MailInbox,
+): Promise<void> {
+  await buildApi();
+  await seedDemoOnce(environment, inbox);
+  watchApi(environment);
+  await fetchWhenReady('/health/ready');
 }
 
 async function main(): Promise<void> {
@@ -20,11 +27,8 @@ async function main(): Promise<void> {
   const inbox = new MailInbox();
   const environment = createApiEnvironment(appUrl, await inbox.start());
   await startGateway(phone ? '0.0.0.0' : '127.0.0.1');
-  await buildApi();
-  await seedDemoOnce(environment, inbox);
-  watchApi(environment);
-  startWebMetro();
-  await Promise.all([waitForUrl(`${appUrl}/health/ready`), waitForUrl(appUrl)]);
+  console.log('Building the server and the app. The first run takes a minute or two…');
+  await Promise.all([startWebMetro(), startSeededApi(environment, inbox)]);
   await serveStartPage({ url: appUrl, inbox });
 
   console.log(`
@@ -37,7 +41,9 @@ That page also has the mail inbox. The app is at ${appUrl}, and the API at ${app
   if (phone) startPhoneMetro(appUrl);
 }
 
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => exitWithChildren(0));
+
 main().catch((error: Error) => {
   console.error(error.message);
-  process.exit(1);
+  return exitWithChildren(1);
 });

@@ -1,18 +1,19 @@
-import { execa } from 'execa';
-import { PORTS, ROOT_DIRECTORY } from './config';
+import { startProcess } from './child-processes';
+import { PORTS } from './config';
+import { fetchWhenReady } from './gateway';
 
-const runInRoot = execa({ cwd: ROOT_DIRECTORY, reject: false });
-
-export function startWebMetro(): void {
+/** Starts Metro and requests the first bundle, so that the app opens at once. */
+export async function startWebMetro(): Promise<void> {
   // Metro's standard output names its own port, which is not the address to open.
-  void runInRoot({
+  startProcess(`npm start --silent -w @toeboard/web -- --localhost --port ${PORTS.webMetro}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
-  })`npm start --silent -w @toeboard/web -- --localhost --port ${PORTS.webMetro}`;
+  });
+  const bundlePath = /<script src="([^"]+)"/.exec(await fetchWhenReady('/'))?.[1];
+  await fetch(`http://localhost:${PORTS.webMetro}${bundlePath}`, { method: 'HEAD' });
 }
 
 export function startPhoneMetro(serverUrl: string): void {
-  void runInRoot({
-    stdio: 'inherit',
-    env: { EXPO_PUBLIC_SERVER_URL: serverUrl },
-  })`npm start --silent -w @toeboard/mobile -- --port ${PORTS.phoneMetro}`;
+  startProcess(`npm start --silent -w @toeboard/mobile -- --port ${PORTS.phoneMetro}`, {
+    environment: { EXPO_PUBLIC_SERVER_URL: serverUrl },
+  });
 }
