@@ -6,6 +6,8 @@ export interface RosterEntry {
   company: RosterCompany;
 }
 
+type IndexedEntry = RosterEntry & { searchText: string };
+
 /** A linear scan, which for one lookup costs less than building an index. */
 export function findRosterEntry(
   roster: Roster,
@@ -18,23 +20,29 @@ export function findRosterEntry(
   return undefined;
 }
 
-/** Indexes `roster` once. The returned function finds, in name order, the workers whose name and company contain every word of `query`. */
-export function createRosterSearch(roster: Roster): (query: string) => RosterEntry[] {
-  const entries = roster.companies
-    .flatMap((company) => {
-      const companyKey = searchKey(company.name);
-      return company.workers.map((worker) => ({
-        worker,
-        company,
-        searchText: `${searchKey(worker.name)}\n${companyKey}`,
-      }));
-    })
-    // Not localeCompare: on Hermes, each call of it crosses into the platform's collator.
-    .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+function buildSearchIndex(roster: Roster): IndexedEntry[] {
+  const entries = roster.companies.flatMap((company) => {
+    const companyKey = searchKey(company.name);
+    return company.workers.map((worker) => ({
+      worker,
+      company,
+      searchText: `${searchKey(worker.name)}\n${companyKey}`,
+    }));
+  });
+  // The keys are already normalized, so the much slower `localeCompare` would add little.
+  return entries.sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+}
 
+/**
+ * Returns a function that finds, in name order, the workers whose name and company contain every
+ * word of `query`. It indexes `roster` on its first call, so that scanning never waits for that.
+ */
+export function createRosterSearch(roster: Roster): (query: string) => RosterEntry[] {
+  let index: IndexedEntry[] | undefined;
   return (query) => {
+    index ??= buildSearchIndex(roster);
     const words = searchKey(query).split(' ');
-    return entries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+    return index.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
   };
 }
 

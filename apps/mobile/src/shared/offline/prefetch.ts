@@ -2,6 +2,7 @@ import type { Me, Portal } from '@toeboard/contracts';
 import { ApiError } from '../api/api-error';
 import type { ReadCache } from '../api/read-cache';
 import { portalList, type Read } from '../api/reads';
+import type { KeyValueStore } from '../device/storage';
 
 /** Leaves the network and the CPU to the visible screen first. */
 const START_DELAY_MS = 500;
@@ -14,6 +15,7 @@ const REFRESH_INTERVAL_MS = 30 * 60_000;
 export interface PrefetchContext {
   me: Me;
   portals: Portal[];
+  store: KeyValueStore;
   /** Fetches `read` unless its cached data is fresh. Resolves to undefined on failure. */
   prefetchRead<Data>(read: Read<Data>): Promise<Data | undefined>;
 }
@@ -29,6 +31,7 @@ interface PrefetchScheduler {
 
 export function createPrefetchScheduler(
   cache: ReadCache,
+  store: KeyValueStore,
   prefetchers: readonly Prefetcher[],
   getMe: () => Me | null,
 ): PrefetchScheduler {
@@ -72,7 +75,7 @@ export function createPrefetchScheduler(
     const me = getMe();
     if (!portals || !me) return false;
     await Promise.allSettled(
-      prefetchers.map((prefetch) => prefetch({ me, portals, prefetchRead })),
+      prefetchers.map((prefetch) => prefetch({ me, portals, store, prefetchRead })),
     );
     return isComplete;
   }

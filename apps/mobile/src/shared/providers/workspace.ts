@@ -60,6 +60,7 @@ export function openWorkspace(options: WorkspaceOptions): Workspace {
   });
   const prefetchScheduler = createPrefetchScheduler(
     cache,
+    device.store,
     prefetchers,
     () => session.state.getState().me,
   );

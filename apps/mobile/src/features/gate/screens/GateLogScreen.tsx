@@ -1,0 +1,73 @@
+import { gateOutcomeSchema, type GateCheck, type GateOutcome } from '@toeboard/contracts';
+import {
+  dateIn,
+  formatDayHeading,
+  GATE_OUTCOME_LABELS,
+  getCheckSearchText,
+  searchKey,
+} from '@toeboard/shared';
+import { useState, type ReactNode } from 'react';
+import { usePagedList, usePortal } from '../../../shared/api';
+import type { ScreenProps } from '../../../shared/feature';
+import { useQueuedEntries, type QueueEntry } from '../../../shared/offline';
+import { useOrganization, useToday } from '../../../shared/session';
+import { Chip, ChipRow, QueryList, Screen, SearchBox } from '../../../shared/ui';
+import { GateLogRow } from '../components/GateLogRow';
+import { defineGateLog, recordCheckWrite } from '../services/gate-api';
+
+const NO_MATCHES = { title: 'No checks match', message: 'Try another name or result.' };
+const NO_CHECKS = {
+  title: 'No checks yet',
+  message: 'Each card scan and name search at the gate is listed here.',
+};
+
+export function GateLogScreen({ route }: ScreenProps<'GateLog'>): ReactNode {
+  const { portalId } = route.params;
+  const { timeZone } = useOrganization();
+  const today = useToday();
+  const portal = usePortal(portalId).data;
+  const [q, setQ] = useState('');
+  const [outcome, setOutcome] = useState<GateOutcome>();
+  const log = usePagedList(defineGateLog(portalId, { q, outcome }), { keepPrevious: true });
+
+  const queuedEntries = useQueuedEntries(recordCheckWrite, log).filter(
+    ({ input }) =>
+      input.portalId === portalId &&
+      (!outcome || input.outcome === outcome) &&
+      (!q || getCheckSearchText(input).includes(searchKey(q))) &&
+      !log.items.some(({ id }) => id === input.id),
+  );
+  const rows: { check: GateCheck; entry?: QueueEntry }[] = [
+    ...queuedEntries.map((entry) => ({ check: entry.input, entry })).reverse(),
+    ...log.items.map((check) => ({ check })),
+  ];
+
+  return (
+    <Screen narrow title="Gate log" subtitle={portal?.name}>
+      <QueryList
+        query={log}
+        items={rows}
+        keyExtractor={({ check }) => check.id}
+        getSectionTitle={({ check }) => formatDayHeading(dateIn(timeZone, check.checkedAt), today)}
+        renderItem={(row) => <GateLogRow {...row} />}
+        empty={{ icon: 'list', ...(q || outcome ? NO_MATCHES : NO_CHECKS) }}
+        header={
+          <>
+            <SearchBox placeholder="Search by worker or company" onSearch={setQ} />
+            <ChipRow>
+              <Chip label="All" selected={!outcome} onPress={() => setOutcome(undefined)} />
+              {gateOutcomeSchema.options.map((option) => (
+                <Chip
+                  key={option}
+                  label={GATE_OUTCOME_LABELS[option]}
+                  selected={option === outcome}
+                  onPress={() => setOutcome(option)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { FileImage } from '../../../shared/files';
+import { useTheme } from '../../../shared/theme';
+import { Avatar } from '../../../shared/ui';
+
+interface WorkerPhotoProps {
+  photoKey: string | null | undefined;
+  size?: number;
+}
+
+export function WorkerPhoto({ photoKey, size = 40 }: WorkerPhotoProps): ReactNode {
+  const { radius } = useTheme();
+  if (!photoKey) return <Avatar icon="user" size={size} />;
+  return (
+    <FileImage
+      source={{ fileKey: photoKey }}
+      style={{ width: size, height: size, borderRadius: radius.md }}
+    />
+  );
+}
