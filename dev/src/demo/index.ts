@@ -2,15 +2,19 @@ import { seedChat } from './chat';
 import { seedComments } from './comment';
 import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
+import { seedGateChecks } from './gate';
 import { seedOrganization } from './organization';
 import { seedSubcontractors } from './subcontractor';
 import { seedTasks } from './task';
+import { seedWorkers } from './worker';
 
 export type { Demo };
 
 /** In dependency order. */
 const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedSubcontractors,
+  seedWorkers,
+  seedGateChecks,
   seedDocuments,
   seedTasks,
   seedComments,
