@@ -119,6 +119,16 @@ describe('the PDF layout', () => {
     );
   });
 
+  it('orders the parts of a right-to-left abbreviation visually', () => {
+    expect(applyFontFallback('בע"מ')).toEqual({
+      text: [
+        { text: 'מ', font: 'Hebrew' },
+        { text: '"', font: 'Inter' },
+        { text: 'בע', font: 'Hebrew' },
+      ],
+    });
+  });
+
   it('shapes the words of a right-to-left name as one run', () => {
     expect(applyFontFallback('شركة النور LLC')).toEqual({
       text: [

@@ -67,7 +67,7 @@ describe('the matrix', () => {
     await addSubcontractor(admin, depot, { companyId: apex.companyId });
     await createQualificationType(admin, { name: 'Depot induction', portalIds: [depot.id] });
     const { rows } = await admin.get<Matrix>('/matrix');
-    const cellsByPortal = Object.fromEntries(rows.map((row) => [row.portalId, row.cells[0]]));
+    const cellsByPortal = Object.fromEntries(rows.map((row) => [row.portalId, row.cells.at(-1)]));
     expect(cellsByPortal).toEqual({
       [portal.id]: null,
       [depot.id]: { status: 'missing', endsOn: null },

@@ -49,7 +49,7 @@ export type MatrixColumn = z.infer<typeof matrixColumnSchema>;
 export const matrixSchema = z.object({
   date: calendarDateSchema,
   holder: holderSchema,
-  /** The types that are required of at least one row, by name. */
+  /** The types that are required of at least one row: the most widely required first, then by name. */
   columns: z.array(matrixColumnSchema),
   /** Those not cleared first, then by status and name. */
   rows: z.array(matrixRowSchema),

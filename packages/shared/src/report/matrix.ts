@@ -64,14 +64,24 @@ export class MatrixBuilder {
   }
 
   buildMatrix(): Matrix {
-    const columns = [...this.typeNamesById]
-      .map(([typeId, name]): MatrixColumn => ({ typeId, name }))
-      .sort((a, b) => compareText(searchKey(a.name), searchKey(b.name)));
+    const columns = this.buildColumns();
     const rows = this.rows.sort(compareRows).map(({ fields, cellsByTypeId }) => ({
       ...fields,
       cells: columns.map(({ typeId }) => cellsByTypeId.get(typeId) ?? null),
     }));
     return { date: this.date, holder: this.holder, columns, rows };
+  }
+
+  /** A phone shows one or two columns, so those that apply to the most rows come first. */
+  private buildColumns(): MatrixColumn[] {
+    return [...this.typeNamesById]
+      .map(([typeId, name]) => ({
+        column: { typeId, name },
+        sortName: searchKey(name),
+        rowCount: this.rows.filter(({ cellsByTypeId }) => cellsByTypeId.has(typeId)).length,
+      }))
+      .sort((a, b) => b.rowCount - a.rowCount || compareText(a.sortName, b.sortName))
+      .map(({ column }) => column);
   }
 }
 

@@ -15,6 +15,20 @@ type ImportCounts = Record<
   number
 >;
 
+const RENEWAL_MAIL_ACTIONS = {
+  manual: 'requested a renewal from',
+  automatic: 'sent a renewal reminder to',
+  rejection: 'e-mailed a rejection to',
+};
+
+/** An entry records either a mail or the portal's `isChasingEnabled` setting. */
+interface RenewalAuditFields {
+  kind: keyof typeof RENEWAL_MAIL_ACTIONS;
+  email: string;
+  itemCount: number;
+  isChasingEnabled: boolean;
+}
+
 export function describeTrade({
   label,
   before,
@@ -124,4 +138,15 @@ export function describeImport({ label, after }: AuditedChange<ImportCounts>): D
     recordsRevoked && `${counted(recordsRevoked, 'record')} revoked`,
   ]);
   return { text: `imported ${label}`, detail: detail || 'Nothing changed' };
+}
+
+export function describeRenewal({ label, after }: AuditedChange<RenewalAuditFields>): Description {
+  if (!after) return { text: `revoked the renewal links of ${label}` };
+  const { kind, email, itemCount, isChasingEnabled } = after;
+  if (!kind)
+    return { text: `turned automatic chasing ${isChasingEnabled ? 'on' : 'off'} for ${label}` };
+  return {
+    text: `${RENEWAL_MAIL_ACTIONS[kind]} ${label}`,
+    detail: joinDetails([email, itemCount && counted(itemCount, 'item')]),
+  };
 }

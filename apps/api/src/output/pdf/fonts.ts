@@ -10,17 +10,25 @@ const INTER_RANGES = '\\u0000-\\u052F\\u1D00-\\u22FF';
 /** The characters that every brand font has. */
 const BASIC_TEXT = /^[\s\u0020-\u00FF\u2013\u2014\u2018-\u201D\u2026]*$/;
 
+function buildWordPattern(script: string): string {
+  return `\\p{Script=${script}}[\\p{Script_Extensions=${script}}\\u200C\\u200D\\u00A0]*`;
+}
+
 /** Matches one run of text. The name of the group that matched is the run's font. */
 const RUN_PATTERN = new RegExp(
   [
-    ...NOTO_SCRIPTS.map((script) => {
-      const word = `\\p{Script=${script}}[\\p{Script_Extensions=${script}}\\u200C\\u200D]*`;
-      return `(?<${script}>${word}(?:[ .'"-]+${word})*)`;
-    }),
+    ...NOTO_SCRIPTS.map((script) => `(?<${script}>${buildWordPattern(script)})`),
     `(?<Inter>[${INTER_RANGES}]+)`,
     '(?<Unifont>.)',
   ].join('|'),
   'gsu',
+);
+
+const RIGHT_TO_LEFT_LETTER = `[${RIGHT_TO_LEFT_SCRIPTS.map((script) => `\\p{Script=${script}}`).join('')}]\\p{Mark}*`;
+/** Captures right-to-left letters together with the spaces, digits and punctuation between them. */
+const RIGHT_TO_LEFT_PHRASE = new RegExp(
+  `(${RIGHT_TO_LEFT_LETTER}(?:[ \\d.,&/'"\\u0640\\u200C-]*${RIGHT_TO_LEFT_LETTER})*)`,
+  'u',
 );
 
 /** The properties of a pdfmake node that contain text or other nodes. */
@@ -50,13 +58,26 @@ export function resolveFonts(): TFontDictionary {
   };
 }
 
+function splitByFont(text: string): ContentText[] {
+  return [...text.matchAll(RUN_PATTERN)].map(({ 0: run, groups = {} }) => ({
+    text: run,
+    font: Object.keys(groups).find((name) => groups[name] !== undefined),
+  }));
+}
+
+/**
+ * Returns the runs of `text` in visual order. pdfmake lays out words left to right, so the words of
+ * a right-to-left phrase are joined with no-break spaces, and the shaper then reverses them as one.
+ */
 function splitIntoRuns(text: string): ContentText[] {
-  return [...text.normalize('NFC').matchAll(RUN_PATTERN)].map(({ 0: run, groups = {} }) => {
-    const font = Object.keys(groups).find((name) => groups[name] !== undefined);
-    // pdfmake orders words left to right. With no-break spaces, the shaper gets the whole run.
-    const isRightToLeft = RIGHT_TO_LEFT_SCRIPTS.some((script) => script === font);
-    return { text: isRightToLeft ? run.replaceAll(' ', '\u00A0') : run, font };
-  });
+  return text
+    .normalize('NFC')
+    .split(RIGHT_TO_LEFT_PHRASE)
+    .flatMap((part) =>
+      RIGHT_TO_LEFT_PHRASE.test(part)
+        ? splitByFont(part.replaceAll(' ', '\u00A0')).reverse()
+        : splitByFont(part),
+    );
 }
 
 function replaceStrings(node: unknown): unknown {

@@ -80,13 +80,8 @@ export class AuditPackService {
   }
 
   private async *generateEntries(request: AuditPackRequest): AsyncGenerator<ZipEntry> {
-    yield* this.generateMatricesAndReport(request);
-    yield* this.generateRegisterAndEvidence(request.snapshot);
-  }
-
-  /** One load feeds the matrices and the report, so that they always agree. */
-  private async *generateMatricesAndReport(request: AuditPackRequest): AsyncGenerator<ZipEntry> {
     const { scope, snapshot } = request;
+    // One load feeds the matrices and the report, so that they always agree.
     const holders: HoldersByKind = { company: [], worker: [] };
     for (const kind of holderSchema.options) {
       const builder = new MatrixBuilder(kind, snapshot.date);
@@ -98,8 +93,13 @@ export class AuditPackService {
       const sheet = buildMatrixSheet(scope, builder.buildMatrix());
       yield { path: `${sheet.name}.xlsx`, content: createXlsxStream(sheet) };
     }
-    const report = await this.pdfRenderer.renderPdf(buildReportDocument(request, holders));
-    yield { path: 'Report.pdf', content: report };
+
+    // The report renders while the other entries are sent, so that the download does not stall.
+    const report = this.pdfRenderer.renderPdf(buildReportDocument(request, holders));
+    // Without a handler, a rejection before the `await` below would end the process.
+    report.catch(() => undefined);
+    yield* this.generateRegisterAndEvidence(snapshot);
+    yield { path: 'Report.pdf', content: await report };
   }
 
   /** Writing the register collects the files, so the pack holds exactly those that it names. */

@@ -153,7 +153,7 @@ export function buildRequirementTable({ date }: Snapshot, company: EvaluatedHold
   const rows = company.results.map((result) => {
     const cover = company.requirements.find(({ typeId }) => typeId === result.typeId)?.cover ?? [];
     const gaps = findCoverGaps(cover, date).map(formatCoverGap);
-    const start = cover[0] ? `Cover starts on ${formatDate(cover[0][0])}` : 'No approved record';
+    const start = cover[0] ? `Records from ${formatDate(cover[0][0])}` : 'No approved record';
     return [
       buildLabel(result.name),
       buildStatus(result.status),

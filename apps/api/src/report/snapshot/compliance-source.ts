@@ -13,11 +13,11 @@ export interface WorkerState {
   trade: string | null;
 }
 
-export interface ApprovedRecord extends DatedRecord {
+export type ApprovedRecord = DatedRecord & {
   /** The id of the worker who holds it, or else of the company. */
   holderId: string;
   typeId: string;
-}
+};
 
 /** The inputs of the compliance rule at one point in time. */
 export interface ComplianceSource {

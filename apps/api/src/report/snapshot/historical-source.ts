@@ -11,6 +11,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '../../access/grant';
 import { matchVisibleSubcontractorHistory } from '../../access/report.access';
+import { groupBy } from '../../common/group-by';
 import type { Executor } from '../../database/database';
 import { auditEntries } from '../../database/schema';
 import { matchIds } from '../../database/sql';
@@ -20,7 +21,6 @@ import type {
   SubcontractorState,
   WorkerState,
 } from './compliance-source';
-import { groupBy } from './group-by';
 
 /** A resource's audited fields. `portalId` and `companyId` are set where that resource has them. */
 interface Version<Fields> {

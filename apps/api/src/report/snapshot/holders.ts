@@ -6,8 +6,8 @@ import {
   type MatrixSubject,
 } from '@toeboard/shared';
 import { canSeeHolders } from '../../access/report.access';
+import { groupBy } from '../../common/group-by';
 import type { SubcontractorState, WorkerState } from './compliance-source';
-import { groupBy } from './group-by';
 import { splitIntoBatches, type Snapshot } from './snapshot';
 
 /** Yields each visible company or worker with its requirements. Records load a batch at a time. */

@@ -1,12 +1,12 @@
 import type { Qualification } from '@toeboard/contracts';
 import { getRecordStatus, type RecordStatus } from '@toeboard/shared';
 import { and } from 'drizzle-orm';
+import { groupBy } from '../../common/group-by';
 import { qualifications, subcontractors } from '../../database/schema';
 import { matchIds } from '../../database/sql';
 import { NEWEST_FIRST, queryQualifications } from '../../qualification/qualification-queries';
 import { iteratePages } from '../iterate-pages';
 import type { SubcontractorState, WorkerState } from './compliance-source';
-import { groupBy } from './group-by';
 import { splitIntoBatches, type Snapshot } from './snapshot';
 
 const RECORDS_PER_QUERY = 5000;
