@@ -1,4 +1,5 @@
 import type { Feature } from '../shared/feature';
+import { activityFeature } from './activity/feature';
 import { authFeature } from './auth/feature';
 import { chatFeature } from './chat/feature';
 import { documentFeature } from './document/feature';
@@ -42,6 +43,7 @@ export const features: readonly Feature[] = [
   hazardFeature,
   importFeature,
   reportFeature,
+  activityFeature,
   notificationFeature,
   syncFeature,
 ];

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { activityPaths, type ActivityRoutes } from './activity';
 import { authPaths, type AuthRoutes } from './auth';
 import { chatPaths, type ChatRoutes } from './chat';
 import { documentPaths, type DocumentRoutes } from './document';
@@ -29,7 +30,8 @@ export type TabRoutes = {
 };
 
 /** Every screen that opens above the tabs, with its parameters. */
-export type ScreenRoutes = AuthRoutes &
+export type ScreenRoutes = ActivityRoutes &
+  AuthRoutes &
   ChatRoutes &
   DocumentRoutes &
   GateRoutes &
@@ -54,6 +56,7 @@ export type RootRoutes = ScreenRoutes & { Tabs: NavigatorScreenParams<TabRoutes>
 
 /** The deep link of each screen. */
 export const screenPaths: Record<keyof ScreenRoutes, string> = {
+  ...activityPaths,
   ...authPaths,
   ...chatPaths,
   ...documentPaths,

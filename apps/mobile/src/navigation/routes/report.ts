@@ -1,7 +1,9 @@
 export type ReportRoutes = {
-  Activity: { portalId: string };
+  PortalMatrix: { portalId: string };
+  OrganizationMatrix: undefined;
 };
 
 export const reportPaths: Record<keyof ReportRoutes, string> = {
-  Activity: 'portals/:portalId/activity',
+  PortalMatrix: 'portals/:portalId/matrix',
+  OrganizationMatrix: 'matrix',
 };

@@ -1,4 +1,5 @@
 import type { Portal } from '@toeboard/contracts';
+import type { ReactNode } from 'react';
 
 type NoProps = Record<never, never>;
 
@@ -24,6 +25,8 @@ export interface Slots {
   portalMenu: { portal: Portal; close(): void };
   /** Controls beside the search box of a portal's subcontractors. */
   subcontractorTools: { portal: Portal };
+  /** Replaces the list of subcontractors in a wide window. It must render `viewSwitch`. */
+  subcontractorMatrix: { portal: Portal; viewSwitch: ReactNode };
   /** Buttons in the status card of a subcontractor. */
   subcontractorActions: { portal: Portal; subcontractorId: string };
   /** Sections under a subcontractor's qualifications. */

@@ -3,7 +3,7 @@ import { can } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Slot } from '../../../shared/feature';
-import { makeStyles } from '../../../shared/theme';
+import { makeStyles, useIsWide } from '../../../shared/theme';
 import {
   AddButton,
   Chip,
@@ -33,6 +33,8 @@ const NO_MATCHES: EmptyStateProps = {
 export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const [view, setView] = useState<'list' | 'matrix'>('list');
   const [q, setQ] = useState('');
   const [selection, setSelection] = useState<Omit<SubcontractorFilter, 'q'>>({});
   const filter = useMemo(() => ({ q, ...selection }), [q, selection]);
@@ -64,6 +66,20 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
       : undefined,
   };
 
+  // On a phone the matrix needs the whole screen.
+  const viewSwitch = isWide ? (
+    <>
+      <Chip label="List" selected={view === 'list'} onPress={() => setView('list')} />
+      <Chip label="Matrix" selected={view === 'matrix'} onPress={() => setView('matrix')} />
+    </>
+  ) : (
+    <Chip
+      icon="grid"
+      label="Matrix"
+      onPress={() => navigation.navigate('PortalMatrix', { portalId: portal.id })}
+    />
+  );
+
   const header = (
     <>
       <RequirementSetupNotice />
@@ -72,15 +88,18 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
         <Stack style={styles.search}>
           <SearchBox placeholder="Search by name" onSearch={setQ} />
         </Stack>
-        {(showsNotCleared || totalCount > counts.cleared) && (
-          <Chip
-            label="Not cleared"
-            count={totalCount - counts.cleared}
-            selected={showsNotCleared}
-            onPress={() => setSelection(showsNotCleared ? {} : { cleared: false })}
-          />
-        )}
-        <Slot name="subcontractorTools" props={{ portal }} />
+        <Stack row wrap gap="sm" style={styles.tools}>
+          {(showsNotCleared || totalCount > counts.cleared) && (
+            <Chip
+              label="Not cleared"
+              count={totalCount - counts.cleared}
+              selected={showsNotCleared}
+              onPress={() => setSelection(showsNotCleared ? {} : { cleared: false })}
+            />
+          )}
+          <Slot name="subcontractorTools" props={{ portal }} />
+          {viewSwitch}
+        </Stack>
       </Stack>
       {isTruncated && (
         <Notice
@@ -93,14 +112,18 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
 
   return (
     <>
-      <QueryList
-        query={query}
-        items={items}
-        keyExtractor={({ id }) => id}
-        header={portal.role !== 'subcontractor' && header}
-        empty={isFiltered ? NO_MATCHES : noSubcontractors}
-        renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
-      />
+      {isWide && view === 'matrix' ? (
+        <Slot name="subcontractorMatrix" props={{ portal, viewSwitch }} />
+      ) : (
+        <QueryList
+          query={query}
+          items={items}
+          keyExtractor={({ id }) => id}
+          header={portal.role !== 'subcontractor' && header}
+          empty={isFiltered ? NO_MATCHES : noSubcontractors}
+          renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
+        />
+      )}
       {canAdd && (
         <AddButton
           label="Add subcontractor"
@@ -113,4 +136,5 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
 
 const useStyles = makeStyles(() => ({
   search: { flexGrow: 1, flexBasis: 190 },
+  tools: { maxWidth: '100%' },
 }));

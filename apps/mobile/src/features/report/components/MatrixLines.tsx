@@ -1,0 +1,171 @@
+import type { MatrixColumn, MatrixRow } from '@toeboard/contracts';
+import { memo, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { makeStyles } from '../../../shared/theme';
+import { Stack, Tappable, Text } from '../../../shared/ui';
+import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
+import type { CellSelection } from '../services/cell-record';
+import type { MatrixLayout } from '../services/matrix-layout';
+import { MatrixCellView } from './MatrixCellView';
+
+/** What the header and every row share, so that their columns line up. */
+export interface ColumnWindow {
+  layout: MatrixLayout;
+  /** Only the columns near the viewport, each with its index among all columns. */
+  columns: { column: MatrixColumn; index: number }[];
+  /** The negated horizontal scroll offset. */
+  translateX: Animated.AnimatedMultiplication<number>;
+}
+
+function ScrollingColumns({
+  columnWindow,
+  children,
+}: {
+  columnWindow: ColumnWindow;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const { layout, translateX } = columnWindow;
+  return (
+    <View style={styles.clip}>
+      <Animated.View style={{ width: layout.totalWidth, transform: [{ translateX }] }}>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+interface MatrixHeaderProps {
+  columnWindow: ColumnWindow;
+  nameHeader: string;
+}
+
+export function MatrixHeader({ columnWindow, nameHeader }: MatrixHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { nameWidth, statusWidth, columnWidth, headerHeight } = columnWindow.layout;
+  const renderTitle = (title: string): ReactNode => (
+    <Text variant="small" color="muted" numberOfLines={2}>
+      {title}
+    </Text>
+  );
+  return (
+    <View style={[styles.line, { height: headerHeight }]}>
+      <View style={[styles.pinned, { width: nameWidth }]}>{renderTitle(nameHeader)}</View>
+      {statusWidth > 0 && (
+        <View style={[styles.pinned, { width: statusWidth }]}>{renderTitle('Status')}</View>
+      )}
+      <ScrollingColumns columnWindow={columnWindow}>
+        {columnWindow.columns.map(({ column, index }) => (
+          <View
+            key={column.typeId}
+            style={[styles.columnTitle, { left: index * columnWidth, width: columnWidth }]}
+          >
+            {renderTitle(column.name)}
+          </View>
+        ))}
+      </ScrollingColumns>
+    </View>
+  );
+}
+
+interface HolderCellProps {
+  row: MatrixRow;
+  portalName: string | undefined;
+  layout: MatrixLayout;
+  onOpenHolder(row: MatrixRow): void;
+}
+
+const HolderCell = memo(function HolderCell({
+  row,
+  portalName,
+  layout: { nameWidth, statusWidth },
+  onOpenHolder,
+}: HolderCellProps): ReactNode {
+  const styles = useStyles();
+  const hasStatusColumn = statusWidth > 0;
+  const captions = [portalName, row.workerName && row.companyName, hasStatusColumn && row.trade];
+  const caption = captions.filter(Boolean).join(' · ');
+  const badges = (
+    <Stack row wrap gap="xs">
+      <ComplianceBadge evaluation={row} />
+    </Stack>
+  );
+
+  return (
+    <Tappable style={styles.holder} onPress={() => onOpenHolder(row)}>
+      <View style={[styles.pinned, { width: nameWidth }]}>
+        <Text variant={hasStatusColumn ? 'strong' : 'action'} numberOfLines={2}>
+          {row.workerName ?? row.companyName}
+        </Text>
+        {caption !== '' && (
+          <Text variant="caption" color="muted" numberOfLines={portalName ? 2 : 1}>
+            {caption}
+          </Text>
+        )}
+        {!hasStatusColumn && badges}
+      </View>
+      {hasStatusColumn && <View style={[styles.pinned, { width: statusWidth }]}>{badges}</View>}
+    </Tappable>
+  );
+});
+
+interface MatrixRowViewProps extends Omit<HolderCellProps, 'layout'> {
+  columnWindow: ColumnWindow;
+  onSelectCell(selection: CellSelection): void;
+}
+
+export const MatrixRowView = memo(function MatrixRowView({
+  row,
+  columnWindow,
+  onSelectCell,
+  ...holderProps
+}: MatrixRowViewProps): ReactNode {
+  const styles = useStyles();
+  const { columnWidth, renderedColumnCount } = columnWindow.layout;
+  return (
+    <View style={[styles.line, styles.row]}>
+      <HolderCell {...holderProps} row={row} layout={columnWindow.layout} />
+      <ScrollingColumns columnWindow={columnWindow}>
+        {columnWindow.columns.map(({ column, index }) => (
+          <MatrixCellView
+            // A column that enters the window reuses the views of the one that left it.
+            key={index % renderedColumnCount}
+            row={row}
+            column={column}
+            cell={row.cells[index]}
+            left={index * columnWidth}
+            width={columnWidth}
+            onSelect={onSelectCell}
+          />
+        ))}
+      </ScrollingColumns>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline },
+  row: { minHeight: 62 },
+  holder: { flexDirection: 'row' },
+  pinned: {
+    justifyContent: 'center',
+    gap: 2,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
+  clip: {
+    flex: 1,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+  },
+  columnTitle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingLeft: space.md,
+  },
+}));

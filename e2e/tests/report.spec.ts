@@ -1,0 +1,46 @@
+import {
+  addQualification,
+  addSubcontractor,
+  createAdmin,
+  createPortal,
+  createQualificationType,
+} from '@toeboard/api/testing';
+import { addDays, dateIn } from '@toeboard/shared';
+import { expect, test } from '../support';
+
+test('a manager shows an auditor who was cleared on a past date', async ({ server, openApp }) => {
+  server.clock.advanceTime({ days: -10 });
+  const admin = await createAdmin(server);
+  const portal = await createPortal(admin, { modules: ['subcontractors'] });
+  const type = await createQualificationType(admin);
+  const apex = await addSubcontractor(admin, portal);
+  const record = await addQualification(admin, apex, type, { number: 'WH-20417' });
+  const auditDate = addDays(dateIn('UTC', server.clock.now()), 5);
+  server.clock.resetTime();
+  await admin.patch(`/qualifications/${record.id}`, { state: 'revoked', reason: 'Withdrawn' });
+  const page = await openApp(admin, { path: `/portals/${portal.id}` });
+
+  await test.step('the matrix shows that the company is not cleared today', async () => {
+    await page.getByRole('button', { name: 'Matrix' }).click();
+    await expect(page.getByRole('button', { name: 'Working at Heights: Missing' })).toBeVisible();
+  });
+
+  await test.step('the past date shows the record that cleared it', async () => {
+    await page.getByRole('button', { name: 'As of today' }).click();
+    await page.getByLabel('Date').fill(auditDate);
+    await page.getByRole('button', { name: 'Show that day' }).click();
+    await page.getByRole('button', { name: 'Working at Heights: Compliant' }).click();
+    await expect(page.getByRole('dialog').getByText('WH-20417')).toBeVisible();
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  });
+
+  await test.step('the audit pack downloads for that date', async () => {
+    await page.getByRole('button', { name: 'Export', exact: true }).click();
+    await page.getByRole('radio', { name: 'Audit pack' }).click();
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Export file' }).click();
+    expect((await download).suggestedFilename()).toBe(
+      `Harbor Expansion - Audit pack - ${auditDate}.zip`,
+    );
+  });
+});
