@@ -46,6 +46,11 @@ export class SheetPool implements OnApplicationShutdown {
     throw new ApiError(statusCode, code, message, details);
   }
 
+  /** Ends each thread once it is idle. An idle thread never collects its garbage. */
+  releaseMemory(): Promise<void> {
+    return this.pool.recycleWorkers();
+  }
+
   onApplicationShutdown(): Promise<void> {
     return this.pool.destroy();
   }

@@ -33,6 +33,8 @@ export const COMMIT_JOB = defineJob<{ importId: string; userId: string }>('impor
 
 /** A running import with no heartbeat for this long belongs to a server that crashed. */
 const HEARTBEAT_TIMEOUT_MINUTES = 10;
+/** From this size, the parsing thread's heap costs more than starting a new thread does. */
+const LARGE_SHEET_ROW_COUNT = 10_000;
 const RETENTION_DAYS = 7;
 const INTERRUPTED_MESSAGE = 'The import was interrupted. Try again.';
 
@@ -82,6 +84,7 @@ export class CommitJob implements OnModuleInit {
     const context = await loadImportContext(change, portalId);
     const mapping = resolveMapping(layout.columns, row.mapping, context);
     const sheet = await this.pool.runTask('parseSheet', { content, layout, context, mapping });
+    if (layout.rowCount >= LARGE_SHEET_ROW_COUNT) await this.pool.releaseMemory();
     await this.createTypes(change, portalId, sheet.newTypes, row.mapping);
 
     const summary = createSummary(sheet);
@@ -119,11 +122,13 @@ export class CommitJob implements OnModuleInit {
     newTypes: readonly ParsedType[],
     { optionalTypeNames = [] }: ImportMapping,
   ): Promise<void> {
-    for (const type of newTypes) {
+    if (newTypes.length === 0) return;
+    const inputs = newTypes.map((type) => {
       const required = !optionalTypeNames.some((name) => nameKey(name) === nameKey(type.name));
-      const input = { ...type, required, portalIds: required ? [portalId] : [] };
-      await this.typeService.createType(change, createQualificationTypeSchema.parse(input));
-    }
+      const portalIds = required ? [portalId] : [];
+      return createQualificationTypeSchema.parse({ ...type, required, portalIds });
+    });
+    await this.typeService.createTypes(change, inputs);
   }
 
   /** Returns the number of running imports that matched `condition`. */

@@ -63,6 +63,10 @@ async function writeSubcontractors(
   await insertSubcontractors(change, change.grant, inputs);
 }
 
+function formatLabel({ typeName, workerName }: ImportedRecord, company: CompanyRow): string {
+  return formatRecordLabel({ typeName, workerName, companyName: company.name });
+}
+
 function formatReason({ state, row }: ImportedRecord, fileName: string): string | null {
   const needsReason = state === 'revoked' || state === 'rejected';
   return needsReason ? `Listed as not in force in ${fileName}, row ${row}.` : null;
@@ -76,11 +80,16 @@ async function writeRecords(
   const { grant, timestamp } = change;
   const inputs = plans.flatMap(({ company, newRecords }) =>
     newRecords.map((record) => ({
-      ...record,
+      typeId: record.typeId,
+      workerId: record.workerId,
+      number: record.number,
+      issuedOn: record.issuedOn,
+      expiresOn: record.expiresOn,
+      state: record.state,
       companyId: company.id,
       sourcePortalId: portalId,
       reason: formatReason(record, fileName),
-      label: formatRecordLabel({ ...record, companyName: company.name }),
+      label: formatLabel(record, company),
     })),
   );
   await insertQualifications(change, grant, inputs, { today: grant.today, suppressWarnings: true });
@@ -91,7 +100,7 @@ async function writeRecords(
       await updateQualification(change, grant, {
         before,
         patch: { state: 'revoked', reason, reviewedBy: grant.userId, reviewedAt: timestamp },
-        label: formatRecordLabel({ ...source, companyName: company.name }),
+        label: formatLabel(source, company),
       });
     }
   }

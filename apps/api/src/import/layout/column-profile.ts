@@ -1,7 +1,7 @@
 import type { DateOrder, ImportColumn } from '@toeboard/contracts';
 import { abbreviateText, isBlank, parseStanding } from '../parsing/cell-values';
 import { parseDateReadings } from '../parsing/dates';
-import type { Table } from './table';
+import { hasExtraCells, type Table } from './table';
 
 const SAMPLE_COUNT = 3;
 /** The number of leading values that decide what kind of content a column has. */
@@ -32,8 +32,9 @@ function findDateEvidence(
   return { dateOrders: [...dateOrders], ambiguousDate };
 }
 
-export function profileColumns({ headers, rows }: Table): ColumnProfile[] {
-  return headers.map((header, index) => {
+export function profileColumns(table: Table): ColumnProfile[] {
+  const rows = table.rows.filter((row) => !hasExtraCells(table, row));
+  return table.headers.map((header, index) => {
     const values = rows.map(({ cells }) => cells[index] ?? '').filter((text) => !isBlank(text));
     const inspectedValues = values.slice(0, INSPECTED_VALUE_COUNT);
     const isMostly = (predicate: (text: string) => boolean): boolean =>

@@ -10,9 +10,14 @@ export interface Table {
   headerRow: number;
   /** One per column. A column without a header is named by its letter. */
   headers: string[];
-  /** The header's cell count, including empty cells. A longer row has an unquoted delimiter. */
+  /** The header's cell count, including empty cells. */
   maxCellCount: number;
   rows: SheetRow[];
+}
+
+/** Whether `row` is longer than the header, as when an unquoted delimiter shifts its cells. */
+export function hasExtraCells(table: Table, row: SheetRow): boolean {
+  return row.cells.findLastIndex(Boolean) >= table.maxCellCount;
 }
 
 /** `From`, `Expiry date`: a record's field that does not name its type. */

@@ -101,6 +101,13 @@ function groupRecordColumns(
     groups.set(typeKey, { typeName, members: [...(groups.get(typeKey)?.members ?? []), column] });
   }
 
+  const typeColumn = columns.find(({ field }) => field === 'typeName');
+  if (typeColumn && !groups.has('')) {
+    throw createMappingError(
+      `“${typeColumn.header}” names a type in each row, so it needs a column for that type’s expiry date.`,
+    );
+  }
+
   return [...groups].map(([typeKey, { typeName, members }]) => {
     const indexes = toIndexes(members);
     const expires = context.types.find(({ name }) => nameKey(name) === typeKey)?.expires ?? true;

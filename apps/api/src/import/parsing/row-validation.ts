@@ -1,4 +1,4 @@
-import type { Table } from '../layout/table';
+import { hasExtraCells, type Table } from '../layout/table';
 import { countFilledCells, type SheetRow } from '../reading/sheet';
 import { abbreviateText, isBlank } from './cell-values';
 
@@ -25,13 +25,14 @@ export function createRowValidator(
 
   return (row) => {
     const name = row.cells[nameIndex] ?? '';
-    if (isBlank(name)) return 'This row has no company name, so it is skipped.';
+    if (isBlank(name) || !/[\p{L}\p{N}]/u.test(name))
+      return 'This row has no company name, so it is skipped.';
     if (name.toLowerCase() === nameHeader)
       return 'This row repeats the headings, so it is skipped.';
     if (footnotes.has(row) || SUMMARY_LABEL.test(name)) {
       return `“${abbreviateText(name)}” looks like a total or a note, so this row is skipped.`;
     }
-    if (row.cells.findLastIndex(Boolean) >= table.maxCellCount) {
+    if (hasExtraCells(table, row)) {
       return 'This row has more cells than there are headings, so it is skipped. Put quotation marks around any cell that contains the separator.';
     }
     return undefined;

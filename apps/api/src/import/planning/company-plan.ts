@@ -54,7 +54,7 @@ export function planCompany(
     const typeId = typeIdsByName.get(record.typeName);
     if (!typeId) throw new Error(`typeIdsByName has no entry for "${record.typeName}"`);
     const worker = record.workerKey ? workersByKey.get(record.workerKey) : undefined;
-    return { ...record, typeId, workerId: worker?.id ?? null, workerName: worker?.name ?? null };
+    return { typeId, workerId: worker?.id ?? null, workerName: worker?.name ?? null, ...record };
   });
   const storedValues = stored?.subcontractor?.customValues ?? {};
   return {

@@ -50,7 +50,7 @@ export function planRecords(
     knownByKey.set(key, knownRecords);
     return knownRecords;
   };
-  for (const storedRow of storedRows) getKnownRecords(storedRow).push({ ...storedRow, storedRow });
+  for (const storedRow of storedRows) getKnownRecords(storedRow).push({ storedRow, ...storedRow });
 
   // Approved records go last, so that a file which also lists one as suspended never approves it.
   const approvedLast = records.toSorted(

@@ -6,54 +6,64 @@ import Papa from 'papaparse';
 import { InvalidFieldError } from '../../common/errors';
 import { countRecognizedFields, findHeaderRow, MAX_HEADER_INDEX } from '../layout/header-row';
 import { buildTable } from '../layout/table';
-import {
-  enforceColumnLimit,
-  enforceRowLimit,
-  getColumnCount,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { enforceColumnLimit, enforceRowLimit, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
-/** The last row of an Excel sheet. It bounds the work that empty rows can cause. */
-const MAX_ROW_NUMBER = 2 ** 20;
+/** The number of leading characters in which the delimiter and the header are detected. */
+const SAMPLE_LENGTH = 16 * 1024;
+/** An Excel sheet's rows, and its final line end. It bounds the work that empty rows can cause. */
+const MAX_ROW_NUMBER = 2 ** 20 + 1;
 
-interface ParsedText {
-  rows: SheetRow[];
-  /** The first row with an unbalanced quotation mark. */
-  malformedRowNumber?: number;
+function hasText(cell: string): boolean {
+  return cell.trim() !== '';
 }
 
 function normalizeCell(cell: string): string {
+  const text = cell.trim();
   // `="007"` is how other programs preserve leading zeros for Excel.
-  return unescapeFormula(cell.trim().replace(/^="(.*)"$/, '$1'));
+  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : unescapeFormula(text);
 }
 
-function parseRows(text: string, delimiter: string): ParsedText {
-  const parsed: ParsedText = { rows: [] };
+/** One file can mix line ends, and Papa Parse accepts only one kind. */
+function normalizeLineEnds(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
+/** People type `a, "b, c"`, but Papa Parse recognizes a quote only directly after the delimiter. */
+function removeQuotePadding(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
+/** Calls `visit` with each non-empty row, whose cells are not yet normalized. */
+function visitRows(
+  text: string,
+  delimiter: string,
+  visit: (row: SheetRow, hasUnbalancedQuote: boolean) => void,
+): void {
   let rowNumber = 0;
   Papa.parse<string[]>(removeQuotePadding(text, delimiter), {
     delimiter,
     newline: '\n',
     // Fast mode splits the whole text before the first step, which delays a refusal.
     fastMode: false,
-    step({ data, errors }) {
+    step({ data: cells, errors }) {
       rowNumber += 1;
-      if (errors.length > 0) parsed.malformedRowNumber ??= rowNumber;
-      const cells = data.map(normalizeCell);
-      if (cells.some(Boolean)) parsed.rows.push({ rowNumber, cells });
       if (rowNumber > MAX_ROW_NUMBER) enforceRowLimit(rowNumber);
-      enforceRowLimit(parsed.rows.length - (MAX_HEADER_INDEX + 1));
+      if (cells.some(hasText)) visit({ rowNumber, cells }, errors.length > 0);
     },
   });
-  return parsed;
 }
 
-/** People type `a, "b, c"`, but Papa Parse recognizes a quote only directly after the delimiter. */
-function removeQuotePadding(text: string, delimiter: string): string {
-  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
-  return text.replace(quotedCell, '$1$2');
+function normalizeRow({ rowNumber, cells }: SheetRow): SheetRow {
+  return { rowNumber, cells: cells.slice(0, LIMITS.importColumns).map(normalizeCell) };
+}
+
+function parseSample(text: string, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  visitRows(text.slice(0, SAMPLE_LENGTH), delimiter, (row) => rows.push(normalizeRow(row)));
+  return rows;
 }
 
 /**
@@ -62,56 +72,62 @@ function removeQuotePadding(text: string, delimiter: string): string {
  */
 function detectDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {
-    const rows = Papa.parse<string[]>(text.slice(0, DELIMITER_SAMPLE_LENGTH), {
-      delimiter,
-      newline: '\n',
-      skipEmptyLines: 'greedy',
-    }).data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeCell) }));
+    const rows = parseSample(text, delimiter);
     const header = findHeaderRow(rows) ?? rows[0];
     const cellCount = header?.cells.length ?? 0;
     return {
       delimiter,
       fieldCount: header ? countRecognizedFields(header) : 0,
       splitsHeader: cellCount > 1,
-      alignedRowCount: rows.filter(({ cells }) => cells.length === cellCount).length,
+      raggedRowCount: rows.filter(({ cells }) => cells.length !== cellCount).length,
     };
   });
   const [best] = candidates.sort(
     (a, b) =>
       b.fieldCount - a.fieldCount ||
       Number(b.splitsHeader) - Number(a.splitsHeader) ||
-      b.alignedRowCount - a.alignedRowCount,
+      a.raggedRowCount - b.raggedRowCount,
   );
   return best?.delimiter ?? ',';
 }
 
-function parseText(rawText: string): ParsedText & { delimiter: string } {
-  // One file can mix line ends, and Papa Parse accepts only one kind.
-  const text = rawText.replace(/\r\n?/g, '\n');
+/**
+ * Runs before decoding, because encoding detection takes seconds on a large file. Rows and columns
+ * depend only on ASCII bytes, which UTF-16 merely pads with NUL.
+ */
+function enforceLimits(content: Buffer): void {
+  const text = normalizeLineEnds(content.toString('latin1').replaceAll('\0', ''));
   const delimiter = detectDelimiter(text);
-  const parsed = parseRows(text, delimiter);
-  enforceColumnLimit(getColumnCount(parsed.rows));
-  enforceRowLimit(buildTable(parsed.rows).rows.length);
-  return { ...parsed, delimiter };
+  const { headerRow } = buildTable(parseSample(text, delimiter));
+  let rowCount = 0;
+  visitRows(text, delimiter, ({ rowNumber, cells }) => {
+    if (rowNumber > headerRow) rowCount += 1;
+    enforceRowLimit(rowCount);
+    enforceColumnLimit(cells.findLastIndex(hasText) + 1);
+  });
 }
 
 /** Reads CSV or TSV `content`. Throws 413 past a limit, and 400 if it is malformed. */
 export function readDelimitedText(content: Buffer, name: string): Sheet {
-  // Encoding detection takes seconds on a large file. The limits depend only on ASCII delimiters,
-  // so they are enforced on the raw bytes first.
-  parseText(content.toString('latin1').replaceAll('\0', ''));
-
-  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8');
+  enforceLimits(content);
+  const text = normalizeLineEnds(iconv.decode(content, chardet.detect(content) ?? 'utf8'));
   if (text.includes('\0')) {
-    throw new InvalidFieldError('file', 'This is not a text file. Save it as .xlsx or as CSV.');
-  }
-  const { rows, delimiter, malformedRowNumber } = parseText(text);
-  if (malformedRowNumber) {
     throw new InvalidFieldError(
       'file',
-      `Row ${malformedRowNumber} has a stray quotation mark ("), so its cells cannot be told apart. Remove it and try again.`,
+      'This file has binary data in its text. Save it again, as .xlsx or as CSV.',
     );
   }
-  for (const { cells } of rows) cells.splice(LIMITS.importColumns);
+
+  const delimiter = detectDelimiter(text);
+  const rows: SheetRow[] = [];
+  visitRows(text, delimiter, (row, hasUnbalancedQuote) => {
+    if (hasUnbalancedQuote) {
+      throw new InvalidFieldError(
+        'file',
+        `Row ${row.rowNumber} has a stray quotation mark ("), so its cells cannot be told apart. Remove it and try again.`,
+      );
+    }
+    rows.push(normalizeRow(row));
+  });
   return { name, rows, hasDecimalPoint: delimiter === ',' };
 }

@@ -1,0 +1,259 @@
+import { LIMITS, type ImportMapping, type QualificationType } from '@toeboard/contracts';
+import { escapeFormula, SHEET_HEADERS, unescapeFormula } from '@toeboard/shared';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { detectLayout, getSheet } from '../src/import/layout/layout';
+import { buildTable } from '../src/import/layout/table';
+import { parseDate, parseNumber } from '../src/import/parsing/cell-values';
+import { resolveMapping } from '../src/import/parsing/mapping';
+import { TableParser } from '../src/import/parsing/table-parser';
+import { readWorkbook } from '../src/import/reading/workbook';
+
+interface ParseOptions extends Partial<ImportMapping> {
+  typeNames?: string[];
+}
+
+function buildType(name: string): QualificationType {
+  const scope = { orgId: randomUUID(), tradeIds: [], portalIds: [] };
+  const rules = { required: true, warnDays: 30, expires: true };
+  return { id: randomUUID(), name, heldBy: 'company', ...rules, ...scope };
+}
+
+/** Reads and parses a file, by default with the guessed columns. */
+async function parseFile(
+  content: string | Buffer,
+  { typeNames = [], ...input }: ParseOptions = {},
+) {
+  const context = {
+    orgId: randomUUID(),
+    portalId: randomUUID(),
+    types: typeNames.map(buildType),
+    customFields: [],
+    today: '2027-01-08',
+    hasDecimalPoint: true,
+  };
+  const sheets = await readWorkbook(Buffer.from(content), 'register.csv');
+  const { columns } = detectLayout(sheets, { sheetIndex: 0 }, context);
+  const mapping = resolveMapping(columns, { columns, ...input }, context);
+  const parsed = new TableParser(
+    buildTable(getSheet(sheets, 0).rows),
+    mapping,
+    context,
+  ).parseTable();
+  return {
+    fields: columns.map(({ field }) => field),
+    names: parsed.companies.map(({ name }) => name),
+    records: parsed.companies.flatMap(({ records }) => records),
+    problems: parsed.problems,
+  };
+}
+
+describe('the same data', () => {
+  const TEXT =
+    'Company,Trade,Bond\n"Müller Gerüstbau, Süd",Gerüstbau,25/11/2028\nSociété d’Échafaudage,Échafaudage,01/07/2028\n';
+
+  it.each([
+    ['UTF-8', TEXT],
+    ['UTF-8 with a BOM', iconv.encode(TEXT, 'utf8', { addBOM: true })],
+    ['UTF-16', iconv.encode(TEXT, 'utf16le', { addBOM: true })],
+    ['Windows-1252', iconv.encode(TEXT, 'win1252')],
+    ['semicolons', TEXT.replace(/,(?! )/g, ';').replaceAll('"', '')],
+    ['tabs', TEXT.replace(/,(?! )/g, '\t')],
+    ['pipes', TEXT.replace(/,(?! )/g, '|')],
+    ['padded cells', TEXT.replace(/,(?! )/g, ' , ').replaceAll('\n', '\n ')],
+    ['CR line ends', TEXT.replaceAll('\n', '\r')],
+    ['empty rows', TEXT.replaceAll('\n', '\n,,\n\n')],
+    ['a title', `Register; all sites; 2027\nCompany:,Northline\n\n${TEXT}`],
+    ['upper-case headers', TEXT.replace('Company,Trade', 'COMPANY,TRADE')],
+  ])('is read the same with %s', async (_, content) => {
+    expect(await parseFile(content)).toMatchObject({
+      names: ['Müller Gerüstbau, Süd', 'Société d’Échafaudage'],
+      records: [{ expiresOn: '2028-11-25' }, { expiresOn: '2028-07-01' }],
+      problems: [],
+    });
+  });
+});
+
+describe('a date', () => {
+  it.each([
+    '2028-07-01',
+    '2028/7/1',
+    '20280701',
+    '1/7/2028',
+    '01.07.28',
+    '1. 7. 2028',
+    '01-Jul-28',
+    '01JUL2028',
+    '1st of July 2028',
+    'Saturday, July 1, 2028',
+    '1/7/2028 12:00:00 AM',
+    '2028-07-01T23:30:00-10:00',
+  ])('is read from %s', (text) => {
+    expect(parseDate(text, 'dmy')).toEqual({ value: '2028-07-01' });
+  });
+
+  it.each([
+    '30',
+    '46935',
+    '2028',
+    'July 2028',
+    '1/7',
+    '31/02/2028',
+    '1900-01-30',
+    '9999-12-31',
+    'soon',
+  ])('is not invented from %s', (text) => {
+    expect(parseDate(text, 'dmy')).toHaveProperty('error');
+  });
+
+  const MIXED_ORDERS = 'Company,Bond\nApex,25/11/2028\nDelta,11/25/2028';
+
+  it('needs a chosen order if the file mixes both', async () => {
+    await expect(parseFile(MIXED_ORDERS)).rejects.toThrow('day first and others the month');
+  });
+
+  it('is reported if it contradicts the chosen order', async () => {
+    const { problems } = await parseFile(MIXED_ORDERS, { dateOrder: 'dmy' });
+    expect(problems).toMatchObject([{ row: 3, column: 'Bond' }]);
+  });
+});
+
+describe('a number', () => {
+  it.each(['1200.5', '1,200.50', '1.200,50', '€ 1 200,5'])('is read from %s', (text) => {
+    expect(parseNumber(text, false)).toEqual({ value: 1200.5 });
+  });
+
+  it('is reported if its separator is ambiguous', () => {
+    expect(parseNumber('1.200', false)).toEqual({ error: expect.stringContaining('1.2 or 1200') });
+  });
+});
+
+describe('the column guess', () => {
+  it('recognizes every header that exports write', async () => {
+    const row = 'Apex,Scaffolding,,,Rigger,Lifting,Bond,B-1,2026-01-01,2028-01-01,Valid';
+    const { fields } = await parseFile(`${Object.values(SHEET_HEADERS).join()}\n${row}`);
+    expect(fields).toEqual(Object.keys(SHEET_HEADERS));
+  });
+
+  it.each([
+    ['GL exp.', 'General liability'],
+    ['Expiry date (general liability)', 'General liability'],
+    ['GeneralLiabilityExpiryDate', 'General liability'],
+    ['Permit to Work valid until (dd/mm/yyyy)', 'Permit to Work'],
+    ['Umbrella', 'Umbrella'],
+  ])('files the column %s under %s', async (header, typeName) => {
+    const typeNames = ['General liability', 'Bond'];
+    const { records } = await parseFile(`Company,${header}\nApex,2028-07-01`, { typeNames });
+    expect(records).toMatchObject([{ typeName }]);
+  });
+
+  it.each(['Last updated', 'Date added', 'Reviewed on', 'Contract end'])(
+    'does not take %s for an expiry date',
+    async (header) => {
+      expect((await parseFile(`Company,${header}\nApex,2028-07-01`)).records).toEqual([]);
+    },
+  );
+
+  it('joins a header of two rows', async () => {
+    const { records } = await parseFile(
+      'Company,Trade,GL,,WC,\n,,From,To,From,To\nApex,Lifting,2026-01-01,2027-01-01,2026-02-02,2027-02-02',
+    );
+    expect(records).toMatchObject([
+      { typeName: 'GL', issuedOn: '2026-01-01', expiresOn: '2027-01-01' },
+      { typeName: 'WC', issuedOn: '2026-02-02', expiresOn: '2027-02-02' },
+    ]);
+  });
+
+  it('keeps the first row of a sheet that has no header', async () => {
+    const columns = [{ index: 0, field: 'companyName' as const }];
+    const { names } = await parseFile('Apex,2028-07-01\nDelta,2028-07-01', { columns });
+    expect(names).toEqual(['Apex', 'Delta']);
+  });
+
+  it('keeps the commas in a single column of names', async () => {
+    expect((await parseFile('Company\nApex, LLC\nDelta')).names).toEqual(['Apex, LLC', 'Delta']);
+  });
+});
+
+describe('a row', () => {
+  const TABLE = 'Company,Bond from,Bond to,Status\nApex,,2028-07-01,Active';
+
+  it.each([
+    ['is a total', 'Total,,1,'],
+    ['is a footnote', '\nAsk the office for changes'],
+    ['repeats the header', 'Company,Bond from,Bond to,Status'],
+    ['has no company name', '***,,2028-07-01,Active'],
+    ['has an unquoted separator', 'Delta, LLC,,2028-07-01,Active'],
+  ])('is skipped and reported if it %s', async (_, row) => {
+    expect(await parseFile(`${TABLE}\n${row}`)).toMatchObject({ names: ['Apex'], problems: [{}] });
+  });
+
+  it.each([
+    ['an invalid issue date', 'Delta,soon,2028-07-01,Active', 'Bond from'],
+    ['no expiry date', 'Delta,2026-07-01,,Active', 'Bond to'],
+    ['reversed dates', 'Delta,2028-07-01,2026-07-01,Active', 'Bond to'],
+    ['an unknown standing', 'Delta,,2028-07-01,Under appeal', 'Status'],
+    ['a standing that contradicts its date', 'Delta,,2028-07-01,Expired', 'Status'],
+  ])('with %s gives its company but no record', async (_, row, column) => {
+    expect(await parseFile(`${TABLE}\n${row}`)).toMatchObject({
+      names: ['Apex', 'Delta'],
+      records: [{ row: 2 }],
+      problems: [{ row: 3, column }],
+    });
+  });
+});
+
+describe('the formula escape', () => {
+  it('is undone in a CSV cell', async () => {
+    const { names } = await parseFile(`Company\n${escapeFormula('=SUM(A1) Builders')}`);
+    expect(names).toEqual(['=SUM(A1) Builders']);
+  });
+
+  it('round-trips any text', () => {
+    const texts = fc.string({ unit: fc.constantFrom(..."'=+-@\ta ") });
+    const roundTrips = (text: string) => unescapeFormula(escapeFormula(text)) === text;
+    fc.assert(fc.property(texts, roundTrips), { seed: 1 });
+  });
+});
+
+describe('a file', () => {
+  const buildRows = (count: number) => `Register\nCompany,Trade\n${'A,B\n'.repeat(count)}`;
+  const tooManyCells = Array<string>(LIMITS.importColumns + 1).fill('x');
+
+  it('may have exactly the row limit below its title and header', async () => {
+    expect((await parseFile(buildRows(LIMITS.importRows))).names).toEqual(['A']);
+  });
+
+  it.each([
+    ['one row too many', buildRows(LIMITS.importRows + 1), '50,000 rows'],
+    ['one column too many', tooManyCells.join(), '200 columns'],
+    ['an unclosed quote', 'Company,Trade\n"Apex,Lifting\nDelta,Lifting', 'Row 2 has a stray'],
+    ['the old Excel format', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'save it as .xlsx'],
+    ['a damaged archive', Buffer.from('504b030400', 'hex'), 'cannot be read as a spreadsheet'],
+    ['only separators', ',,\n,,\n', 'empty'],
+  ])('with %s is refused with the cause', async (_, content, message) => {
+    await expect(parseFile(content)).rejects.toThrow(message);
+  });
+
+  it('is refused if a worksheet has too many columns', async () => {
+    const content = await writeXlsxFile([tooManyCells]).toBuffer();
+    await expect(parseFile(content)).rejects.toThrow('200 columns');
+  });
+
+  it.each([
+    ['over the unpacked limit', LIMITS.importUnpackedBytes + 1, '200 MB'],
+    ['smaller than its content', 1, 'cannot be read as a spreadsheet'],
+  ])('is refused if an entry declares a size %s', async (_, size, message) => {
+    const CENTRAL_DIRECTORY_SIGNATURE = 'PK\x01\x02';
+    const UNCOMPRESSED_SIZE_OFFSET = 24;
+    const content = await writeXlsxFile([['Company'], ['Apex']]).toBuffer();
+    content.writeUInt32LE(
+      size,
+      content.indexOf(CENTRAL_DIRECTORY_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET,
+    );
+    await expect(parseFile(content)).rejects.toThrow(message);
+  });
+});
