@@ -1,0 +1,106 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { Import, ImportMapping, ImportPreview } from '@toeboard/contracts';
+import { counted } from '@toeboard/shared';
+import { useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useWrite } from '../../../shared/api';
+import { Notice, Screen, StatRow } from '../../../shared/ui';
+import { commitImport } from '../services/import-requests';
+import { listPreviewItems, listSummaryStats, selectInitialFilter } from '../services/preview-items';
+import { NewTypesRow } from './NewTypesRow';
+import { PreviewList } from './PreviewList';
+import { StepFooter } from './StepFooter';
+
+interface PreviewStepProps {
+  draft: Import;
+  mapping: ImportMapping;
+  preview: ImportPreview;
+  onOptionalTypesChange(typeNames: string[]): void;
+  onBack(): void;
+}
+
+export function PreviewStep({
+  draft,
+  mapping,
+  preview,
+  onOptionalTypesChange,
+  onBack,
+}: PreviewStepProps): ReactNode {
+  const [filter, setFilter] = useState(selectInitialFilter(preview));
+  const commit = useWrite(commitImport, ['import']);
+  const navigation = useAppNavigation();
+  // Back returns to the columns. Any other navigation, such as the sidebar's, leaves the import.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') onBack();
+    else navigation.dispatch(action);
+  });
+
+  const { created, updated, known, recordsCreated, recordsRevoked, newTypes } = preview;
+  const companyCount = created + updated;
+  const stats = listSummaryStats(preview).map((stat) => ({
+    ...stat,
+    selected: stat.filter === filter,
+    onPress: () => setFilter(stat.filter),
+  }));
+
+  const header = (
+    <>
+      <StatRow stats={stats} />
+      {known > 0 && (
+        <Notice
+          title={`${counted(known, 'company is', 'companies are')} already known`}
+          message="Importing links them, so their details and records are shared with their other portals. If one is a different company, rename it in the file."
+        />
+      )}
+      {recordsRevoked > 0 && (
+        <Notice
+          tone="warning"
+          message={`${counted(recordsRevoked, 'approved record')} will be revoked, as the file’s standing says.`}
+        />
+      )}
+      {newTypes.length > 0 && (
+        <NewTypesRow
+          types={newTypes}
+          optionalNames={mapping.optionalTypeNames ?? []}
+          onChange={onOptionalTypesChange}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Preview"
+      subtitle={draft.fileName}
+      footer={
+        <StepFooter
+          draft={draft}
+          label={
+            companyCount > 0
+              ? `Import ${counted(companyCount, 'company', 'companies')}`
+              : 'Nothing to import'
+          }
+          hint={
+            recordsCreated > 0
+              ? `${counted(recordsCreated, 'record')} will arrive approved by you, unless the file gives another standing. No invites are sent.`
+              : undefined
+          }
+          request={commit}
+          disabled={companyCount === 0}
+          onPress={() => commit.mutate({ importId: draft.id, ...mapping })}
+        />
+      }
+    >
+      <PreviewList
+        header={header}
+        items={listPreviewItems(preview, filter)}
+        totalCount={stats.find(({ selected }) => selected)?.value ?? 0}
+        empty={{
+          icon: 'inbox',
+          title: 'None in this file',
+          message: 'Choose another figure above.',
+        }}
+      />
+    </Screen>
+  );
+}

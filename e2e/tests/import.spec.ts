@@ -1,0 +1,28 @@
+import { createProject } from '@toeboard/api/testing';
+import path from 'node:path';
+import { expect, test } from '../support';
+
+const SAMPLE_PATH = path.join(
+  __dirname,
+  '../../apps/api/test/import/fixtures/row-per-certificate.csv',
+);
+
+test('a manager imports a spreadsheet and sees who is cleared', async ({ server, openApp }) => {
+  server.clock.setTime('2027-01-08T12:00:00Z');
+  const { portal, manager } = await createProject(server);
+  const page = await openApp(manager, { path: `/portals/${portal.id}` });
+
+  await page.getByRole('button', { name: 'Import a spreadsheet' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (await fileChooser).setFiles(SAMPLE_PATH);
+
+  await page.getByRole('radio', { name: /Day first/ }).click();
+  await page.getByRole('button', { name: 'Preview import' }).click();
+  await expect(page.getByText('Liability insurance to 01 Jul 2028')).toBeVisible();
+  await page.getByRole('button', { name: 'Import 2 companies' }).click();
+  await page.getByRole('button', { name: 'See who is cleared' }).click();
+
+  await expect(page.getByRole('button', { name: /Kestrel Electrical/ })).toContainText('Compliant');
+  await expect(page.getByRole('button', { name: /Fenwick Roofing/ })).toContainText('Missing');
+});
