@@ -214,6 +214,7 @@ CREATE TABLE "imports" (
 	"content" "bytea",
 	"layout" json NOT NULL,
 	"mapping" json,
+	"committed_by" uuid,
 	"state" "import_state" DEFAULT 'draft' NOT NULL,
 	"progress" real DEFAULT 0 NOT NULL,
 	"summary" json,
@@ -523,6 +524,7 @@ ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_checked_by_users_id_fk" FOREIGN KEY ("checked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_committed_by_users_id_fk" FOREIGN KEY ("committed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -253,12 +253,13 @@ describe('a commit', () => {
     ]);
   });
 
-  it('sends one summary, and no warning or invite', async () => {
+  it('sends the other managers one summary, and no warning or invite', async () => {
     const { admin, portal, runImport } = await createWorkspace();
+    const manager = await addMember(server, admin, portal, { role: 'manager' });
     await runImport(buildCsv('Company,Email,Bond', `Apex,a@apex.example,${addDays(today, 5)}`));
     await server.runPeriodicJobs();
     expect(await admin.listAll(`/portals/${portal.id}/invites`)).toEqual([]);
-    expect(await admin.listAll('/notifications')).toMatchObject([
+    expect(await manager.listAll('/notifications')).toMatchObject([
       { text: 'Safety Lead imported register.csv: 1 new subcontractor, 0 changed, 1 new record.' },
     ]);
   });
@@ -403,12 +404,17 @@ describe('a draft', () => {
     expect(await server.runQuery(`SELECT 1 FROM imports WHERE file_name = 'long.csv'`)).toEqual([]);
   });
 
-  it('fails once its job has stopped without a result', async () => {
+  it('fails, and tells its user, once its job has stopped without a result', async () => {
     const { id } = await uploadImport(manager, portal, file);
-    await server.runQuery(`UPDATE imports SET state = 'running' WHERE id = $1`, [id]);
+    await server.runQuery(`UPDATE imports SET state = 'running', committed_by = $2 WHERE id = $1`, [
+      id,
+      manager.id,
+    ]);
     server.clock.advanceTime({ hours: 1 });
     await server.runPeriodicJobs();
     expect(await manager.get(`/imports/${id}`)).toMatchObject({ state: 'failed' });
+    const [latest] = await manager.listAll('/notifications');
+    expect(latest.text).toBe('The import of register.csv failed, and nothing was saved.');
   });
 
   it('is deleted after a week', async () => {

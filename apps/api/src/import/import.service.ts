@@ -125,7 +125,13 @@ export class ImportService {
     const { layout, context } = await lockDraft(change, id);
     // Validates only. The job resolves it again, against the types that exist when it runs.
     resolveMapping(layout.columns, mapping, context);
-    await change.enqueueJob(COMMIT_JOB, { importId: id, userId: change.grant.userId });
-    return updateImport(change, id, { mapping, state: 'running', failureReason: null });
+    const { userId } = change.grant;
+    await change.enqueueJob(COMMIT_JOB, { importId: id, userId });
+    return updateImport(change, id, {
+      mapping,
+      committedBy: userId,
+      state: 'running',
+      failureReason: null,
+    });
   }
 }

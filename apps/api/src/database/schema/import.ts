@@ -6,6 +6,7 @@ import {
 } from '@toeboard/contracts';
 import { foreignKey, index, json, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, defineEnum, instant } from './columns';
+import { users } from './organization';
 import { portals } from './portal';
 
 export const importState = defineEnum('import_state', importStateSchema);
@@ -21,8 +22,9 @@ export const imports = pgTable(
     /** The compressed cells of every sheet. Null once the import is done. */
     content: bytea(),
     layout: json().$type<ImportLayout>().notNull(),
-    /** Set by the commit. */
+    /** Set by the commit, as is `committedBy`. */
     mapping: json().$type<ImportMapping>(),
+    committedBy: uuid().references(() => users.id),
     state: importState().notNull().default('draft'),
     progress: real().notNull().default(0),
     summary: json().$type<ImportSummary>(),

@@ -145,8 +145,14 @@ export class CommitJob implements OnModuleInit {
   }
 
   private async markFailed(condition: SQL, failureReason: string): Promise<void> {
-    const patch = { state: 'failed', progress: 0, failureReason } as const;
-    await this.updateRunning(this.database.orm, condition, patch);
+    await this.changes.runChange(async (change) => {
+      const rows = await change.tx
+        .update(imports)
+        .set({ state: 'failed', progress: 0, failureReason, updatedAt: change.timestamp })
+        .where(matchRunning(condition))
+        .returning();
+      for (const row of rows) await this.notifier.announceFailure(change, row);
+    });
   }
 
   private async cleanUpImports(): Promise<void> {

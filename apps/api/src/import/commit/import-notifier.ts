@@ -3,9 +3,12 @@ import type { ImportSummary } from '@toeboard/contracts';
 import { counted, MANAGERS } from '@toeboard/shared';
 import { findCompanyViewers } from '../../access/company-viewers';
 import { findOrganizationUserIds, findViewerIds } from '../../access/recipients';
-import type { UserChange } from '../../change/change';
+import type { Change, UserChange } from '../../change/change';
 import type { ImportRow } from '../../database/schema';
-import { NotificationService } from '../../notification/notification.service';
+import {
+  NotificationService,
+  type NotificationInput,
+} from '../../notification/notification.service';
 import type { CompanyPlan } from '../planning/company-plan';
 
 const MAX_LISTED_CHANGES = 3;
@@ -20,6 +23,10 @@ interface PortalMessage {
   portalId: string;
   userIds: readonly string[];
   text: string;
+}
+
+function toNotification(message: PortalMessage): NotificationInput {
+  return { ...message, kind: 'status', targetType: 'portal', targetId: message.portalId };
 }
 
 export function findSharedChanges(plans: readonly CompanyPlan[]): SharedChange[] {
@@ -93,14 +100,21 @@ export class ImportNotifier {
     }));
     await this.notifications.createNotifications(
       change,
-      // No actor: the user who started the import may have left its screen, so is notified too.
-      { orgId: grant.orgId, userId: null },
-      [{ portalId, userIds: managerIds, text }, ...otherMessages].map((message) => ({
-        ...message,
-        kind: 'status',
-        targetType: 'portal',
-        targetId: message.portalId,
-      })),
+      grant,
+      [{ portalId, userIds: managerIds, text }, ...otherMessages].map(toNotification),
     );
+  }
+
+  /** Tells the user who committed the import, who may have left its screen. */
+  async announceFailure(
+    change: Change,
+    { orgId, portalId, fileName, committedBy }: ImportRow,
+  ): Promise<void> {
+    if (!committedBy) return;
+    const userIds = await findViewerIds(change.tx, portalId, { userIds: [committedBy] });
+    const text = `The import of ${fileName} failed, and nothing was saved.`;
+    await this.notifications.createNotifications(change, { orgId, userId: null }, [
+      toNotification({ portalId, userIds, text }),
+    ]);
   }
 }

@@ -4,7 +4,7 @@ import { countFilledCells, type SheetRow } from '../reading/sheet';
 import { classifyHeader } from './header-words';
 
 /** The highest index, among the non-empty rows, at which a header is detected. */
-export const MAX_HEADER_INDEX = 50;
+const MAX_HEADER_INDEX = 50;
 /** A row with this fraction of the fullest row's cells belongs to the table, not to its title. */
 const TABLE_ROW_FILL_RATIO = 0.75;
 

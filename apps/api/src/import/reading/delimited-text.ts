@@ -4,7 +4,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { InvalidFieldError } from '../../common/errors';
-import { countRecognizedFields, findHeaderRow, MAX_HEADER_INDEX } from '../layout/header-row';
+import { countRecognizedFields, findHeaderRow } from '../layout/header-row';
 import { buildTable } from '../layout/table';
 import { enforceColumnLimit, enforceRowLimit, type Sheet, type SheetRow } from './sheet';
 

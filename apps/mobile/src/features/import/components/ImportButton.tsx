@@ -3,7 +3,7 @@ import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsWide } from '../../../shared/theme';
-import { Button, IconButton, InHeader } from '../../../shared/ui';
+import { Button, Chip, InHeader } from '../../../shared/ui';
 
 export function ImportButton({ portal }: { portal: Portal }): ReactNode {
   const navigation = useAppNavigation();
@@ -11,7 +11,7 @@ export function ImportButton({ portal }: { portal: Portal }): ReactNode {
   if (!can(portal, 'import.run')) return null;
 
   const openImport = (): void => navigation.navigate('Import', { portalId: portal.id });
-  if (!isWide) return <IconButton icon="upload" label="Import" onPress={openImport} />;
+  if (!isWide) return <Chip icon="upload" label="Import" onPress={openImport} />;
   return (
     <InHeader>
       <Button compact variant="secondary" icon="upload" label="Import" onPress={openImport} />

@@ -49,7 +49,7 @@ export function PreviewStep({
       {known > 0 && (
         <Notice
           title={`${counted(known, 'company is', 'companies are')} already known`}
-          message="Importing links them, so their details and records are shared with their other portals. If one is a different company, rename it in the file."
+          message="A known company shares its records across portals. If yours is a different one, rename it in the file."
         />
       )}
       {recordsRevoked > 0 && (
@@ -82,7 +82,7 @@ export function PreviewStep({
           }
           hint={
             recordsCreated > 0
-              ? `${counted(recordsCreated, 'record')} will arrive approved by you, unless the file gives another standing. No invites are sent.`
+              ? `${counted(recordsCreated, 'record')} will arrive approved by you, unless the file gives another standing.`
               : undefined
           }
           request={commit}

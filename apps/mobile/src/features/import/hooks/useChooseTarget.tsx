@@ -38,7 +38,7 @@ export function useChooseTarget(
 
   return async (column) => {
     const fieldOption = await pickOption(
-      `Import “${column.header}” as`,
+      `What is in “${column.header}”?`,
       listFieldOptions(context),
       [getFieldOptionValue(column)],
     );
