@@ -9,6 +9,7 @@ CREATE TYPE "public"."org_role" AS ENUM('admin', 'member');--> statement-breakpo
 CREATE TYPE "public"."portal_type" AS ENUM('client_project', 'subcontractor_tracking', 'document_control', 'audit_compliance', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."qualification_state" AS ENUM('pending', 'approved', 'rejected', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."qualification_holder" AS ENUM('company', 'worker');--> statement-breakpoint
+CREATE TYPE "public"."renewal_request_kind" AS ENUM('manual', 'automatic', 'rejection');--> statement-breakpoint
 CREATE TYPE "public"."compliance_status" AS ENUM('missing', 'expired', 'expiring', 'compliant');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
 CREATE TYPE "public"."task_repeat" AS ENUM('weekly', 'monthly');--> statement-breakpoint
@@ -278,8 +279,7 @@ CREATE TABLE "notifications" (
 	"deduplication_key" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"read_at" timestamp(3) with time zone,
-	"digest_id" uuid,
-	CONSTRAINT "notifications_deduplication_unique" UNIQUE("user_id","deduplication_key")
+	"digest_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "organizations" (
@@ -364,6 +364,26 @@ CREATE TABLE "trades" (
 	CONSTRAINT "trades_name_unique" UNIQUE("org_id","name_key")
 );
 --> statement-breakpoint
+CREATE TABLE "chasing_portals" (
+	"portal_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "renewal_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"subcontractor_id" uuid NOT NULL,
+	"kind" "renewal_request_kind" NOT NULL,
+	"email" text NOT NULL,
+	"items" json NOT NULL,
+	"rejection_text" text,
+	"requested_by" uuid,
+	"requested_on" date NOT NULL,
+	"is_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"revoked_at" timestamp(3) with time zone,
+	"submitted_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -400,6 +420,7 @@ CREATE TABLE "subcontractors" (
 	"compliance_status" "compliance_status" DEFAULT 'missing' NOT NULL,
 	"cleared" boolean DEFAULT false NOT NULL,
 	"expiring_count" integer DEFAULT 0 NOT NULL,
+	"first_expiry_on" date,
 	"next_change_on" date,
 	CONSTRAINT "subcontractors_company_unique" UNIQUE("portal_id","company_id"),
 	CONSTRAINT "subcontractors_portal_unique" UNIQUE("portal_id","id")
@@ -547,6 +568,9 @@ ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_worker_fk" FOREIGN K
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_evidence_fk" FOREIGN KEY ("evidence_doc_id","evidence_version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualification_types" ADD CONSTRAINT "qualification_types_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trades" ADD CONSTRAINT "trades_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chasing_portals" ADD CONSTRAINT "chasing_portals_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "renewal_requests" ADD CONSTRAINT "renewal_requests_subcontractor_id_subcontractors_id_fk" FOREIGN KEY ("subcontractor_id") REFERENCES "public"."subcontractors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "renewal_requests" ADD CONSTRAINT "renewal_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractor_tallies" ADD CONSTRAINT "subcontractor_tallies_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subcontractors" ADD CONSTRAINT "subcontractors_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -604,17 +628,20 @@ CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USIN
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_digest_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."read_at" is null and "notifications"."digest_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
 CREATE INDEX "qualifications_company_id_id_index" ON "qualifications" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "qualifications_type_id_index" ON "qualifications" USING btree ("type_id");--> statement-breakpoint
 CREATE INDEX "qualifications_worker_id_company_id_index" ON "qualifications" USING btree ("worker_id","company_id");--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_version_index" ON "qualifications" USING btree ("evidence_doc_id","evidence_version") WHERE "qualifications"."evidence_doc_id" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_file_index" ON "qualifications" USING btree ("evidence_file_key") WHERE "qualifications"."evidence_file_key" is not null;--> statement-breakpoint
-CREATE INDEX "qualifications_warning_index" ON "qualifications" USING btree ("org_id","expires_on") WHERE "qualifications"."state" = 'approved' and "qualifications"."warned_threshold" is distinct from 0;--> statement-breakpoint
+CREATE INDEX "qualifications_review_queue_index" ON "qualifications" USING btree ("org_id","created_at","id") WHERE "qualifications"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "renewal_requests_subcontractor_id_created_at_id_index" ON "renewal_requests" USING btree ("subcontractor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_search_index" ON "companies" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "subcontractors_company_id_index" ON "subcontractors" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "subcontractors_list_index" ON "subcontractors" USING btree ("portal_id","compliance_status","sort_name","id");--> statement-breakpoint
 CREATE INDEX "subcontractors_org_id_next_change_on_index" ON "subcontractors" USING btree ("org_id","next_change_on");--> statement-breakpoint
+CREATE INDEX "subcontractors_expiring_index" ON "subcontractors" USING btree ("org_id","first_expiry_on","sort_name","id") WHERE "subcontractors"."first_expiry_on" is not null;--> statement-breakpoint
 CREATE INDEX "task_events_task_id_id_index" ON "task_events" USING btree ("task_id","id");--> statement-breakpoint
 CREATE INDEX "task_photos_file_key_index" ON "task_photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "tasks_portal_order_index" ON "tasks" USING btree ("org_id","portal_id","sort_key","created_at","id");--> statement-breakpoint

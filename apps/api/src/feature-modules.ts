@@ -14,7 +14,9 @@ import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
 import { QualificationTypeModule } from './qualification-type/qualification-type.module';
 import { QualificationModule } from './qualification/qualification.module';
+import { RenewalModule } from './renewal/renewal.module';
 import { ReportModule } from './report/report.module';
+import { ReviewModule } from './review/review.module';
 import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
@@ -36,7 +38,9 @@ export const FEATURE_MODULES: Type[] = [
   PortalModule,
   QualificationModule,
   QualificationTypeModule,
+  RenewalModule,
   ReportModule,
+  ReviewModule,
   SubcontractorModule,
   TaskModule,
   TeamModule,

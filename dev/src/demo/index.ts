@@ -4,6 +4,7 @@ import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
 import { seedGateChecks } from './gate';
 import { seedOrganization } from './organization';
+import { seedRenewals } from './renewal';
 import { seedSubcontractors } from './subcontractor';
 import { seedTasks } from './task';
 import { seedWorkers } from './worker';
@@ -15,6 +16,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedSubcontractors,
   seedWorkers,
   seedGateChecks,
+  seedRenewals,
   seedDocuments,
   seedTasks,
   seedComments,

@@ -24,6 +24,7 @@ export * from './qualification';
 export * from './realtime';
 export * from './renewal';
 export * from './report';
+export * from './review';
 export * from './search';
 export * from './subcontractor';
 export * from './task';

@@ -20,7 +20,8 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
 
 /** `17 Jan 2027`, or another date-fns pattern. */
 export function formatDate(date: CalendarDate, pattern: string = 'dd MMM yyyy'): string {
-  return formatInTimeZone(new Date(date), 'UTC', pattern);
+  // An offset avoids the slow `Intl` lookup that a zone name such as UTC needs.
+  return formatInTimeZone(new Date(date), '+00:00', pattern);
 }
 
 /** `Today`, `Yesterday` or `17 Jan 2027`. */

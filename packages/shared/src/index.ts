@@ -8,6 +8,7 @@ export * from './inspection';
 export * from './logo';
 export * from './mention';
 export * from './portal';
+export * from './renewal';
 export * from './report';
 export * from './roles';
 export * from './task';

@@ -3,7 +3,8 @@ import { Reflector } from '@nestjs/core';
 import { ApiBearerAuth } from '@nestjs/swagger';
 
 /**
- * - `public`: no session. The handler applies its own rate limit and opens its own transaction.
+ * - `public`: no session. The route applies its own rate limit, and opens its own transaction
+ *   unless a guard sets `request.linkId`.
  * - `session`: any session, with or without an organization.
  * - `organization`: a user of the requested organization. The service checks portal roles.
  * - `admin`: an admin of the requested organization.

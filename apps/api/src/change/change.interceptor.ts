@@ -20,7 +20,7 @@ const MAX_KEY_LENGTH = 200;
 /** Marks a route that deduplicates by its own means, because its response must not be retained. */
 export const SkipReceipt = Reflector.createDecorator<void, true>({ transform: () => true });
 
-function getIdempotentRequest(request: ApiRequest, { authId }: Caller): IdempotentRequest | null {
+function getIdempotentRequest(request: ApiRequest, authId: string): IdempotentRequest | null {
   const key = request.get(IDEMPOTENCY_HEADER);
   if (!key) return null;
   if (key.length > MAX_KEY_LENGTH) {
@@ -32,7 +32,7 @@ function getIdempotentRequest(request: ApiRequest, { authId }: Caller): Idempote
   return { authId, key, requestHash: hashText(JSON.stringify(content)) };
 }
 
-/** Runs every authenticated write in one transaction, at most once per `Idempotency-Key`. */
+/** Runs every write of a session or a public link in one transaction, at most once per `Idempotency-Key`. */
 @Injectable()
 export class ChangeInterceptor implements NestInterceptor {
   constructor(
@@ -44,9 +44,10 @@ export class ChangeInterceptor implements NestInterceptor {
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = getRequest(context);
     const { caller } = request;
-    if (!caller || !isWriteRequest(request)) return next.handle();
+    const authId = caller?.authId ?? request.linkId;
+    if (!authId || !isWriteRequest(request)) return next.handle();
     const skipsReceipt = this.reflector.get(SkipReceipt, context.getHandler());
-    const idempotentRequest = skipsReceipt ? null : getIdempotentRequest(request, caller);
+    const idempotentRequest = skipsReceipt ? null : getIdempotentRequest(request, authId);
 
     return from(
       this.runWrite(caller, idempotentRequest, async (change) => {
@@ -60,13 +61,13 @@ export class ChangeInterceptor implements NestInterceptor {
   }
 
   private async runWrite(
-    caller: Caller,
+    caller: Caller | undefined,
     idempotentRequest: IdempotentRequest | null,
     work: (change: Change) => Promise<unknown>,
   ): Promise<unknown> {
-    await this.changes.enforceWriteLimit(caller);
+    if (caller) await this.changes.enforceWriteLimit(caller);
     try {
-      const { grant } = caller;
+      const grant = caller?.grant;
       return await (grant ? this.changes.runUserChange(grant, work) : this.changes.runChange(work));
     } catch (error) {
       // A repeat always fails, at the latest on its receipt, so only failures need the lookup.

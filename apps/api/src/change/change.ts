@@ -46,10 +46,24 @@ export class Change {
     this.auditRows.push({ ...entry, orgId, actorId: userId, action, at: this.timestamp });
   }
 
-  async enqueueJob<Payload>(job: JobDefinition<Payload>, payload: Payload): Promise<void> {
+  enqueueJob<Payload>(job: JobDefinition<Payload>, payload: Payload): Promise<void> {
+    return this.enqueueJobs(job, [payload]);
+  }
+
+  /** Enqueues one job for each of `payloads`, in one statement. */
+  async enqueueJobs<Payload>(
+    job: JobDefinition<Payload>,
+    payloads: readonly Payload[],
+  ): Promise<void> {
+    const specs = payloads.map((payload) => ({
+      identifier: job.name,
+      payload,
+      max_attempts: job.maxAttempts,
+      priority: job.priority,
+    }));
     await this.tx.execute(sql`
-      select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
-        max_attempts => ${job.maxAttempts}, priority => ${job.priority})`);
+      select count(*) from graphile_worker.add_jobs(array(
+        select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`);
   }
 
   /** Emits a socket event after the commit. */

@@ -11,6 +11,7 @@ import type { Change } from './change';
 const RETENTION_DAYS = 365;
 
 export interface IdempotentRequest {
+  /** The id of the caller's identity, or of the public link. */
   authId: string;
   key: string;
   requestHash: string;

@@ -1,27 +1,34 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { CalendarDate } from '@toeboard/contracts';
 import { getDailyRunDate } from '@toeboard/shared';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { GrantService } from '../access/grant.service';
 import type { Change } from '../change/change';
 import { ChangeService } from '../change/change.service';
 import { Hook } from '../common/hook';
-import { dailyRuns, organizations } from '../database/schema';
+import { companies, dailyRuns, organizations, qualifications } from '../database/schema';
+import { matchIds } from '../database/sql';
 import { defineJob } from '../jobs/job';
 import { JobRunner } from '../jobs/job-runner';
-import { lockCompliance } from './compliance-lock';
+import { lockCompanies } from './compliance-lock';
 import { ExpiryWarningService } from './expiry-warning.service';
 import { updateComplianceDate } from './recalculation';
 
 type DailyRun = { orgId: string; runDate: CalendarDate };
+type DailyBatch = DailyRun & { companyIds: string[] };
 
 const DAILY_RUN_JOB = defineJob<DailyRun>('compliance:daily-run');
+// A large run must not delay sign-in codes and invites, which have a lower `priority` value.
+const DAILY_BATCH_JOB = defineJob<DailyBatch>('compliance:daily-batch', { priority: 5 });
+
+/** Bounds the time for which a batch blocks the organization's writes and the event loop. */
+const COMPANIES_PER_BATCH = 250;
 
 /** Applies the passage of time: statuses change at local midnight, and warnings go out at 06:00. */
 @Injectable()
 export class DailyRunService implements OnModuleInit {
-  /** Runs in the daily run's transaction, after its warnings. A retried job repeats it. */
-  readonly onDailyRun = new Hook<[change: Change, run: DailyRun]>();
+  /** Runs for each batch of companies, in its transaction and after its warnings. A retried job repeats it. */
+  readonly onDailyRun = new Hook<[change: Change, batch: DailyBatch]>();
 
   constructor(
     private readonly changes: ChangeService,
@@ -35,7 +42,8 @@ export class DailyRunService implements OnModuleInit {
     this.jobs.registerPeriodicHandler('compliance:schedule-daily-runs', () =>
       this.changes.runChange((change) => this.scheduleDueRuns(change)),
     );
-    this.jobs.registerHandler(DAILY_RUN_JOB, (run) => this.executeRun(run));
+    this.jobs.registerHandler(DAILY_RUN_JOB, (run) => this.startRun(run));
+    this.jobs.registerHandler(DAILY_BATCH_JOB, (batch) => this.executeBatch(batch));
   }
 
   /** Claims each organization's run date and enqueues its job in one transaction, so it runs once. */
@@ -64,12 +72,30 @@ export class DailyRunService implements OnModuleInit {
     return this.changes.runChange((change) => updateComplianceDate(change, orgId));
   }
 
-  private async executeRun(run: DailyRun): Promise<void> {
+  /** Splits the run into jobs, which execute in parallel on any server and are retried separately. */
+  private async startRun(run: DailyRun): Promise<void> {
     await this.applyDateChange(run.orgId);
     await this.changes.runChange(async (change) => {
-      await lockCompliance(change, run.orgId);
-      await this.warnings.raiseWarnings(change, run.orgId, run.runDate);
-      await this.onDailyRun.runHandlers(change, run);
+      const rows = await change.tx
+        .select({ id: companies.id })
+        .from(companies)
+        .where(eq(companies.orgId, run.orgId));
+      const batches: DailyBatch[] = [];
+      for (let offset = 0; offset < rows.length; offset += COMPANIES_PER_BATCH) {
+        const companyIds = rows.slice(offset, offset + COMPANIES_PER_BATCH).map(({ id }) => id);
+        batches.push({ ...run, companyIds });
+      }
+      await change.enqueueJobs(DAILY_BATCH_JOB, batches);
+    });
+  }
+
+  private executeBatch(batch: DailyBatch): Promise<void> {
+    const { orgId, runDate, companyIds } = batch;
+    return this.changes.runChange(async (change) => {
+      await lockCompanies(change, orgId, companyIds);
+      const isInBatch = matchIds(qualifications.companyId, companyIds);
+      await this.warnings.raiseWarnings(change, orgId, runDate, isInBatch);
+      await this.onDailyRun.runHandlers(change, batch);
     });
   }
 }

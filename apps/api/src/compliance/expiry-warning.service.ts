@@ -36,8 +36,7 @@ interface DueRecord {
 function matchDueRecords(date: CalendarDate): SQL {
   const { state, expiresOn, warnedThreshold } = qualifications;
   return matchAll(
-    // Repeats the predicate of `qualifications_warning_index`.
-    sql`${state} = 'approved' and ${warnedThreshold} is distinct from 0`,
+    eq(state, 'approved'),
     matchAny(
       ...WARNING_THRESHOLDS.map((threshold) =>
         matchAll(
@@ -70,7 +69,6 @@ function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotificatio
     kind: 'expiry',
     text: `${formatRecordLabel(record)} ${verb} on ${formatDate(expiresOn)}.`,
     focus: { qualificationId: id, workerId: workerId ?? undefined },
-    deduplicationKey: `expiry:${id}:${getWarningThreshold(expiresOn, date)}`,
   };
 }
 
@@ -78,14 +76,17 @@ function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotificatio
 export class ExpiryWarningService {
   constructor(private readonly notifier: CompanyNotifier) {}
 
-  /** Raises the warnings due on `date`, for `qualificationId` or else the whole organization. Needs the compliance lock. */
+  /**
+   * Raises the warnings due on `date` for the `qualifications` that satisfy `condition`. The caller
+   * holds `lockCompliance` or `lockCompanies`, so `warnedThreshold` prevents duplicates.
+   */
   async raiseWarnings(
     change: Change,
     orgId: string,
     date: CalendarDate,
-    qualificationId?: string,
+    condition: SQL,
   ): Promise<void> {
-    const records = await this.findDueRecords(change, orgId, date, qualificationId);
+    const records = await this.findDueRecords(change, date, condition);
     for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
       const batch = records.slice(offset, offset + BATCH_SIZE);
       const warnings = batch
@@ -110,12 +111,7 @@ export class ExpiryWarningService {
     }
   }
 
-  private findDueRecords(
-    { tx }: Change,
-    orgId: string,
-    date: CalendarDate,
-    qualificationId?: string,
-  ): Promise<DueRecord[]> {
+  private findDueRecords({ tx }: Change, date: CalendarDate, condition: SQL): Promise<DueRecord[]> {
     return tx
       .select({
         id: qualifications.id,
@@ -131,14 +127,6 @@ export class ExpiryWarningService {
       .innerJoin(companies, eq(companies.id, qualifications.companyId))
       .innerJoin(qualificationTypes, eq(qualificationTypes.id, qualifications.typeId))
       .leftJoin(workers, eq(workers.id, qualifications.workerId))
-      .where(
-        and(
-          qualificationId
-            ? eq(qualifications.id, qualificationId)
-            : eq(qualifications.orgId, orgId),
-          isNull(workers.removedAt),
-          matchDueRecords(date),
-        ),
-      );
+      .where(and(condition, isNull(workers.removedAt), matchDueRecords(date)));
   }
 }

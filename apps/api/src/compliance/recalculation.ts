@@ -29,6 +29,7 @@ const DERIVED_KEYS = [
   'complianceStatus',
   'cleared',
   'expiringCount',
+  'firstExpiryOn',
   'nextChangeOn',
 ] as const;
 type DerivedColumns = Pick<SubcontractorRow, (typeof DERIVED_KEYS)[number]>;
@@ -155,11 +156,13 @@ function deriveColumns(
   date: CalendarDate,
 ): DerivedColumns {
   const { status, cleared, results } = evaluateCompliance({ requirements, suspension }, date);
+  const expiringResults = results.filter((result) => result.status === 'expiring');
   return {
     requirements,
     complianceStatus: status,
     cleared,
-    expiringCount: results.filter((result) => result.status === 'expiring').length,
+    expiringCount: expiringResults.length,
+    firstExpiryOn: expiringResults[0]?.endsOn ?? null,
     nextChangeOn: getNextChangeDate(requirements, date),
   };
 }

@@ -7,6 +7,8 @@ import type { Upload } from '../storage/upload';
 /** A request with what the guard and the interceptors attach to it. */
 export interface ApiRequest extends Request {
   caller?: Caller;
+  /** The id of the public link that authorizes the request, once a guard has verified it. */
+  linkId?: string;
   upload?: Upload;
   change?: Change;
 }

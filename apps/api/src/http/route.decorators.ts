@@ -46,5 +46,6 @@ export function IdParam(name: string = 'id'): ParameterDecorator {
 
 export const CurrentCaller = createParamDecorator((_, context) => getRequest(context).caller);
 export const CurrentGrant = createParamDecorator((_, context) => getRequest(context).caller?.grant);
+export const CurrentLinkId = createParamDecorator((_, context) => getRequest(context).linkId);
 export const CurrentChange = createParamDecorator((_, context) => getRequest(context).change);
 export const CurrentUpload = createParamDecorator((_, context) => getRequest(context).upload);

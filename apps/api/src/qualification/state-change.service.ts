@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { CalendarDate } from '@toeboard/contracts';
 import { MANAGERS, STAFF } from '@toeboard/shared';
+import { eq } from 'drizzle-orm';
 import { findCompanyViewers } from '../access/company-viewers';
 import { getReaderRoles } from '../access/qualification.access';
 import type { Actor, Change } from '../change/change';
@@ -12,7 +13,7 @@ import {
 } from '../compliance/company-notifier';
 import { ExpiryWarningService } from '../compliance/expiry-warning.service';
 import { recalculateCompliance } from '../compliance/recalculation';
-import type { QualificationRow } from '../database/schema';
+import { qualifications, type QualificationRow } from '../database/schema';
 
 /** An actor with the organization's current date. `Grant` satisfies it. */
 export type DatedActor = Actor & { today: CalendarDate };
@@ -52,8 +53,10 @@ export async function publishQualification(
 /** The effects of a record entering a state, whether it was just created or reviewed. */
 @Injectable()
 export class StateChangeService {
-  /** Runs inside the change, after the other effects. */
-  readonly onStateChange = new Hook<[change: Change, record: QualificationRow]>();
+  /** Runs inside the change, after the other effects. `text` names the record and the reason. */
+  readonly onRejected = new Hook<
+    [change: Change, actor: DatedActor, record: QualificationRow, text: string]
+  >();
 
   constructor(
     private readonly notifier: CompanyNotifier,
@@ -69,19 +72,21 @@ export class StateChangeService {
     const { id, orgId, companyId, state } = record;
     if (state === 'approved' || state === 'revoked')
       await recalculateCompliance(change, orgId, [companyId]);
-    if (state === 'approved') await this.warnings.raiseWarnings(change, orgId, actor.today, id);
-    await this.notifyUsers(change, actor, record, label);
+    if (state === 'approved')
+      await this.warnings.raiseWarnings(change, orgId, actor.today, eq(qualifications.id, id));
+    const notification = buildNotification(record, label);
+    await this.notifyUsers(change, actor, record, notification);
     await publishQualification(change, record);
-    await this.onStateChange.runHandlers(change, record);
+    if (state === 'rejected')
+      await this.onRejected.runHandlers(change, actor, record, notification.text);
   }
 
   private async notifyUsers(
     change: Change,
     actor: Actor,
     record: QualificationRow,
-    label: string,
+    notification: CompanyNotification,
   ): Promise<void> {
-    const notification = buildNotification(record, label);
     if (record.state === 'pending')
       return this.notifier.notifyViewers(change, actor, MANAGERS, [notification]);
     if (record.state === 'revoked') {

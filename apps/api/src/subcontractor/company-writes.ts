@@ -6,6 +6,7 @@ import { buildBulkInsert } from '../database/bulk-insert';
 import { buildBulkUpdate } from '../database/bulk-update';
 import { companies, subcontractors, type CompanyRow } from '../database/schema';
 import { matchIds } from '../database/sql';
+import { revokeRenewalLinks } from '../renewal/link-revocation';
 
 // These functions write and audit any number of rows. The caller checks access, holds the
 // compliance lock, and calls `recalculateCompliance` afterwards.
@@ -80,6 +81,12 @@ export async function updateCompanies(
     .set({ sortName: companies.searchName, updatedAt: change.timestamp })
     .from(companies)
     .where(and(eq(companies.id, subcontractors.companyId), matchIds(companies.id, ids)));
+
+  const readdressedIds = updates
+    .filter(({ before }, index) => before.contactEmail !== rows[index]?.contactEmail)
+    .map(({ before }) => before.id);
+  if (readdressedIds.length > 0)
+    await revokeRenewalLinks(change, matchIds(subcontractors.companyId, readdressedIds));
 }
 
 export async function deleteCompany(change: Change, actor: Actor, row: CompanyRow): Promise<void> {

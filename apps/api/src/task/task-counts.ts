@@ -1,10 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
-import { matchVisibleTaskScopes } from '../access/task.access';
+import { matchVisibleTasks, matchVisibleTaskScopes } from '../access/task.access';
 import type { Executor } from '../database/database';
 import { getSingleRow } from '../database/rows';
-import { portals, taskScopes } from '../database/schema';
+import { portals, tasks, taskScopes } from '../database/schema';
 import { matchIds, selectScalar } from '../database/sql';
+import { matchOverdueTasks } from './task-page';
 
 const OPEN_TASK_TOTAL = sql<number>`coalesce(sum(${taskScopes.openCount}), 0)::int`;
 
@@ -17,6 +18,13 @@ export function selectOpenTaskCount(grant: Grant): SQL<number> {
       where ${matchVisibleTaskScopes(grant)} group by ${taskScopes.portalId}
     ) totals
   ) ->> ${portals.id}::text)::int, 0)`);
+}
+
+export async function countOverdueTasks(executor: Executor, grant: Grant): Promise<number> {
+  return executor.$count(
+    tasks,
+    and(eq(tasks.orgId, grant.orgId), matchVisibleTasks(grant), matchOverdueTasks(grant)),
+  );
 }
 
 /** Counts the open tasks in `portalGrants` that are assigned to the user or team `assigneeId`. */

@@ -68,16 +68,19 @@ function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
   return matchAll(conditions[kind], eq(tasks.portalId, taskScopes.portalId));
 }
 
+export function matchOverdueTasks({ today }: Grant): SQL {
+  return lt(tasks.sortKey, buildDueSortKey(sql`${today}::date`));
+}
+
 /** Matches the visible tasks that `query` selects after its cursor, within one of its scopes. */
 function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
-  const isOverdue = lt(tasks.sortKey, buildDueSortKey(sql`${grant.today}::date`));
   return matchAll(
     // The rule mostly repeats the scope. COALESCE hides it from the planner, which would otherwise
     // count its selectivity twice and abandon the ordered scan.
     sql`coalesce(${matchVisibleTasks(grant)}, false)`,
     // An assignee scope implies this filter, and a subcontractor scope does not.
     query.subcontractorId ? matchAssigneeFilter(grant, query, tasks.assigneeId) : undefined,
-    query.filter === 'overdue' ? isOverdue : undefined,
+    query.filter === 'overdue' ? matchOverdueTasks(grant) : undefined,
     query.state && TASK_STATE_CONDITIONS[query.state],
     matchSearch(tasks.searchText, query.q),
     TASK_ORDER.matchAfterCursor(query),

@@ -5,6 +5,7 @@ export * from './databases';
 export * from './document-factories';
 export * from './factories';
 export * from './mail-inbox';
+export * from './renewal-factories';
 export * from './sample-files';
 export * from './test-clock';
 export * from './test-server';

@@ -14,6 +14,7 @@ export * from './organization';
 export * from './portal';
 export * from './qualification';
 export * from './qualification-type';
+export * from './renewal';
 export * from './subcontractor';
 export * from './task';
 export * from './team';

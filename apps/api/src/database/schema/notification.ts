@@ -12,7 +12,7 @@ import {
   pgTable,
   primaryKey,
   text,
-  unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { identities } from './auth';
@@ -51,7 +51,9 @@ export const notifications = pgTable(
       .on(table.createdAt)
       .where(sql`${table.readAt} is null and ${table.digestId} is null`),
     index().on(table.targetId),
-    unique('notifications_deduplication_unique').on(table.userId, table.deduplicationKey),
+    uniqueIndex('notifications_deduplication_unique')
+      .on(table.userId, table.deduplicationKey)
+      .where(sql`${table.deduplicationKey} is not null`),
     foreignKey({
       name: 'notifications_user_fk',
       columns: [table.orgId, table.userId],

@@ -49,9 +49,9 @@ export const qualifications = pgTable(
     index('qualifications_evidence_file_index')
       .on(table.evidenceFileKey)
       .where(sql`${table.evidenceFileKey} is not null`),
-    index('qualifications_warning_index')
-      .on(table.orgId, table.expiresOn)
-      .where(sql`${table.state} = 'approved' and ${table.warnedThreshold} is distinct from 0`),
+    index('qualifications_review_queue_index')
+      .on(table.orgId, table.createdAt, table.id)
+      .where(sql`${table.state} = 'pending'`),
     check('qualifications_date_order', sql`${table.expiresOn} >= ${table.startsOn}`),
     foreignKey({
       name: 'qualifications_company_fk',

@@ -5,6 +5,7 @@ import {
   type Suspension,
   type Waiver,
 } from '@toeboard/contracts';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -72,6 +73,8 @@ export const subcontractors = pgTable(
     complianceStatus: complianceStatus().notNull().default('missing'),
     cleared: boolean().notNull().default(false),
     expiringCount: integer().notNull().default(0),
+    /** The earliest `endsOn` of the expiring requirements. Null when there are none. */
+    firstExpiryOn: date(),
     nextChangeOn: date(),
   },
   (table) => [
@@ -84,6 +87,9 @@ export const subcontractors = pgTable(
       table.id,
     ),
     index().on(table.orgId, table.nextChangeOn),
+    index('subcontractors_expiring_index')
+      .on(table.orgId, table.firstExpiryOn, table.sortName, table.id)
+      .where(sql`${table.firstExpiryOn} is not null`),
     unique('subcontractors_portal_unique').on(table.portalId, table.id),
     foreignKey({
       name: 'subcontractors_portal_fk',
