@@ -1,7 +1,7 @@
 import type { Portal } from '@toeboard/contracts';
 import { can, RECORD_STATUS_LABELS } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
-import { Button, Sheet, Stack, useSheetsHidden } from '../../../shared/ui';
+import { Button, Sheet, Stack, useSheetsHidden, useToast } from '../../../shared/ui';
 import { useReviewActions } from '../hooks/useReviewActions';
 import type { RecordWithStatus } from '../services/record-groups';
 import { RecordDetails } from './RecordDetails';
@@ -17,6 +17,7 @@ interface RecordSheetProps {
 export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetProps): ReactNode {
   const [isVisible, setIsVisible] = useState(true);
   const closeSheet = (): void => setIsVisible(false);
+  const toast = useToast();
   const waitUntilHidden = useSheetsHidden();
   const { isSaving, approveRecord, rejectRecord, revokeRecord } = useReviewActions(
     record,
@@ -34,7 +35,14 @@ export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetPr
   const reviewButtons = canReview && (
     <Stack row wrap>
       <Button grow variant="secondary" icon="x" label="Reject" onPress={rejectRecord} />
-      <Button grow haptic icon="check" label="Approve" busy={isSaving} onPress={approveRecord} />
+      <Button
+        grow
+        haptic
+        icon="check"
+        label="Approve"
+        busy={isSaving}
+        onPress={() => approveRecord().catch(toast.error)}
+      />
     </Stack>
   );
   const renewalButtons = can(portal, 'qualification.add') && (

@@ -1,4 +1,4 @@
-import { reasonInputSchema, type Qualification } from '@toeboard/contracts';
+import { reasonInputSchema, type Qualification, type RecordValues } from '@toeboard/contracts';
 import { useWrite } from '../../../shared/api';
 import { usePrompt, useToast } from '../../../shared/ui';
 import { reviewQualification } from '../services/qualification-writes';
@@ -19,7 +19,8 @@ const REASON_PROMPTS = {
 
 interface ReviewActions {
   isSaving: boolean;
-  approveRecord(): Promise<void>;
+  /** Saves `corrections` with the decision. Rejects with an `ApiError`, which the caller shows. */
+  approveRecord(corrections?: Partial<RecordValues>): Promise<void>;
   rejectRecord(): Promise<void>;
   revokeRecord(): Promise<void>;
 }
@@ -38,13 +39,9 @@ export function useReviewActions(
     toast.show(`${typeName} ${state}`);
   }
 
-  async function approveRecord(): Promise<void> {
-    try {
-      await review.mutateAsync({ id, state: 'approved' });
-      completeReview('approved');
-    } catch (error) {
-      toast.error(error);
-    }
+  async function approveRecord(corrections?: Partial<RecordValues>): Promise<void> {
+    await review.mutateAsync({ ...corrections, id, state: 'approved' });
+    completeReview('approved');
   }
 
   async function reviewWithReason(state: keyof typeof REASON_PROMPTS): Promise<void> {

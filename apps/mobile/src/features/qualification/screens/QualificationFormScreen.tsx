@@ -10,13 +10,11 @@ import { useQueue } from '../../../shared/offline';
 import { useMe } from '../../../shared/session';
 import {
   ChoiceField,
-  DateField,
   EmptyState,
   FormScreen,
   QueryScreen,
   Screen,
   SwitchField,
-  TextField,
   useZodForm,
 } from '../../../shared/ui';
 import { useEnqueueDocument } from '../../document/hooks/useEnqueueDocument';
@@ -25,7 +23,9 @@ import {
   SubcontractorLoader,
   type SubcontractorProps,
 } from '../../subcontractor/components/SubcontractorLoader';
+import { defineWorkerRead } from '../../worker/services/worker-reads';
 import { CoverGapNotice } from '../components/CoverGapNotice';
+import { RecordValueFields } from '../components/RecordValueFields';
 import { defineQualificationList } from '../services/qualification-reads';
 import { addQualificationWrite } from '../services/qualification-writes';
 
@@ -47,6 +47,8 @@ function QualificationForm({
   const enqueueDocument = useEnqueueDocument();
   const records =
     useRead(defineQualificationList(portal.id, { subcontractorId, workerId })).data ?? [];
+  const workerName = useRead(workerId ? defineWorkerRead({ id: workerId, subcontractorId }) : null)
+    .data?.name;
   const canReview = can(portal, 'qualification.review');
 
   const schema = buildQualificationSchema(types).safeExtend({
@@ -70,7 +72,7 @@ function QualificationForm({
     isApproved,
     ...values
   }: z.output<typeof schema>): Promise<void> {
-    const names = { typeName: type?.name ?? '', companyName };
+    const names = { typeName: type?.name ?? '', companyName, workerName };
     const title = formatRecordLabel(names).slice(0, LIMITS.titleLength);
     const evidenceDocId =
       evidence &&
@@ -93,7 +95,7 @@ function QualificationForm({
   return (
     <FormScreen
       title={TITLE}
-      subtitle={companyName}
+      subtitle={[workerName, companyName].filter(Boolean).join(' · ')}
       form={form}
       submitLabel={canReview ? 'Save qualification' : 'Send for review'}
       onSubmit={enqueueRecord}
@@ -104,27 +106,18 @@ function QualificationForm({
         label="Type"
         options={types.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <DateField control={control} name="issuedOn" label="Issue date" />
-      {issuedOn ? (
-        <CoverGapNotice
-          issuedOn={issuedOn}
-          records={records.filter((record) => record.typeId === typeId)}
-        />
-      ) : null}
-      <DateField
-        clearable
+      <RecordValueFields
         control={control}
-        name="expiresOn"
-        label="Expiry date"
-        hint={type?.expires === false ? 'Leave blank if it does not expire.' : undefined}
-      />
-      <TextField
-        control={control}
-        name="number"
-        label="Number"
-        placeholder="Certificate or policy number"
-        autoCapitalize="characters"
-        autoCorrect={false}
+        expires={type?.expires ?? true}
+        getFieldName={(key) => key}
+        issueNotice={
+          issuedOn ? (
+            <CoverGapNotice
+              issuedOn={issuedOn}
+              records={records.filter((record) => record.typeId === typeId)}
+            />
+          ) : null
+        }
       />
       <FileField
         control={control}

@@ -8,12 +8,13 @@ interface NewQualification extends CreateQualification {
   subcontractorId: string;
   typeName: string;
   companyName: string;
+  workerName?: string;
 }
 
 export const addQualificationWrite = defineQueuedWrite(
   'qualification.add',
-  ({ subcontractorId, typeName, companyName, ...body }: NewQualification) => ({
-    label: `Add ${formatRecordLabel({ typeName, companyName })}`,
+  ({ subcontractorId, typeName, companyName, workerName, ...body }: NewQualification) => ({
+    label: `Add ${formatRecordLabel({ typeName, companyName, workerName })}`,
     method: 'post',
     route: `/subcontractors/${subcontractorId}/qualifications`,
     body,

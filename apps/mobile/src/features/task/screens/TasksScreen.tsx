@@ -1,4 +1,8 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { taskQuerySchema } from '@toeboard/contracts';
 import { useState, type ReactNode } from 'react';
+import type { TabRoutes } from '../../../navigation/routes';
 import { usePortals } from '../../../shared/api';
 import { IconButton, Screen, SearchBox, Stack } from '../../../shared/ui';
 import { TaskList } from '../components/TaskList';
@@ -6,9 +10,20 @@ import type { TaskView } from '../hooks/useTaskView';
 
 export function TasksScreen(): ReactNode {
   const portals = usePortals().data ?? [];
-  const [view, setView] = useState<TaskView>('mine');
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Tasks'>>();
+  const linkedView = useRoute<RouteProp<TabRoutes, 'Tasks'>>().params?.filter;
+  const [selectedView, setSelectedView] = useState<TaskView>('mine');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+
+  // A link shows its whole list, until the user selects another view or searches.
+  if (linkedView && isSearchOpen) setIsSearchOpen(false);
+  const view = taskQuerySchema.shape.filter.unwrap().safeParse(linkedView).data ?? selectedView;
+
+  function setView(nextView: TaskView): void {
+    navigation.setParams({ filter: undefined });
+    setSelectedView(nextView);
+  }
 
   function openSearch(): void {
     setSearchText('');

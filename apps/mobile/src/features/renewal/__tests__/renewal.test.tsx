@@ -1,0 +1,140 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Qualification, RenewalItem } from '@toeboard/contracts';
+import {
+  buildPickedFile,
+  generateId,
+  MemoryServer,
+  paginateRows,
+  renderApp,
+} from '../../../../test';
+import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
+
+const SUBMISSION_ROUTE = 'POST /renewal-links/:token/submissions';
+
+function buildItem(typeName: string): RenewalItem {
+  return {
+    typeId: generateId(),
+    typeName,
+    expires: true,
+    required: true,
+    workerId: null,
+    workerName: null,
+    status: 'missing',
+    endsOn: null,
+    resumesOn: null,
+    rejectionReason: null,
+  };
+}
+
+async function pressButton(app: Awaited<ReturnType<typeof renderApp>>, name: string | RegExp) {
+  await app.user.press(await screen.findByRole('button', { name }));
+}
+
+describe('the link page', () => {
+  /** Opens a link with two items, signed out, and fills in the form for the first. */
+  async function fillInSubmission() {
+    const server = new MemoryServer();
+    const items = [buildItem('Working at Heights'), buildItem('Liability insurance')];
+    const link = { organizationName: 'Northline Builds', companyName: 'Apex Scaffold', items };
+    server.addRoute('GET /renewal-links/:token', () => link, { isPublic: true });
+    server.addRoute(SUBMISSION_ROUTE, () => undefined, { isPublic: true });
+    const app = await renderApp(server, { path: 'renew/token', isSignedIn: false });
+    app.device.system.pickResult = [buildPickedFile()];
+
+    await pressButton(app, 'Upload a document');
+    await pressButton(app, 'Photo or PDF: Add file');
+    await pressButton(app, 'Choose a file');
+    await screen.findByRole('button', { name: /^Remove / });
+    await fireEvent.changeText(screen.getByLabelText('Issue date'), '2027-01-01');
+    await fireEvent.changeText(screen.getByLabelText('Expiry date'), '2027-12-31');
+    return { server, app, items };
+  }
+
+  test('one file is sent for several items, with the dates copied', async () => {
+    const { server, app, items } = await fillInSubmission();
+    await pressButton(app, 'Add Liability insurance');
+    await pressButton(app, 'Send for review');
+
+    const requests = server.getRequests<{ records: string }>(SUBMISSION_ROUTE);
+    expect(requests.map(({ body }) => JSON.parse(body.records))).toMatchObject([
+      items.map(({ typeId }) => ({ typeId, issuedOn: '2027-01-01', expiresOn: '2027-12-31' })),
+    ]);
+  });
+
+  test('a retry after a lost response repeats the idempotency key', async () => {
+    const { server, app } = await fillInSubmission();
+    server.dropResponses(SUBMISSION_ROUTE);
+    await pressButton(app, 'Send for review');
+    await pressButton(app, 'Retry');
+
+    const keys = server
+      .getRequests(SUBMISSION_ROUTE)
+      .map(({ headers }) => headers['idempotency-key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+});
+
+describe('the review queue', () => {
+  /** Opens the first of two pending records from the home tab. */
+  async function openFirstRecord() {
+    const server = new MemoryServer();
+    const portal = server.addPortal();
+    const { addSubcontractor, addRecord } = addSubcontractorRoutes(server, portal);
+    const records: Qualification[] = ['Apex Scaffold', 'Delta Cranes'].map((companyName) =>
+      Object.assign(addRecord(addSubcontractor({ companyName }), { state: 'pending' }), {
+        companyName,
+        portalId: portal.id,
+        workerName: null,
+        expires: true,
+      }),
+    );
+    const listPending = () => records.filter(({ state }) => state === 'pending');
+    server.addRoute('GET /review-queue', ({ query }) => paginateRows(listPending(), query));
+    server.addRoute('GET /home-counts', () => ({
+      pendingRecords: listPending().length,
+      overdueTasks: 0,
+      expiringRequirements: 0,
+    }));
+    const app = await renderApp(server);
+    await pressButton(app, '2 To review');
+    await pressButton(app, /Apex Scaffold/);
+    return { server, app };
+  }
+
+  test('an approval saves the corrected date', async () => {
+    const { server, app } = await openFirstRecord();
+    await fireEvent.changeText(screen.getByLabelText('Expiry date'), getRelativeDate(200));
+    await pressButton(app, 'Approve');
+    expect(server.getRequests('PATCH /qualifications/:id')).toMatchObject([
+      { body: { state: 'approved', expiresOn: getRelativeDate(200) } },
+    ]);
+  });
+
+  test('a rejection opens the next record', async () => {
+    const { app } = await openFirstRecord();
+    await pressButton(app, 'Reject');
+    await fireEvent.changeText(await screen.findByLabelText('Reason'), 'Page 2 is missing');
+    await pressButton(app, 'Reject record');
+    expect(await screen.findByText(/^Delta Cranes/)).toBeOnTheScreen();
+  });
+
+  test('a refused approval stays on its record and says why', async () => {
+    const { server, app } = await openFirstRecord();
+    const message = 'This record has already been rejected.';
+    server.failRequests('PATCH /qualifications/:id', 409, message);
+    await pressButton(app, 'Approve');
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(/^Apex Scaffold/)).toBeOnTheScreen();
+  });
+});
+
+test("a contact's home opens the form for what their company owes", async () => {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const subcontractorId = generateId();
+  const portal = server.addPortal({ role: 'subcontractor', subcontractorId });
+  addSubcontractorRoutes(server, portal).addSubcontractor({ id: subcontractorId });
+  const item = { ...buildItem('Working at Heights'), subcontractorId };
+  server.addRoute('GET /me/renewal-items', () => ({ items: [item] }));
+  await pressButton(await renderApp(server), /Working at Heights/);
+  expect(await screen.findByRole('button', { name: 'Send for review' })).toBeOnTheScreen();
+});

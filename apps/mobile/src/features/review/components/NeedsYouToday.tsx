@@ -1,0 +1,59 @@
+import type { Portal } from '@toeboard/contracts';
+import { can, isStaff } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePortals, useRead } from '../../../shared/api';
+import { Section, StatRow, type Stat } from '../../../shared/ui';
+import { useTaskView } from '../../task/hooks/useTaskView';
+import { homeCountsRead } from '../services/review-reads';
+
+const UNKNOWN_COUNT = '–';
+
+function HomeCounts({ portals }: { portals: readonly Portal[] }): ReactNode {
+  const navigation = useAppNavigation();
+  const counts = useRead(homeCountsRead).data;
+  const trackedPortals = portals.filter(({ modules }) => modules.includes('subcontractors'));
+  // The list itself follows unsent changes and the date offline, so it is preferred when it is complete.
+  const overdue = useTaskView('overdue', {});
+  const isOverdueComplete = overdue.data !== undefined && !overdue.hasNextPage;
+
+  const stats: (Stat | false)[] = [
+    trackedPortals.some((portal) => can(portal, 'qualification.review')) && {
+      label: 'To review',
+      tone: 'info',
+      value: counts?.pendingRecords ?? UNKNOWN_COUNT,
+      onPress: () => navigation.navigate('ReviewQueue'),
+    },
+    portals.some(({ modules }) => modules.includes('tasks')) && {
+      label: 'Overdue',
+      tone: 'danger',
+      value: isOverdueComplete ? overdue.items.length : (counts?.overdueTasks ?? UNKNOWN_COUNT),
+      onPress: () =>
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Tasks', params: { filter: 'overdue' } },
+          { pop: true },
+        ),
+    },
+    trackedPortals.length > 0 && {
+      label: 'Expiring',
+      tone: 'warning',
+      value: counts?.expiringRequirements ?? UNKNOWN_COUNT,
+      onPress: () => navigation.navigate('ExpiringList'),
+    },
+  ];
+  return <StatRow stats={stats.filter((stat) => stat !== false)} />;
+}
+
+export function NeedsYouToday(): ReactNode {
+  const portals = (usePortals().data ?? []).filter(
+    ({ role, modules }) =>
+      isStaff(role) && (modules.includes('subcontractors') || modules.includes('tasks')),
+  );
+  if (portals.length === 0) return null;
+  return (
+    <Section title="Needs you today">
+      <HomeCounts portals={portals} />
+    </Section>
+  );
+}
