@@ -1,6 +1,5 @@
 import { API_PREFIX, IDEMPOTENCY_HEADER, LIMITS } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { parseSettings } from '../src/server';
 import {
@@ -89,9 +88,7 @@ describe('attachments', async () => {
   }
 
   async function countStoredFiles() {
-    const options = { recursive: true, withFileTypes: true } as const;
-    const entries = await readdir(server.environment.FILES_DIR, options);
-    return entries.filter((entry) => entry.isFile()).length;
+    return (await server.listFilePaths()).length;
   }
 
   it('are readable only by their uploader until attached', async () => {
@@ -184,6 +181,12 @@ describe('operations', () => {
   it('names a missing setting', () => {
     expect(() => parseSettings({ ...server.environment, APP_SECRET: '' })).toThrow(
       'APP_SECRET is missing',
+    );
+  });
+
+  it('names the S3 settings that are missing once one is set', () => {
+    expect(() => parseSettings({ ...server.environment, S3_BUCKET: 'files' })).toThrow(
+      'S3_ENDPOINT is missing',
     );
   });
 

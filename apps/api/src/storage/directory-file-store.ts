@@ -3,16 +3,27 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ByteRange, FileStore } from './file-store';
 
+const CAN_FLUSH_DIRECTORIES = process.platform !== 'win32';
+
+async function flushToDisk(entryPath: string, openFlags: string): Promise<void> {
+  const handle = await open(entryPath, openFlags);
+  await handle.sync().finally(() => handle.close());
+}
+
 export class DirectoryFileStore implements FileStore {
   constructor(private readonly rootDirectory: string) {}
 
   /** `sourcePath` must be on the same file system as `rootDirectory`, which makes the move atomic. */
   async putFile(key: string, sourcePath: string): Promise<void> {
-    const source = await open(sourcePath, 'r+');
-    await source.sync().finally(() => source.close());
     const targetPath = this.getPath(key);
-    await mkdir(path.dirname(targetPath), { recursive: true });
+    const targetDirectory = path.dirname(targetPath);
+    await flushToDisk(sourcePath, 'r+');
+    await mkdir(targetDirectory, { recursive: true });
     await rename(sourcePath, targetPath);
+    // A new directory entry survives a power loss only once its parent directory is flushed.
+    if (CAN_FLUSH_DIRECTORIES) {
+      await Promise.all([flushToDisk(targetDirectory, 'r'), flushToDisk(this.rootDirectory, 'r')]);
+    }
   }
 
   async openStream(key: string, range?: ByteRange): Promise<Readable> {

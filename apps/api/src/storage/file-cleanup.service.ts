@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
-import { eq, lt, not, type SQL } from 'drizzle-orm';
+import { subHours } from 'date-fns/subHours';
+import { eq, inArray, lt, not, type SQL } from 'drizzle-orm';
 import type { Change } from '../change/change';
 import { ChangeService } from '../change/change.service';
-import { files } from '../database/schema';
+import { files, pendingContents } from '../database/schema';
 import { matchAll, matchExisting, matchIds } from '../database/sql';
 import { defineJob } from '../jobs/job';
 import { JobRunner } from '../jobs/job-runner';
@@ -12,8 +13,17 @@ import { FileService } from './file.service';
 
 /** A device can upload a file and then be offline for weeks before it sends the write that attaches it. */
 export const UNATTACHED_RETENTION_DAYS = 90;
+const UNCOMMITTED_RETENTION_HOURS = 1;
 
 const DELETE_CONTENT_JOB = defineJob<{ storageKeys: string[] }>('file:delete-content');
+
+async function enqueueContentDeletion(
+  change: Change,
+  rows: { storageKey: string }[],
+): Promise<void> {
+  const storageKeys = rows.map(({ storageKey }) => storageKey);
+  if (storageKeys.length > 0) await change.enqueueJob(DELETE_CONTENT_JOB, { storageKeys });
+}
 
 @Injectable()
 export class FileCleanupService implements OnModuleInit {
@@ -31,6 +41,9 @@ export class FileCleanupService implements OnModuleInit {
     this.jobs.registerPeriodicHandler('file:purge-unattached', () =>
       this.changes.runChange((change) => this.purgeUnattachedFiles(change)),
     );
+    this.jobs.registerPeriodicHandler('file:purge-uncommitted', () =>
+      this.changes.runChange((change) => this.purgeUncommittedContents(change)),
+    );
   }
 
   /** Deletes those of `fileKeys` that no row references. Call it after removing references. */
@@ -45,6 +58,21 @@ export class FileCleanupService implements OnModuleInit {
     return this.deleteUnreferencedFiles(change, isAbandoned);
   }
 
+  /** Skips locked rows, which belong to transactions that are still open. */
+  private async purgeUncommittedContents(change: Change): Promise<void> {
+    const { storageKey, createdAt } = pendingContents;
+    const abandonedKeys = change.tx
+      .select({ storageKey })
+      .from(pendingContents)
+      .where(lt(createdAt, subHours(change.now, UNCOMMITTED_RETENTION_HOURS).toISOString()))
+      .for('update', { skipLocked: true });
+    const deleted = await change.tx
+      .delete(pendingContents)
+      .where(inArray(storageKey, abandonedKeys))
+      .returning({ storageKey });
+    await enqueueContentDeletion(change, deleted);
+  }
+
   private async deleteUnreferencedFiles(change: Change, condition: SQL): Promise<void> {
     const hasNoReferences = this.fileService.references.map(({ column }) =>
       not(matchExisting(column.table, eq(column, files.fileKey))),
@@ -53,7 +81,6 @@ export class FileCleanupService implements OnModuleInit {
       .delete(files)
       .where(matchAll(condition, ...hasNoReferences))
       .returning({ storageKey: files.storageKey });
-    const storageKeys = deleted.map(({ storageKey }) => storageKey);
-    if (storageKeys.length > 0) await change.enqueueJob(DELETE_CONTENT_JOB, { storageKeys });
+    await enqueueContentDeletion(change, deleted);
   }
 }

@@ -9,7 +9,7 @@ import type { Actor, Change, UserChange } from '../change/change';
 import { ForbiddenError, NotVisibleError } from '../common/errors';
 import { Database } from '../database/database';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
-import { files, storedFileColumns, type FileRow } from '../database/schema';
+import { files, pendingContents, storedFileColumns, type FileRow } from '../database/schema';
 import { matchIds } from '../database/sql';
 import { FileStore } from './file-store';
 import { detectMimeType } from './mime-type';
@@ -60,6 +60,7 @@ export class FileService {
         uploadedAt: change.timestamp,
       })
       .returning(storedFileColumns);
+    await this.markPendingUntilCommit(change, storageKey);
     change.rollbackHandlers.push(() => this.store.deleteFile(storageKey));
     await this.store.putFile(storageKey, path);
     return getSingleRow(rows);
@@ -99,5 +100,13 @@ export class FileService {
         .from(files)
         .where(and(eq(files.fileKey, fileKey), matchVisibleFiles(grant, this.references))),
     );
+  }
+
+  /** The row outlives `change` only if that never commits. `FileCleanupService` then deletes the content. */
+  private async markPendingUntilCommit(change: Change, storageKey: string): Promise<void> {
+    await this.database.orm
+      .insert(pendingContents)
+      .values({ storageKey, createdAt: change.timestamp });
+    await change.tx.delete(pendingContents).where(eq(pendingContents.storageKey, storageKey));
   }
 }

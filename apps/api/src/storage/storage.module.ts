@@ -6,6 +6,7 @@ import { FileCleanupService } from './file-cleanup.service';
 import { FileStore } from './file-store';
 import { FileController } from './file.controller';
 import { FileService } from './file.service';
+import { S3FileStore } from './s3-file-store';
 import { TemporaryFiles } from './temporary-files';
 
 @Global()
@@ -15,7 +16,8 @@ import { TemporaryFiles } from './temporary-files';
     {
       provide: FileStore,
       inject: [SETTINGS],
-      useFactory: (settings: Settings): FileStore => new DirectoryFileStore(settings.FILES_DIR),
+      useFactory: async ({ s3, FILES_DIR }: Settings): Promise<FileStore> =>
+        s3 ? S3FileStore.createStore(s3) : new DirectoryFileStore(FILES_DIR),
     },
     DownloadService,
     FileCleanupService,

@@ -8,5 +8,6 @@ export * from './mail-inbox';
 export * from './renewal-factories';
 export * from './sample-files';
 export * from './test-clock';
+export * from './test-environment';
 export * from './test-server';
 export * from './wait-until';

@@ -29,6 +29,12 @@ export const files = pgTable(
 );
 export type FileRow = typeof files.$inferSelect;
 
+/** Content that may be in the FileStore although no `files` row has committed for it. */
+export const pendingContents = pgTable('pending_contents', {
+  storageKey: uuid().primaryKey(),
+  createdAt: instant().notNull(),
+});
+
 /** Selects a `StoredFile`. */
 export const storedFileColumns = {
   fileKey: files.fileKey,

@@ -1,0 +1,75 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buffer, text } from 'node:stream/consumers';
+import { afterAll, describe, expect, it } from 'vitest';
+import { s3SettingsSchema } from '../src/settings/settings';
+import { DirectoryFileStore } from '../src/storage/directory-file-store';
+import type { FileStore } from '../src/storage/file-store';
+import { S3FileStore } from '../src/storage/s3-file-store';
+
+const directory = await mkdtemp(path.join(tmpdir(), 'toeboard-store-'));
+afterAll(() => rm(directory, { recursive: true }));
+
+const stores: [string, FileStore][] = [['directory', new DirectoryFileStore(directory)]];
+if (process.env.S3_ENDPOINT) {
+  stores.push(['S3', await S3FileStore.createStore(s3SettingsSchema.parse(process.env))]);
+}
+
+describe.each(stores)('the %s file store', (_name, store) => {
+  const storedKeys: string[] = [];
+  afterAll(() => Promise.all(storedKeys.map((key) => store.deleteFile(key))));
+
+  async function putContent(content: string | Buffer): Promise<string> {
+    const key = randomUUID();
+    const sourcePath = path.join(directory, `source-${key}`);
+    await writeFile(sourcePath, content);
+    await store.putFile(key, sourcePath);
+    await rm(sourcePath, { force: true });
+    storedKeys.push(key);
+    return key;
+  }
+
+  it.each([1, 11 * 1024 * 1024])('returns all %i bytes of a file', async (sizeBytes) => {
+    const content = randomBytes(sizeBytes);
+    const stored = await buffer(await store.openStream(await putContent(content)));
+    expect(stored.equals(content)).toBe(true);
+  });
+
+  it.each([
+    [0, 0, '0'],
+    [2, 5, '2345'],
+    [9, 9, '9'],
+  ])('returns the inclusive range %i-%i', async (start, end, expected) => {
+    const key = await putContent('0123456789');
+    expect(await text(await store.openStream(key, { start, end }))).toBe(expected);
+  });
+
+  it('keeps concurrently stored files apart', async () => {
+    const contents = Array.from({ length: 20 }, (_, index) => `file ${index}`);
+    const keys = await Promise.all(contents.map(putContent));
+    const streams = await Promise.all(keys.map((key) => store.openStream(key)));
+    expect(await Promise.all(streams.map(text))).toEqual(contents);
+  });
+
+  it('rejects opening a missing key', async () => {
+    await expect(store.openStream(randomUUID())).rejects.toThrow();
+  });
+
+  it('stores nothing when the source cannot be read', async () => {
+    const key = randomUUID();
+    await expect(store.putFile(key, path.join(directory, 'missing'))).rejects.toThrow('ENOENT');
+    await expect(store.openStream(key)).rejects.toThrow();
+  });
+
+  it('deletes a file', async () => {
+    const key = await putContent('obsolete');
+    await store.deleteFile(key);
+    await expect(store.openStream(key)).rejects.toThrow();
+  });
+
+  it('accepts deleting a missing key', async () => {
+    await expect(store.deleteFile(randomUUID())).resolves.toBeUndefined();
+  });
+});
