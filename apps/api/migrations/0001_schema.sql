@@ -191,6 +191,11 @@ CREATE TABLE "files" (
 	"uploaded_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pending_contents" (
+	"storage_key" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "gate_checks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"portal_id" uuid NOT NULL,
@@ -221,6 +226,11 @@ CREATE TABLE "imports" (
 	"summary" json,
 	"failure_reason" text,
 	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_leases" (
+	"job_id" bigint PRIMARY KEY NOT NULL,
+	"renewed_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (

@@ -9,6 +9,7 @@ import { ChangeModule } from './change/change.module';
 import { Clock } from './common/clock';
 import { DatabaseModule } from './database/database.module';
 import { FEATURE_MODULES } from './feature-modules';
+import { GracefulShutdown } from './graceful-shutdown';
 import { HealthModule } from './health/health.module';
 import { ErrorFilter } from './http/error.filter';
 import { createLoggerOptions } from './http/logger-options';
@@ -40,6 +41,7 @@ import { UploadInterceptor } from './storage/upload.interceptor';
     { provide: APP_INTERCEPTOR, useClass: ChangeInterceptor },
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_FILTER, useClass: ErrorFilter },
+    GracefulShutdown,
   ],
 })
 export class AppModule {

@@ -4,7 +4,7 @@ import { parseSettings, SettingsError } from './settings/settings';
 async function main(): Promise<void> {
   const settings = parseSettings(process.env);
   const server = await createServer(settings);
-  server.enableShutdownHooks(['SIGINT', 'SIGTERM']);
+  server.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
   await server.listen(settings.PORT, settings.HOST);
 }
 

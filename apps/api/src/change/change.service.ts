@@ -6,7 +6,7 @@ import type { Grant } from '../access/grant';
 import { Clock } from '../common/clock';
 import { Database, type Executor } from '../database/database';
 import { RateLimiter, type RateLimit } from '../rate-limit/rate-limiter';
-import { Publisher } from '../realtime/publisher';
+import { Publisher, type SocketEvent } from '../realtime/publisher';
 import { Change, UserChange } from './change';
 
 const WRITE_LIMIT: RateLimit = {
@@ -46,19 +46,29 @@ export class ChangeService {
     createChange: (tx: Executor) => Kind,
     work: (change: Kind) => Promise<Result>,
   ): Promise<Result> {
-    const { result, events } = await this.database.runTransaction(async (tx) => {
+    let events: readonly SocketEvent[] = [];
+    const runWork = async (tx: Executor): Promise<Result> => {
       const change = createChange(tx);
       try {
         const result = await work(change);
         await change.flushAuditEntries();
-        return { result, events: change.events };
+        events = change.events;
+        return result;
       } catch (error) {
         // A failed COMMIT does not reach this block: it may have succeeded, so nothing is undone.
         await Promise.allSettled(change.rollbackHandlers.map((handler) => handler()));
         throw error;
       }
-    });
-    events.forEach((event) => this.publisher.emitEvent(event));
-    return result;
+    };
+
+    try {
+      const result = await this.database.runTransaction(runWork);
+      events.forEach((event) => this.publisher.emitEvent(event));
+      return result;
+    } catch (error) {
+      // `events` is empty unless COMMIT itself failed, which leaves the outcome unknown.
+      this.publisher.reconnectRecipients(events);
+      throw error;
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 import { SETTINGS, type Settings } from '../settings/settings';
@@ -12,7 +12,7 @@ function createExecutor(client: Pool | PoolClient): Executor {
 }
 
 @Injectable()
-export class Database implements OnApplicationShutdown {
+export class Database {
   /** Runs single statements outside any transaction. */
   readonly orm: Executor;
   private readonly statementPool: Pool;
@@ -46,7 +46,8 @@ export class Database implements OnApplicationShutdown {
     }
   }
 
-  async onApplicationShutdown(): Promise<void> {
+  /** Resolves when the running statements and transactions have finished. */
+  async closePools(): Promise<void> {
     await Promise.all([this.statementPool.end(), this.transactionPool.end()]);
   }
 }

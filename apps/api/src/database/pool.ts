@@ -3,6 +3,13 @@ import { Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const SESSION_OPTIONS = [
+  // Stale statistics after a bulk change inflate cost estimates, and JIT compilation then takes longer than the query.
+  '-c jit=off',
+  // PostgreSQL frees the locks of a host that lost power after a minute, instead of two hours.
+  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
+];
+
 const logger = new Logger('Database');
 
 function logConnectionError(error: Error): void {
@@ -16,8 +23,7 @@ export function createPool(connectionString: string, size: number): Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // Stale statistics after a bulk change inflate cost estimates, and JIT compilation then takes longer than the query.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
   });
   // An unhandled `error` event ends the process. The pool emits it only for idle clients.
   pool.on('error', logConnectionError);

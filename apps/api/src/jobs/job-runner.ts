@@ -1,33 +1,35 @@
-import {
-  Inject,
-  Injectable,
-  Logger,
-  type BeforeApplicationShutdown,
-  type OnApplicationBootstrap,
-} from '@nestjs/common';
+import { Inject, Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common';
 import { run, type Runner, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { Clock } from '../common/clock';
 import { unwrapQueryError } from '../common/error-body';
+import { Heartbeat } from '../common/heartbeat';
+import { Database } from '../database/database';
 import { createPool } from '../database/pool';
 import { SETTINGS, type Settings } from '../settings/settings';
 import { defineJob, type JobDefinition } from './job';
+import { renewJobLeases, unlockAbandonedJobs } from './job-leases';
 import { workerLogger } from './worker-logger';
 
 const CONCURRENCY = 4;
 
 /** Runs jobs in this process. Register handlers in `onModuleInit`; they must be idempotent. */
 @Injectable()
-export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class JobRunner implements OnApplicationBootstrap {
   private readonly logger = new Logger(JobRunner.name);
   private readonly taskList: TaskList = {};
   private readonly periodicJobNames: string[] = [];
+  private readonly runningJobIds = new Set<string>();
   private readonly pool: Pool;
+  /** Undefined once it has stopped, which it does when it cannot record a job's outcome. */
   private runner?: Runner;
+  private heartbeat?: Heartbeat;
+  private isStopping = false;
   private unsubscribeFromClock?: () => void;
 
   constructor(
-    @Inject(SETTINGS) settings: Settings,
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly database: Database,
     private readonly clock: Clock,
   ) {
     this.pool = createPool(settings.DATABASE_URL, CONCURRENCY);
@@ -37,11 +39,14 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     job: JobDefinition<Payload>,
     handler: (payload: Payload) => Promise<unknown>,
   ): void {
-    this.taskList[job.name] = async (payload): Promise<void> => {
+    this.taskList[job.name] = async (payload, helpers): Promise<void> => {
+      this.runningJobIds.add(helpers.job.id);
       try {
         await handler(payload as Payload);
       } catch (error) {
         throw unwrapQueryError(error);
+      } finally {
+        this.runningJobIds.delete(helpers.job.id);
       }
     };
   }
@@ -53,6 +58,23 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   }
 
   async onApplicationBootstrap(): Promise<void> {
+    await this.startRunner();
+    this.heartbeat = new Heartbeat(this.settings, () => this.recoverFromFailures());
+    this.unsubscribeFromClock = this.clock.subscribeToMinutes(() => this.enqueuePeriodicJobs());
+  }
+
+  /** Starts no more jobs, and resolves when the running ones have finished. */
+  async drainJobs(): Promise<void> {
+    this.isStopping = true;
+    this.unsubscribeFromClock?.();
+    // The task in progress may be starting a runner. Later ones renew the remaining leases.
+    await this.heartbeat?.waitForTask();
+    await this.runner?.stop();
+    await this.heartbeat?.stop();
+    await this.pool.end();
+  }
+
+  private async startRunner(): Promise<void> {
     this.runner = await run({
       pgPool: this.pool,
       taskList: this.taskList,
@@ -60,14 +82,16 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       concurrency: CONCURRENCY,
       noHandleSignals: true,
       logger: workerLogger,
+      // Without batching, a connection lost while recording an outcome is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    this.unsubscribeFromClock = this.clock.subscribeToMinutes(() => this.enqueuePeriodicJobs());
+    this.runner.events.once('stop', () => (this.runner = undefined));
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
-    this.unsubscribeFromClock?.();
-    await this.runner?.stop();
-    await this.pool.end();
+  private async recoverFromFailures(): Promise<void> {
+    await renewJobLeases(this.database.orm, [...this.runningJobIds]);
+    await unlockAbandonedJobs(this.database.orm, this.settings.FAILOVER_TIMEOUT_MS);
+    if (!this.runner && !this.isStopping) await this.startRunner();
   }
 
   private async enqueuePeriodicJobs(): Promise<void> {

@@ -1,4 +1,4 @@
-import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport } from 'nodemailer';
 import { SETTINGS, type Settings } from '../settings/settings';
 import type { Mail, MailGateway } from './mail-gateway';
@@ -7,8 +7,18 @@ import { renderHtml, renderText } from './mail-template';
 /** Keeps an unresponsive mail server from occupying the job workers for minutes. */
 const SMTP_TIMEOUT_MS = 20_000;
 
+/** A 5xx reply to AUTH or MAIL FROM does not count: it passes once the operator corrects a setting. */
+function isPermanentRejection(error: unknown): boolean {
+  const { command, responseCode = 0 } = Object(error) as {
+    command?: string;
+    responseCode?: number;
+  };
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}
+
 @Injectable()
 export class SmtpMailGateway implements MailGateway, OnApplicationShutdown {
+  private readonly logger = new Logger(SmtpMailGateway.name);
   private readonly transport;
 
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {
@@ -22,13 +32,18 @@ export class SmtpMailGateway implements MailGateway, OnApplicationShutdown {
   }
 
   async sendMail(mail: Mail): Promise<void> {
-    await this.transport.sendMail({
-      from: this.settings.MAIL_FROM,
-      to: mail.to,
-      subject: mail.subject,
-      text: renderText(mail),
-      html: renderHtml(mail),
-    });
+    try {
+      await this.transport.sendMail({
+        from: this.settings.MAIL_FROM,
+        to: mail.to,
+        subject: mail.subject,
+        text: renderText(mail),
+        html: renderHtml(mail),
+      });
+    } catch (error) {
+      if (!isPermanentRejection(error)) throw error;
+      this.logger.warn(`Mail rejected permanently, and not retried: ${String(error)}`);
+    }
   }
 
   onApplicationShutdown(): void {

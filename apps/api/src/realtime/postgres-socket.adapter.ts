@@ -2,14 +2,24 @@ import { Logger, type INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { LIMITS } from '@toeboard/contracts';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
 import { createPool } from '../database/pool';
 
-/** One connection listens and one publishes. A second publishing connection would reorder bursts. */
-const POOL_SIZE = 2;
-/** Events are relayed only once another server is known, so this bounds the time to discover one. */
-const HEARTBEAT_INTERVAL_MS = 1000;
+/** One connection listens. The others publish, and read large batches from their table. */
+const POOL_SIZE = 4;
+
+/** The adapter never releases a LISTEN client whose connection has ended, which exhausts its pool. */
+function releaseEndedClients(pool: Pool): void {
+  const acquiredClients = new Set<PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    });
+  });
+}
 
 /** Fans socket events out to every server through PostgreSQL's LISTEN and NOTIFY. */
 export class PostgresSocketAdapter extends IoAdapter {
@@ -18,13 +28,14 @@ export class PostgresSocketAdapter extends IoAdapter {
   constructor(app: INestApplication, databaseUrl: string) {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
+    releaseEndedClients(this.pool);
   }
 
   override createIOServer(port: number, options?: ServerOptions): Server {
     const errorHandler = (error: Error): void => Logger.error(error, PostgresSocketAdapter.name);
     return super.createIOServer(port, {
       ...options,
-      adapter: createAdapter(this.pool, { errorHandler, heartbeatInterval: HEARTBEAT_INTERVAL_MS }),
+      adapter: createAdapter(this.pool, { errorHandler }),
       cors: { origin: '*' },
       serveClient: false,
       maxHttpBufferSize: LIMITS.jsonBytes,
