@@ -1,5 +1,10 @@
 import type { ComplianceStatus } from '@toeboard/contracts';
-import { getExceptionKind, type Evaluation, type RecordStatus } from '@toeboard/shared';
+import {
+  getExceptionKind,
+  isBlockedByCompany,
+  type Evaluation,
+  type RecordStatus,
+} from '@toeboard/shared';
 import type { Tone } from '../output/colors';
 
 export const STATUS_TONES: Record<ComplianceStatus | RecordStatus, Tone> = {
@@ -17,8 +22,9 @@ export const STATUS_TONES: Record<ComplianceStatus | RecordStatus, Tone> = {
 
 export type Outcome = Omit<Evaluation, 'results'>;
 
-/** `Yes`, `No`, `Yes (waived)` or `No (suspended)`. */
+/** `Yes` or `No`, with the cause where the status does not explain it: `Yes (waived)`. */
 export function formatClearance(outcome: Outcome): string {
+  if (isBlockedByCompany(outcome)) return 'No (company)';
   const answer = outcome.cleared ? 'Yes' : 'No';
   const exceptionKind = getExceptionKind(outcome);
   return exceptionKind ? `${answer} (${exceptionKind})` : answer;

@@ -12,13 +12,17 @@ import {
   evaluateCompliance,
   isUncovered,
   type ComplianceSubject,
+  type Evaluation,
 } from '../compliance';
 import { searchKey } from '../text';
 
 export const NOT_REQUIRED_LABEL = 'Not required';
 
 export type MatrixSubject = ComplianceSubject &
-  Omit<MatrixRow, 'status' | 'cleared' | 'suspended' | 'cells'>;
+  Omit<MatrixRow, 'status' | 'cleared' | 'suspended' | 'cells'> & {
+    /** Set for a worker. */
+    isCompanyCleared?: boolean;
+  };
 
 interface EvaluatedRow {
   fields: Omit<MatrixRow, 'cells'>;
@@ -38,6 +42,21 @@ function compareRows(a: EvaluatedRow, b: EvaluatedRow): number {
   );
 }
 
+/** Like the gate, clears a worker only if their company is also cleared. */
+export function evaluateSubject(subject: MatrixSubject, date: CalendarDate): Evaluation {
+  const evaluation = evaluateCompliance(subject, date);
+  return subject.isCompanyCleared === false ? { ...evaluation, cleared: false } : evaluation;
+}
+
+/** Whether the company's own qualifications are all that keeps a worker from being cleared. */
+export function isBlockedByCompany({
+  status,
+  cleared,
+  suspended,
+}: Omit<Evaluation, 'results'>): boolean {
+  return !cleared && !suspended && !isUncovered(status);
+}
+
 /** Evaluates holders on `date`, one at a time, so that a caller can load them in batches. */
 export class MatrixBuilder {
   private readonly typeNamesById = new Map<string, string>();
@@ -50,7 +69,7 @@ export class MatrixBuilder {
 
   addSubject(subject: MatrixSubject): void {
     const { subcontractorId, portalId, companyName, workerId, workerName, trade } = subject;
-    const { results, ...outcome } = evaluateCompliance(subject, this.date);
+    const { results, ...outcome } = evaluateSubject(subject, this.date);
     const cellsByTypeId = new Map<string, MatrixCell>();
     for (const { typeId, name, status, endsOn, waivedUntil } of results) {
       this.typeNamesById.set(typeId, name);

@@ -1,11 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { holderSchema, REPORT_MIME_TYPES, type AsOfQuery } from '@toeboard/contracts';
-import {
-  evaluateCompliance,
-  formatDate,
-  formatReportFileName,
-  MatrixBuilder,
-} from '@toeboard/shared';
+import { evaluateSubject, formatDate, formatReportFileName, MatrixBuilder } from '@toeboard/shared';
 import type { Grant } from '../../access/grant';
 import { Clock } from '../../common/clock';
 import { InvalidFieldError } from '../../common/errors';
@@ -87,7 +82,7 @@ export class AuditPackService {
       const builder = new MatrixBuilder(kind, snapshot.date);
       for await (const subject of iterateHolders(snapshot, kind)) {
         builder.addSubject(subject);
-        holders[kind].push({ ...subject, ...evaluateCompliance(subject, snapshot.date) });
+        holders[kind].push({ ...subject, ...evaluateSubject(subject, snapshot.date) });
       }
       if (holders[kind].length === 0) continue;
       const sheet = buildMatrixSheet(scope, builder.buildMatrix());

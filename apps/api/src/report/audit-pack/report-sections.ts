@@ -58,11 +58,12 @@ function buildOmissionNote(rowCount: number, sheetName: string): Content {
   );
 }
 
-function listReasons({ suspended, results }: EvaluatedHolder): string[] {
+function listReasons({ suspended, isCompanyCleared, results }: EvaluatedHolder): string[] {
   const unmet = results.filter(({ status }) => status !== 'compliant');
   const omittedCount = unmet.length - MAX_REASONS_PER_ROW;
   return [
     ...(suspended ? ['The company is suspended.'] : []),
+    ...(isCompanyCleared === false && !suspended ? ['The company is not cleared.'] : []),
     ...unmet.slice(0, MAX_REASONS_PER_ROW).map(formatFullReason),
     ...(omittedCount > 0 ? [`And ${omittedCount} more.`] : []),
   ];

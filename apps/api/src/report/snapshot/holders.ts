@@ -2,56 +2,84 @@ import type { Holder, Matrix } from '@toeboard/contracts';
 import {
   buildRequirements,
   createRequiredTypeSelector,
+  evaluateCompliance,
   MatrixBuilder,
   type MatrixSubject,
 } from '@toeboard/shared';
 import { canSeeHolders } from '../../access/report.access';
 import { groupBy } from '../../common/group-by';
-import type { SubcontractorState, WorkerState } from './compliance-source';
+import type { SubcontractorState } from './compliance-source';
 import { splitIntoBatches, type Snapshot } from './snapshot';
+
+interface BatchContext extends Snapshot {
+  selectRequiredTypes: ReturnType<typeof createRequiredTypeSelector>;
+}
+
+type CompanySubject = MatrixSubject & { companyId: string };
+
+async function loadCompanySubjects(
+  { source, selectRequiredTypes }: BatchContext,
+  batch: readonly SubcontractorState[],
+): Promise<CompanySubject[]> {
+  const companyIds = batch.map(({ companyId }) => companyId);
+  const records = await source.loadApprovedRecords(companyIds, 'company');
+  const recordsByCompany = groupBy(records, ({ holderId }) => holderId);
+  return batch.map(({ id, waivers, ...company }) => ({
+    ...company,
+    subcontractorId: id,
+    workerId: null,
+    workerName: null,
+    requirements: buildRequirements(
+      selectRequiredTypes({ ...company, heldBy: 'company' }),
+      recordsByCompany.get(company.companyId) ?? [],
+      waivers,
+    ),
+  }));
+}
+
+async function loadWorkerSubjects(
+  context: BatchContext,
+  batch: readonly SubcontractorState[],
+): Promise<MatrixSubject[]> {
+  const { source, date, selectRequiredTypes } = context;
+  const companyIds = batch.map(({ companyId }) => companyId);
+  const workers = await source.loadWorkers(companyIds);
+  if (workers.length === 0) return [];
+  const workersByCompany = groupBy(workers, ({ companyId }) => companyId);
+  const records = await source.loadApprovedRecords(companyIds, 'worker');
+  const recordsByWorker = groupBy(records, ({ holderId }) => holderId);
+  const companies = await loadCompanySubjects(context, batch);
+
+  return companies.flatMap((company) => {
+    const isCompanyCleared = evaluateCompliance(company, date).cleared;
+    const companyWorkers = workersByCompany.get(company.companyId) ?? [];
+    return companyWorkers
+      .toSorted((a, b) => a.name.localeCompare(b.name))
+      .map(({ id, name, trade }) => ({
+        ...company,
+        workerId: id,
+        workerName: name,
+        trade,
+        isCompanyCleared,
+        requirements: buildRequirements(
+          selectRequiredTypes({ heldBy: 'worker', portalId: company.portalId, trade }),
+          recordsByWorker.get(id) ?? [],
+        ),
+      }));
+  });
+}
 
 /** Yields each visible company or worker with its requirements. Records load a batch at a time. */
 export async function* iterateHolders(
-  { grant, source, subcontractors }: Snapshot,
+  snapshot: Snapshot,
   holder: Holder,
 ): AsyncGenerator<MatrixSubject> {
+  const { grant, source, subcontractors } = snapshot;
   const selectRequiredTypes = createRequiredTypeSelector(await source.loadRules());
+  const loadSubjects = holder === 'worker' ? loadWorkerSubjects : loadCompanySubjects;
   const visible = subcontractors.filter(({ portalId }) => canSeeHolders(grant, portalId, holder));
-
   for (const batch of splitIntoBatches(visible)) {
-    const companyIds = batch.map(({ companyId }) => companyId);
-    const workers = holder === 'worker' ? await source.loadWorkers(companyIds) : [];
-    if (holder === 'worker' && workers.length === 0) continue;
-    const workersByCompany = groupBy(workers, ({ companyId }) => companyId);
-    const records = await source.loadApprovedRecords(companyIds, holder);
-    const recordsByHolder = groupBy(records, ({ holderId }) => holderId);
-
-    const buildSubject = (company: SubcontractorState, worker?: WorkerState): MatrixSubject => {
-      const { portalId, companyId, companyName } = company;
-      const { trade } = worker ?? company;
-      return {
-        subcontractorId: company.id,
-        portalId,
-        companyName,
-        workerId: worker?.id ?? null,
-        workerName: worker?.name ?? null,
-        trade,
-        // A company's suspension also stops its workers. Its waivers are for its own types only.
-        suspension: company.suspension,
-        requirements: buildRequirements(
-          selectRequiredTypes({ heldBy: holder, portalId, trade }),
-          recordsByHolder.get(worker?.id ?? companyId) ?? [],
-          worker ? [] : company.waivers,
-        ),
-      };
-    };
-
-    for (const company of batch) {
-      if (holder === 'company') yield buildSubject(company);
-      for (const worker of workersByCompany.get(company.companyId) ?? []) {
-        yield buildSubject(company, worker);
-      }
-    }
+    yield* await loadSubjects({ ...snapshot, selectRequiredTypes }, batch);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { MatrixColumn, MatrixRow } from '@toeboard/contracts';
+import { isBlockedByCompany } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
@@ -88,6 +89,11 @@ const HolderCell = memo(function HolderCell({
   const badges = (
     <Stack row wrap gap="xs">
       <ComplianceBadge evaluation={row} />
+      {isBlockedByCompany(row) && (
+        <Text variant="small" color="danger">
+          Company not cleared
+        </Text>
+      )}
     </Stack>
   );
 

@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../../shared/feature';
 import { IconButton, Screen, ScrollBody, useConfirm, useToast } from '../../../shared/ui';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
 import { QualificationSection } from '../../qualification/components/QualificationSection';
+import { CoverTimeline } from '../../report/components/CoverTimeline';
 import { CardSection } from '../components/CardSection';
 import { WorkerLoader, type WorkerProps } from '../components/WorkerLoader';
 import { WorkerStatus } from '../components/WorkerStatus';
@@ -65,6 +66,7 @@ function WorkerDetail({
           onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
         />
         {!isRemoved && <CardSection {...props} />}
+        <CoverTimeline requirements={worker.requirements} />
       </ScrollBody>
     </Screen>
   );
