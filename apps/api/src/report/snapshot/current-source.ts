@@ -50,19 +50,19 @@ export class CurrentSource implements ComplianceSource {
       .where(and(matchIds(companyId, companyIds), isNull(removedAt)));
   }
 
-  async loadApprovedRecords(
-    companyIds: readonly string[],
-    holder: Holder,
-  ): Promise<ApprovedRecord[]> {
-    const { companyId, workerId } = qualifications;
-    const isHolder = holder === 'worker' ? isNotNull(workerId) : isNull(workerId);
-    // Raw rows, because a large matrix reads too many for the query builder's per-field mapping.
-    const { rows } = await this.executor.execute<ApprovedRecord>(sql`
-      select coalesce(worker_id, company_id) as "holderId", type_id as "typeId", state,
-        starts_on as "startsOn", expires_on as "expiresOn"
-      from ${qualifications}
-      where ${matchIds(companyId, companyIds)} and ${isHolder} and state = 'approved'`);
-    return rows;
+  loadApprovedRecords(companyIds: readonly string[], holder: Holder): Promise<ApprovedRecord[]> {
+    const { companyId, workerId, typeId, state, startsOn, expiresOn } = qualifications;
+    const holderId = sql<string>`coalesce(${workerId}, ${companyId})`;
+    return this.executor
+      .select({ holderId, typeId, state, startsOn, expiresOn })
+      .from(qualifications)
+      .where(
+        and(
+          matchIds(companyId, companyIds),
+          holder === 'worker' ? isNotNull(workerId) : isNull(workerId),
+          eq(state, 'approved'),
+        ),
+      );
   }
 
   restoreRecords(records: Qualification[]): Promise<Qualification[]> {
