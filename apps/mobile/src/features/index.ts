@@ -15,6 +15,7 @@ import { qualificationFeature } from './qualification/feature';
 import { qualificationTypeFeature } from './qualification-type/feature';
 import { renewalFeature } from './renewal/feature';
 import { reportFeature } from './report/feature';
+import { reviewFeature } from './review/feature';
 import { searchFeature } from './search/feature';
 import { subcontractorFeature } from './subcontractor/feature';
 import { syncFeature } from './sync/feature';
@@ -32,6 +33,7 @@ export const features: readonly Feature[] = [
   subcontractorFeature,
   qualificationFeature,
   qualificationTypeFeature,
+  reviewFeature,
   renewalFeature,
   workerFeature,
   gateFeature,
