@@ -150,6 +150,18 @@ describe('the roster', () => {
     expect((await member.get(`${rosterRoute}?knownVersion=${version}`)).roster).not.toBeNull();
   });
 
+  it('stays separate for concurrent requests to two portals', async () => {
+    await addInductedWorker(depotCompany);
+    const portalIds = [portal.id, depot.id, portal.id, depot.id, portal.id, depot.id];
+    const responses = await Promise.all(
+      portalIds.map((id) => admin.get<RosterResponse>(`/portals/${id}/gate-roster`)),
+    );
+    const hasDepotCompany = responses.map(({ roster }) =>
+      roster?.companies.some(({ subcontractorId }) => subcontractorId === depotCompany.id),
+    );
+    expect(hasDepotCompany).toEqual(portalIds.map((id) => id === depot.id));
+  });
+
   it('is invalidated on open devices when a card is withdrawn', async () => {
     const { route } = await addInductedWorker();
     const socket = await connectSocket(member, portal.id);

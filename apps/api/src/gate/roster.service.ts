@@ -10,6 +10,7 @@ import {
 import { counted } from '@toeboard/shared';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { requireGateAccess } from '../access/gate.access';
 import type { Grant } from '../access/grant';
 import { Clock } from '../common/clock';
@@ -22,6 +23,7 @@ import { loadWorkers, type LoadedWorker } from '../worker/worker-queries';
 
 /** After this period, the gate reports a removed worker's card as unknown. */
 const REMOVED_WORKER_RETENTION_DAYS = 90;
+const MAX_CONCURRENT_BUILDS = 2;
 
 function collectTypes(portalWorkers: readonly LoadedWorker[]): Roster['types'] {
   const requirements = portalWorkers.flatMap((worker) => worker.requirements);
@@ -46,6 +48,10 @@ function toRosterWorker(worker: LoadedWorker, types: Roster['types']): RosterWor
 
 @Injectable()
 export class RosterService {
+  private readonly limitBuilds = pLimit(MAX_CONCURRENT_BUILDS);
+  /** Builds that have not started, by portal id. */
+  private readonly queuedBuilds = new Map<string, Promise<RosterResponse>>();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -58,14 +64,29 @@ export class RosterService {
     { knownVersion }: RosterQuery,
   ): Promise<RosterResponse> {
     requireGateAccess(grant, portalId);
+    const response = await this.queueBuild(grant.orgId, portalId);
+    return response.version === knownVersion ? { ...response, roster: null } : response;
+  }
+
+  /**
+   * Every staff device refetches after a change, so waiting requests share one build. They never
+   * share a running build, which can predate that change.
+   */
+  private queueBuild(orgId: string, portalId: string): Promise<RosterResponse> {
+    const build =
+      this.queuedBuilds.get(portalId) ??
+      this.limitBuilds(() => {
+        this.queuedBuilds.delete(portalId);
+        return this.buildResponse(orgId, portalId);
+      });
+    this.queuedBuilds.set(portalId, build);
+    return build;
+  }
+
+  private async buildResponse(orgId: string, portalId: string): Promise<RosterResponse> {
     const now = this.clock.now();
-    const roster = await this.buildRoster(await this.loadPortalWorkers(grant.orgId, portalId, now));
-    const version = hashText(JSON.stringify(roster));
-    return {
-      generatedAt: now.toISOString(),
-      version,
-      roster: version === knownVersion ? null : roster,
-    };
+    const roster = await this.buildRoster(await this.loadPortalWorkers(orgId, portalId, now));
+    return { generatedAt: now.toISOString(), version: hashText(JSON.stringify(roster)), roster };
   }
 
   private async loadPortalWorkers(
