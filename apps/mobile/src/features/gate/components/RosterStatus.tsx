@@ -22,20 +22,27 @@ function formatRosterTime({ generatedAt, timeZone, now }: GateContext): string {
   return `${formatInstant(timeZone, generatedAt, 'HH:mm')} ${day}`;
 }
 
+interface RosterStatusProps {
+  copy: RosterCopy;
+  /** Omits the warning, to leave room for a result. */
+  compact: boolean;
+}
+
 /** The copy's age, with a warning while it cannot clear anyone. */
-export function RosterStatus({ copy }: { copy: RosterCopy }): ReactNode {
+export function RosterStatus({ copy, compact }: RosterStatusProps): ReactNode {
   const styles = useStyles();
   const { isOnline } = useSession();
   const cache = useCache();
   const context = useGateContext(copy);
   const age = `${isOnline ? 'Data' : 'Offline · data'} from ${formatRosterTime(context)}`;
+  const problem = getRosterProblem(context);
 
-  if (getRosterProblem(context)) {
+  if (problem && !compact) {
     return (
       <Notice
         tone="warning"
-        title="Nobody can be cleared"
-        message={age}
+        title={age}
+        message={problem}
         action={{ label: 'Update', onPress: () => void cache.invalidate(['worker']) }}
       />
     );

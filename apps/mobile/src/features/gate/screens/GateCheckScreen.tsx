@@ -112,7 +112,7 @@ function Gate({ portal, copy, rosterQuery }: GateProps): ReactNode {
       }
       footer={
         <>
-          <RosterStatus copy={copy} />
+          <RosterStatus copy={copy} compact={request !== undefined} />
           {request ? (
             <Button icon={icon} label={nextLabel} onPress={() => startNextCheck(method)} />
           ) : (
