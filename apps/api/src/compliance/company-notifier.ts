@@ -45,14 +45,18 @@ export class CompanyNotifier {
       await findCompanyViewers(change.tx, companyIds, roles),
     );
 
-    const inputs = notifications.flatMap(({ companyId, userIds, ...content }) =>
-      (viewersByCompany.get(companyId) ?? []).map((viewers): NotificationInput => ({
-        ...content,
-        portalId: viewers.portalId,
-        targetType: 'subcontractor',
-        targetId: viewers.subcontractorId,
-        userIds: viewers.userIds.filter((id) => !userIds || userIds.includes(id)),
-      })),
+    const inputs = notifications.flatMap(
+      ({ companyId, userIds, kind, text, focus, deduplicationKey }) =>
+        (viewersByCompany.get(companyId) ?? []).map((viewers): NotificationInput => ({
+          kind,
+          text,
+          focus,
+          deduplicationKey,
+          portalId: viewers.portalId,
+          targetType: 'subcontractor',
+          targetId: viewers.subcontractorId,
+          userIds: viewers.userIds.filter((id) => !userIds || userIds.includes(id)),
+        })),
     );
     await this.notifications.createNotifications(change, actor, inputs);
   }

@@ -9,9 +9,9 @@ import {
 } from '@toeboard/shared';
 import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Change } from '../change/change';
-import { buildBulkUpdate } from '../database/bulk-update';
+import { groupBy } from '../common/group-by';
 import { companies, qualifications, qualificationTypes, workers } from '../database/schema';
-import { matchAll, matchAny } from '../database/sql';
+import { matchAll, matchAny, matchIds } from '../database/sql';
 import {
   CompanyNotifier,
   MANAGERS_AND_CONTACTS,
@@ -72,6 +72,21 @@ function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotificatio
   };
 }
 
+async function markAsWarned(
+  { tx }: Change,
+  records: readonly DueRecord[],
+  date: CalendarDate,
+): Promise<void> {
+  const groups = groupBy(records, ({ expiresOn }) => getWarningThreshold(expiresOn, date));
+  for (const [warnedThreshold, group] of groups) {
+    const ids = group.map(({ id }) => id);
+    await tx
+      .update(qualifications)
+      .set({ warnedThreshold })
+      .where(matchIds(qualifications.id, ids));
+  }
+}
+
 @Injectable()
 export class ExpiryWarningService {
   constructor(private readonly notifier: CompanyNotifier) {}
@@ -101,13 +116,10 @@ export class ExpiryWarningService {
       );
 
       // A superseded record stays due until it expires, in case its successor is revoked.
-      const updates = batch
-        .filter(({ isSuperseded, expiresOn }) => !isSuperseded || expiresOn < date)
-        .map(({ id, expiresOn }) => ({
-          id,
-          warnedThreshold: getWarningThreshold(expiresOn, date),
-        }));
-      await change.tx.execute(buildBulkUpdate(qualifications, ['warnedThreshold'], updates));
+      const settled = batch.filter(
+        ({ isSuperseded, expiresOn }) => !isSuperseded || expiresOn < date,
+      );
+      await markAsWarned(change, settled, date);
     }
   }
 

@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Notification, NotificationTarget } from '@toeboard/contracts';
 import { and, eq, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Actor, Change } from '../change/change';
-import { buildBulkInsert } from '../database/bulk-insert';
 import { notifications } from '../database/schema';
 import { matchIds } from '../database/sql';
 import { matchDeliveryEnabled } from './notification-settings.service';
@@ -27,6 +25,40 @@ function publishFeedChange(change: Change, rows: readonly { userId: string }[]):
   change.publishChanged({ userIds }, 'notification');
 }
 
+type InsertedRow = Omit<Notification, 'orgId' | 'createdAt' | 'readAt'> & { isPushed: boolean };
+
+/**
+ * Inserts a row for each input and recipient. Returns the rows to push, and at least one of each
+ * user's others. PostgreSQL does the fan-out, because a daily run can make 100,000 rows.
+ */
+async function insertNotifications(
+  change: Change,
+  actor: Actor,
+  inputs: readonly NotificationInput[],
+): Promise<InsertedRow[]> {
+  const { rows } = await change.tx.execute<InsertedRow>(sql`
+    with inserted as (
+      insert into ${notifications}
+        (org_id, created_at, user_id, portal_id, kind, target_type, target_id, focus, text, deduplication_key)
+      select ${actor.orgId}, ${change.timestamp}, recipient.id, "portalId", kind, "targetType", "targetId",
+        coalesce(focus, '{}'), text, "deduplicationKey"
+      from json_to_recordset(${JSON.stringify(inputs)}::json) as input(
+        "userIds" uuid[], "portalId" uuid, kind notification_kind, "targetType" text, "targetId" uuid,
+        focus jsonb, text text, "deduplicationKey" text)
+      cross join lateral (select distinct unnest("userIds")) as recipient(id)
+      where recipient.id is distinct from ${actor.userId}
+      on conflict do nothing
+      returning *, ${matchDeliveryEnabled('push')} as is_push_enabled
+    ), numbered as (
+      select *, row_number() over (partition by user_id, is_push_enabled) as event_number from inserted
+    )
+    select id, user_id as "userId", portal_id as "portalId", kind, target_type as "targetType",
+      target_id as "targetId", focus, text,
+      is_push_enabled and event_number <= ${MAX_EVENTS_PER_USER} as "isPushed"
+    from numbered where event_number <= ${MAX_EVENTS_PER_USER + 1}`);
+  return rows;
+}
+
 @Injectable()
 export class NotificationService {
   /** Stores and pushes notifications. `actor.userId` is never notified. */
@@ -35,38 +67,19 @@ export class NotificationService {
     actor: Actor,
     inputs: readonly NotificationInput[],
   ): Promise<void> {
-    const rows = inputs.flatMap(({ userIds, focus = {}, ...input }) =>
-      [...new Set(userIds)]
-        .filter((userId) => userId !== actor.userId)
-        .map((userId) => ({
-          ...input,
-          id: randomUUID(),
-          orgId: actor.orgId,
-          userId,
-          focus,
-          createdAt: change.timestamp,
-          readAt: null,
-        })),
-    );
-    if (rows.length === 0) return;
+    if (inputs.every(({ userIds }) => userIds.every((id) => id === actor.userId))) return;
 
-    const inserted = await change.tx.execute<{ id: string; isPushEnabled: boolean }>(sql`
-      ${buildBulkInsert(notifications, rows)} on conflict do nothing
-      returning id, ${matchDeliveryEnabled('push')} as "isPushEnabled"`);
-    const insertedById = new Map(inserted.rows.map((row) => [row.id, row]));
-
-    const eventCounts = new Map<string, number>();
     const unpushed: Notification[] = [];
-    for (const { deduplicationKey: _, ...notification } of rows) {
-      const insertedRow = insertedById.get(notification.id);
-      if (!insertedRow) continue;
-      const eventCount = eventCounts.get(notification.userId) ?? 0;
-      if (insertedRow.isPushEnabled && eventCount < MAX_EVENTS_PER_USER) {
-        eventCounts.set(notification.userId, eventCount + 1);
-        change.publishEvent({ userIds: [notification.userId] }, 'notification:new', notification);
-      } else {
-        unpushed.push(notification);
-      }
+    for (const { isPushed, ...fields } of await insertNotifications(change, actor, inputs)) {
+      const notification = {
+        ...fields,
+        orgId: actor.orgId,
+        createdAt: change.timestamp,
+        readAt: null,
+      };
+      if (isPushed)
+        change.publishEvent({ userIds: [fields.userId] }, 'notification:new', notification);
+      else unpushed.push(notification);
     }
     publishFeedChange(change, unpushed);
   }
