@@ -1,16 +1,28 @@
-import type { CreateGateCheck, GateCheck, RosterResponse, Worker } from '@toeboard/contracts';
+import type {
+  CreateGateCheck,
+  GateCheck,
+  Matrix,
+  ReviewItem,
+  RosterResponse,
+  Worker,
+} from '@toeboard/contracts';
 import { decideGateCheck, formatCardCode } from '@toeboard/shared';
 import { randomUUID } from 'node:crypto';
-import { assert, describe, expect, it } from 'vitest';
+import { assert, describe, expect, it, onTestFinished } from 'vitest';
 import { importFile } from './import-support';
 import {
   addCompanyWithContact,
   addQualification,
   addSubcontractor,
   addWorker,
+  ApiClient,
+  buildSubmission,
   createPortal,
   createProject,
   createQualificationType,
+  generateEmail,
+  getLinkRoute,
+  requestRenewal,
 } from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
@@ -121,6 +133,43 @@ describe('a check against the roster', () => {
     expect(await scanCard(worker)).toEqual([
       'not_cleared',
       'Delta Cranes is suspended: Unsafe lift.',
+    ]);
+  });
+
+  it('clears a chased worker once the record sent by link is approved', async () => {
+    const company = await addSubcontractor(manager, portal, {
+      companyName: 'Ironside Steel',
+      contactEmail: generateEmail('office'),
+    });
+    const worker = await addWorker(manager, company, { name: 'Steel Erector' });
+    const linkRoute = getLinkRoute(await requestRenewal(server, manager, company));
+    const record = {
+      typeId: induction.id,
+      workerId: worker.id,
+      issuedOn: '2020-01-01',
+      expiresOn: '2099-12-31',
+    };
+    const submission = buildSubmission({ name: 'induction.txt', content: 'Inducted' }, [record]);
+    await new ApiClient(server.url).post(`${linkRoute}/submissions`, submission);
+    expect(await scanCard(worker)).toContain('not_cleared');
+
+    const [item] = await manager.listAll<ReviewItem>('/review-queue');
+    await manager.patch(`/qualifications/${item?.id}`, { state: 'approved' });
+    expect(await scanCard(worker)).toEqual(CLEARED);
+  });
+
+  it('agrees with the training matrix on a qualified worker of an uninsured company', async () => {
+    const { worker } = await addInductedWorker();
+    const insurance = await createQualificationType(admin, { name: 'Insurance' });
+    onTestFinished(() => admin.delete(`/qualification-types/${insurance.id}`));
+    const { rows } = await manager.get<Matrix>(`/matrix?holder=worker&portalId=${portal.id}`);
+    expect(rows.find(({ workerId }) => workerId === worker.id)).toMatchObject({
+      status: 'compliant',
+      cleared: false,
+    });
+    expect(await scanCard(worker)).toEqual([
+      'not_cleared',
+      'Apex Scaffold: Insurance has no approved record.',
     ]);
   });
 
