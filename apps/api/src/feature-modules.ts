@@ -6,7 +6,9 @@ import { CommentModule } from './comment/comment.module';
 import { ComplianceModule } from './compliance/compliance.module';
 import { DocumentModule } from './document/document.module';
 import { GateModule } from './gate/gate.module';
+import { HazardModule } from './hazard/hazard.module';
 import { ImportModule } from './import/import.module';
+import { InspectionModule } from './inspection/inspection.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
@@ -30,7 +32,9 @@ export const FEATURE_MODULES: Type[] = [
   ComplianceModule,
   DocumentModule,
   GateModule,
+  HazardModule,
   ImportModule,
+  InspectionModule,
   MeModule,
   MemberModule,
   NotificationModule,

@@ -8,6 +8,7 @@ export * from './document';
 export * from './fields';
 export * from './file';
 export * from './gate';
+export * from './hazard';
 export * from './http';
 export * from './import';
 export * from './inspection';

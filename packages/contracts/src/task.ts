@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, optionalText, requiredText } from './fields';
 import { storedFileSchema } from './file';
 import { LIMITS } from './limits';
-import { searchPageQuerySchema } from './page';
+import { pageQuerySchema, searchPageQuerySchema } from './page';
 import { teamMemberSchema } from './team';
 
 export const MAX_TASK_PHOTOS = 20;
@@ -10,6 +10,8 @@ export const MAX_TASK_PHOTOS = 20;
 export const TASK_ERRORS = {
   assigneeRequired: 'Choose one person or one team',
   dueDateRequired: 'A repeating task needs a due date',
+  actionDueDateRequired: 'A corrective action needs a due date',
+  reopenReasonRequired: 'Say what is still wrong',
   tooManyPhotos: `A task holds at most ${MAX_TASK_PHOTOS} photos`,
   assigneeLacksAccess: 'A contact sees only tasks linked to their company. Link it first.',
 } as const;
@@ -25,6 +27,22 @@ export type TaskRepeat = z.infer<typeof taskRepeatSchema>;
 
 const taskPhotoSchema = storedFileSchema.extend({ addedBy: idSchema });
 export type TaskPhoto = z.infer<typeof taskPhotoSchema>;
+
+const correctiveActionSchema = z.object({
+  /** Null for a viewer who cannot see the source, as is `hazardId`. */
+  inspectionId: idSchema.nullable(),
+  /** The key of the failed item. Null if the source is a hazard report. */
+  itemKey: z.string().nullable(),
+  hazardId: idSchema.nullable(),
+  /** The photos that the task had when it was raised or last reopened. They are not proof. */
+  priorPhotoKeys: z.array(idSchema),
+  completedBy: idSchema.nullable(),
+  verifiedAt: instantSchema.nullable(),
+  verifierName: z.string().nullable(),
+  /** Why the action was last reopened. */
+  reopenReason: z.string().nullable(),
+});
+export type CorrectiveAction = z.infer<typeof correctiveActionSchema>;
 
 export const taskSchema = z.object({
   id: idSchema,
@@ -54,6 +72,8 @@ export const taskSchema = z.object({
   completedAt: instantSchema.nullable(),
   /** When the task was completed or cancelled. */
   closedAt: instantSchema.nullable(),
+  /** Null for an ordinary task. */
+  correctiveAction: correctiveActionSchema.nullable(),
 });
 export type Task = z.infer<typeof taskSchema>;
 
@@ -97,6 +117,15 @@ export const createTaskSchema = taskFieldsSchema
   .refine(hasOneAssignee, ASSIGNEE_ISSUE);
 export type CreateTask = z.infer<typeof createTaskSchema>;
 
+export const createItemActionSchema = createTaskSchema.safeExtend({ itemKey: z.string() });
+export type CreateItemAction = z.infer<typeof createItemActionSchema>;
+
+export const reopenReasonSchema = requiredText(500, TASK_ERRORS.reopenReasonRequired);
+
+/** With `completedAt`, a request that was queued offline cannot verify a later completion. */
+export const verifyActionSchema = z.object({ completedAt: instantSchema.optional() }).default({});
+export type VerifyAction = z.infer<typeof verifyActionSchema>;
+
 /**
  * Setting either assignee clears the other. Photos change by difference, so that the additions of
  * two offline users are both kept.
@@ -106,6 +135,8 @@ export const updateTaskSchema = taskFieldsSchema
     status: taskStatusSchema,
     addPhotoKeys: photoKeysSchema,
     removePhotoKeys: photoKeysSchema,
+    /** Required to reopen a corrective action, and otherwise ignored. */
+    reopenReason: reopenReasonSchema,
   })
   .partial()
   .refine((patch) => omitsAssignee(patch) || hasOneAssignee(patch), ASSIGNEE_ISSUE);
@@ -123,6 +154,14 @@ export const taskQuerySchema = searchPageQuerySchema.extend({
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;
 
+export const actionQuerySchema = pageQuerySchema.extend({
+  inspectionId: idSchema.optional(),
+  hazardId: idSchema.optional(),
+  /** `unresolved` is neither verified nor cancelled. */
+  state: z.enum(['unresolved']).optional(),
+});
+export type ActionQuery = z.infer<typeof actionQuerySchema>;
+
 const taskEventFieldSchema = z.enum([
   'title',
   'description',
@@ -134,6 +173,8 @@ const taskEventFieldSchema = z.enum([
   'documentId',
   'photo',
   'status',
+  'reopenReason',
+  'verifiedAt',
 ]);
 export type TaskEventField = z.infer<typeof taskEventFieldSchema>;
 

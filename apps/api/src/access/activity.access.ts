@@ -55,7 +55,7 @@ const PORTAL_ENTRY_RULES: Record<Resource, EntryRule> = {
   message: requireModule('chat', matchPortal),
   template: requireModule('inspections', matchOrganization),
   inspection: requireModule('inspections', matchPortal),
-  hazard: requireModule('inspections', matchPortal),
+  hazard: matchPortal,
 };
 
 /** The entries about `resource` that a manager of `portal` may read. Without `portal`, an admin's: all. */

@@ -17,7 +17,15 @@ import { STAFF_SEE_ALL } from './role-conditions';
 import type { Viewer } from './viewer';
 
 /** Earlier texts, assignees and links can name another company, so guests do not get those events. */
-const GUEST_EVENT_FIELDS: TaskEventField[] = ['status', 'dueOn', 'priority', 'repeat', 'photo'];
+const GUEST_EVENT_FIELDS: TaskEventField[] = [
+  'status',
+  'dueOn',
+  'priority',
+  'repeat',
+  'photo',
+  'reopenReason',
+  'verifiedAt',
+];
 
 /** The kind of `taskScopes` rows that partition the tasks visible to each role. */
 export const TASK_SCOPE_KINDS: Record<PortalRole, TaskScopeKind> = {

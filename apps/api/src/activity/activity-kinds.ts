@@ -22,6 +22,7 @@ import {
   type AuditedChange,
   type Description,
 } from './descriptions/description';
+import { describeHazard, describeInspection } from './descriptions/inspection';
 import {
   describeInvite,
   describeMember,
@@ -53,11 +54,8 @@ export const ACTIVITY_KINDS: Record<Resource, ActivityKind> = {
   channel: { category: 'discussion', describe: describeChannel },
   message: { category: 'discussion', describe: describeMessage },
   template: { category: 'inspections', describe: createPlainDescriber('the checklist', 'created') },
-  inspection: {
-    category: 'inspections',
-    describe: createPlainDescriber('the inspection', 'recorded'),
-  },
-  hazard: { category: 'inspections', describe: createPlainDescriber('the hazard', 'reported') },
+  inspection: { category: 'inspections', describe: describeInspection },
+  hazard: { category: 'inspections', describe: describeHazard },
   user: { category: 'people', describe: describeUser },
   member: { category: 'people', describe: describeMember },
   invite: { category: 'people', describe: describeInvite },

@@ -122,7 +122,8 @@ export class VersionService implements OnModuleInit {
     return this.addVersion(change, actor, await insertDocument(change, actor, fields), file);
   }
 
-  private async addVersion(
+  /** Adds `file`, stored in the same change, to a locked `document`. It checks no access. */
+  async addVersion(
     change: Change,
     actor: Actor,
     document: DocumentRow,

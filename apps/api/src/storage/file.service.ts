@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 import { matchVisibleFiles, type FileReference } from '../access/file.access';
 import type { Grant } from '../access/grant';
 import type { Actor, Change, UserChange } from '../change/change';
-import { ForbiddenError, NotVisibleError } from '../common/errors';
+import { ForbiddenError, InvalidFieldError, NotVisibleError } from '../common/errors';
 import { Database } from '../database/database';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
 import { files, pendingContents, storedFileColumns, type FileRow } from '../database/schema';
@@ -91,6 +91,15 @@ export class FileService {
       .returning(storedFileColumns);
     if (attached.length !== new Set(fileKeys).size) throw new NotVisibleError();
     return attached.sort((a, b) => fileKeys.indexOf(a.fileKey) - fileKeys.indexOf(b.fileKey));
+  }
+
+  /** Like `attachFiles`, and throws 400 unless every file is an image. */
+  async attachPhotos(change: UserChange, fileKeys: readonly string[]): Promise<StoredFile[]> {
+    const attached = await this.attachFiles(change, fileKeys);
+    if (attached.some(({ mimeType }) => !mimeType.startsWith('image/'))) {
+      throw new InvalidFieldError('photos', 'Only photos can be added here.');
+    }
+    return attached;
   }
 
   async getVisibleFile(grant: Grant, fileKey: string): Promise<FileRow> {

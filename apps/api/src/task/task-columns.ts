@@ -1,16 +1,21 @@
-import type { Task, TaskPhoto, TeamMember } from '@toeboard/contracts';
+import type { CorrectiveAction, Task, TaskPhoto, TeamMember } from '@toeboard/contracts';
 import { eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
+import { matchVisibleHazards } from '../access/hazard.access';
+import { matchVisibleInspections } from '../access/inspection.access';
 import { candidateViewer } from '../access/recipients';
 import { STAFF_SEE_ALL } from '../access/role-conditions';
 import { matchVisibleSubcontractors } from '../access/subcontractor.access';
 import { matchOwnTeams, matchVisibleTasks, matchVisibleTaskUsers } from '../access/task.access';
 import {
   companies,
+  correctiveActions,
   documents,
   effectiveRoles,
   files,
+  hazards,
+  inspections,
   subcontractors,
   taskPhotos,
   tasks,
@@ -74,6 +79,21 @@ const PHOTOS = selectScalar<TaskPhoto[]>(sql`
   ) order by ${taskPhotos.id}), '[]')
   from ${taskPhotos} where ${taskPhotos.taskId} = ${tasks.id}`);
 
+function selectCorrectiveAction(grant: Grant): SQL<CorrectiveAction | null> {
+  const action = correctiveActions;
+  return selectScalar(sql`
+    select json_build_object(
+      'inspectionId', (select ${inspections.id} from ${inspections}
+        where ${inspections.id} = ${action.inspectionId} and ${matchVisibleInspections(grant)}),
+      'hazardId', (select ${hazards.id} from ${hazards}
+        where ${hazards.id} = ${action.hazardId} and ${matchVisibleHazards(grant)}),
+      'itemKey', ${action.itemKey}, 'priorPhotoKeys', ${action.priorPhotoKeys},
+      'completedBy', ${action.completedBy}, 'reopenReason', ${action.reopenReason},
+      'verifiedAt', to_char(${action.verifiedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'verifierName', ${selectUserName(grant, action.verifiedBy)})
+    from ${action} where ${action.taskId} = ${tasks.id}`);
+}
+
 const STORED_COLUMNS = {
   id: tasks.id,
   portalId: tasks.portalId,
@@ -105,6 +125,7 @@ export function selectTaskColumns(grant: Grant): TaskColumns {
     companyName: selectCompanyName(grant, tasks.subcontractorId),
     documentTitle: selectDocumentTitle(grant, tasks.documentId),
     photos: PHOTOS,
+    correctiveAction: selectCorrectiveAction(grant),
     creatorName: selectUserName(grant, tasks.createdBy),
   };
 }

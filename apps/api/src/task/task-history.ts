@@ -10,7 +10,10 @@ interface TaskUpdate {
   fieldChanges: readonly FieldChange[];
 }
 
-type TrackedValues = Record<Exclude<TaskEventField, 'photo'>, string | null>;
+type TrackedValues = Record<
+  Exclude<TaskEventField, 'photo' | 'reopenReason' | 'verifiedAt'>,
+  string | null
+>;
 
 /** Returns the values that the history and the audit log track, in the order of their events. */
 export function getTrackedValues(task: TaskRow): TrackedValues {

@@ -42,19 +42,40 @@ export function buildRepeatNotification(
   return buildAssigneeNotification(task, viewers, `"${task.title}" repeats`);
 }
 
-/** Addresses the creator and the assignees. Clients and contacts are not told each other's names. */
+function isParticipant(task: TaskRow, { userId, isAssignee }: TaskViewer): boolean {
+  return isAssignee || userId === task.createdBy;
+}
+
+export function buildVerifiedNotification(
+  actor: Grant,
+  task: TaskRow,
+  viewers: readonly TaskViewer[],
+): NotificationInput {
+  const recipients = viewers.filter((viewer) => isParticipant(task, viewer));
+  const text = `${actor.displayName} verified "${task.title}"`;
+  return buildNotification(task, 'status', recipients, text);
+}
+
+/**
+ * Addresses the creator and the assignees, and with `needsVerification` the managers too. Clients
+ * and contacts are not told each other's names.
+ */
 export function buildStatusNotifications(
   actor: Grant,
   task: TaskRow,
   viewers: readonly TaskViewer[],
+  { needsVerification }: { needsVerification: boolean },
 ): NotificationInput[] {
   const actorRole = actor.requirePortal(task.portalId).role;
   const description = describeStatusChange(task.status, `"${task.title}"`);
+  const suffix = needsVerification ? ', ready to verify' : '';
   return viewers
-    .filter(({ userId, isAssignee }) => isAssignee || userId === task.createdBy)
+    .filter(
+      (viewer) => isParticipant(task, viewer) || (needsVerification && viewer.role === 'manager'),
+    )
     .map((viewer) => {
       const canSeeActor = isStaff(actorRole) || isStaff(viewer.role) || viewer.role === actorRole;
-      const text = `${canSeeActor ? actor.displayName : 'Someone'} ${description}`;
+      const text = `${canSeeActor ? actor.displayName : 'Someone'} ${description}${suffix}`;
       return buildNotification(task, 'status', [viewer], text);
     });
 }

@@ -33,10 +33,7 @@ export class TaskPhotoService implements OnModuleInit {
     fileKeys: readonly string[] = [],
   ): Promise<FieldChange[]> {
     if (fileKeys.length === 0) return [];
-    const attached = await this.fileService.attachFiles(change, fileKeys);
-    if (attached.some(({ mimeType }) => !mimeType.startsWith('image/'))) {
-      throw new InvalidFieldError('photos', 'Only photos can be added. Link a document instead.');
-    }
+    const attached = await this.fileService.attachPhotos(change, fileKeys);
     const added = await change.tx
       .insert(taskPhotos)
       .values(attached.map(({ fileKey }) => ({ taskId, fileKey, addedBy: change.grant.userId })))

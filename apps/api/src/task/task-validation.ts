@@ -36,7 +36,13 @@ export function authorizeUpdate(
   patch: UpdateTask,
   permissions: TaskPermissions,
 ): void {
-  const { status, addPhotoKeys: _added, removePhotoKeys: _removed, ...fields } = patch;
+  const {
+    status,
+    addPhotoKeys: _added,
+    removePhotoKeys: _removed,
+    reopenReason: _reason,
+    ...fields
+  } = patch;
   if (!permissions.canSetStatus) {
     throw new ForbiddenError('Only its assignee, its creator or a manager can change this task.');
   }
@@ -48,7 +54,12 @@ export function authorizeUpdate(
     throw new ConflictError(describeIllegalTransition(task.status), 'illegal_transition');
   }
   if (task.status === 'done' && !permissions.canReopen) {
-    throw new ForbiddenError('Only its creator or a manager can reopen this task.');
+    throw new ForbiddenError(
+      'Only its creator or a manager can reopen a task, and not a corrective action that they did themselves.',
+    );
+  }
+  if (status === 'cancelled' && !permissions.canCancel) {
+    throw new ForbiddenError('Only its creator or a manager can cancel a corrective action.');
   }
 }
 

@@ -2,6 +2,7 @@ import type { PortalRole } from '@toeboard/contracts';
 import { and, eq } from 'drizzle-orm';
 import { candidateViewer } from '../access/recipients';
 import { matchAssignee, matchVisibleTasks } from '../access/task.access';
+import type { UserChange } from '../change/change';
 import type { Executor } from '../database/database';
 import { effectiveRoles, tasks, type TaskRow } from '../database/schema';
 import { selectScalar } from '../database/sql';
@@ -24,4 +25,13 @@ export function findTaskViewers(executor: Executor, task: TaskRow): Promise<Task
     .from(effectiveRoles)
     .innerJoin(tasks, matchVisibleTasks(candidateViewer))
     .where(and(eq(effectiveRoles.portalId, task.portalId), eq(tasks.id, task.id)));
+}
+
+export function publishTask(
+  change: UserChange,
+  task: TaskRow,
+  viewers: readonly TaskViewer[],
+): void {
+  const userIds = [...new Set(viewers.map(({ userId }) => userId))];
+  change.publishChanged({ portalId: task.portalId, userIds }, 'task', task.id);
 }

@@ -5,13 +5,16 @@ import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
 import { PageQueryDto } from '../http/page-query.dto';
 import { CurrentChange, CurrentGrant, IdParam, Returns } from '../http/route.decorators';
+import { CorrectiveActionService } from './corrective-action.service';
 import {
+  ActionQueryDto,
   CreateTaskDto,
   TaskDetailDto,
   TaskEventPageDto,
   TaskPageDto,
   TaskQueryDto,
   UpdateTaskDto,
+  VerifyActionDto,
   WorkloadDto,
   WorkloadQueryDto,
 } from './dto/task.dto';
@@ -26,6 +29,7 @@ export class TaskController {
     private readonly taskService: TaskService,
     private readonly queries: TaskQueryService,
     private readonly handover: TaskHandoverService,
+    private readonly actions: CorrectiveActionService,
   ) {}
 
   @Get('tasks')
@@ -68,6 +72,26 @@ export class TaskController {
     @Body() body: UpdateTaskDto,
   ): Promise<TaskDetail> {
     return this.taskService.updateTask(change, id, body);
+  }
+
+  @Get('portals/:id/corrective-actions')
+  @Returns(TaskPageDto)
+  listActions(
+    @CurrentGrant() grant: Grant,
+    @IdParam() portalId: string,
+    @Query() query: ActionQueryDto,
+  ): Promise<Page<Task>> {
+    return this.actions.listActions(grant, portalId, query);
+  }
+
+  @Post('tasks/:id/verify')
+  @Returns(TaskDetailDto)
+  verifyAction(
+    @CurrentChange() change: UserChange,
+    @IdParam() id: string,
+    @Body() body: VerifyActionDto,
+  ): Promise<TaskDetail> {
+    return this.actions.verifyAction(change, id, body);
   }
 
   @Get('users/:id/workload')

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { MemberModule } from '../member/member.module';
 import { NotificationModule } from '../notification/notification.module';
 import { PortalModule } from '../portal/portal.module';
+import { CorrectiveActionService } from './corrective-action.service';
 import { TaskHandoverService } from './task-handover.service';
 import { TaskPhotoService } from './task-photo.service';
 import { TaskQueryService } from './task-query.service';
@@ -11,7 +12,13 @@ import { TaskService } from './task.service';
 @Module({
   imports: [MemberModule, NotificationModule, PortalModule],
   controllers: [TaskController],
-  providers: [TaskHandoverService, TaskPhotoService, TaskQueryService, TaskService],
-  exports: [TaskQueryService, TaskService],
+  providers: [
+    CorrectiveActionService,
+    TaskHandoverService,
+    TaskPhotoService,
+    TaskQueryService,
+    TaskService,
+  ],
+  exports: [CorrectiveActionService, TaskQueryService],
 })
 export class TaskModule {}

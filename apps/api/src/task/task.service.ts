@@ -1,25 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import type { CreateTask, TaskDetail, UpdateTask } from '@toeboard/contracts';
-import {
-  getNextDueDate,
-  getTaskPermissions,
-  getTaskSearchText,
-  isTaskOpen,
-} from '@toeboard/shared';
+import { getNextDueDate, getTaskSearchText, isTaskOpen } from '@toeboard/shared';
 import { and, eq, isNull } from 'drizzle-orm';
-import { matchVisibleTasks } from '../access/task.access';
 import type { UserChange } from '../change/change';
-import { getSingleRow, pickChangedFields, requireVisibleRow } from '../database/rows';
+import { getSingleRow, pickChangedFields } from '../database/rows';
 import { tasks, teams, type TaskRow } from '../database/schema';
 import { matchAny, matchExisting } from '../database/sql';
 import { NotificationService, type NotificationInput } from '../notification/notification.service';
-import { matchUserWithAccess, selectIsAssignedToMyTeam } from './task-columns';
+import { applyActionRules } from './corrective-action-rules';
+import { matchUserWithAccess } from './task-columns';
 import {
   findFieldChanges,
   getTrackedValues,
   recordTaskUpdates,
   type FieldChange,
 } from './task-history';
+import { lockTask, type LockedTask } from './task-lock';
 import {
   buildAssignmentNotification,
   buildRepeatNotification,
@@ -33,20 +29,15 @@ import {
   validateAssigneeAccess,
   validateRepeat,
 } from './task-validation';
-import { findTaskViewers, type TaskViewer } from './task-viewers';
+import { findTaskViewers, publishTask, type TaskViewer } from './task-viewers';
 
 type TaskValues = Omit<typeof tasks.$inferInsert, 'orgId' | 'searchText' | 'createdAt'>;
-type ColumnPatch = Omit<UpdateTask, 'addPhotoKeys' | 'removePhotoKeys'>;
+type ColumnPatch = Omit<UpdateTask, 'addPhotoKeys' | 'removePhotoKeys' | 'reopenReason'>;
 
 /** The assignee is one field: setting a user clears the team, and the reverse. */
 function normalizeAssignee(patch: ColumnPatch): ColumnPatch {
   const { assigneeUserId = null, assigneeTeamId = null } = patch;
   return assigneeUserId || assigneeTeamId ? { ...patch, assigneeUserId, assigneeTeamId } : patch;
-}
-
-function publishTask(change: UserChange, task: TaskRow, viewers: readonly TaskViewer[]): void {
-  const userIds = [...new Set(viewers.map(({ userId }) => userId))];
-  change.publishChanged({ portalId: task.portalId, userIds }, 'task', task.id);
 }
 
 @Injectable()
@@ -76,35 +67,28 @@ export class TaskService {
   }
 
   async updateTask(change: UserChange, taskId: string, patch: UpdateTask): Promise<TaskDetail> {
-    const { grant, tx } = change;
-    const { task, isAssignedToMyTeam } = requireVisibleRow(
-      await tx
-        .select({ task: tasks, isAssignedToMyTeam: selectIsAssignedToMyTeam(grant) })
-        .from(tasks)
-        .where(and(eq(tasks.id, taskId), matchVisibleTasks(grant)))
-        .for('no key update'),
-    );
-    const portal = grant.requireWritablePortal(task.portalId);
-    const permissions = getTaskPermissions({ ...task, isAssignedToMyTeam }, portal, grant.userId);
+    const locked = await lockTask(change, taskId);
+    const { task, permissions } = locked;
     authorizeUpdate(task, patch, permissions);
 
-    const { addPhotoKeys, removePhotoKeys, ...columns } = patch;
+    const { addPhotoKeys, removePhotoKeys, reopenReason, ...columns } = patch;
     const photoChanges = [
       ...(await this.photos.removePhotos(change, taskId, permissions, removePhotoKeys)),
       ...(await this.photos.addPhotos(change, taskId, addPhotoKeys)),
     ];
     const changedColumns = pickChangedFields(task, normalizeAssignee(columns));
     if (photoChanges.length > 0 || Object.keys(changedColumns).length > 0) {
-      await this.applyUpdate(change, task, changedColumns, photoChanges);
+      await this.applyUpdate(change, locked, changedColumns, photoChanges, reopenReason);
     }
-    return this.queries.getTask(grant, taskId, tx);
+    return this.queries.getTask(change.grant, taskId, change.tx);
   }
 
   private async applyUpdate(
     change: UserChange,
-    before: TaskRow,
+    { task: before, correctiveAction }: LockedTask,
     patch: ColumnPatch,
     photoChanges: readonly FieldChange[],
+    reopenReason: string | undefined,
   ): Promise<void> {
     const { grant, tx } = change;
     validateRepeat({ ...before, ...patch });
@@ -121,11 +105,18 @@ export class TaskService {
     }
 
     const fieldChanges = [...photoChanges, ...findFieldChanges(before, after)];
+    if (correctiveAction) {
+      const update = { before, after, reopenReason, hasPhotoChanges: photoChanges.length > 0 };
+      fieldChanges.push(...(await applyActionRules(change, correctiveAction, update)));
+    }
+    const needsVerification = correctiveAction !== null && patch.status === 'done';
     await recordTaskUpdates(change, [{ task: after, fieldChanges }]);
     publishTask(change, after, [...previousViewers, ...viewers]);
     await this.sendNotifications(change, [
       ...(isReassigned ? [buildAssignmentNotification(grant, after, viewers)] : []),
-      ...(patch.status ? buildStatusNotifications(grant, after, viewers) : []),
+      ...(patch.status
+        ? buildStatusNotifications(grant, after, viewers, { needsVerification })
+        : []),
     ]);
     if (patch.status === 'done') await this.createNextOccurrence(change, after);
   }

@@ -4,6 +4,7 @@ export * from './compliance-factories';
 export * from './databases';
 export * from './document-factories';
 export * from './factories';
+export * from './inspection-factories';
 export * from './mail-inbox';
 export * from './renewal-factories';
 export * from './sample-files';

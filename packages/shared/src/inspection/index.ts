@@ -1,1 +1,3 @@
-export {};
+export * from './answers';
+export * from './labels';
+export * from './score';

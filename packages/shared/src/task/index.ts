@@ -1,3 +1,4 @@
+export * from './corrective-action';
 export * from './labels';
 export * from './permissions';
 export * from './repeat';

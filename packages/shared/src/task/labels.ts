@@ -1,4 +1,4 @@
-import type { TaskPriority, TaskRepeat, TaskStatus } from '@toeboard/contracts';
+import type { Task, TaskPriority, TaskRepeat, TaskStatus } from '@toeboard/contracts';
 
 export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
   open: 'Open',
@@ -7,6 +7,12 @@ export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
   done: 'Done',
   cancelled: 'Cancelled',
 };
+
+/** A corrective action that is done is labelled by its verification. */
+export function getTaskStatusLabel({ status, correctiveAction }: Task): string {
+  if (status !== 'done' || !correctiveAction) return TASK_STATUS_LABELS[status];
+  return correctiveAction.verifiedAt ? 'Verified' : 'To verify';
+}
 
 export const PRIORITY_LABELS: Record<TaskPriority, string> = {
   low: 'Low',

@@ -1,4 +1,4 @@
-import type { Channel, Document, Task } from '@toeboard/contracts';
+import type { Channel, CorrectiveAction, Document, Task } from '@toeboard/contracts';
 import { describeStatusChange, formatDate } from '@toeboard/shared';
 import {
   describeEdit,
@@ -17,12 +17,14 @@ type DocumentAuditFields = Document & {
 };
 
 export function describeTask(
-  change: AuditedChange<Task & { assignee: string; photo: string }>,
+  change: AuditedChange<Task & CorrectiveAction & { assignee: string; photo: string }>,
 ): Description {
   const { label, before, after } = change;
   const subject = `the task “${label}”`;
   const dueDate = after?.dueOn && `Due ${formatDate(after.dueOn)}`;
   if (!before) return { text: `created ${subject}`, detail: dueDate };
+  if (after?.verifiedAt) return { text: `verified ${subject}` };
+  if (after?.reopenReason) return { text: `reopened ${subject}`, detail: after.reopenReason };
   if (after?.status && Object.keys(after).length === 1) {
     return { text: describeStatusChange(after.status, subject) };
   }

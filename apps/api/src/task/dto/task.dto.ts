@@ -1,4 +1,5 @@
 import {
+  actionQuerySchema,
   createTaskSchema,
   pageSchema,
   taskDetailSchema,
@@ -6,6 +7,7 @@ import {
   taskQuerySchema,
   taskSchema,
   updateTaskSchema,
+  verifyActionSchema,
   workloadQuerySchema,
   workloadSchema,
 } from '@toeboard/contracts';
@@ -19,3 +21,5 @@ export class UpdateTaskDto extends createZodDto(updateTaskSchema) {}
 export class TaskEventPageDto extends createZodDto(pageSchema(taskEventSchema)) {}
 export class WorkloadDto extends createZodDto(workloadSchema) {}
 export class WorkloadQueryDto extends createZodDto(workloadQuerySchema) {}
+export class ActionQueryDto extends createZodDto(actionQuerySchema) {}
+export class VerifyActionDto extends createZodDto(verifyActionSchema) {}
