@@ -44,6 +44,7 @@ export function addTaskRoutes(server: MemoryServer, portal: Portal) {
       createdAt: new Date().toISOString(),
       completedAt: null,
       closedAt: null,
+      correctiveAction: null,
       ...overrides,
     };
     tasks.push(task);

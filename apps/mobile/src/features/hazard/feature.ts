@@ -1,3 +1,16 @@
 import type { Feature } from '../../shared/feature';
+import { HazardMenuRows } from './components/HazardEntryPoints';
+import { HazardDetailScreen } from './screens/HazardDetailScreen';
+import { HazardFormScreen } from './screens/HazardFormScreen';
+import { HazardsScreen } from './screens/HazardsScreen';
+import { prefetchHazards } from './services/hazard-api';
 
-export const hazardFeature: Feature = {};
+export const hazardFeature: Feature = {
+  screens: {
+    Hazards: { component: HazardsScreen, withTabBar: true },
+    HazardForm: { component: HazardFormScreen },
+    HazardDetail: { component: HazardDetailScreen },
+  },
+  slots: { portalMenu: HazardMenuRows },
+  prefetch: prefetchHazards,
+};

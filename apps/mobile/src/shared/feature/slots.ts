@@ -31,6 +31,4 @@ export interface Slots {
   subcontractorActions: { portal: Portal; subcontractorId: string };
   /** Sections under a subcontractor's qualifications. */
   subcontractorSections: { portal: Portal; subcontractorId: string };
-  /** Sections under a task's details. */
-  taskSections: { portal: Portal; taskId: string };
 }

@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import { useRequiredContext } from '../api/context';
+import type { DraftRecordStore } from './draft-records';
 import type { Queue, QueueWriter } from './queue/queue';
 
 export interface OfflineScope {
@@ -9,6 +10,7 @@ export interface OfflineScope {
   dataDirectory: string;
   /** Key prefix for the user's drafts in the current organization. */
   draftKeyPrefix: string;
+  draftRecords: DraftRecordStore<unknown>;
 }
 
 export const OfflineContext = createContext<OfflineScope | null>(null);

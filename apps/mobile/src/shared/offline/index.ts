@@ -1,5 +1,11 @@
 export { useDataDirectory } from './context';
 export type { PrefetchContext, Prefetcher } from './prefetch';
-export { defineQueuedWrite, type QueuedWrite, type QueueEntry } from './queue/entry';
+export {
+  defineQueuedWrite,
+  type QueuedWrite,
+  type QueueEntry,
+  type WriteRequest,
+} from './queue/entry';
 export { useDraft } from './use-draft';
+export * from './use-draft-records';
 export * from './use-queue';

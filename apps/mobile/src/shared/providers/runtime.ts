@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Device } from '../device';
 import type { OfflineScope } from '../offline/context';
+import { createDraftRecordStore } from '../offline/draft-records';
 import type { Prefetcher } from '../offline/prefetch';
 import { openQueue, type Queue } from '../offline/queue/queue';
 import { createSession, type SessionState } from '../session/session';
@@ -65,7 +66,13 @@ export function startRuntime(options: RuntimeOptions): Runtime {
         dataDirectory,
         onConnect: flush,
       }),
-      offline: { queue, writer, dataDirectory, draftKeyPrefix: `${userDirectory}/drafts/${orgId}` },
+      offline: {
+        queue,
+        writer,
+        dataDirectory,
+        draftKeyPrefix: `${userDirectory}/drafts/${orgId}`,
+        draftRecords: createDraftRecordStore(device.store, `${userDirectory}/records`),
+      },
     };
   }
 

@@ -1,3 +1,5 @@
+import { counted } from '@toeboard/shared';
+import { useDraftRecords } from '../offline';
 import { useSession } from '../session';
 import { useConfirm } from '../ui';
 import { formatChangeCount } from './format-change-count';
@@ -7,13 +9,18 @@ import { useUnsentChanges } from './useUnsentChanges';
 export function useSignOut(): () => Promise<void> {
   const { signOut } = useSession();
   const { totalCount } = useUnsentChanges();
+  const draftCount = useDraftRecords().length;
   const confirm = useConfirm();
 
   return async () => {
-    if (totalCount > 0) {
+    const losses = [
+      totalCount > 0 && `${formatChangeCount(totalCount)} not yet sent`,
+      draftCount > 0 && counted(draftCount, 'unfinished inspection'),
+    ].filter(Boolean);
+    if (losses.length > 0) {
       const isConfirmed = await confirm({
         title: 'Sign out and lose unsent work?',
-        message: `You have ${formatChangeCount(totalCount)} not yet sent. Signing out deletes unsent work from this device for good.`,
+        message: `You have ${losses.join(' and ')}. Signing out deletes unsent work from this device for good.`,
         confirmLabel: 'Discard and sign out',
         cancelLabel: 'Stay signed in',
         destructive: true,

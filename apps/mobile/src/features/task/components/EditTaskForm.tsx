@@ -21,7 +21,8 @@ export function EditTaskForm({ task, portal }: { task: LocalTask; portal: Portal
   const { enqueueUpdate } = useTaskUpdates(task);
   // `task` follows other users' edits, which must not count as changes made in this form.
   const [initialValues] = useState(() => toFormValues(task));
-  const form = useZodForm(createTaskFormSchema(assignees), initialValues);
+  const isCorrectiveAction = Boolean(task.correctiveAction);
+  const form = useZodForm(createTaskFormSchema(assignees, { isCorrectiveAction }), initialValues);
 
   async function saveTask(values: TaskFormValues): Promise<void> {
     const patch = buildTaskPatch(initialValues, values, assignees);

@@ -2,13 +2,12 @@ import { MAX_TASK_PHOTOS, type Portal } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import type { TaskRoutes } from '../../../navigation/routes/task';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { PhotosField, useEnqueueAttachments } from '../../../shared/files';
+import { PhotosField } from '../../../shared/files';
 import { useQueue } from '../../../shared/offline';
-import { useMe } from '../../../shared/session';
 import { ChoiceBox, FormScreen, Labelled, useToast, useZodForm } from '../../../shared/ui';
 import { useAssignees } from '../hooks/useAssignees';
-import { useDerivedFields } from '../hooks/useDerivedFields';
-import { createTaskFormSchema, toTaskFields, type TaskFormValues } from '../services/task-form';
+import { useBuildTask } from '../hooks/useBuildTask';
+import { createTaskFormSchema, EMPTY_TASK_FORM, type TaskFormValues } from '../services/task-form';
 import { createTaskWrite } from '../services/task-writes';
 import { TaskFormFields } from './TaskFormFields';
 
@@ -17,12 +16,9 @@ const PROVISIONAL_PHOTO = { fileName: 'Photo.jpg', mimeType: 'image/jpeg', sizeB
 
 function getInitialValues(params: TaskRoutes['TaskForm'] = {}): TaskFormValues {
   return {
+    ...EMPTY_TASK_FORM,
     title: params.title ?? '',
     description: params.description ?? '',
-    assigneeId: '',
-    dueOn: null,
-    priority: 'normal',
-    repeat: null,
     subcontractorId: params.subcontractorId ?? null,
     documentId: params.documentId ?? null,
     photos: params.photoKey ? [{ ...PROVISIONAL_PHOTO, fileKey: params.photoKey }] : [],
@@ -44,12 +40,10 @@ export function NewTaskForm({
   onPortalChange,
 }: NewTaskFormProps): ReactNode {
   const navigation = useAppNavigation();
-  const me = useMe();
   const queue = useQueue();
   const toast = useToast();
   const assignees = useAssignees(portal.id);
-  const deriveFields = useDerivedFields(portal.id);
-  const enqueueAttachments = useEnqueueAttachments();
+  const buildTask = useBuildTask(portal.id);
   const form = useZodForm(createTaskFormSchema(assignees), getInitialValues(params));
 
   function changePortal(portalId: string | null): void {
@@ -61,29 +55,14 @@ export function NewTaskForm({
   }
 
   async function createTask(values: TaskFormValues): Promise<void> {
-    const taskId = queue.newId();
-    const fields = toTaskFields(values, assignees);
-    const derived = await deriveFields(fields);
-    const photos = await enqueueAttachments(values.photos);
-    queue.enqueue(createTaskWrite, {
-      ...fields,
-      id: taskId,
-      portalId: portal.id,
-      status: 'open',
-      assigneeName: derived.assigneeName ?? null,
-      isAssignedToMyTeam: derived.isAssignedToMyTeam ?? false,
-      companyName: derived.companyName ?? null,
-      documentTitle: derived.documentTitle ?? null,
-      photos: photos.map((photo) => ({ ...photo, addedBy: me.id })),
-      createdBy: me.id,
-      creatorName: me.displayName,
-      createdAt: new Date().toISOString(),
-      completedAt: null,
-      closedAt: null,
-    });
+    const task = await buildTask(values);
+    queue.enqueue(createTaskWrite, task);
     navigation.goBack();
     toast.show('Task created', {
-      action: { label: 'View', onPress: () => navigation.navigate('TaskDetail', { taskId }) },
+      action: {
+        label: 'View',
+        onPress: () => navigation.navigate('TaskDetail', { taskId: task.id }),
+      },
     });
   }
 

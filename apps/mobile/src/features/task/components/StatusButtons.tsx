@@ -16,12 +16,16 @@ const STATUS_ACTIONS: Record<TaskStatus, { label: string; icon: IconName }> = {
 interface StatusButtonsProps {
   task: LocalTask;
   permissions: TaskPermissions;
+  /** Replaces "Mark done" with the step that must come before it. */
+  prerequisite?: ReactNode;
 }
 
-export function StatusButtons({ task, permissions }: StatusButtonsProps): ReactNode {
+export function StatusButtons({ task, permissions, prerequisite }: StatusButtonsProps): ReactNode {
   const confirm = useConfirm();
   const { setStatus } = useTaskUpdates(task);
-  const nextStatuses = TASK_TRANSITIONS[task.status];
+  const nextStatuses = TASK_TRANSITIONS[task.status].filter(
+    (status) => status !== 'cancelled' || permissions.canCancel,
+  );
   const isPermitted = task.status === 'done' ? permissions.canReopen : permissions.canSetStatus;
   if (!isPermitted || nextStatuses.length === 0) return null;
 
@@ -40,9 +44,8 @@ export function StatusButtons({ task, permissions }: StatusButtonsProps): ReactN
 
   return (
     <Stack gap="sm">
-      {nextStatuses.includes('done') && (
-        <Button {...STATUS_ACTIONS.done} onPress={() => setStatus('done')} />
-      )}
+      {nextStatuses.includes('done') &&
+        (prerequisite ?? <Button {...STATUS_ACTIONS.done} onPress={() => setStatus('done')} />)}
       <Stack row wrap gap="sm">
         {nextStatuses
           .filter((status) => status !== 'done')

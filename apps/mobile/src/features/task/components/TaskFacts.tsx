@@ -8,6 +8,7 @@ import { HIDDEN_NAME } from '../services/task-labels';
 export function TaskFacts({ task, portal }: { task: Task; portal: Portal | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const { subcontractorId, documentId } = task;
+  const { inspectionId, hazardId } = task.correctiveAction ?? {};
   const priorityLabel = PRIORITY_LABELS[task.priority];
 
   return (
@@ -42,6 +43,22 @@ export function TaskFacts({ task, portal }: { task: Task; portal: Portal | undef
           icon="file-text"
           title={task.documentTitle ?? 'Linked document'}
           onPress={() => navigation.navigate('DocumentViewer', { documentId })}
+        />
+      )}
+      {inspectionId && (
+        <Row
+          chevron
+          icon="clipboard"
+          title="Open the inspection"
+          onPress={() => navigation.navigate('Inspection', { inspectionId })}
+        />
+      )}
+      {hazardId && (
+        <Row
+          chevron
+          icon="alert-triangle"
+          title="Open the hazard report"
+          onPress={() => navigation.navigate('HazardDetail', { hazardId })}
         />
       )}
     </RowGroup>

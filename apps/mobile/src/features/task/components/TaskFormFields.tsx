@@ -53,8 +53,8 @@ function DueDateField({ form }: { form: Form<TaskFormValues> }): ReactNode {
 interface TaskFormFieldsProps {
   form: Form<TaskFormValues>;
   portal: Portal;
-  /** The task being edited, which names the initial choices. */
-  task?: Task;
+  /** What is already known of the task, which names the initial choices. */
+  task?: Partial<Task>;
 }
 
 export function TaskFormFields({ form, portal, task }: TaskFormFieldsProps): ReactNode {
@@ -77,13 +77,15 @@ export function TaskFormFields({ form, portal, task }: TaskFormFieldsProps): Rea
         label="Priority"
         options={PRIORITY_OPTIONS}
       />
-      <SegmentedField
-        control={control}
-        name="repeat"
-        label="Repeat"
-        hint={repeat ? 'The next one is created when this one is done.' : undefined}
-        options={REPEAT_OPTIONS}
-      />
+      {!task?.correctiveAction && (
+        <SegmentedField
+          control={control}
+          name="repeat"
+          label="Repeat"
+          hint={repeat ? 'The next one is created when this one is done.' : undefined}
+          options={REPEAT_OPTIONS}
+        />
+      )}
       {portal.modules.includes('subcontractors') && (
         <SubcontractorPickerField
           control={control}

@@ -1,7 +1,7 @@
 import { MAX_TASK_PHOTOS, type TaskPhoto } from '@toeboard/contracts';
 import type { TaskPermissions } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { PhotoStrip, useEnqueueAttachments, type Attachment } from '../../../shared/files';
+import { PhotoStrip } from '../../../shared/files';
 import { useMe } from '../../../shared/session';
 import { Section, useConfirm, useToast } from '../../../shared/ui';
 import { useTaskUpdates } from '../hooks/useTaskUpdates';
@@ -10,23 +10,26 @@ import type { LocalTask } from '../services/task-overlay';
 interface TaskPhotosProps {
   task: LocalTask;
   permissions: TaskPermissions;
+  title?: string;
+  /** A subset of the task's photos. */
+  photos?: readonly TaskPhoto[];
+  canAdd?: boolean;
 }
 
-export function TaskPhotos({ task, permissions }: TaskPhotosProps): ReactNode {
+export function TaskPhotos({
+  task,
+  permissions,
+  title = 'Photos',
+  photos = task.photos,
+  canAdd = true,
+}: TaskPhotosProps): ReactNode {
   const me = useMe();
   const confirm = useConfirm();
   const toast = useToast();
-  const enqueueAttachments = useEnqueueAttachments();
-  const { enqueueUpdate } = useTaskUpdates(task);
-  if (task.photos.length === 0 && !permissions.canSetStatus) return null;
-
-  async function addPhotos(files: Attachment[]): Promise<void> {
-    const storedFiles = await enqueueAttachments(files);
-    enqueueUpdate({
-      patch: {},
-      addedPhotos: storedFiles.map((file) => ({ ...file, addedBy: me.id })),
-    });
-  }
+  const { enqueueUpdate, addPhotos } = useTaskUpdates(task);
+  const isLocked = Boolean(task.correctiveAction) && task.status === 'done';
+  const isEditable = permissions.canSetStatus && !isLocked;
+  if (photos.length === 0 && !(isEditable && canAdd)) return null;
 
   async function removePhoto({ fileKey }: TaskPhoto): Promise<void> {
     const isConfirmed = await confirm({
@@ -38,17 +41,17 @@ export function TaskPhotos({ task, permissions }: TaskPhotosProps): ReactNode {
   }
 
   return (
-    <Section title="Photos">
-      {permissions.canSetStatus ? (
+    <Section title={title}>
+      {isEditable ? (
         <PhotoStrip
-          photos={task.photos}
-          maxCount={MAX_TASK_PHOTOS}
+          photos={photos}
+          maxCount={MAX_TASK_PHOTOS - (task.photos.length - photos.length)}
           canRemove={({ addedBy }) => permissions.canReopen || addedBy === me.id}
-          onAdd={addPhotos}
+          onAdd={canAdd ? addPhotos : undefined}
           onRemove={(photo) => void removePhoto(photo).catch(toast.error)}
         />
       ) : (
-        <PhotoStrip photos={task.photos} />
+        <PhotoStrip photos={photos} />
       )}
     </Section>
   );

@@ -2,9 +2,9 @@ import type { CalendarDate, Portal, Task } from '@toeboard/contracts';
 import {
   formatDate,
   getTaskPermissions,
+  getTaskStatusLabel,
   isTaskOpen,
   PRIORITY_LABELS,
-  TASK_STATUS_LABELS,
 } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ import { SyncBadge } from '../../../shared/sync';
 import { makeStyles } from '../../../shared/theme';
 import { Icon, Row, Tappable, Text, useConfirm, useToast } from '../../../shared/ui';
 import { useTaskUpdates } from '../hooks/useTaskUpdates';
-import { getDueColor, STATUS_STYLES } from '../services/task-labels';
+import { getDueColor, getStatusBadge } from '../services/task-labels';
 import type { LocalTask } from '../services/task-overlay';
 
 const CONTROL_ICON_SIZE = 24;
@@ -59,11 +59,12 @@ function CompleteButton({ task, canReopen }: { task: LocalTask; canReopen: boole
 }
 
 function StatusIcon({ task }: { task: Task }): ReactNode {
-  const { icon, tone } = STATUS_STYLES[task.status];
+  const { icon, tone } = getStatusBadge(task);
+  const assigneeIcon = task.assigneeTeamId ? 'users' : 'user';
   return (
     <View style={useStyles().control}>
       {isTaskOpen(task) ? (
-        <Icon name={task.assigneeTeamId ? 'users' : 'user'} size={18} color="muted" />
+        <Icon name={task.correctiveAction ? 'tool' : assigneeIcon} size={18} color="muted" />
       ) : (
         <Icon name={icon} size={CONTROL_ICON_SIZE} color={tone} />
       )}
@@ -77,7 +78,7 @@ function formatDueDate(dueOn: CalendarDate, today: CalendarDate): string {
 }
 
 function describeState(task: Task): string {
-  const statusLabel = TASK_STATUS_LABELS[task.status];
+  const statusLabel = getTaskStatusLabel(task);
   if (task.priority !== 'high' || !isTaskOpen(task)) return statusLabel;
   return task.status === 'open' ? PRIORITY_LABELS.high : `${PRIORITY_LABELS.high}\n${statusLabel}`;
 }
@@ -90,6 +91,8 @@ export const TaskRow = memo(function TaskRow({
 }: TaskRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { canSetStatus, canReopen } = getTaskPermissions(task, portal, useMe().id);
+  // A corrective action is completed on its own screen, where the proof is added.
+  const canComplete = canSetStatus && isTaskOpen(task) && !task.correctiveAction;
   const { unsentEntries = [] } = task;
   const unsentEntry = unsentEntries.find(({ state }) => state === 'rejected') ?? unsentEntries[0];
 
@@ -99,7 +102,7 @@ export const TaskRow = memo(function TaskRow({
       subtitle={subtitle}
       color={isTaskOpen(task) ? undefined : 'muted'}
       startControl={
-        canSetStatus && isTaskOpen(task) ? (
+        canComplete ? (
           <CompleteButton task={task} canReopen={canReopen} />
         ) : (
           <StatusIcon task={task} />

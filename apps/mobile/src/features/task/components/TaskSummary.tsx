@@ -1,16 +1,10 @@
-import {
-  counted,
-  daysBetween,
-  formatInstant,
-  isTaskOverdue,
-  TASK_STATUS_LABELS,
-} from '@toeboard/shared';
+import { counted, daysBetween, formatInstant, isTaskOverdue } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useEntryStatus, type QueueEntry } from '../../../shared/offline';
 import { useOrganization, useToday } from '../../../shared/session';
 import { SyncBadge, SyncStatus } from '../../../shared/sync';
 import { Badge, Card, Notice, Stack, Text } from '../../../shared/ui';
-import { STATUS_STYLES } from '../services/task-labels';
+import { getStatusBadge } from '../services/task-labels';
 import type { LocalTask } from '../services/task-overlay';
 
 /** Sits among the badges, so that a write in flight does not move the status buttons. */
@@ -41,7 +35,8 @@ export function TaskSummary({ task }: { task: LocalTask }): ReactNode {
         {task.title}
       </Text>
       <Stack row wrap gap="sm" aria-live="polite">
-        <Badge {...STATUS_STYLES[task.status]} label={TASK_STATUS_LABELS[task.status]} />
+        <Badge {...getStatusBadge(task)} />
+        {task.correctiveAction && <Badge icon="tool" label="Corrective action" />}
         {task.dueOn && isTaskOverdue(task, today) && (
           <Badge
             tone="danger"

@@ -2,12 +2,20 @@ import type { Task } from '@toeboard/contracts';
 import { usePagedList, useRead, type PagedResult, type ReadResult } from '../../../shared/api';
 import { useQueuedEntries } from '../../../shared/offline';
 import { useMe } from '../../../shared/session';
-import { filterAndSortTasks, type TaskListParams } from '../services/task-filter';
+import {
+  filterActions,
+  filterAndSortTasks,
+  type ActionFilter,
+  type TaskListParams,
+} from '../services/task-filter';
 import { overlayTasks, type LocalTask } from '../services/task-overlay';
-import { defineTaskPages, defineTaskRead } from '../services/task-reads';
+import { defineActionList, defineTaskPages, defineTaskRead } from '../services/task-reads';
 import { createTaskWrite, updateTaskWrite } from '../services/task-writes';
 
-function useOverlay(tasks: readonly Task[], readResult: { fetchedAt: number }): LocalTask[] {
+export function useTaskOverlay(
+  tasks: readonly Task[],
+  readResult: { fetchedAt: number },
+): LocalTask[] {
   const creations = useQueuedEntries(createTaskWrite, readResult);
   const updates = useQueuedEntries(updateTaskWrite, readResult);
   return overlayTasks(tasks, creations, updates);
@@ -21,7 +29,7 @@ interface TaskListResult extends PagedResult<LocalTask> {
 export function useTaskList(params: TaskListParams): TaskListResult {
   const me = useMe();
   const query = usePagedList(defineTaskPages(params, me.id), { keepPrevious: Boolean(params.q) });
-  const items = filterAndSortTasks(useOverlay(query.items, query), params, me.id);
+  const items = filterAndSortTasks(useTaskOverlay(query.items, query), params, me.id);
   return { ...query, items, lastLoadedTask: query.items.at(-1) };
 }
 
@@ -31,6 +39,13 @@ export function useTask(taskId: string): ReadResult<LocalTask> & { isUnsent: boo
     ({ input, state }) => input.id === taskId && state !== 'sent',
   );
   const query = useRead(isUnsent ? null : defineTaskRead(taskId));
-  const tasks = useOverlay(query.data ? [query.data] : [], query);
+  const tasks = useTaskOverlay(query.data ? [query.data] : [], query);
   return { ...query, data: tasks.find(({ id }) => id === taskId), isUnsent };
+}
+
+export function useCorrectiveActions(
+  filter: ActionFilter,
+): ReadResult<Task[]> & { items: LocalTask[] } {
+  const query = useRead(defineActionList(filter));
+  return { ...query, items: filterActions(useTaskOverlay(query.data ?? [], query), filter) };
 }

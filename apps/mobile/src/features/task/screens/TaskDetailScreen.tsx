@@ -1,10 +1,11 @@
 import { getTaskPermissions, isStaff, isTaskOpen } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache, usePortal } from '../../../shared/api';
-import { Slot, type ScreenProps } from '../../../shared/feature';
+import type { ScreenProps } from '../../../shared/feature';
 import { useMe } from '../../../shared/session';
 import { IconButton, QueryScreen, Screen, ScrollBody } from '../../../shared/ui';
 import { CommentComposer, CommentThread, type CommentTarget } from '../../comment';
+import { ActionProof } from '../components/ActionProof';
 import { StatusButtons } from '../components/StatusButtons';
 import { TaskFacts } from '../components/TaskFacts';
 import { TaskHistory } from '../components/TaskHistory';
@@ -22,7 +23,7 @@ interface TaskDetailProps extends ScreenProps<'TaskDetail'> {
 }
 
 function TaskDetail({ task, isUnsent, route, navigation }: TaskDetailProps): ReactNode {
-  const { id, portalId, title, subcontractorId } = task;
+  const { id, portalId, title, subcontractorId, correctiveAction } = task;
   const cache = useCache();
   const portal = usePortal(portalId).data;
   const permissions = getTaskPermissions(task, portal, useMe().id);
@@ -60,13 +61,16 @@ function TaskDetail({ task, isUnsent, route, navigation }: TaskDetailProps): Rea
     >
       <ScrollBody onRefresh={() => cache.invalidate(['task', 'comment'])}>
         <TaskSummary task={task} />
-        <StatusButtons task={task} permissions={permissions} />
+        {correctiveAction ? (
+          <ActionProof task={task} action={correctiveAction} permissions={permissions} />
+        ) : (
+          <StatusButtons task={task} permissions={permissions} />
+        )}
         <TaskFacts task={task} portal={portal} />
         {portal && isStaff(portal.role) && isTaskOpen(task) && (
           <TeamAccessNotice fields={audienceFields} assignees={assignees} />
         )}
-        <TaskPhotos task={task} permissions={permissions} />
-        {portal && <Slot name="taskSections" props={{ portal, taskId: id }} />}
+        {!correctiveAction && <TaskPhotos task={task} permissions={permissions} />}
         <TaskHistory task={task} isUnsent={isUnsent} />
         <CommentThread target={target} focusedCommentId={route.params.commentId} />
       </ScrollBody>

@@ -31,5 +31,9 @@ export function describeEvent(event: TaskEvent): string {
       return newValue ? `linked ${newLabel ?? 'a document'}` : 'unlinked the document';
     case 'photo':
       return newValue ? 'added a photo' : 'removed a photo';
+    case 'reopenReason':
+      return `gave the reason "${newValue}"`;
+    case 'verifiedAt':
+      return 'verified this action';
   }
 }

@@ -1,11 +1,12 @@
 // The server's filters and order, applied on the device to cached tasks and queued changes.
 import {
   taskPrioritySchema,
+  type ActionQuery,
   type Task,
   type TaskFilter,
   type TaskQuery,
 } from '@toeboard/contracts';
-import { getTaskSearchText, isTaskOpen, searchKey } from '@toeboard/shared';
+import { isAwaitingVerification, getTaskSearchText, isTaskOpen, searchKey } from '@toeboard/shared';
 
 export type TaskListParams = Pick<TaskQuery, 'portalId' | 'subcontractorId' | 'state' | 'q'> & {
   filter: Exclude<TaskFilter, 'overdue'>;
@@ -46,4 +47,21 @@ export function filterAndSortTasks<Item extends Task>(
   userId: string,
 ): Item[] {
   return tasks.filter((task) => matchesParams(task, params, userId)).sort(compareTasks);
+}
+
+export interface ActionFilter extends Pick<ActionQuery, 'inspectionId' | 'hazardId' | 'state'> {
+  portalId: string;
+}
+
+/** Selects corrective actions as the server does. */
+export function filterActions<Item extends Task>(
+  tasks: readonly Item[],
+  { portalId, inspectionId, hazardId, state }: ActionFilter,
+): Item[] {
+  return tasks.filter((task) => {
+    if (!task.correctiveAction || task.portalId !== portalId) return false;
+    if (inspectionId && task.correctiveAction.inspectionId !== inspectionId) return false;
+    if (hazardId && task.correctiveAction.hazardId !== hazardId) return false;
+    return state !== 'unresolved' || isTaskOpen(task) || isAwaitingVerification(task);
+  });
 }

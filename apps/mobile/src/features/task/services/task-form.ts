@@ -20,6 +20,18 @@ const taskFormSchema = taskFieldsSchema
   });
 export type TaskFormValues = z.infer<typeof taskFormSchema>;
 
+export const EMPTY_TASK_FORM: TaskFormValues = {
+  title: '',
+  description: '',
+  assigneeId: '',
+  dueOn: null,
+  priority: 'normal',
+  repeat: null,
+  subcontractorId: null,
+  documentId: null,
+  photos: [],
+};
+
 export function canCreateTasks(portal: Portal): boolean {
   return portal.modules.includes('tasks') && can(portal, 'task.create');
 }
@@ -30,8 +42,15 @@ function canAssigneeSeeTask(fields: AudienceFields, assignees: Assignees): boole
 }
 
 /** Repeats the server's checks, because a queued write would fail them only after the form has closed. */
-export function createTaskFormSchema(assignees: Assignees): typeof taskFormSchema {
+export function createTaskFormSchema(
+  assignees: Assignees,
+  { isCorrectiveAction = false }: { isCorrectiveAction?: boolean } = {},
+): typeof taskFormSchema {
   return taskFormSchema
+    .refine(({ dueOn }) => !isCorrectiveAction || dueOn, {
+      path: ['dueOn'],
+      message: TASK_ERRORS.actionDueDateRequired,
+    })
     .refine(({ repeat, dueOn }) => !repeat || dueOn, {
       path: ['dueOn'],
       message: TASK_ERRORS.dueDateRequired,

@@ -1,15 +1,32 @@
 import type { CalendarDate, Task, TaskStatus } from '@toeboard/contracts';
-import { daysBetween, isTaskOpen } from '@toeboard/shared';
+import {
+  daysBetween,
+  getTaskStatusLabel,
+  isAwaitingVerification,
+  isTaskOpen,
+} from '@toeboard/shared';
 import type { ColorName, Tone } from '../../../shared/theme';
 import type { IconName } from '../../../shared/ui';
 
-export const STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone }> = {
+interface StatusStyle {
+  icon: IconName;
+  tone: Tone;
+}
+
+const UNVERIFIED_STYLE: StatusStyle = { icon: 'eye', tone: 'info' };
+
+const STATUS_STYLES: Record<TaskStatus, StatusStyle> = {
   open: { icon: 'circle', tone: 'neutral' },
   in_progress: { icon: 'play-circle', tone: 'info' },
   blocked: { icon: 'pause-circle', tone: 'warning' },
   done: { icon: 'check-circle', tone: 'success' },
   cancelled: { icon: 'x-circle', tone: 'neutral' },
 };
+
+export function getStatusBadge(task: Task): StatusStyle & { label: string } {
+  const style = isAwaitingVerification(task) ? UNVERIFIED_STYLE : STATUS_STYLES[task.status];
+  return { ...style, label: getTaskStatusLabel(task) };
+}
 
 /** Shown to a guest instead of a name that they may not see. */
 export const HIDDEN_NAME = 'Someone';

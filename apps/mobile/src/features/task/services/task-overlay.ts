@@ -9,7 +9,7 @@ export interface LocalTask extends Task {
 }
 
 function applyUpdate(task: LocalTask, { patch, derived, addedPhotos = [] }: TaskUpdate): LocalTask {
-  const { removePhotoKeys = [], ...fields } = patch;
+  const { removePhotoKeys = [], reopenReason: _, ...fields } = patch;
   // `task` may already contain the added photos, if it was fetched while the write was in flight.
   const replacedKeys = [...removePhotoKeys, ...addedPhotos.map(({ fileKey }) => fileKey)];
   const otherPhotos = task.photos.filter(({ fileKey }) => !replacedKeys.includes(fileKey));

@@ -9,7 +9,12 @@ import {
 } from '../../../shared/api';
 import type { PrefetchContext } from '../../../shared/offline';
 import { defineCommentList } from '../../comment';
-import { filterAndSortTasks, type TaskListParams } from './task-filter';
+import {
+  filterActions,
+  filterAndSortTasks,
+  type ActionFilter,
+  type TaskListParams,
+} from './task-filter';
 
 /** Per list, for the user's own tasks and for those of their teams. */
 const MAX_OFFLINE_THREADS = 10;
@@ -54,6 +59,14 @@ export function defineTaskPages(params: TaskListParams, userId: string): PagedLi
 export function defineTaskRead(taskId: string): Read<Task> {
   return defineRead(['task', 'company', 'document'], `/tasks/${taskId}`, {
     fallback: async (cache) => (await getOfflineTasks(cache)).find(({ id }) => id === taskId),
+  });
+}
+
+export function defineActionList(filter: ActionFilter): Read<Task[]> {
+  const { portalId, ...params } = filter;
+  return defineFullList('task', `/portals/${portalId}/corrective-actions`, {
+    params,
+    fallback: async (cache) => filterActions(await getOfflineTasks(cache), filter),
   });
 }
 

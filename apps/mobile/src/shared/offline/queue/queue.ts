@@ -8,11 +8,13 @@ import { attachmentWrite, type QueuedWrite, type QueueEntry } from './entry';
 import { createEntryStore, type EntryStore, type QueueState } from './entry-store';
 import { createSender, type SenderOptions } from './sender';
 
-const DEVICE_FULL = {
-  statusCode: 507,
-  code: 'device_full',
-  message: "This couldn't be saved on the device. Free some space and try again.",
-};
+export function createDeviceFullError(): ApiError {
+  return new ApiError({
+    statusCode: 507,
+    code: 'device_full',
+    message: "This couldn't be saved on the device. Free some space and try again.",
+  });
+}
 
 interface QueueOptions extends SenderOptions {
   device: SenderOptions['device'] & {
@@ -79,7 +81,7 @@ function createQueueWriter(
     try {
       store.save(entry);
     } catch {
-      throw new ApiError(DEVICE_FULL);
+      throw createDeviceFullError();
     }
     return entry;
   }
@@ -93,7 +95,7 @@ function createQueueWriter(
       addEntry(write, input, { ...file, path });
     } catch {
       await device.files.remove(path);
-      throw new ApiError(DEVICE_FULL);
+      throw createDeviceFullError();
     }
     return file;
   };

@@ -1,0 +1,46 @@
+import type { Portal } from '@toeboard/contracts';
+import { can, isStaff } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Button, Row } from '../../../shared/ui';
+
+export function ReportHazardButton({ portal }: { portal: Portal }): ReactNode {
+  const navigation = useAppNavigation();
+  if (!can(portal, 'hazard.report')) return null;
+  return (
+    <Button
+      grow
+      variant="secondary"
+      icon="alert-triangle"
+      label="Report a hazard"
+      onPress={() => navigation.navigate('HazardForm', { portalId: portal.id })}
+    />
+  );
+}
+
+export function HazardMenuRows({ portal, close }: { portal: Portal; close(): void }): ReactNode {
+  const navigation = useAppNavigation();
+
+  function openScreen(name: 'HazardForm' | 'Hazards'): void {
+    close();
+    navigation.navigate(name, { portalId: portal.id });
+  }
+
+  return (
+    <>
+      {can(portal, 'hazard.report') && (
+        <Row
+          icon="alert-triangle"
+          color="warning"
+          title="Report a hazard"
+          onPress={() => openScreen('HazardForm')}
+        />
+      )}
+      <Row
+        icon="inbox"
+        title={isStaff(portal.role) ? 'Hazard reports' : 'Your hazard reports'}
+        onPress={() => openScreen('Hazards')}
+      />
+    </>
+  );
+}

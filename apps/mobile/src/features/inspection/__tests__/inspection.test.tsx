@@ -1,0 +1,124 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { PortalRole } from '@toeboard/contracts';
+import { advanceTime, buildPickedFile, MemoryServer, renderApp } from '../../../../test';
+import { addInspectionRoutes } from '../../../../test/routes/inspection';
+import { addTaskRoutes } from '../../../../test/routes/task';
+
+const FINISH_ROUTE = 'POST /portals/:id/inspections';
+const ACTION_ROUTE = 'POST /inspections/:id/actions';
+
+function setUpServer(role: PortalRole = 'member') {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const portal = server.addPortal({ role, modules: ['inspections', 'tasks'] });
+  addTaskRoutes(server, portal);
+  return { server, portal, ...addInspectionRoutes(server) };
+}
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+async function startInspection(...answers: string[]) {
+  const { server, portal, template } = setUpServer();
+  const app = await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await pressControl(/Scaffold/, 'radio');
+  fireEvent.changeText(screen.getByLabelText('Location'), 'Bay 4');
+  await pressControl('Start');
+  for (const answer of answers) await pressControl(answer, 'radio');
+  return { server, app, template };
+}
+
+async function raiseAction(server: MemoryServer) {
+  await pressControl('Raise action');
+  await pressControl(/^Assign to/);
+  await pressControl(new RegExp(server.me.displayName), 'radio');
+  await pressControl('Save action');
+}
+
+async function finishInspection() {
+  await pressControl('Finish');
+  await pressControl('Finish and lock');
+}
+
+test('finishing shows only the required items that have no answer', async () => {
+  await startInspection('Pass: Toeboards');
+  await pressControl('Finish');
+  expect(screen.getByText('Answer 1 more item to finish.')).toBeOnTheScreen();
+  expect(screen.getByText('Ladders')).toBeOnTheScreen();
+  expect(screen.queryByText(/Toeboards|Crew/)).toBeNull();
+});
+
+test('an inspection with nothing applicable shows no score', async () => {
+  const { app } = await startInspection('N/A: Toeboards', 'N/A: Ladders');
+  await app.setOnline(false);
+  await finishInspection();
+  expect(screen.getByText('No score')).toBeOnTheScreen();
+});
+
+test('a template edit during an inspection loses no answer', async () => {
+  const { server, template } = await startInspection('Fail: Toeboards');
+  Object.assign(template, { version: 2, sections: [] });
+  await act(async () => server.emit('changed', { resource: 'template' }));
+  await pressControl('Pass: Ladders', 'radio');
+  await finishInspection();
+  expect(server.getRequests(FINISH_ROUTE)[0]?.body).toMatchObject({
+    templateVersion: 1,
+    answers: { toeboards: { value: 'fail' }, ladders: { value: 'pass' } },
+  });
+});
+
+test('the action of an item that was changed to Pass is not sent', async () => {
+  const { server } = await startInspection('Fail: Toeboards', 'Pass: Ladders');
+  await raiseAction(server);
+  await pressControl('Pass: Toeboards', 'radio');
+  await finishInspection();
+  expect(server.getRequests(FINISH_ROUTE)).toHaveLength(1);
+  expect(server.getRequests(ACTION_ROUTE)).toEqual([]);
+});
+
+test('a rejected inspection can be corrected and sent again with its action', async () => {
+  const { server } = await startInspection('Fail: Toeboards', 'Pass: Ladders');
+  await raiseAction(server);
+  const stopFailing = server.failRequests(FINISH_ROUTE, 403);
+  await finishInspection();
+  stopFailing();
+  await pressControl('Correct and finish again');
+  await finishInspection();
+  expect(server.getRequests(ACTION_ROUTE)).toMatchObject([{ body: { itemKey: 'toeboards' } }]);
+});
+
+test('an answer that the device cannot store is reported and not shown', async () => {
+  const { app } = await startInspection();
+  jest.spyOn(app.device.store, 'set').mockImplementationOnce(() => {
+    throw new Error('Quota exceeded');
+  });
+  await pressControl('Pass: Toeboards', 'radio');
+  expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Pass: Toeboards' })).not.toBeChecked();
+});
+
+test('signing out warns about an unfinished inspection', async () => {
+  const { app } = await startInspection('Pass: Toeboards');
+  await app.restart('profile');
+  await pressControl('Sign out');
+  expect(screen.getByText(/You have 1 unfinished inspection/)).toBeOnTheScreen();
+});
+
+test("a client's hazard report made offline is sent with its photo on reconnect", async () => {
+  const { server, portal } = setUpServer('client');
+  const app = await renderApp(server, { path: `portals/${portal.id}` });
+  await app.setOnline(false);
+  await pressControl('Report a hazard');
+  app.device.system.pickResult = [buildPickedFile({ fileName: 'oil.jpg', mimeType: 'image/jpeg' })];
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+  await pressControl('Spill', 'radio');
+  fireEvent.changeText(screen.getByLabelText('What did you see, and where?'), 'Oil at gate 2');
+  await pressControl('Send report');
+  await app.setOnline(true);
+  await advanceTime();
+  expect(server.getRequests('POST /portals/:id/hazards')).toMatchObject([
+    { body: { kind: 'spill', description: 'Oil at gate 2', photoKey: expect.any(String) } },
+  ]);
+});

@@ -1,0 +1,71 @@
+import { itemInputSchema, itemKindSchema, type ItemInput } from '@toeboard/contracts';
+import { ITEM_KIND_LABELS } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  createOptions,
+  FormSheet,
+  SegmentedField,
+  SwitchField,
+  TextField,
+  useZodForm,
+  type SheetControl,
+} from '../../../../shared/ui';
+
+const KIND_OPTIONS = createOptions(ITEM_KIND_LABELS);
+const NEW_ITEM: ItemInput = { label: '', kind: 'check', required: true, options: [] };
+
+const itemFormSchema = z
+  .object({ label: z.string(), kind: itemKindSchema, required: z.boolean(), choices: z.string() })
+  .transform(({ choices, ...item }): z.input<typeof itemInputSchema> => ({
+    ...item,
+    options: item.kind === 'choice' ? choices.split('\n').filter((line) => line.trim()) : [],
+  }))
+  .pipe(itemInputSchema);
+
+interface ItemSheetProps extends SheetControl {
+  item?: ItemInput;
+  onSave(item: ItemInput): void;
+}
+
+export function ItemSheet({ item = NEW_ITEM, onSave, ...sheet }: ItemSheetProps): ReactNode {
+  const { key, options, ...fields } = item;
+  const form = useZodForm(itemFormSchema, { ...fields, choices: options.join('\n') });
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+
+  return (
+    <FormSheet
+      {...sheet}
+      title={item === NEW_ITEM ? 'New item' : 'Edit item'}
+      form={form}
+      submitLabel="Done"
+      onSubmit={(values) => onSave({ ...values, key })}
+    >
+      <TextField
+        control={control}
+        name="label"
+        label="What to check"
+        placeholder="Walkways are clear"
+      />
+      <SegmentedField
+        control={control}
+        name="kind"
+        label="Answer"
+        hint="Only Pass/Fail items count towards the score."
+        options={KIND_OPTIONS}
+      />
+      {kind === 'choice' && (
+        <TextField
+          multiline
+          control={control}
+          name="choices"
+          label="Choices"
+          hint="One on each line"
+        />
+      )}
+      <SwitchField control={control} name="required" label="Must be answered" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Portal, Template } from '@toeboard/contracts';
+import { can } from '@toeboard/shared';
+import type { ReactNode } from 'react';
+import { usePortal, useRead } from '../../../shared/api';
+import type { ScreenProps } from '../../../shared/feature';
+import { useDraftRecordStore, useQueue } from '../../../shared/offline';
+import {
+  EmptyState,
+  FormScreen,
+  PickerField,
+  QueryScreen,
+  RadioField,
+  Screen,
+  useZodForm,
+} from '../../../shared/ui';
+import { useDerivedFields } from '../../task/hooks/useDerivedFields';
+import {
+  DetailsFields,
+  detailsFormSchema,
+  type DetailsFormValues,
+} from '../components/DetailsFields';
+import { createDraft, type InspectionDraft } from '../services/inspection-draft';
+import { templateList } from '../services/inspection-reads';
+import { describeTemplate } from '../services/template-editing';
+
+const TITLE = 'New inspection';
+/** Above this count, templates are chosen in a searchable sheet. */
+const MAX_INLINE_TEMPLATES = 5;
+
+interface StartFormProps extends ScreenProps<'StartInspection'> {
+  portal: Portal;
+  templates: readonly Template[];
+}
+
+function StartForm({ portal, templates, route, navigation }: StartFormProps): ReactNode {
+  const queue = useQueue();
+  const store = useDraftRecordStore<InspectionDraft>();
+  const deriveFields = useDerivedFields(portal.id);
+  const form = useZodForm(detailsFormSchema, {
+    templateId: '',
+    location: '',
+    subcontractorId: route.params.subcontractorId ?? null,
+  });
+  const TemplateField = templates.length > MAX_INLINE_TEMPLATES ? PickerField : RadioField;
+
+  async function startInspection({ templateId, ...details }: DetailsFormValues): Promise<void> {
+    const template = templates.find(({ id }) => id === templateId);
+    if (!template) return form.setError('templateId', { message: 'That checklist was deleted' });
+    const id = queue.newId();
+    const { companyName = null } = await deriveFields(details);
+    store.saveRecord(
+      id,
+      createDraft(template, { ...details, id, portalId: portal.id, companyName }),
+    );
+    navigation.replace('Inspection', { inspectionId: id });
+  }
+
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={portal.name}
+      form={form}
+      submitLabel="Start"
+      onSubmit={startInspection}
+    >
+      <TemplateField
+        control={form.control}
+        name="templateId"
+        label="Checklist"
+        options={templates.map((template) => ({
+          value: template.id,
+          label: template.name,
+          detail: describeTemplate(template),
+        }))}
+      />
+      <DetailsFields form={form} portal={portal} />
+    </FormScreen>
+  );
+}
+
+function getUnavailableReason(portal: Portal, templates: readonly Template[]): string | undefined {
+  if (!portal.modules.includes('inspections') || !can(portal, 'inspection.run')) {
+    return 'Managers and members inspect, in portals that have Inspections turned on.';
+  }
+  if (templates.length > 0) return undefined;
+  return 'There is no checklist. An admin adds one in Profile, under Inspection checklists.';
+}
+
+export function StartInspectionScreen(props: ScreenProps<'StartInspection'>): ReactNode {
+  const portalQuery = usePortal(props.route.params.portalId);
+  const templateQuery = useRead(templateList);
+
+  function renderContent(portal: Portal, templates: readonly Template[]): ReactNode {
+    const message = getUnavailableReason(portal, templates);
+    if (!message) return <StartForm {...props} portal={portal} templates={templates} />;
+    return (
+      <Screen scroll title={TITLE}>
+        <EmptyState icon="clipboard" title="You can't start an inspection" message={message} />
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryScreen query={portalQuery} title={TITLE}>
+      {(portal) => (
+        <QueryScreen query={templateQuery} title={TITLE}>
+          {(templates) => renderContent(portal, templates)}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { calculateScore, formatScore, getScoreTone } from '@toeboard/shared';
+import type { InspectionTrends } from '@toeboard/contracts';
+import type { ReactNode } from 'react';
+import { usePortal, useRead } from '../../../shared/api';
+import type { ScreenProps } from '../../../shared/feature';
+import { QueryView, Screen, Section, StatRow } from '../../../shared/ui';
+import { ActionAgeChart, FailureChart } from '../components/trends/BarCharts';
+import { ScoreChart } from '../components/trends/ScoreChart';
+import { defineTrendsRead } from '../services/inspection-reads';
+
+function Totals({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNode {
+  const total = calculateScore(
+    weeks.reduce((sum, { passedCount }) => sum + passedCount, 0),
+    weeks.reduce((sum, { failedCount }) => sum + failedCount, 0),
+  );
+  return (
+    <StatRow
+      stats={[
+        {
+          label: `Last ${weeks.length} weeks`,
+          value: formatScore(total),
+          tone: getScoreTone(total),
+        },
+        { label: 'Passed', value: total.passedCount },
+        { label: 'Failed', value: total.failedCount },
+      ]}
+    />
+  );
+}
+
+export function TrendsScreen({ route }: ScreenProps<'InspectionTrends'>): ReactNode {
+  const { portalId } = route.params;
+  const portal = usePortal(portalId).data;
+  const query = useRead(defineTrendsRead(portalId));
+  return (
+    <Screen narrow title="Trends" subtitle={portal?.name}>
+      <QueryView query={query}>
+        {(trends) => (
+          <>
+            <Totals weeks={trends.weeks} />
+            <Section title="Score by week">
+              <ScoreChart weeks={trends.weeks} />
+            </Section>
+            <FailureChart trends={trends} />
+            <ActionAgeChart trends={trends} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
