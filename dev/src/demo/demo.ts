@@ -11,7 +11,7 @@ export interface DemoServer extends ServerEndpoint {
 /** The organization that each feature's seed adds to. */
 export interface Demo {
   server: DemoServer;
-  /** Everyone is in `harbor`. `manager`, `member` and `advisor` are also in the other two portals. */
+  /** Everyone is in `harbor`. Staff are in every portal; `seedInspections` adds the guests to `audit`. */
   users: Record<'admin' | 'manager' | 'member' | 'advisor' | 'client' | 'contact', TestUser>;
   portals: Record<'harbor' | 'depot' | 'audit', Portal>;
   /** The company of `contact`, on `harbor`. */

@@ -3,6 +3,7 @@ import { seedComments } from './comment';
 import type { Demo, DemoServer } from './demo';
 import { seedDocuments } from './document';
 import { seedGateChecks } from './gate';
+import { seedInspections } from './inspection';
 import { seedOrganization } from './organization';
 import { seedRenewals } from './renewal';
 import { seedSubcontractors } from './subcontractor';
@@ -19,6 +20,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedRenewals,
   seedDocuments,
   seedTasks,
+  seedInspections,
   seedComments,
   seedChat,
 ];
