@@ -1,6 +1,8 @@
 CREATE TYPE "public"."document_audience" AS ENUM('internal', 'company', 'portal', 'everyone');--> statement-breakpoint
 CREATE TYPE "public"."gate_method" AS ENUM('card', 'name');--> statement-breakpoint
 CREATE TYPE "public"."gate_outcome" AS ENUM('cleared', 'not_cleared', 'cannot_confirm');--> statement-breakpoint
+CREATE TYPE "public"."hazard_kind" AS ENUM('hazard', 'near_miss', 'spill');--> statement-breakpoint
+CREATE TYPE "public"."hazard_state" AS ENUM('new', 'actioned', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."import_state" AS ENUM('draft', 'running', 'done', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."portal_role" AS ENUM('manager', 'member', 'client', 'subcontractor');--> statement-breakpoint
 CREATE TYPE "public"."delivery_method" AS ENUM('push', 'email');--> statement-breakpoint
@@ -122,6 +124,21 @@ CREATE TABLE "daily_runs" (
 	"run_date" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "corrective_actions" (
+	"task_id" uuid PRIMARY KEY NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"inspection_id" uuid,
+	"item_key" text,
+	"hazard_id" uuid,
+	"prior_photo_keys" uuid[] NOT NULL,
+	"completed_by" uuid,
+	"verified_by" uuid,
+	"verified_at" timestamp(3) with time zone,
+	"reopen_reason" text,
+	CONSTRAINT "corrective_actions_one_source" CHECK (num_nonnulls("corrective_actions"."inspection_id", "corrective_actions"."hazard_id") = 1),
+	CONSTRAINT "corrective_actions_other_verifier" CHECK ("corrective_actions"."verified_by" <> "corrective_actions"."completed_by")
+);
+--> statement-breakpoint
 CREATE TABLE "document_confirmations" (
 	"doc_id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -212,6 +229,19 @@ CREATE TABLE "gate_checks" (
 	"checked_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "hazards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"kind" "hazard_kind" NOT NULL,
+	"description" text NOT NULL,
+	"photo_key" uuid,
+	"state" "hazard_state" DEFAULT 'new' NOT NULL,
+	"closing_note" text,
+	"reported_by" uuid NOT NULL,
+	"reported_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "hazards_portal_unique" UNIQUE("portal_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "imports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -243,6 +273,52 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now(),
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "filed_reports" (
+	"inspection_id" uuid PRIMARY KEY NOT NULL,
+	"document_id" uuid NOT NULL,
+	CONSTRAINT "filed_reports_documentId_unique" UNIQUE("document_id")
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_photos" (
+	"file_key" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	CONSTRAINT "inspection_photos_file_key_inspection_id_pk" PRIMARY KEY("file_key","inspection_id")
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portal_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"template_version" integer NOT NULL,
+	"location" text NOT NULL,
+	"subcontractor_id" uuid,
+	"answers" jsonb NOT NULL,
+	"passed_count" integer NOT NULL,
+	"failed_count" integer NOT NULL,
+	"failed_items" jsonb NOT NULL,
+	"finished_by" uuid NOT NULL,
+	"finished_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "inspections_portal_unique" UNIQUE("portal_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "template_versions" (
+	"template_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"sections" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "template_versions_template_id_version_pk" PRIMARY KEY("template_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"current_version" integer NOT NULL,
+	"name_key" text NOT NULL,
+	"deleted_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -538,6 +614,11 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_task_fk" FOREIGN KEY ("portal_id
 ALTER TABLE "comments" ADD CONSTRAINT "comments_document_fk" FOREIGN KEY ("portal_id","document_id") REFERENCES "public"."documents"("portal_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_fk" FOREIGN KEY ("org_id","author_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_runs" ADD CONSTRAINT "daily_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrective_actions" ADD CONSTRAINT "corrective_actions_completed_by_users_id_fk" FOREIGN KEY ("completed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrective_actions" ADD CONSTRAINT "corrective_actions_verified_by_users_id_fk" FOREIGN KEY ("verified_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrective_actions" ADD CONSTRAINT "corrective_actions_task_fk" FOREIGN KEY ("portal_id","task_id") REFERENCES "public"."tasks"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrective_actions" ADD CONSTRAINT "corrective_actions_inspection_fk" FOREIGN KEY ("portal_id","inspection_id") REFERENCES "public"."inspections"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrective_actions" ADD CONSTRAINT "corrective_actions_hazard_fk" FOREIGN KEY ("portal_id","hazard_id") REFERENCES "public"."hazards"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_confirmations" ADD CONSTRAINT "document_confirmations_version_fk" FOREIGN KEY ("doc_id","version") REFERENCES "public"."document_versions"("doc_id","version") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_pages" ADD CONSTRAINT "document_pages_document_fk" FOREIGN KEY ("portal_id","doc_id") REFERENCES "public"."documents"("portal_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -555,8 +636,21 @@ ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_checks" ADD CONSTRAINT "gate_checks_checked_by_users_id_fk" FOREIGN KEY ("checked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hazards" ADD CONSTRAINT "hazards_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hazards" ADD CONSTRAINT "hazards_photo_key_files_file_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hazards" ADD CONSTRAINT "hazards_reported_by_users_id_fk" FOREIGN KEY ("reported_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_committed_by_users_id_fk" FOREIGN KEY ("committed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "filed_reports" ADD CONSTRAINT "filed_reports_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "filed_reports" ADD CONSTRAINT "filed_reports_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_photos" ADD CONSTRAINT "inspection_photos_file_key_files_file_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("file_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_photos" ADD CONSTRAINT "inspection_photos_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_portal_id_portals_id_fk" FOREIGN KEY ("portal_id") REFERENCES "public"."portals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_finished_by_users_id_fk" FOREIGN KEY ("finished_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_template_fk" FOREIGN KEY ("template_id","template_version") REFERENCES "public"."template_versions"("template_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -616,6 +710,9 @@ CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_
 CREATE INDEX "messages_created_at_id_index" ON "messages" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_task_id_sequence_index" ON "comments" USING btree ("task_id","sequence");--> statement-breakpoint
 CREATE INDEX "comments_document_id_sequence_index" ON "comments" USING btree ("document_id","sequence");--> statement-breakpoint
+CREATE INDEX "corrective_actions_unverified_index" ON "corrective_actions" USING btree ("portal_id") WHERE "corrective_actions"."verified_at" is null;--> statement-breakpoint
+CREATE INDEX "corrective_actions_inspection_id_index" ON "corrective_actions" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "corrective_actions_hazard_id_index" ON "corrective_actions" USING btree ("hazard_id");--> statement-breakpoint
 CREATE INDEX "document_pages_words_index" ON "document_pages" USING gin ("words","portal_id") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "document_read_requests_user_id_index" ON "document_read_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_read_requests_team_id_index" ON "document_read_requests" USING btree ("team_id");--> statement-breakpoint
@@ -631,7 +728,14 @@ CREATE INDEX "files_unattached_index" ON "files" USING btree ("uploaded_at") WHE
 CREATE INDEX "gate_checks_list_index" ON "gate_checks" USING btree ("portal_id","checked_at","id");--> statement-breakpoint
 CREATE INDEX "gate_checks_outcome_index" ON "gate_checks" USING btree ("portal_id","outcome","checked_at","id");--> statement-breakpoint
 CREATE INDEX "gate_checks_search_index" ON "gate_checks" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "hazards_recent_index" ON "hazards" USING btree ("portal_id","reported_at","id");--> statement-breakpoint
+CREATE INDEX "hazards_state_index" ON "hazards" USING btree ("portal_id","state","reported_at","id");--> statement-breakpoint
+CREATE INDEX "hazards_reporter_index" ON "hazards" USING btree ("reported_by","reported_at","id");--> statement-breakpoint
+CREATE INDEX "hazards_photo_key_index" ON "hazards" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "imports_updated_at_index" ON "imports" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "inspections_recent_index" ON "inspections" USING btree ("portal_id","finished_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_subcontractor_index" ON "inspections" USING btree ("subcontractor_id","finished_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "templates_name_unique" ON "templates" USING btree ("org_id","name_key") WHERE "templates"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
