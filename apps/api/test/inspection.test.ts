@@ -238,6 +238,14 @@ describe('a finished inspection', async () => {
   });
 });
 
+it('reports the whole of a note that has more lines than a page', async () => {
+  const answers = [{ value: 'fail', note: `${'-\n'.repeat(200)}Last line` }, 'pass', 'pass'];
+  const { id } = await createInspection(member, portal, template, answers);
+  expect(await extractPdfText(await member.get(`/inspections/${id}/report`))).toContain(
+    'Last line',
+  );
+});
+
 describe('filing a report', () => {
   const createReportRoute = async (fields = {}) =>
     `/inspections/${(await createInspection(member, portal, template, ALL_PASS, fields)).id}/report`;

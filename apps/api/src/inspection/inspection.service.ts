@@ -1,6 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
-  valueSchemaFor,
   type Answers,
   type ChecklistSection,
   type CreateInspection,
@@ -16,9 +15,9 @@ import {
   describeScore,
   findItemsWithResult,
   getCheckResult,
+  getValueSchema,
   listItems,
   scoreChecklist,
-  toCustomField,
 } from '@toeboard/shared';
 import { clamp } from 'date-fns/clamp';
 import { and, eq } from 'drizzle-orm';
@@ -70,7 +69,7 @@ function parseAnswers(
   const answers: Answers = {};
   for (const item of listItems(sections)) {
     const input = inputs[item.key];
-    const result = valueSchemaFor(toCustomField(item)).safeParse(input?.value);
+    const result = getValueSchema(item).safeParse(input?.value);
     if (!result.success) {
       const message = result.error.issues.map((issue) => issue.message).join('. ');
       throw new InvalidFieldError(`answers.${item.key}.value`, message);

@@ -21,16 +21,27 @@ export function listItems<Item>(sections: readonly { items: readonly Item[] }[])
 }
 
 /** A check is validated as a choice among the three results. */
-export function toCustomField({ kind, ...item }: ChecklistItem): CustomField {
+function toCustomField({ kind, ...item }: ChecklistItem): CustomField {
   return kind === 'check'
     ? { ...item, kind: 'choice', options: checkResultSchema.options }
     : { ...item, kind };
 }
 
+type ValueSchema = ReturnType<typeof valueSchemaFor>;
+
+// Building a schema costs far more than using it, and a checklist is validated after each answer.
+const valueSchemas = new WeakMap<ChecklistItem, ValueSchema>();
+
+export function getValueSchema(item: ChecklistItem): ValueSchema {
+  const schema = valueSchemas.get(item) ?? valueSchemaFor(toCustomField(item));
+  valueSchemas.set(item, schema);
+  return schema;
+}
+
 /** Returns the items that prevent finishing: required and unanswered, or with an invalid value. */
 export function findIncompleteItems({ sections, answers }: AnsweredChecklist): ChecklistItem[] {
   return listItems(sections).filter(
-    (item) => !valueSchemaFor(toCustomField(item)).safeParse(answers[item.key]?.value).success,
+    (item) => !getValueSchema(item).safeParse(answers[item.key]?.value).success,
   );
 }
 

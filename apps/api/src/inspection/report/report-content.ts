@@ -59,6 +59,11 @@ interface CaptionedPhoto {
   caption: string;
 }
 
+/** A table row cannot span pages, so typed line breaks must not make it taller than one. */
+function joinLines(text: string = ''): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 function numberItems({ items }: ChecklistSection, sectionIndex: number): NumberedItem[] {
   return items.map((item, index) => ({ ...item, reference: `${sectionIndex + 1}.${index + 1}` }));
 }
@@ -109,14 +114,14 @@ function buildFailureTable(data: ReportData, items: readonly NumberedItem[]): Co
     .flatMap((item): Content[][] => {
       const finding = [
         { text: item.reference, style: 'mono' },
-        buildLabel(item.label, answers[item.key]?.note),
+        buildLabel(item.label, joinLines(answers[item.key]?.note)),
       ];
       const actions = findItemActions(data, item);
       if (actions.length === 0) return [[...finding, '–', '']];
       return actions.map((action) => [
         ...finding,
         [
-          action.title,
+          joinLines(action.title),
           buildCaption(action.responsibleParty),
           action.dueOn ? buildCaption(`Due ${formatDate(action.dueOn)}`) : [],
         ],
@@ -140,10 +145,10 @@ function buildSectionTable(
   const rows = numberItems(section, sectionIndex).map((item): Content[] => {
     const answer = answers[item.key];
     const result = getCheckResult(item, answer?.value);
-    const text = formatAnswer(item, answer?.value);
+    const text = joinLines(formatAnswer(item, answer?.value));
     return [
       { text: item.reference, style: 'mono' },
-      [item.label, answer?.note ? buildCaption(answer.note) : []],
+      [item.label, answer?.note ? buildCaption(joinLines(answer.note)) : []],
       result ? buildStatusText(text, CHECK_RESULT_TONES[result]) : text,
     ];
   });

@@ -105,6 +105,20 @@ test('signing out warns about an unfinished inspection', async () => {
   expect(screen.getByText(/You have 1 unfinished inspection/)).toBeOnTheScreen();
 });
 
+test('someone who completes an action offline is not offered Verify', async () => {
+  const { server, app } = await startInspection('Fail: Toeboards', 'Pass: Ladders');
+  await app.setOnline(false);
+  await raiseAction(server);
+  await finishInspection();
+  await pressControl(/^Fix: Toeboards/);
+  app.device.system.pickResult = [buildPickedFile({ fileName: 'fix.jpg', mimeType: 'image/jpeg' })];
+  await pressControl('Add proof');
+  await pressControl('Take a photo');
+  await pressControl('Mark done');
+  expect(screen.getByText('Waiting to be verified')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Verify' })).toBeNull();
+});
+
 test("a client's hazard report made offline is sent with its photo on reconnect", async () => {
   const { server, portal } = setUpServer('client');
   const app = await renderApp(server, { path: `portals/${portal.id}` });

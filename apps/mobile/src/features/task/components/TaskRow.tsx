@@ -3,6 +3,7 @@ import {
   formatDate,
   getTaskPermissions,
   getTaskStatusLabel,
+  isAwaitingVerification,
   isTaskOpen,
   PRIORITY_LABELS,
 } from '@toeboard/shared';
@@ -100,7 +101,7 @@ export const TaskRow = memo(function TaskRow({
     <Row
       title={task.title}
       subtitle={subtitle}
-      color={isTaskOpen(task) ? undefined : 'muted'}
+      color={isTaskOpen(task) || isAwaitingVerification(task) ? undefined : 'muted'}
       startControl={
         canComplete ? (
           <CompleteButton task={task} canReopen={canReopen} />

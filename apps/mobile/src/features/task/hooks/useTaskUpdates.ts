@@ -34,8 +34,12 @@ export function useTaskUpdates({ unsentEntries: _, ...task }: LocalTask): TaskUp
   function setStatus(status: TaskStatus): boolean {
     const closedAt = isTaskOpen({ status }) ? null : new Date().toISOString();
     const completedAt = status === 'done' ? closedAt : null;
+    const correctiveAction = task.correctiveAction && {
+      ...task.correctiveAction,
+      completedBy: status === 'done' ? me.id : null,
+    };
     try {
-      enqueueUpdate({ patch: { status }, derived: { closedAt, completedAt } });
+      enqueueUpdate({ patch: { status }, derived: { closedAt, completedAt, correctiveAction } });
       return true;
     } catch (error) {
       toast.error(error);

@@ -1,10 +1,5 @@
-import {
-  checkResultSchema,
-  valueSchemaFor,
-  type ChecklistItem,
-  type CustomValue,
-} from '@toeboard/contracts';
-import { toCustomField } from '@toeboard/shared';
+import { checkResultSchema, type ChecklistItem, type CustomValue } from '@toeboard/contracts';
+import { getValueSchema } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import {
@@ -53,7 +48,7 @@ function TypedAnswerSheet({
   onChange,
   ...sheet
 }: AnswerInputProps & SheetControl): ReactNode {
-  const form = useZodForm(z.object({ value: valueSchemaFor(toCustomField(item)) }), { value });
+  const form = useZodForm(z.object({ value: getValueSchema(item) }), { value });
   const field = {
     control: form.control,
     name: 'value',

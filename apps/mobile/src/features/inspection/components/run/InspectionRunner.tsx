@@ -16,6 +16,19 @@ import { DraftProgress } from '../DraftList';
 import { DraftMenu } from './DraftMenu';
 import { ItemCard } from './ItemCard';
 
+interface IncompleteNoticeProps {
+  draft: InspectionDraft;
+  onShowAll(): void;
+}
+
+function IncompleteNotice({ draft, onShowAll }: IncompleteNoticeProps): ReactNode {
+  const itemCount = findIncompleteItems(draft).length;
+  const action = { label: 'Show all', onPress: onShowAll };
+  if (itemCount === 0) return <Notice tone="success" message="Ready to finish." action={action} />;
+  const message = `Answer ${counted(itemCount, 'more item')} to finish.`;
+  return <Notice tone="danger" message={message} action={action} />;
+}
+
 interface InspectionRunnerProps {
   draft: InspectionDraft;
   portal: Portal;
@@ -60,11 +73,7 @@ export function InspectionRunner({ draft, portal }: InspectionRunnerProps): Reac
     >
       {incompleteKeys && (
         <View style={styles.row}>
-          <Notice
-            tone="danger"
-            message={`Answer ${counted(incompleteKeys.size, 'more item')} to finish.`}
-            action={{ label: 'Show all', onPress: () => setIncompleteKeys(undefined) }}
-          />
+          <IncompleteNotice draft={draft} onShowAll={() => setIncompleteKeys(undefined)} />
         </View>
       )}
       <FlashList

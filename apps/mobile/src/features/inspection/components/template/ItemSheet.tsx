@@ -17,10 +17,10 @@ const KIND_OPTIONS = createOptions(ITEM_KIND_LABELS);
 const NEW_ITEM: ItemInput = { label: '', kind: 'check', required: true, options: [] };
 
 const itemFormSchema = z
-  .object({ label: z.string(), kind: itemKindSchema, required: z.boolean(), choices: z.string() })
-  .transform(({ choices, ...item }): z.input<typeof itemInputSchema> => ({
+  .object({ label: z.string(), kind: itemKindSchema, required: z.boolean(), options: z.string() })
+  .transform(({ options, ...item }): z.input<typeof itemInputSchema> => ({
     ...item,
-    options: item.kind === 'choice' ? choices.split('\n').filter((line) => line.trim()) : [],
+    options: item.kind === 'choice' ? options.split('\n').filter((line) => line.trim()) : [],
   }))
   .pipe(itemInputSchema);
 
@@ -31,7 +31,7 @@ interface ItemSheetProps extends SheetControl {
 
 export function ItemSheet({ item = NEW_ITEM, onSave, ...sheet }: ItemSheetProps): ReactNode {
   const { key, options, ...fields } = item;
-  const form = useZodForm(itemFormSchema, { ...fields, choices: options.join('\n') });
+  const form = useZodForm(itemFormSchema, { ...fields, options: options.join('\n') });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
@@ -60,7 +60,7 @@ export function ItemSheet({ item = NEW_ITEM, onSave, ...sheet }: ItemSheetProps)
         <TextField
           multiline
           control={control}
-          name="choices"
+          name="options"
           label="Choices"
           hint="One on each line"
         />

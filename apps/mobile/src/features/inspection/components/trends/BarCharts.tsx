@@ -14,10 +14,10 @@ interface Bar {
 }
 
 function BarChart({ bars, emptyMessage }: { bars: Bar[]; emptyMessage: string }): ReactNode {
-  const maxCount = Math.max(0, ...bars.map(({ count }) => count));
+  const totalCount = bars.reduce((total, { count }) => total + count, 0);
   return (
     <Card>
-      {maxCount === 0 ? (
+      {totalCount === 0 ? (
         <Text variant="detail" color="muted">
           {emptyMessage}
         </Text>
@@ -36,7 +36,7 @@ function BarChart({ bars, emptyMessage }: { bars: Bar[]; emptyMessage: string })
               <Text variant="mono">{count}</Text>
             </Stack>
             <Stack aria-hidden>
-              <ProgressBar label={label} value={count / maxCount} tone={tone} />
+              <ProgressBar label={label} value={count / totalCount} tone={tone} />
             </Stack>
           </Stack>
         ))
