@@ -163,12 +163,13 @@ describe('access to reports', async () => {
 describe("a manager's audit pack", async () => {
   const { files, evidencePaths, reportText, register } = await downloadPack(manager);
 
-  it('holds the report, both matrices and the register', () => {
+  it('holds the report, its appendix, both matrices and the register', () => {
     expect(Object.keys(files).filter((path) => !evidencePaths.includes(path))).toEqual([
       'Compliance matrix.xlsx',
       'Training matrix.xlsx',
       'Register.xlsx',
       'Report.pdf',
+      'Confidential appendix.pdf',
     ]);
   });
 
@@ -185,9 +186,17 @@ describe("a manager's audit pack", async () => {
     expect(reportText).toContain('2 of 2 companies cleared to work');
   });
 
-  it('reports a waiver with its reason', () => {
-    expect(reportText).toContain('Safety policy waived until 01 Jan 2099 Commercial dispute');
+  it('reports a waiver', () => {
+    expect(reportText).toContain('Safety policy waived until 01 Jan 2099');
   });
+
+  it.each(['Commercial dispute', 'Lead Scaffolder'])(
+    'has %s, which clients may not see, only in the appendix',
+    async (text) => {
+      expect(reportText).not.toContain(text);
+      expect(await extractPdfText(files['Confidential appendix.pdf']!)).toContain(text);
+    },
+  );
 });
 
 describe("a client's audit pack", async () => {

@@ -30,11 +30,7 @@ export function canSeeHolders(grant: Grant, portalId: string, holder: Holder): b
   return holder === 'company' || grant.requirePortal(portalId).role !== 'client';
 }
 
-/** Clients learn of a waiver or a suspension, but not its reason. */
-export function redactExceptionReason(
-  grant: Grant,
-  portalId: string,
-  reason: string | null,
-): string | null {
-  return grant.requirePortal(portalId).role === 'client' ? null : reason;
+/** The appendix has workers and the reasons for waivers and suspensions, which clients may not see. */
+export function canSeeAuditAppendix(grant: Grant): boolean {
+  return grant.portals.every(({ role }) => role !== 'client');
 }

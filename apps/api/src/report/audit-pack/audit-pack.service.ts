@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { holderSchema, REPORT_MIME_TYPES, type AsOfQuery } from '@toeboard/contracts';
 import { evaluateSubject, formatDate, formatReportFileName, MatrixBuilder } from '@toeboard/shared';
 import type { Grant } from '../../access/grant';
+import { canSeeAuditAppendix } from '../../access/report.access';
 import { Clock } from '../../common/clock';
 import { InvalidFieldError } from '../../common/errors';
 import { Database } from '../../database/database';
@@ -20,7 +21,12 @@ import { iterateHolders } from '../snapshot/holders';
 import type { RegisterRow } from '../snapshot/register';
 import { loadSnapshot, splitIntoBatches, type Snapshot } from '../snapshot/snapshot';
 import { EvidenceIndex } from './evidence-index';
-import { buildReportDocument, type AuditPackRequest, type HoldersByKind } from './report-document';
+import {
+  buildAppendixDocument,
+  buildReportDocument,
+  type AuditPackRequest,
+  type HoldersByKind,
+} from './report-document';
 
 const EVIDENCE_PATH_WIDTH = 70;
 
@@ -90,11 +96,18 @@ export class AuditPackService {
     }
 
     // The report renders while the other entries are sent, so that the download does not stall.
-    const report = this.pdfRenderer.renderPdf(buildReportDocument(request, holders));
+    const report = this.pdfRenderer.renderPdf(buildReportDocument(request, holders.company));
     // Without a handler, a rejection before the `await` below would end the process.
     report.catch(() => undefined);
     yield* this.generateRegisterAndEvidence(snapshot);
     yield { path: 'Report.pdf', content: await report };
+
+    const appendix = canSeeAuditAppendix(scope.grant) && buildAppendixDocument(request, holders);
+    if (!appendix) return;
+    yield {
+      path: 'Confidential appendix.pdf',
+      content: await this.pdfRenderer.renderPdf(appendix),
+    };
   }
 
   /** Writing the register collects the files, so the pack holds exactly those that it names. */

@@ -37,20 +37,17 @@ function formatClearedCount(kind: Holder, holders: readonly EvaluatedHolder[]): 
   return `${clearedCount} of ${counted(holders.length, ...HOLDER_NOUNS[kind])} cleared to work`;
 }
 
-function buildPortalConclusion({ company: companies, worker: workers }: HoldersByKind): Content {
+function buildPortalConclusion(companies: readonly EvaluatedHolder[]): Content {
   if (companies.length === 0) {
     return buildCallout('No companies', 'No company was on this portal on that date.', 'neutral');
   }
   const title = formatClearedCount('company', companies);
-  const holders = [...companies, ...workers];
-  if (holders.every(({ results }) => results.length === 0)) {
+  if (companies.every(({ results }) => results.length === 0)) {
     return buildCallout(title, `${NO_REQUIREMENTS}, so no qualification was checked.`, 'neutral');
   }
   const message =
-    workers.length > 0
-      ? `${formatClearedCount('worker', workers)}.`
-      : 'Each company was checked against the qualifications required of it on this portal.';
-  const isAllCleared = holders.every(({ cleared }) => cleared);
+    'Each company was checked against the qualifications required of it on this portal.';
+  const isAllCleared = companies.every(({ cleared }) => cleared);
   return buildCallout(title, message, isAllCleared ? 'success' : 'warning');
 }
 
@@ -78,6 +75,7 @@ function buildNotes({ snapshot: { grant, date }, createdAt }: AuditPackRequest):
     'Only approved records count. A record covers its issue date, its expiry date and the days between.',
     'Missing: no approved record has started. Expired: cover has ended. Expiring: cover ends within the warning period.',
     'Cleared: not suspended, and nothing is missing or expired unless a manager has waived it.',
+    'This report covers companies’ own qualifications, and holds only what a client may see. The other files in its pack hold all that its preparer may see.',
     'Register.xlsx lists each record, with the evidence file that supports it where this pack includes one.',
   ];
   return {
@@ -86,36 +84,56 @@ function buildNotes({ snapshot: { grant, date }, createdAt }: AuditPackRequest):
   };
 }
 
-export function buildReportDocument(
-  request: AuditPackRequest,
-  holders: HoldersByKind,
-): PdfDocument {
+function buildDocument(title: string, request: AuditPackRequest, sections: Content): PdfDocument {
   const { scope, snapshot, companyName } = request;
-  const { company: companies, worker: workers } = holders;
   const subject = companyName ?? scope.name;
   const asOf = `As of ${formatDate(snapshot.date)}`;
-  const companySections = companyName
+  return {
+    title: `${title} · ${subject} · ${asOf}`,
+    organizationName: scope.organizationName,
+    content: [buildTitle(title, subject, companyName ? `${scope.name} · ${asOf}` : asOf), sections],
+  };
+}
+
+/** Holds only what a client may see, whoever requests it. */
+export function buildReportDocument(
+  request: AuditPackRequest,
+  companies: readonly EvaluatedHolder[],
+): PdfDocument {
+  const { snapshot, companyName } = request;
+  const exceptions = buildExceptionTable(snapshot, companies, { includeReasons: false });
+  const sections = companyName
     ? [
         companies.map(buildCompanyConclusion),
         companies.map((company) => buildRequirementTable(snapshot, company)),
-        buildExceptionTable(snapshot, companies),
+        exceptions,
       ]
     : [
-        buildPortalConclusion(holders),
+        buildPortalConclusion(companies),
         buildStatusCounts(companies),
         buildAttentionTable('company', companies),
-        buildExceptionTable(snapshot, companies),
+        exceptions,
         buildHolderTable('company', companies),
       ];
-  return {
-    title: `Compliance report · ${subject} · ${asOf}`,
-    organizationName: scope.organizationName,
-    content: [
-      buildTitle('Compliance report', subject, companyName ? `${scope.name} · ${asOf}` : asOf),
-      companySections,
-      buildAttentionTable('worker', workers),
-      buildHolderTable('worker', workers),
-      buildNotes(request),
-    ],
-  };
+  return buildDocument('Compliance report', request, [sections, buildNotes(request)]);
+}
+
+/** Holds what the report omits. Returns null if there is no worker, waiver or suspension. */
+export function buildAppendixDocument(
+  request: AuditPackRequest,
+  { company: companies, worker: workers }: HoldersByKind,
+): PdfDocument | null {
+  const hasExceptions = companies.some(
+    ({ suspended, results }) => suspended || results.some(({ waivedUntil }) => waivedUntil),
+  );
+  if (!hasExceptions && workers.length === 0) return null;
+
+  const warning = 'Clients do not see workers, or the reasons for waivers and suspensions.';
+  const workerSummary = workers.length > 0 ? ` ${formatClearedCount('worker', workers)}.` : '';
+  return buildDocument('Confidential appendix', request, [
+    buildCallout('Not for clients', warning + workerSummary, 'warning'),
+    buildExceptionTable(request.snapshot, companies, { includeReasons: true }),
+    buildAttentionTable('worker', workers),
+    buildHolderTable('worker', workers),
+  ]);
 }

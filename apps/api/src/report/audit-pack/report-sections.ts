@@ -13,7 +13,6 @@ import {
   type RequirementResult,
 } from '@toeboard/shared';
 import type { Content } from 'pdfmake/interfaces';
-import { redactExceptionReason } from '../../access/report.access';
 import {
   buildCaption,
   buildLabel,
@@ -167,21 +166,22 @@ export function buildRequirementTable({ date }: Snapshot, company: EvaluatedHold
 
 /** The suspensions and waivers that are in force. */
 export function buildExceptionTable(
-  { grant, subcontractors }: Snapshot,
+  { subcontractors }: Snapshot,
   companies: readonly EvaluatedHolder[],
+  { includeReasons }: { includeReasons: boolean },
 ): Content {
   const resultsById = new Map(companies.map((each) => [each.subcontractorId, each.results]));
-  const rows = subcontractors.flatMap(({ id, portalId, companyName, suspension, waivers }) => {
+  const rows = subcontractors.flatMap(({ id, companyName, suspension, waivers }) => {
     const exceptions = waivers.flatMap(({ typeId, until, reason }) => {
       const result = resultsById.get(id)?.find((candidate) => candidate.typeId === typeId);
       if (!result?.waivedUntil) return [];
       return { text: `${result.name} waived until ${formatDate(until)}`, reason };
     });
     if (suspension) exceptions.unshift({ text: 'Suspended', reason: suspension.reason });
-    return exceptions.map(({ text, reason }) => {
-      const visibleReason = redactExceptionReason(grant, portalId, reason);
-      return [buildLabel(companyName), [text, visibleReason ? buildCaption(visibleReason) : []]];
-    });
+    return exceptions.map(({ text, reason }) => [
+      buildLabel(companyName),
+      [text, includeReasons && reason ? buildCaption(reason) : []],
+    ]);
   });
   if (rows.length === 0) return [];
   const columns = [

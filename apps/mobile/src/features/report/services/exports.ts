@@ -37,7 +37,8 @@ interface ExportDefinition {
 export const EXPORTS: Record<ExportKind, ExportDefinition> = {
   auditPack: {
     title: 'Audit pack',
-    description: 'One ZIP with a PDF report, the register, and the evidence that you may see.',
+    description:
+      'One ZIP: a PDF report that is fit for a client, and the register and evidence that you may see.',
     module: 'subcontractors',
     supportsAsOf: true,
   },
