@@ -3,6 +3,8 @@ import { escapeFormula, SHEET_HEADERS, unescapeFormula } from '@toeboard/shared'
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { detectLayout, getSheet } from '../src/import/layout/layout';
@@ -133,7 +135,7 @@ describe('a number', () => {
 
 describe('the column guess', () => {
   it('recognizes every header that exports write', async () => {
-    const row = 'Apex,Scaffolding,,,Rigger,Lifting,Bond,B-1,2026-01-01,2028-01-01,Valid';
+    const row = 'Apex,Scaffolding,,,Lead,Rigger,Lifting,Bond,B-1,2026-01-01,2028-01-01,Valid';
     const { fields } = await parseFile(`${Object.values(SHEET_HEADERS).join()}\n${row}`);
     expect(fields).toEqual(Object.keys(SHEET_HEADERS));
   });
@@ -150,7 +152,7 @@ describe('the column guess', () => {
     expect(records).toMatchObject([{ typeName }]);
   });
 
-  it.each(['Last updated', 'Date added', 'Reviewed on', 'Contract end'])(
+  it.each(['Last updated', 'Date added', 'Reviewed on', 'Contract end', 'Renewal sent'])(
     'does not take %s for an expiry date',
     async (header) => {
       expect((await parseFile(`Company,${header}\nApex,2028-07-01`)).records).toEqual([]);
@@ -167,6 +169,44 @@ describe('the column guess', () => {
     ]);
   });
 
+  it('gives each repeated heading the type that is named on its left', async () => {
+    const { records } = await parseFile(
+      'Company,GL policy no,Expiry,Status,WC policy no,Expiry,Status\nApex,G1,2028-01-01,Active,W1,2028-02-02,Suspended',
+    );
+    expect(records).toMatchObject([
+      { typeName: 'GL policy', number: 'G1', expiresOn: '2028-01-01', state: 'approved' },
+      { typeName: 'WC policy', number: 'W1', expiresOn: '2028-02-02', state: 'revoked' },
+    ]);
+  });
+
+  it('prefers an expiry date to a renewal date of the same type', async () => {
+    const { records } = await parseFile(
+      'Company,Bond renewal,Bond expiry\nApex,2026-01-01,2028-01-01',
+    );
+    expect(records).toMatchObject([{ expiresOn: '2028-01-01' }]);
+  });
+
+  it('takes names and trades that vary within a company for those of workers', async () => {
+    const { fields } = await parseFile(
+      'Name,Company,Trade,First aid\nRigger,Apex,Lifting,2028-01-01\nApprentice,Apex,Labour,',
+    );
+    expect(fields).toEqual(['workerName', 'companyName', 'workerTrade', 'expiresOn']);
+  });
+
+  it('does not take the one contact of each company for a worker', async () => {
+    const { fields } = await parseFile(
+      'Company,First name,Surname,Bond\nApex,Office,Manager,2028-01-01',
+    );
+    expect(fields).toEqual(['companyName', null, null, 'expiresOn']);
+  });
+
+  it('joins the first and last names of workers', async () => {
+    const { records } = await parseFile(
+      'First name,Surname,Employer,First aid\nLead,Rigger,Apex,2028-01-01\nJunior,Rigger,Apex,2028-01-01',
+    );
+    expect(records).toMatchObject([{ workerKey: 'lead rigger' }, { workerKey: 'junior rigger' }]);
+  });
+
   it('keeps the first row of a sheet that has no header', async () => {
     const columns = [{ index: 0, field: 'companyName' as const }];
     const { names } = await parseFile('Apex,2028-07-01\nDelta,2028-07-01', { columns });
@@ -175,6 +215,75 @@ describe('the column guess', () => {
 
   it('keeps the commas in a single column of names', async () => {
     expect((await parseFile('Company\nApex, LLC\nDelta')).names).toEqual(['Apex, LLC', 'Delta']);
+  });
+});
+
+describe('a standing', () => {
+  const DATES = '2028-01-01,2028-02-02';
+
+  it.each(['Status', 'Approval status', 'Vendor standing'])(
+    'under %s applies to every record of its row',
+    async (header) => {
+      const { records } = await parseFile(`Company,GL,Bond,${header}\nApex,${DATES},Suspended`);
+      expect(records).toMatchObject([{ state: 'revoked' }, { state: 'revoked' }]);
+    },
+  );
+
+  it('of the row does not override a worse one of a type', async () => {
+    const { records } = await parseFile(
+      `Company,GL,Bond,Bond state,Status\nApex,${DATES},Suspended,Active`,
+    );
+    expect(records).toMatchObject([{ state: 'approved' }, { state: 'revoked' }]);
+  });
+
+  it('of Expired agrees with a row that has one expired record', async () => {
+    const { records, problems } = await parseFile(
+      'Company,GL,Bond,Status\nApex,2026-01-01,2028-01-01,Expired',
+    );
+    expect({ records, problems }).toMatchObject({ records: [{}, {}], problems: [] });
+  });
+
+  it('is read even if most of its column is unknown words', async () => {
+    const { records } = await parseFile(
+      'Company,Bond,Status\nApex,2028-01-01,On hold\nDelta,2028-01-01,Ask\nGranite,2028-01-01,Suspended',
+    );
+    expect(records).toMatchObject([{ row: 4, state: 'revoked' }]);
+  });
+
+  it('is not read from Payment status', async () => {
+    const { records } = await parseFile('Company,Bond,Payment status\nApex,2028-01-01,Pending');
+    expect(records).toMatchObject([{ state: 'approved' }]);
+  });
+
+  it.each([
+    ['Notes', 'Licence suspended in May'],
+    ['Suspended?', 'Yes'],
+  ])('is reported if it is only in the ignored column %s', async (column, text) => {
+    const { problems } = await parseFile(`Company,Bond,${column}\nApex,2028-01-01,${text}`);
+    expect(problems).toMatchObject([{ row: 2, column }]);
+  });
+});
+
+describe('a workbook saved by LibreOffice', () => {
+  const parseFixture = (name: string) =>
+    parseFile(readFileSync(path.join(__dirname, 'import/fixtures', name)));
+
+  it('gives the dates that formulas calculate under merged headings', async () => {
+    const { records } = await parseFixture('merged-headings.xlsx');
+    expect(records).toMatchObject([
+      { typeName: 'Public liability', issuedOn: '2026-06-01', expiresOn: '2028-05-31' },
+      { typeName: 'Licence', issuedOn: '2026-01-01', expiresOn: '2028-01-01' },
+    ]);
+  });
+
+  it('applies a merged cell to each row that it spans', async () => {
+    const { records } = await parseFixture('merged-rows.xlsx');
+    expect(records.map(({ workerKey, typeName, state }) => [workerKey, typeName, state])).toEqual([
+      ['rigger', 'First aid', 'approved'],
+      ['rigger', 'Heights', 'approved'],
+      ['driver', 'Crane', 'revoked'],
+      ['driver', 'Slinger', 'revoked'],
+    ]);
   });
 });
 

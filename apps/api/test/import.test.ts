@@ -16,6 +16,7 @@ import { commitImport, importFile, uploadImport } from './import-support';
 import {
   addMember,
   addSubcontractor,
+  addWorker,
   buildUpload,
   createAdmin,
   createPortal,
@@ -228,6 +229,33 @@ describe('existing data', () => {
       ],
     });
     expect(await listCompanies()).toMatchObject([{ trade: null }, { trade: null }]);
+  });
+
+  it('gets no record for a removed worker, and the row is reported', async () => {
+    const { admin, portal, runImport } = await createWorkspace();
+    const apex = await addSubcontractor(admin, portal, { companyName: 'Apex' });
+    const worker = await addWorker(admin, apex, { name: 'Rigger' });
+    await admin.request('DELETE', `/subcontractors/${apex.id}/workers/${worker.id}`);
+    const file = buildCsv(
+      'Company,Worker,First aid',
+      'Apex,Rigger,2099-01-01',
+      'Apex,Driver,2099-01-01',
+    );
+    expect(await runImport(file)).toMatchObject({
+      workersCreated: 1,
+      recordsCreated: 1,
+      problems: [{ row: 2, column: 'Worker', message: expect.stringContaining('was removed') }],
+    });
+  });
+
+  it('is not linked if it was added to another portal after the preview', async () => {
+    const { admin, portal, listCompanies } = await createWorkspace();
+    const draft = await uploadImport(admin, portal, ACTIVE_FILE);
+    const { known, recordsRevoked } = await admin.post(`/imports/${draft.id}/preview`, draft);
+    await addSubcontractor(admin, await createPortal(admin), { companyName: 'Apex' });
+    const result = await commitImport(admin, draft, { confirmed: { known, recordsRevoked } });
+    expect(result.failureReason).toContain('changed after the preview');
+    expect(await listCompanies()).toEqual([]);
   });
 
   it('has a revocation announced to the managers of the company’s other portals', async () => {

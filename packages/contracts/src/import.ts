@@ -15,6 +15,7 @@ export const importFieldSchema = z.enum([
   'phone',
   'custom',
   'workerName',
+  'workerLastName',
   'workerTrade',
   'typeName',
   'number',
@@ -62,6 +63,8 @@ export const importMappingSchema = z.object({
     .array(createQualificationTypeSchema.shape.name)
     .max(LIMITS.importColumns)
     .optional(),
+  /** The counts of the preview that the user saw. A commit that would exceed one fails. */
+  confirmed: z.object({ known: countSchema, recordsRevoked: countSchema }).optional(),
 });
 export type ImportMapping = z.infer<typeof importMappingSchema>;
 

@@ -7,6 +7,7 @@ export const SHEET_HEADERS = {
   contactEmail: 'Contact e-mail',
   phone: 'Phone',
   workerName: 'Worker',
+  workerLastName: 'Worker last name',
   workerTrade: 'Worker trade',
   typeName: 'Qualification type',
   number: 'Certificate number',

@@ -1,5 +1,9 @@
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { createQualificationTypeSchema, type ImportMapping } from '@toeboard/contracts';
+import {
+  createQualificationTypeSchema,
+  type ImportMapping,
+  type ImportSummary,
+} from '@toeboard/contracts';
 import { nameKey } from '@toeboard/shared';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -40,6 +44,16 @@ const INTERRUPTED_MESSAGE = 'The import was interrupted. Try again.';
 
 function matchRunning(condition: SQL): SQL {
   return matchAll(eq(imports.state, 'running'), condition);
+}
+
+/** Links and revocations reach other portals, so an import may not make more than its preview showed. */
+function requireConfirmedEffects(summary: ImportSummary, { confirmed }: ImportMapping): void {
+  if (!confirmed) return;
+  if (summary.known > confirmed.known || summary.recordsRevoked > confirmed.recordsRevoked) {
+    throw new ConflictError(
+      'Some of these companies changed after the preview. Go back and preview it again.',
+    );
+  }
 }
 
 @Injectable()
@@ -101,6 +115,7 @@ export class CommitJob implements OnModuleInit {
       });
     }
 
+    requireConfirmedEffects(summary, row.mapping);
     const { problems: _, ...after } = summary;
     change.recordAudit({
       resource: 'import',

@@ -8,15 +8,18 @@ import {
   extractTypeName,
   getTypeKey,
   isCredentialKind,
+  isRowStandingHeader,
   splitWords,
 } from './header-words';
 import type { Table } from './table';
+import { assignWorkerColumns } from './worker-guess';
 
 /** Marks a column of dates that are not expiry dates, such as `Last updated`. */
 const EVENT_WORD =
   /\b(?:date|on$|at$|created|added|updated|modified|reviewed|approved|submitted|received|checked|last|since|dob|birth|timestamp|column)\b/;
-/** Marks a period that is not a qualification's, such as `Contract end` or `Days to expiry`. */
-const UNRELATED_PERIOD_WORD = /\b(?:contract|project|job|days|months)\b/;
+/** Marks a period that is not a qualification's: `Contract end`, `Days to expiry`, `Renewal sent`. */
+const UNRELATED_PERIOD_WORD =
+  /\b(?:contract|project|job|days|months|sent|requested|reminder|chased)\b/;
 
 /** Guesses a column's field from its own header and content. */
 function guessField(profile: ColumnProfile, { types }: ImportContext): ImportField | null {
@@ -31,7 +34,7 @@ function guessField(profile: ColumnProfile, { types }: ImportContext): ImportFie
   }
   if (field === 'number') return field;
   if (isMostlyDates) return namedType || !EVENT_WORD.test(words) ? 'expiresOn' : null;
-  if (field === 'standing') return profile.isMostlyStandings ? field : null;
+  if (field === 'standing') return profile.hasStandings ? field : null;
   if (field === 'companyName') return profile.isMostlyNumbers ? null : field;
   return field ?? (namedType ? 'expiresOn' : null);
 }
@@ -80,7 +83,12 @@ function assignExpiryTypes(columns: ImportColumn[], { types }: ImportContext): v
   if (typeColumn && !rowTypeExpiry) typeColumn.field = null;
 
   const usedTypes = new Set<string>();
-  for (const column of expiryColumns.filter((candidate) => candidate !== rowTypeExpiry)) {
+  // `Renewal date` can be the last renewal, so `Expiry date` of the same type takes precedence.
+  const getRank = ({ header }: ImportColumn): number => Number(/renewal/i.test(header));
+  const typedColumns = expiryColumns
+    .filter((column) => column !== rowTypeExpiry)
+    .sort((a, b) => getRank(a) - getRank(b));
+  for (const column of typedColumns) {
     const type = guessType(column.header, types);
     const typeKey = type.typeId ?? getColumnTypeKey(column);
     Object.assign(column, usedTypes.has(typeKey) ? { field: null } : type);
@@ -99,13 +107,20 @@ function findExpiryColumn(
   return expiryColumns.find((expiry) => getColumnTypeKey(expiry) === getTypeKey(typeName));
 }
 
-/** Pairs each issue date, number and standing with an expiry column, or else ignores it. */
+/**
+ * Pairs each issue date, number and standing with an expiry column, or else ignores it. A standing
+ * that can describe the whole row needs no pair.
+ */
 function pairRecordColumns(columns: ImportColumn[]): void {
   const expiryColumns = selectColumns(columns, 'expiresOn');
   const usedPairs = new Set<string>();
   for (const column of columns) {
     if (!isRecordField(column.field) || column.field === 'expiresOn') continue;
     const expiry = findExpiryColumn(column, expiryColumns);
+    const isRowStanding = column.field === 'standing' && isRowStandingHeader(column.header);
+    const namesOneOfSeveralTypes = expiry !== undefined && expiryColumns.length > 1;
+    if (isRowStanding && expiryColumns.length > 0 && !namesOneOfSeveralTypes) continue;
+
     const pair = `${expiry?.index}:${column.field}`;
     const isRowCounter = /^(?:no\.?|nr\.?|#|id|ref)$/i.test(column.header);
     if (!expiry || usedPairs.has(pair) || isRowCounter) {
@@ -114,7 +129,7 @@ function pairRecordColumns(columns: ImportColumn[]): void {
     }
     usedPairs.add(pair);
     // With one expiry column the type is implied, so a client has to change it in one place only.
-    if (expiryColumns.length > 1) {
+    if (namesOneOfSeveralTypes) {
       Object.assign(column, { typeId: expiry.typeId, typeName: expiry.typeName });
     }
   }
@@ -129,6 +144,7 @@ export function guessColumns(table: Table, context: ImportContext): ImportColumn
   clearDuplicateFields(columns);
   assignCustomFields(columns, context);
   assignExpiryTypes(columns, context);
+  assignWorkerColumns(columns, table);
   pairRecordColumns(columns);
   return columns;
 }

@@ -12,10 +12,9 @@ const NUMERIC_DAY_AND_MONTH = /(?:^|\s)\d\d?\W+\d\d?\W+\d\d/;
 /** What a column contains, whatever it is mapped to. */
 export interface ColumnProfile {
   column: Omit<ImportColumn, 'field'>;
-  isEmpty: boolean;
   isMostlyYesNo: boolean;
   isMostlyNumbers: boolean;
-  isMostlyStandings: boolean;
+  hasStandings: boolean;
 }
 
 function findDateEvidence(
@@ -48,10 +47,9 @@ export function profileColumns(table: Table): ColumnProfile[] {
         isMostlyDates: isMostly((text) => parseDateReadings(text) !== null),
         ...findDateEvidence(values),
       },
-      isEmpty: values.length === 0,
       isMostlyYesNo: isMostly((text) => /^(?:yes|no|y|n|true|false)$/i.test(text)),
       isMostlyNumbers: isMostly((text) => /^[\d.,]+$/.test(text)),
-      isMostlyStandings: isMostly((text) => 'value' in parseStanding(text)),
+      hasStandings: inspectedValues.some((text) => 'value' in parseStanding(text)),
     };
   });
 }

@@ -18,7 +18,7 @@ const EXPIRY = '(?:exp|expiry|expires?|expiration|expiring|renewal|validity)';
 const END = '(?:to|until|till|thru|through|ends?|due)';
 const ISSUE = '(?:issued?|effective|eff|inception|obtained|completed|from|starts?)';
 const NUMBER = '(?:no|nr|num|number|#|ref|reference|id)';
-const STANDING = '(?:status|standing)';
+const STANDING = '(?:status|standing|state)';
 
 function buildPattern(source: string): RegExp {
   return new RegExp(`^(?:${source})$`);
@@ -29,7 +29,8 @@ const FIELD_PATTERNS: [ImportField, RegExp][] = [
   ['companyName', buildPattern(`(?:${COMPANY} ){1,2}(?:legal )?name|name of ${COMPANY}`)],
   ['companyName', buildPattern(`${COMPANY}(?: ${COMPANY})?|(?:legal|trading) name`)],
   ['companyName', buildPattern('(?:full )?name')],
-  ['workerName', buildPattern(`${WORKER}(?: (?:full )?name)?|name of ${WORKER}`)],
+  ['workerName', buildPattern(`${WORKER}(?: (?:full |first )?name)?|name of ${WORKER}`)],
+  ['workerLastName', buildPattern(`(?:${WORKER} )?(?:surname|(?:sur|last|family) name)`)],
   ['workerTrade', buildPattern(`${WORKER} trade|occupation`)],
   [
     'trade',
@@ -60,6 +61,9 @@ const ROLE_WORD = `(?:${EXPIRY}|${END}|${ISSUE}|${NUMBER}|${STANDING}|date|dte|d
 const TRAILING_ROLE_WORDS = new RegExp(`(?:(?:^|[\\s(:,.–-]+)${ROLE_WORD})+[\\s):.*]*$`, 'i');
 const LEADING_ROLE_WORDS = new RegExp(`^(?:${EXPIRY}|issued?)(?: date| of| for)*[\\s:–-]+`, 'i');
 const CREDENTIAL_WORD = buildPattern(CREDENTIAL);
+const ROW_STANDING_HEADER = buildPattern(
+  `(?:(?:${COMPANY}|${WORKER}|${CREDENTIAL}|${NAMED_CREDENTIAL}|approval|overall|current|registration) )*${STANDING}`,
+);
 
 /** Puts spaces between the words of snake_case, camelCase and run-together headers. */
 function separateWords(header: string): string {
@@ -102,6 +106,11 @@ export function extractTypeName(header: string): string {
     .slice(0, LIMITS.titleLength)
     .trim();
   return getTypeKey(name) ? name.charAt(0).toUpperCase() + name.slice(1) : '';
+}
+
+/** Whether `header` can name the standing of a whole row: `Vendor status`, but not `Payment status`. */
+export function isRowStandingHeader(header: string): boolean {
+  return ROW_STANDING_HEADER.test(splitWords(header).join(' '));
 }
 
 /** Whether `typeName` is a single word for a kind of certificate, such as `Licence`. */

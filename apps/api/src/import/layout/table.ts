@@ -1,3 +1,4 @@
+import type { ImportField } from '@toeboard/contracts';
 import { isRecordField } from '@toeboard/shared';
 import { collapseWhitespace } from '../parsing/cell-values';
 import { getColumnCount, type SheetRow } from '../reading/sheet';
@@ -25,21 +26,56 @@ function isSubheading(cell: string): boolean {
   return isRecordField(classifyHeader(cell).field) && extractTypeName(cell) === '';
 }
 
-/** Whether `row` is the lower row of a header whose upper row names the types. */
-function isSubheadingRow(row: SheetRow | undefined): row is SheetRow {
-  const cells = row?.cells.filter(Boolean) ?? [];
-  const subheadings = cells.filter(isSubheading);
-  const hasExpiry = subheadings.some((cell) => classifyHeader(cell).field === 'expiresOn');
-  const hasDuplicates = new Set(subheadings).size < subheadings.length;
-  return hasExpiry && (hasDuplicates || subheadings.length === cells.length);
+function isRepeated(text: string, cells: readonly string[]): boolean {
+  return cells.indexOf(text) !== cells.lastIndexOf(text);
 }
 
-/** A merged cell has its text only in its first column, so a subheading takes the nearest on its left. */
+function findFieldIndex(cells: readonly string[], field: ImportField): number {
+  return cells.findIndex((cell) => classifyHeader(cell).field === field);
+}
+
+/** Whether the company heading spans both rows. Its lower cell is empty in CSV, and a copy in XLSX. */
+function hasSpanningCompanyHeading(upperCells: string[], lowerCells: string[]): boolean {
+  const upperIndex = findFieldIndex(upperCells, 'companyName');
+  const lowerIndex = findFieldIndex(lowerCells, 'companyName');
+  if (upperIndex === -1) return false;
+  return lowerIndex === -1 || lowerCells[upperIndex] === upperCells[upperIndex];
+}
+
+/** Whether `upperCells` name the types, and `lowerCells` their fields. */
+function isTwoRowHeader(upperCells: string[], lowerCells: string[]): boolean {
+  const subheadings = lowerCells.filter(isSubheading);
+  if (findFieldIndex(subheadings, 'expiresOn') === -1) return false;
+  return (
+    subheadings.some((cell) => isRepeated(cell, subheadings)) ||
+    subheadings.length === lowerCells.filter(Boolean).length ||
+    hasSpanningCompanyHeading(upperCells, lowerCells)
+  );
+}
+
+/** A merged heading has its text only in its first column, so a subheading takes the nearest on its left. */
 function mergeHeaderCells(upperCells: string[], lowerCells: string[], index: number): string {
   const cell = lowerCells[index];
-  if (!cell) return upperCells[index] ?? '';
+  if (!cell || cell === upperCells[index]) return upperCells[index] ?? '';
+  // The only `Status`, after the last type, describes the whole row.
+  const isRowStanding =
+    classifyHeader(cell).field === 'standing' &&
+    !isRepeated(cell, lowerCells) &&
+    index > upperCells.findLastIndex(Boolean);
   const typeName = upperCells.slice(0, index + 1).findLast(Boolean);
-  return typeName && isSubheading(cell) ? `${typeName} ${cell}` : cell;
+  return typeName && isSubheading(cell) && !isRowStanding ? `${typeName} ${cell}` : cell;
+}
+
+/** In `GL policy no, Expiry, WC policy no, Expiry`, each `Expiry` takes the type that is named on its left. */
+function qualifyRepeatedHeaders(headers: string[], lowerCells: string[]): string[] {
+  return headers.map((header, index) => {
+    const cell = lowerCells[index] ?? '';
+    if (!isRepeated(header, headers) || !isSubheading(cell)) return header;
+    const typeHeader = headers
+      .slice(0, index)
+      .findLast((text) => text !== '' && !isRepeated(text, headers));
+    return `${extractTypeName(typeHeader ?? '')} ${cell}`.trim();
+  });
 }
 
 function formatColumnLetters(index: number): string {
@@ -51,7 +87,9 @@ function detectHeaderRowNumber(rows: readonly SheetRow[]): number {
   const header = findHeaderRow(rows);
   if (!header) return 0;
   const nextRow = rows[rows.indexOf(header) + 1];
-  return isSubheadingRow(nextRow) ? nextRow.rowNumber : header.rowNumber;
+  return nextRow && isTwoRowHeader(header.cells, nextRow.cells)
+    ? nextRow.rowNumber
+    : header.rowNumber;
 }
 
 export function buildTable(
@@ -59,17 +97,19 @@ export function buildTable(
   headerRow: number = detectHeaderRowNumber(sheetRows),
 ): Table {
   const header = sheetRows.find(({ rowNumber }) => rowNumber === headerRow);
-  const upperRow = isSubheadingRow(header)
-    ? sheetRows.find(({ rowNumber }) => rowNumber === headerRow - 1)
-    : undefined;
+  const lowerCells = header?.cells ?? [];
+  const cellsAbove = sheetRows.find(({ rowNumber }) => rowNumber === headerRow - 1)?.cells ?? [];
+  const upperCells = isTwoRowHeader(cellsAbove, lowerCells) ? cellsAbove : [];
   const rows = sheetRows.filter(({ rowNumber }) => rowNumber > headerRow);
 
   const columnCount = getColumnCount(header ? [header, ...rows] : rows);
-  const headers = Array.from({ length: columnCount }, (_, index) => {
-    const text = mergeHeaderCells(upperRow?.cells ?? [], header?.cells ?? [], index);
-    return (
-      collapseWhitespace(text).slice(0, MAX_HEADER_LENGTH) || `Column ${formatColumnLetters(index)}`
-    );
-  });
+  const mergedCells = Array.from({ length: columnCount }, (_, index) =>
+    mergeHeaderCells(upperCells, lowerCells, index),
+  );
+  const headers = qualifyRepeatedHeaders(mergedCells, lowerCells).map(
+    (text, index) =>
+      collapseWhitespace(text).slice(0, MAX_HEADER_LENGTH) ||
+      `Column ${formatColumnLetters(index)}`,
+  );
   return { headerRow, headers, maxCellCount: header?.cells.length ?? columnCount, rows };
 }

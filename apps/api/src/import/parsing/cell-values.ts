@@ -107,8 +107,12 @@ export function parseNumber(text: string, hasDecimalPoint: boolean): ParseResult
   return { error: `could be ${value} or ${commaValue}. Save the file as .xlsx to settle it.` };
 }
 
+export function isYes(text: string): boolean {
+  return /^(?:yes|y|true|1|✓|✔)$/i.test(text);
+}
+
 function parseYesNo(text: string): ParseResult<boolean> {
-  if (/^(?:yes|y|true|1|✓|✔)$/i.test(text)) return { value: true };
+  if (isYes(text)) return { value: true };
   if (/^(?:no|n|false|0)$/i.test(text)) return { value: false };
   return { error: 'is neither Yes nor No.' };
 }

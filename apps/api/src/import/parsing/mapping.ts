@@ -9,6 +9,7 @@ import { analyzeDateOrder, isRecordField, nameKey, type RecordField } from '@toe
 import { InvalidFieldError, NotVisibleError } from '../../common/errors';
 import type { ImportContext } from '../import-context';
 import { findCustomField, guessType } from '../layout/header-targets';
+import { extractTypeName, getTypeKey } from '../layout/header-words';
 
 type ColumnIndexes<Field extends ImportField> = Partial<Record<Field, number>>;
 
@@ -24,6 +25,9 @@ export interface ResolvedMapping {
   indexes: ColumnIndexes<ImportField> & { companyName: number };
   customColumns: { index: number; field: CustomField }[];
   recordColumns: RecordColumns[];
+  /** The standing columns that apply to every record of a row. */
+  rowStandingIndexes: number[];
+  ignoredIndexes: number[];
   dateOrder: DateOrder | null;
 }
 
@@ -90,6 +94,16 @@ function resolveTypeName(
   return resolveTypeName({ ...column, ...guessType(column.header, context.types) }, [], context);
 }
 
+/** Whether `column` is a standing that neither its mapping nor its header ties to one of several types. */
+function isRowStanding(column: ImportColumn, columns: readonly ImportColumn[]): boolean {
+  if (column.field !== 'standing' || column.typeId || column.typeName) return false;
+  const typeKey = getTypeKey(extractTypeName(column.header));
+  const expiryTypeKeys = columns
+    .filter(({ field }) => field === 'expiresOn')
+    .map(({ header }) => getTypeKey(extractTypeName(header)));
+  return typeKey === '' || expiryTypeKeys.length === 1 || !expiryTypeKeys.includes(typeKey);
+}
+
 function groupRecordColumns(
   columns: readonly ImportColumn[],
   context: ImportContext,
@@ -153,10 +167,14 @@ export function resolveMapping(
       if (!field) throw createMappingError(`This portal has no custom field for “${header}”.`);
       return { index, field };
     });
+  const rowStandings = columns.filter((column) => isRowStanding(column, columns));
+  const otherColumns = columns.filter((column) => !rowStandings.includes(column));
   return {
     indexes: { ...indexes, companyName },
     customColumns,
-    recordColumns: groupRecordColumns(columns, context),
+    recordColumns: groupRecordColumns(otherColumns, context),
+    rowStandingIndexes: rowStandings.map(({ index }) => index),
+    ignoredIndexes: columns.filter(({ field }) => !field).map(({ index }) => index),
     dateOrder: mapping.dateOrder ?? resolveDateOrder(columns, context),
   };
 }

@@ -3,6 +3,7 @@ import {
   createQualificationTypeSchema,
   getExpiryError,
   type Qualification,
+  type QualificationState,
   type QualificationType,
 } from '@toeboard/contracts';
 import { nameKey } from '@toeboard/shared';
@@ -12,7 +13,9 @@ import type { ImportContext } from '../import-context';
 import type { SheetRow } from '../reading/sheet';
 import type { CellReader } from './cell-reader';
 import {
+  abbreviateText,
   createTextParser,
+  isYes,
   memoizeParser,
   parseDate,
   parseStanding,
@@ -22,6 +25,11 @@ import type { RecordColumns, ResolvedMapping } from './mapping';
 
 /** More distinct names than this mean that the `typeName` column holds something else. */
 const MAX_NEW_TYPES = 200;
+
+/** Of two standings for one record, the one that is later in this list applies. */
+const STATE_PRECEDENCE: QualificationState[] = ['approved', 'pending', 'rejected', 'revoked'];
+/** Excludes the `No (suspended)` of exports, which describes a portal's decision and not a record. */
+const REVOCATION_WORD = /(?<!^No \()\b(?:suspended|revoked|cancell?ed|debarred)\b/i;
 
 export type ParsedType = Pick<QualificationType, 'id' | 'name' | 'expires' | 'heldBy'>;
 
@@ -34,6 +42,12 @@ export interface ParsedRecord extends Pick<
   column: string;
   /** `nameKey` of the worker who holds it, or null if the company does. */
   workerKey: string | null;
+}
+
+/** A record whose `type` is registered only if the row's standings are valid too. */
+interface Candidate {
+  type: ParsedType;
+  record: ParsedRecord;
 }
 
 const parseNumberCell = createTextParser(createQualificationSchema.shape.number);
@@ -58,11 +72,25 @@ export class RecordParser {
     this.parseDateCell = memoizeParser((text) => parseDate(text, mapping.dateOrder));
   }
 
-  parseRecord(
+  parseRecords(row: SheetRow, workerKey: string | null): ParsedRecord[] {
+    const { recordColumns, rowStandingIndexes } = this.mapping;
+    let candidates = recordColumns.flatMap((columns) => {
+      const candidate = this.parseCandidate(row, columns, workerKey);
+      return candidate ? this.applyStanding(row, columns.indexes.standing, [candidate]) : [];
+    });
+    for (const index of rowStandingIndexes) candidates = this.applyStanding(row, index, candidates);
+
+    for (const { type } of candidates) this.registerType(type);
+    const records = candidates.map(({ record }) => record);
+    if (records.some(({ state }) => state === 'approved')) this.reportIgnoredRevocations(row);
+    return records;
+  }
+
+  private parseCandidate(
     row: SheetRow,
     columns: RecordColumns,
     workerKey: string | null,
-  ): ParsedRecord | null {
+  ): Candidate | null {
     const { reader, mapping } = this;
     const { indexes } = columns;
     const typeIndex = columns.typeName ? undefined : mapping.indexes.typeName;
@@ -77,7 +105,6 @@ export class RecordParser {
     const number = reader.readCell(row, indexes.number, parseNumberCell) ?? null;
     const issuedOn = reader.readCell(row, indexes.issuedOn, this.parseDateCell) ?? null;
     const expiresOn = reader.readCell(row, indexes.expiresOn, this.parseDateCell) ?? null;
-    const standing = reader.readCell(row, indexes.standing, this.parseStandingCell) ?? 'approved';
     if (reader.problemCount > previousProblemCount) return null;
 
     const rejectRecord = (index: number | undefined, message: string): null => {
@@ -97,22 +124,58 @@ export class RecordParser {
     }
     const expiryError = getExpiryError({ issuedOn, expiresOn }, type);
     if (expiryError) return rejectRecord(indexes.expiresOn, `${expiryError}.`);
-    if (standing === 'expired' && (expiresOn === null || expiresOn >= this.context.today)) {
-      const message = 'This says expired, but the expiry date has not passed. Correct one of them.';
-      return rejectRecord(indexes.standing, message);
-    }
 
-    this.registerType(type);
-    return {
+    const record: ParsedRecord = {
       row: row.rowNumber,
-      column: reader.getHeader(indexes.standing ?? filledIndex),
+      column: reader.getHeader(filledIndex),
       typeName: type.name,
       workerKey: type.heldBy === 'worker' ? workerKey : null,
       number,
       issuedOn,
       expiresOn,
-      state: standing === 'expired' ? 'approved' : standing,
+      state: 'approved',
     };
+    return { type, record };
+  }
+
+  /** Returns `candidates` with the standing in column `index`, or none of them if it is invalid. */
+  private applyStanding(
+    row: SheetRow,
+    index: number | undefined,
+    candidates: Candidate[],
+  ): Candidate[] {
+    const { reader, context } = this;
+    if (candidates.length === 0 || !reader.hasValue(row, index)) return candidates;
+    const standing = reader.readCell(row, index, this.parseStandingCell);
+    if (!standing) return [];
+
+    if (standing === 'expired') {
+      const hasExpiredRecord = candidates.some(
+        ({ record }) => record.expiresOn !== null && record.expiresOn < context.today,
+      );
+      if (hasExpiredRecord) return candidates;
+      const message = 'This says expired, but the expiry date has not passed. Correct one of them.';
+      reader.reportProblem(row, index, message);
+      return [];
+    }
+
+    for (const { record } of candidates) {
+      if (STATE_PRECEDENCE.indexOf(standing) < STATE_PRECEDENCE.indexOf(record.state)) continue;
+      record.state = standing;
+      record.column = reader.getHeader(index);
+    }
+    return candidates;
+  }
+
+  /** Reports an ignored cell that contradicts an approval: a note, or `Yes` under `Suspended?`. */
+  private reportIgnoredRevocations(row: SheetRow): void {
+    const { reader, mapping } = this;
+    for (const index of mapping.ignoredIndexes) {
+      const text = row.cells[index] ?? '';
+      if (!REVOCATION_WORD.test(isYes(text) ? reader.getHeader(index) : text)) continue;
+      const message = `“${abbreviateText(text)}” is not imported, so this row’s records still count. If they should not, give the row the standing Suspended.`;
+      reader.reportProblem(row, index, message);
+    }
   }
 
   private registerType(type: ParsedType): void {

@@ -22,6 +22,9 @@ import { RecordParser, type ParsedRecord, type ParsedType } from './record-parse
 import { createRowValidator } from './row-validation';
 
 export interface ParsedWorker {
+  /** The first cell that names the worker. */
+  row: number;
+  column: string;
   name: string;
   trade: string | null;
 }
@@ -120,12 +123,13 @@ export class TableParser {
     }
 
     const workerKey = this.parseWorker(row, company);
-    const hasInvalidWorker = !workerKey && reader.hasValue(row, mapping.indexes.workerName);
-    if (hasInvalidWorker) return;
-    for (const columns of mapping.recordColumns) {
-      const record = this.recordParser.parseRecord(row, columns, workerKey);
-      if (record) company.records.push(record);
+    const { workerName, workerLastName } = mapping.indexes;
+    if (!workerKey && reader.hasValue(row, workerName)) return;
+    if (!workerKey && reader.hasValue(row, workerLastName)) {
+      reader.reportProblem(row, workerName ?? workerLastName, 'Enter the worker’s first name.');
+      return;
     }
+    company.records.push(...this.recordParser.parseRecords(row, workerKey));
   }
 
   private getOrCreateCompany({ rowNumber }: SheetRow, name: string): ParsedCompany {
@@ -144,12 +148,20 @@ export class TableParser {
 
   /** Adds the row's worker to `company`, and returns its key. Returns null if the row names none. */
   private parseWorker(row: SheetRow, { workers }: ParsedCompany): string | null {
-    const { workerName, workerTrade } = this.mapping.indexes;
-    const name = this.reader.readCell(row, workerName, parseName);
+    const { reader } = this;
+    const { workerName, workerLastName, workerTrade } = this.mapping.indexes;
+    if (workerName === undefined) return null;
+    const lastName = reader.hasValue(row, workerLastName) ? row.cells[workerLastName] : '';
+    const name = reader.readCell(row, workerName, (text) => parseName(`${text} ${lastName}`));
     if (!name) return null;
     const workerKey = nameKey(name);
-    const worker = workers.get(workerKey) ?? { name, trade: null };
-    worker.trade ??= this.reader.readCell(row, workerTrade, parseTrade) ?? null;
+    const worker = workers.get(workerKey) ?? {
+      row: row.rowNumber,
+      column: reader.getHeader(workerName),
+      name,
+      trade: null,
+    };
+    worker.trade ??= reader.readCell(row, workerTrade, parseTrade) ?? null;
     workers.set(workerKey, worker);
     return workerKey;
   }

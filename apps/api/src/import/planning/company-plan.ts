@@ -1,4 +1,4 @@
-import type { CustomField, CustomValues, PreviewCompany } from '@toeboard/contracts';
+import type { CustomField, CustomValues, ImportProblem, PreviewCompany } from '@toeboard/contracts';
 import {
   counted,
   formatDate,
@@ -8,7 +8,8 @@ import {
 } from '@toeboard/shared';
 import { randomUUID } from 'node:crypto';
 import { pickChangedFields } from '../../database/rows';
-import type { ParsedCompany, ParsedWorker } from '../parsing/table-parser';
+import type { WorkerRow } from '../../database/schema';
+import type { ParsedCompany } from '../parsing/table-parser';
 import { planRecords, type ImportedRecord, type RecordPlan } from './record-plan';
 import type { StoredCompany } from './stored-companies';
 
@@ -21,7 +22,7 @@ export interface CompanyPlan extends RecordPlan {
   stored: StoredCompany | undefined;
   changedDetails: ParsedCompany['details'];
   changedValues: CustomValues;
-  newWorkers: (ParsedWorker & { id: string })[];
+  newWorkers: Pick<WorkerRow, 'id' | 'name' | 'trade'>[];
 }
 
 /** A difference in letter case or spacing is not a change. */
@@ -43,19 +44,28 @@ export function planCompany(
 ): CompanyPlan {
   const workersByKey = new Map(stored?.workers.map((worker) => [nameKey(worker.name), worker]));
   const newWorkers: CompanyPlan['newWorkers'] = [];
-  for (const [workerKey, worker] of source.workers) {
-    if (workersByKey.has(workerKey)) continue;
-    const newWorker = { ...worker, id: randomUUID() };
-    workersByKey.set(workerKey, newWorker);
-    newWorkers.push(newWorker);
+  const workerProblems: ImportProblem[] = [];
+  for (const [workerKey, { row, column, name, trade }] of source.workers) {
+    const storedWorker = workersByKey.get(workerKey);
+    if (!storedWorker) {
+      const id = randomUUID();
+      workersByKey.set(workerKey, { id, name, removedAt: null });
+      newWorkers.push({ id, name, trade });
+    } else if (storedWorker.removedAt) {
+      // An outdated file must not undo a removal.
+      const message = `${name} was removed from this company, so their records are left out. Restore the worker, then import again.`;
+      workerProblems.push({ row, column, message });
+    }
   }
 
-  const records = source.records.map((record): ImportedRecord => {
+  const records = source.records.flatMap((record): ImportedRecord | [] => {
     const typeId = typeIdsByName.get(record.typeName);
     if (!typeId) throw new Error(`typeIdsByName has no entry for "${record.typeName}"`);
     const worker = record.workerKey ? workersByKey.get(record.workerKey) : undefined;
+    if (worker?.removedAt) return [];
     return { typeId, workerId: worker?.id ?? null, workerName: worker?.name ?? null, ...record };
   });
+  const { newRecords, revocations, problems } = planRecords(records, stored?.records ?? []);
   const storedValues = stored?.subcontractor?.customValues ?? {};
   return {
     source,
@@ -63,7 +73,9 @@ export function planCompany(
     changedDetails: stored ? pickChangedDetails(source, stored) : source.details,
     changedValues: pickChangedFields(storedValues, source.customValues) as CustomValues,
     newWorkers,
-    ...planRecords(records, stored?.records ?? []),
+    newRecords,
+    revocations,
+    problems: [...workerProblems, ...problems],
   };
 }
 

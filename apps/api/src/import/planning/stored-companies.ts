@@ -8,6 +8,7 @@ import {
   type CompanyRow,
   type QualificationRow,
   type SubcontractorRow,
+  type WorkerRow,
 } from '../../database/schema';
 import { matchIds } from '../../database/sql';
 
@@ -16,7 +17,7 @@ export interface StoredCompany {
   /** Null if the company is not on the import's portal. */
   subcontractor: SubcontractorRow | null;
   /** Removed workers come first, so that a current one with the same name overrides them in a map. */
-  workers: { id: string; name: string }[];
+  workers: Pick<WorkerRow, 'id' | 'name' | 'removedAt'>[];
   records: QualificationRow[];
 }
 
@@ -43,7 +44,12 @@ export async function loadStoredCompanies(
   );
   const companyIds = [...storedById.keys()];
   const workerRows = await executor
-    .select({ id: workers.id, companyId: workers.companyId, name: workers.name })
+    .select({
+      id: workers.id,
+      companyId: workers.companyId,
+      name: workers.name,
+      removedAt: workers.removedAt,
+    })
     .from(workers)
     .where(matchIds(workers.companyId, companyIds))
     .orderBy(workers.removedAt, workers.id);

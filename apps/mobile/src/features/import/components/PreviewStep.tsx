@@ -49,7 +49,7 @@ export function PreviewStep({
       {known > 0 && (
         <Notice
           title={`${counted(known, 'company is', 'companies are')} already known`}
-          message="A known company shares its records across portals. If yours is a different one, rename it in the file."
+          message="The file’s details and records will apply on every portal that a known company is on. If yours is a different one, rename it in the file."
         />
       )}
       {recordsRevoked > 0 && (
@@ -87,7 +87,9 @@ export function PreviewStep({
           }
           request={commit}
           disabled={companyCount === 0}
-          onPress={() => commit.mutate({ importId: draft.id, ...mapping })}
+          onPress={() =>
+            commit.mutate({ importId: draft.id, ...mapping, confirmed: { known, recordsRevoked } })
+          }
         />
       }
     >

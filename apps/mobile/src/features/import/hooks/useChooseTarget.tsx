@@ -47,7 +47,7 @@ export function useChooseTarget(
 
     const typeOption = await pickOption(
       `${fieldOption.label} of which type?`,
-      listTypeOptions(context),
+      listTypeOptions(context, field),
       isRecordField(column.field) ? [getTypeOptionValue(column)] : [],
     );
     if (!typeOption) return undefined;

@@ -23,6 +23,7 @@ export interface TargetContext {
 
 const IGNORED_LABEL = 'Not imported';
 const ROW_TYPE_LABEL = 'Type named in each row';
+const ALL_TYPES_LABEL = 'Every type in the row';
 export const NEW_TYPE_OPTION: TargetOption = {
   value: 'new',
   label: 'A new type…',
@@ -33,13 +34,14 @@ export const NEW_TYPE_OPTION: TargetOption = {
 const FIELD_SECTIONS: Record<string, Exclude<ImportField, 'custom'>[]> = {
   Company: ['companyName', 'trade', 'contactEmail', 'phone'],
   Certificate: ['expiresOn', 'issuedOn', 'typeName', 'number', 'standing'],
-  Worker: ['workerName', 'workerTrade'],
+  Worker: ['workerName', 'workerLastName', 'workerTrade'],
 };
 
 const FIELD_DETAILS: Partial<Record<ImportField, string>> = {
   typeName: 'For a sheet with one row per certificate',
   standing: 'Active, suspended or revoked',
   workerName: 'The person who holds the row’s certificates',
+  workerLastName: 'If the name is split over two columns',
 };
 
 export function getFieldOptionValue({ field, customKey }: ColumnTarget): string {
@@ -70,13 +72,17 @@ export function listFieldOptions({ customFields }: TargetContext): TargetOption[
   return options.map((option) => ({ ...option, value: getFieldOptionValue(option.target) }));
 }
 
-export function listTypeOptions({ columns, types }: TargetContext): TargetOption[] {
+export function listTypeOptions(
+  { columns, types }: TargetContext,
+  field: ImportField,
+): TargetOption[] {
   const { section } = NEW_TYPE_OPTION;
   const newTypeNames = new Set(columns.flatMap(({ typeName }) => typeName ?? []));
+  const rowTypeOptions = columns
+    .filter((column) => column.field === 'typeName')
+    .map(({ header }) => ({ section, label: ROW_TYPE_LABEL, detail: header, target: {} }));
   const options = [
-    ...columns
-      .filter(({ field }) => field === 'typeName')
-      .map(({ header }) => ({ section, label: ROW_TYPE_LABEL, detail: header, target: {} })),
+    ...(field === 'standing' ? [{ section, label: ALL_TYPES_LABEL, target: {} }] : rowTypeOptions),
     ...[...newTypeNames].map((typeName) => ({ section, label: typeName, target: { typeName } })),
     ...types.map(({ id, name }) => ({
       section: 'Your types',
@@ -103,13 +109,18 @@ export function formatTarget(
   return typeLabel ? `${SHEET_HEADERS[field]} · ${typeLabel}` : SHEET_HEADERS[field];
 }
 
-/** The server's guess omits the type of record columns when there is only one expiry column. */
+/**
+ * The server's guess omits the type of record columns when there is only one expiry column. A standing
+ * stays without one, and so applies to the whole row.
+ */
 export function fillImpliedTypes(columns: ImportColumn[]): ImportColumn[] {
   const [expiry, ...otherExpiries] = columns.filter(({ field }) => field === 'expiresOn');
   if (!expiry || otherExpiries.length > 0) return columns;
   const { typeId, typeName } = expiry;
   return columns.map((column) =>
-    isRecordField(column.field) ? { ...column, typeId, typeName } : column,
+    isRecordField(column.field) && column.field !== 'standing'
+      ? { ...column, typeId, typeName }
+      : column,
   );
 }
 
@@ -132,6 +143,7 @@ export function applyTarget(
     const hasSameTarget =
       getFieldOptionValue(column) === getFieldOptionValue(target) &&
       getTypeOptionValue(column) === getTypeOptionValue(target);
-    return hasSameTarget ? { ...column, field: null } : column;
+    const isRowStanding = field === 'standing' && !typeId && !typeName;
+    return hasSameTarget && !isRowStanding ? { ...column, field: null } : column;
   });
 }
