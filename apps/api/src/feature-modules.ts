@@ -19,6 +19,7 @@ import { QualificationModule } from './qualification/qualification.module';
 import { RenewalModule } from './renewal/renewal.module';
 import { ReportModule } from './report/report.module';
 import { ReviewModule } from './review/review.module';
+import { SearchModule } from './search/search.module';
 import { SubcontractorModule } from './subcontractor/subcontractor.module';
 import { TaskModule } from './task/task.module';
 import { TeamModule } from './team/team.module';
@@ -45,6 +46,7 @@ export const FEATURE_MODULES: Type[] = [
   RenewalModule,
   ReportModule,
   ReviewModule,
+  SearchModule,
   SubcontractorModule,
   TaskModule,
   TeamModule,

@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Message, SendMessage } from '@toeboard/contracts';
-import { formatMentionText, isWithinDeletionWindow, searchKey } from '@toeboard/shared';
+import { formatMentionText, isWithinDeletionWindow, getMessageSearchText } from '@toeboard/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { matchVisibleMessages } from '../access/chat.access';
 import type { UserChange } from '../change/change';
@@ -77,7 +77,10 @@ export class MessageService implements OnModuleInit {
     // The parent is looked up after the insert, where the message would find itself.
     if (parentId === id) throw new NotVisibleError();
     const row = { id, channelId, authorId: grant.userId, body, createdAt };
-    const appended = await appendMessage(tx, { ...row, searchText: searchKey(body) });
+    const appended = await appendMessage(tx, {
+      ...row,
+      searchText: getMessageSearchText({ body }),
+    });
     if (!appended) return this.requireRepeatedMessage(change, id, input);
 
     // A message with no parent, attachment or mention needs no further query.
@@ -94,7 +97,7 @@ export class MessageService implements OnModuleInit {
     const mentions = mentionedUsers.map(({ userId }) => userId);
     const references = { parentId, replyNumber, attachmentKey, mentions, mentionedUsers };
     if (parentId || attachment || mentions.length > 0) {
-      const searchText = searchKey(`${body} ${attachment?.fileName ?? ''}`);
+      const searchText = getMessageSearchText({ body, attachment });
       await tx
         .update(messages)
         .set({ ...references, searchText })

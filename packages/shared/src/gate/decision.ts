@@ -1,4 +1,10 @@
-import type { CalendarDate, GateOutcome, Roster, RosterWorker } from '@toeboard/contracts';
+import type {
+  CalendarDate,
+  GateOutcome,
+  Requirement,
+  Roster,
+  RosterWorker,
+} from '@toeboard/contracts';
 import { dateIn } from '../calendar';
 import {
   evaluateCompliance,
@@ -73,15 +79,21 @@ function findEntry(roster: Roster, request: GateRequest): RosterEntry | undefine
   );
 }
 
-function evaluateWorker(
+export function getRosterRequirements(
   { covers }: RosterWorker,
+  types: Roster['types'],
+): Requirement[] {
+  return types.flatMap((type, index) =>
+    covers[index] === null ? [] : [{ ...type, cover: covers[index] ?? [] }],
+  );
+}
+
+function evaluateWorker(
+  worker: RosterWorker,
   types: Roster['types'],
   today: CalendarDate,
 ): Evaluation {
-  const requirements = types.flatMap((type, index) =>
-    covers[index] === null ? [] : [{ ...type, cover: covers[index] ?? [] }],
-  );
-  return evaluateCompliance({ requirements }, today);
+  return evaluateCompliance({ requirements: getRosterRequirements(worker, types) }, today);
 }
 
 function formatResults(

@@ -1,9 +1,11 @@
 import type { ChannelSummary, MessageSearchQuery, MessageSearchResult } from '@toeboard/contracts';
+import { getMessageSearchText, searchKey } from '@toeboard/shared';
 import {
   defineFullList,
   definePagedList,
   defineRead,
   type Api,
+  type CacheReader,
   type PagedList,
   type Read,
 } from '../../../shared/api';
@@ -35,8 +37,30 @@ export function defineMessageLog(channelId: string): Read<MessageLog> {
   });
 }
 
-export function defineMessageSearch(
-  params: Pick<MessageSearchQuery, 'q' | 'channelId'>,
-): PagedList<MessageSearchResult> {
-  return definePagedList('message', '/messages', { params });
+type MessageFilter = Pick<MessageSearchQuery, 'q' | 'channelId'>;
+
+/** Searches the cached logs, newest first. */
+async function searchCachedMessages(
+  cache: CacheReader,
+  { q, channelId }: MessageFilter,
+): Promise<MessageSearchResult[]> {
+  const searchText = searchKey(q);
+  const results: MessageSearchResult[] = [];
+  for (const { id, portalId, name } of (await cache.get(channelList)) ?? []) {
+    if (channelId && id !== channelId) continue;
+    const log = await cache.get(defineMessageLog(id));
+    for (const message of log?.messages ?? []) {
+      if (getMessageSearchText(message).includes(searchText)) {
+        results.push({ ...message, portalId, channelName: name });
+      }
+    }
+  }
+  return results.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+export function defineMessageSearch(params: MessageFilter): PagedList<MessageSearchResult> {
+  return definePagedList('message', '/messages', {
+    params,
+    fallback: (cache) => searchCachedMessages(cache, params),
+  });
 }

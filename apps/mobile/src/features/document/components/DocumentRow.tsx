@@ -28,8 +28,14 @@ function listBadges(document: DocumentWithFile, download: Download | undefined):
   return badges;
 }
 
+interface DocumentRowProps {
+  document: DocumentWithFile;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+}
+
 /** A document in a list. A tap opens the viewer. */
-export function DocumentRow({ document }: { document: DocumentWithFile }): ReactNode {
+export function DocumentRow({ document, children }: DocumentRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { timeZone } = useOrganization();
@@ -50,6 +56,7 @@ export function DocumentRow({ document }: { document: DocumentWithFile }): React
       }
       onPress={() => navigation.navigate('DocumentViewer', { documentId: id })}
     >
+      {children}
       {contentMatch && (
         <Text variant="caption" numberOfLines={2} style={styles.extra}>
           <Text variant="caption" color="accent">

@@ -7,7 +7,13 @@ import { Avatar, Row, Stack, Text } from '../../../shared/ui';
 import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
 
-export function SubcontractorRow({ subcontractor }: { subcontractor: Subcontractor }): ReactNode {
+interface SubcontractorRowProps {
+  subcontractor: Subcontractor;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+}
+
+export function SubcontractorRow({ subcontractor, children }: SubcontractorRowProps): ReactNode {
   const { id, companyName, trade, workerCount } = subcontractor;
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -20,6 +26,7 @@ export function SubcontractorRow({ subcontractor }: { subcontractor: Subcontract
   const badge = <ComplianceBadge evaluation={evaluation} />;
   const rowProps = {
     title: companyName,
+    children,
     leading: <Avatar name={companyName} />,
     onPress: (): void => navigation.navigate('SubcontractorDetail', { subcontractorId: id }),
   };

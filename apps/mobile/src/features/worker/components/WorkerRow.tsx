@@ -7,7 +7,18 @@ import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
 import { WorkerPhoto } from './WorkerPhoto';
 
-export function WorkerRow({ worker }: { worker: Worker }): ReactNode {
+export type WorkerSummary = Pick<
+  Worker,
+  'id' | 'subcontractorId' | 'name' | 'trade' | 'removedAt' | 'requirements'
+> & { photo: { fileKey: string } | null };
+
+interface WorkerRowProps {
+  worker: WorkerSummary;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+}
+
+export function WorkerRow({ worker, children }: WorkerRowProps): ReactNode {
   const { id: workerId, subcontractorId, name, trade, photo, removedAt } = worker;
   const navigation = useAppNavigation();
   const evaluation = useEvaluation(worker);
@@ -18,6 +29,8 @@ export function WorkerRow({ worker }: { worker: Worker }): ReactNode {
       leading={<WorkerPhoto photoKey={photo?.fileKey} />}
       trailing={removedAt ? <Badge label="Removed" /> : <ComplianceBadge evaluation={evaluation} />}
       onPress={() => navigation.navigate('WorkerDetail', { subcontractorId, workerId })}
-    />
+    >
+      {children}
+    </Row>
   );
 }
