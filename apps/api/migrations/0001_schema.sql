@@ -321,6 +321,12 @@ CREATE TABLE "templates" (
 	"deleted_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "invite_addresses" (
+	"invite_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -373,6 +379,7 @@ CREATE TABLE "organizations" (
 	"name" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"compliance_date" date NOT NULL,
+	"onboarded_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -651,6 +658,7 @@ ALTER TABLE "inspections" ADD CONSTRAINT "inspections_template_fk" FOREIGN KEY (
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_addresses" ADD CONSTRAINT "invite_addresses_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_portal_fk" FOREIGN KEY ("org_id","portal_id") REFERENCES "public"."portals"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_subcontractor_fk" FOREIGN KEY ("portal_id","subcontractor_id") REFERENCES "public"."subcontractors"("portal_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -736,6 +744,7 @@ CREATE INDEX "imports_updated_at_index" ON "imports" USING btree ("updated_at");
 CREATE INDEX "inspections_recent_index" ON "inspections" USING btree ("portal_id","finished_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_subcontractor_index" ON "inspections" USING btree ("subcontractor_id","finished_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "templates_name_unique" ON "templates" USING btree ("org_id","name_key") WHERE "templates"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "invite_addresses_email_index" ON "invite_addresses" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "portal_members_user_id_index" ON "portal_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import { InspectionModule } from './inspection/inspection.module';
 import { MeModule } from './me/me.module';
 import { MemberModule } from './member/member.module';
 import { NotificationModule } from './notification/notification.module';
+import { OnboardingModule } from './onboarding/onboarding.module';
 import { OrganizationModule } from './organization/organization.module';
 import { PortalModule } from './portal/portal.module';
 import { QualificationTypeModule } from './qualification-type/qualification-type.module';
@@ -39,6 +40,7 @@ export const FEATURE_MODULES: Type[] = [
   MeModule,
   MemberModule,
   NotificationModule,
+  OnboardingModule,
   OrganizationModule,
   PortalModule,
   QualificationModule,

@@ -17,6 +17,7 @@ export * from './me';
 export * from './member';
 export * from './mention';
 export * from './notification';
+export * from './onboarding';
 export * from './organization';
 export * from './page';
 export * from './portal';

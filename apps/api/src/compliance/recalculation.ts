@@ -20,6 +20,7 @@ import {
   type SubcontractorRow,
 } from '../database/schema';
 import { matchAll, matchIds } from '../database/sql';
+import { finishOnboarding } from '../onboarding/finish-onboarding';
 import { loadRequirementRules } from '../qualification-type/qualification-type-queries';
 import { selectApprovedRecords } from '../qualification/approved-records';
 import { lockCompliance } from './compliance-lock';
@@ -115,11 +116,12 @@ async function lockComplianceDate(
 }
 
 async function updateDerivedColumns(
-  { tx }: Change,
+  change: Change,
   orgId: string,
   date: CalendarDate,
   condition?: SQL,
 ): Promise<void> {
+  const { tx } = change;
   const selectRequiredTypes = createRequiredTypeSelector(await loadRequirementRules(tx, orgId));
   const targets = await tx
     .select({ id: subcontractors.id })
@@ -147,7 +149,13 @@ async function updateDerivedColumns(
     });
     if (updates.length > 0)
       await tx.execute(buildBulkUpdate(subcontractors, DERIVED_KEYS, updates));
+    if (updates.some(meetsRequirements)) await finishOnboarding(change, orgId);
   }
+}
+
+/** False for a company that is compliant only because nothing is required of it. */
+function meetsRequirements({ complianceStatus, requirements }: DerivedColumns): boolean {
+  return complianceStatus === 'compliant' && requirements.length > 0;
 }
 
 function deriveColumns(

@@ -8,6 +8,7 @@ import { hazardFeature } from './hazard/feature';
 import { importFeature } from './import/feature';
 import { inspectionFeature } from './inspection/feature';
 import { notificationFeature } from './notification/feature';
+import { onboardingFeature } from './onboarding/feature';
 import { organizationFeature } from './organization/feature';
 import { portalFeature } from './portal/feature';
 import { profileFeature } from './profile/feature';
@@ -28,6 +29,7 @@ export const features: readonly Feature[] = [
   authFeature,
   profileFeature,
   organizationFeature,
+  onboardingFeature,
   portalFeature,
   searchFeature,
   subcontractorFeature,

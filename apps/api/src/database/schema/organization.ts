@@ -11,6 +11,8 @@ export const organizations = pgTable('organizations', {
   timeZone: text().notNull(),
   /** The local date for which the stored compliance statuses were calculated. */
   complianceDate: date().notNull(),
+  /** When a company first met its requirements, or an admin dismissed the checklist. */
+  onboardedAt: instant(),
   createdAt: instant().notNull(),
 });
 
@@ -34,6 +36,7 @@ export const users = pgTable(
       .notNull()
       .references(() => organizations.id),
     orgRole: orgRole().notNull(),
+    /** Empty once the account is deleted. */
     email: text().notNull(),
     displayName: text().notNull(),
     /** `searchKey(displayName)`. */

@@ -6,6 +6,7 @@ import { Slot } from '../../../shared/feature';
 import { makeStyles, useIsWide } from '../../../shared/theme';
 import {
   AddButton,
+  Button,
   Chip,
   Notice,
   QueryList,
@@ -52,18 +53,22 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
     onPress: () => setSelection(selection.status === status ? {} : { status }),
   }));
 
+  const openForm = (): void => navigation.navigate('SubcontractorForm', { portalId: portal.id });
   const noSubcontractors: EmptyStateProps = {
     icon: 'truck',
     title: 'No subcontractors yet',
     message: canAdd
       ? 'Add a company to see whether it is cleared to work.'
       : 'Companies appear here once a manager adds them.',
-    action: can(portal, 'import.run')
-      ? {
-          label: 'Import a spreadsheet',
-          onPress: () => navigation.navigate('Import', { portalId: portal.id }),
-        }
-      : undefined,
+    action: canAdd && { label: 'Add a company', icon: 'plus', onPress: openForm },
+    children: can(portal, 'import.run') && (
+      <Button
+        compact
+        variant="secondary"
+        label="Import a spreadsheet"
+        onPress={() => navigation.navigate('Import', { portalId: portal.id })}
+      />
+    ),
   };
 
   // On a phone the matrix needs the whole screen.
@@ -124,12 +129,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
           renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
         />
       )}
-      {canAdd && (
-        <AddButton
-          label="Add subcontractor"
-          onPress={() => navigation.navigate('SubcontractorForm', { portalId: portal.id })}
-        />
-      )}
+      {canAdd && <AddButton label="Add subcontractor" onPress={openForm} />}
     </>
   );
 }
