@@ -1,4 +1,5 @@
 import type { Type } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
 import { ActivityModule } from './activity/activity.module';
 import { AuthModule } from './auth/auth.module';
 import { ChatModule } from './chat/chat.module';
@@ -27,6 +28,7 @@ import { TeamModule } from './team/team.module';
 import { WorkerModule } from './worker/worker.module';
 
 export const FEATURE_MODULES: Type[] = [
+  AccountModule,
   ActivityModule,
   AuthModule,
   ChatModule,

@@ -7,7 +7,7 @@ import { Clock } from '../common/clock';
 import { UnauthenticatedError } from '../common/errors';
 import { Hook } from '../common/hook';
 import { hashText } from '../common/tokens';
-import { Database } from '../database/database';
+import { Database, type Executor } from '../database/database';
 import { effectiveRoles, organizations, sessions, users } from '../database/schema';
 import { Grant, type PortalGrant } from './grant';
 import type { Caller } from './caller';
@@ -37,6 +37,15 @@ const grantColumn = sql<GrantRow | null>`case when ${users.id} is not null then 
     ) portal
   )
 ) end`;
+
+async function findGrantRow(executor: Executor, userId: string): Promise<GrantRow | null> {
+  const [row] = await executor
+    .select({ grant: grantColumn })
+    .from(users)
+    .innerJoin(organizations, eq(organizations.id, users.orgId))
+    .where(and(eq(users.id, userId), isNull(users.removedAt)));
+  return row?.grant ?? null;
+}
 
 @Injectable()
 export class GrantService {
@@ -87,12 +96,14 @@ export class GrantService {
 
   /** Loads the current grant of `userId` for a job, or null if the user was removed. Call it outside any transaction. */
   async loadGrant(userId: string): Promise<Grant | null> {
-    const [row] = await this.database.orm
-      .select({ grant: grantColumn })
-      .from(users)
-      .innerJoin(organizations, eq(organizations.id, users.orgId))
-      .where(and(eq(users.id, userId), isNull(users.removedAt)));
-    return row?.grant ? this.createGrant(row.grant) : null;
+    const row = await findGrantRow(this.database.orm, userId);
+    return row && this.createGrant(row);
+  }
+
+  /** Like `loadGrant`, but skips `onDateChange`, whose handlers open their own transaction. */
+  async loadGrantInTransaction(tx: Executor, userId: string): Promise<Grant | null> {
+    const row = await findGrantRow(tx, userId);
+    return row && new Grant({ ...row, today: dateIn(row.timeZone, this.clock.now()) });
   }
 
   private async createGrant(row: GrantRow): Promise<Grant> {

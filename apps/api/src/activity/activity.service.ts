@@ -7,7 +7,7 @@ import { matchVisibleSubcontractors } from '../access/subcontractor.access';
 import { ForbiddenError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
-import { auditEntries, subcontractors, users } from '../database/schema';
+import { auditEntries, inviteAddresses, subcontractors, users } from '../database/schema';
 import { matchAll, matchAny, matchSearch, selectScalar } from '../database/sql';
 import { toActivityEntry } from './activity-entry';
 import { ACTIVITY_KINDS } from './activity-kinds';
@@ -15,13 +15,20 @@ import { ACTIVITY_KINDS } from './activity-kinds';
 const NEWEST_FIRST = new Keyset({ at: auditEntries.at, id: auditEntries.id }, 'desc');
 const RESOURCES = Object.keys(ACTIVITY_KINDS) as Resource[];
 
+/** An invite's label is its address, which is stored outside the log so that it can be erased. */
+const ENTRY_LABEL = sql<string>`case when ${auditEntries.resource} = 'invite'
+  then coalesce((
+    select ${inviteAddresses.email} from ${inviteAddresses}
+    where ${inviteAddresses.inviteId} = ${auditEntries.resourceId}), 'a deleted account')
+  else ${auditEntries.label} end`;
+
 function matchItemOrActorName(orgId: string, searchText: string): SQL {
   const isMatchingUser = matchAll(
     eq(users.orgId, orgId),
     matchSearch(users.searchName, searchText),
   );
   return matchAny(
-    sql`strpos(lower(${auditEntries.label}), lower(${searchText})) > 0`,
+    sql`strpos(lower(${ENTRY_LABEL}), lower(${searchText})) > 0`,
     sql`${auditEntries.actorId} in (select ${users.id} from ${users} where ${isMatchingUser})`,
   );
 }
@@ -72,6 +79,7 @@ export class ActivityService {
     const rows = await this.database.orm
       .select({
         ...getTableColumns(auditEntries),
+        label: ENTRY_LABEL,
         actorName: users.displayName,
         subcontractorId: selectScalar<string | null>(sql`
           select ${subcontractors.id} from ${subcontractors}

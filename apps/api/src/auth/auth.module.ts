@@ -10,5 +10,6 @@ import { SessionService } from './session.service';
   imports: [MemberModule],
   controllers: [AuthController, SessionController],
   providers: [AuthService, ChallengeService, SessionService],
+  exports: [SessionService],
 })
 export class AuthModule {}

@@ -12,6 +12,10 @@ import { getSessionRoom } from '../realtime/rooms';
 
 const SESSION_ORDER = new Keyset({ createdAt: sessions.createdAt, id: sessions.id }, 'desc');
 
+function publishSessionEnd(change: Change, sessionId: string): void {
+  change.events.push({ rooms: [getSessionRoom(sessionId)], name: 'session:ended', payload: {} });
+}
+
 @Injectable()
 export class SessionService {
   constructor(private readonly database: Database) {}
@@ -57,6 +61,14 @@ export class SessionService {
         .where(and(eq(sessions.id, sessionId), eq(sessions.authId, caller.authId)))
         .returning({ id: sessions.id }),
     );
-    change.events.push({ rooms: [getSessionRoom(sessionId)], name: 'session:ended', payload: {} });
+    publishSessionEnd(change, sessionId);
+  }
+
+  async revokeAllSessions(change: Change, authId: string): Promise<void> {
+    const revokedSessions = await change.tx
+      .delete(sessions)
+      .where(eq(sessions.authId, authId))
+      .returning({ id: sessions.id });
+    for (const { id } of revokedSessions) publishSessionEnd(change, id);
   }
 }

@@ -3,15 +3,22 @@ import type { PortalRole } from '@toeboard/contracts';
 import { ROLE_LABELS } from '@toeboard/shared';
 import { and, eq } from 'drizzle-orm';
 import { Database } from '../database/database';
-import { effectiveRoles, invites, organizations, portals, users } from '../database/schema';
+import {
+  effectiveRoles,
+  inviteAddresses,
+  invites,
+  organizations,
+  portals,
+  users,
+} from '../database/schema';
 import { defineJob } from '../jobs/job';
 import { JobRunner } from '../jobs/job-runner';
 import { MailGateway } from '../mail/mail-gateway';
 import { SETTINGS, type Settings } from '../settings/settings';
 
 interface InvitePayload {
+  inviteId: string;
   portalId: string;
-  email: string;
   invitedBy: string;
 }
 
@@ -31,7 +38,12 @@ export class InviteMailJob implements OnModuleInit {
   }
 
   private async sendInvite(payload: InvitePayload): Promise<void> {
-    const role = await this.findCurrentRole(payload);
+    const [address] = await this.database.orm
+      .select()
+      .from(inviteAddresses)
+      .where(eq(inviteAddresses.inviteId, payload.inviteId));
+    if (!address) return;
+    const role = await this.findCurrentRole(payload.portalId, address.email);
     const [names] = await this.database.orm
       .select({ portal: portals.name, organization: organizations.name, sender: users.displayName })
       .from(portals)
@@ -41,12 +53,12 @@ export class InviteMailJob implements OnModuleInit {
     if (!role || !names) return;
 
     await this.mailGateway.sendMail({
-      to: payload.email,
+      to: address.email,
       subject: 'You are invited to a portal on Toeboard',
       heading: `Join ${names.portal}`,
       paragraphs: [
         `${names.sender} of ${names.organization} has invited you to ${names.portal} as a ${ROLE_LABELS[role].toLowerCase()}.`,
-        `Sign in with ${payload.email} to open it. You need no password.`,
+        `Sign in with ${address.email} to open it. You need no password.`,
       ],
       action: { label: 'Open Toeboard', url: this.settings.PUBLIC_URL },
       footnote: 'An invite lapses after 30 days.',
@@ -54,10 +66,7 @@ export class InviteMailJob implements OnModuleInit {
   }
 
   /** Returns the role of the waiting invite or of the resulting membership; undefined once either is revoked. */
-  private async findCurrentRole({
-    portalId,
-    email,
-  }: InvitePayload): Promise<PortalRole | undefined> {
+  private async findCurrentRole(portalId: string, email: string): Promise<PortalRole | undefined> {
     const { orm } = this.database;
     const membership = orm
       .select({ role: effectiveRoles.role })

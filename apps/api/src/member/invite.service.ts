@@ -12,7 +12,7 @@ import { ConflictError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
-import { invites, users, type InviteRow, type UserRow } from '../database/schema';
+import { inviteAddresses, invites, users, type InviteRow, type UserRow } from '../database/schema';
 import { RateLimiter, type RateLimit } from '../rate-limit/rate-limiter';
 import { SEND_INVITE_JOB } from './invite-mail.job';
 import { MembershipService } from './membership.service';
@@ -33,6 +33,18 @@ const INVITES_PER_RECIPIENT: RateLimit = {
   windowMs: millisecondsInHour,
   message: 'This person was invited 5 times in the last hour. Try again later.',
 };
+
+function enqueueInviteMail(
+  change: UserChange,
+  { id, portalId, invitedBy }: InviteRow,
+): Promise<void> {
+  return change.enqueueJob(SEND_INVITE_JOB, { inviteId: id, portalId, invitedBy });
+}
+
+/** The audit log is append-only, so it must not hold an address. See `inviteAddresses`. */
+function omitEmail({ email: _email, ...invite }: InviteRow): Omit<InviteRow, 'email'> {
+  return invite;
+}
 
 @Injectable()
 export class InviteService {
@@ -60,7 +72,10 @@ export class InviteService {
     grant.requirePermission(portalId, 'member.manage');
     const assignment = await this.memberships.resolveRole(change, portalId, input);
     const existingUser = await this.findInvitableUser(change, portalId, input.email);
-    const values = { ...assignment, ...(await this.sendInvite(change, portalId, input.email)) };
+    const values = {
+      ...assignment,
+      ...(await this.prepareDelivery(change, portalId, input.email)),
+    };
     const invite = getSingleRow(
       await tx
         .insert(invites)
@@ -68,6 +83,11 @@ export class InviteService {
         .onConflictDoUpdate({ target: [invites.portalId, invites.email], set: values })
         .returning(),
     );
+    await tx
+      .insert(inviteAddresses)
+      .values({ inviteId: invite.id, orgId: invite.orgId, email: invite.email })
+      .onConflictDoNothing();
+    await enqueueInviteMail(change, invite);
 
     if (existingUser) {
       await this.memberships.redeemInvite(change, grant, invite, existingUser);
@@ -79,9 +99,10 @@ export class InviteService {
 
   async resendInvite(change: UserChange, inviteId: string): Promise<Invite> {
     const before = await this.lockInvite(change, inviteId);
-    const delivery = await this.sendInvite(change, before.portalId, before.email);
+    const delivery = await this.prepareDelivery(change, before.portalId, before.email);
     await change.tx.update(invites).set(delivery).where(eq(invites.id, inviteId));
     const after = { ...before, ...delivery };
+    await enqueueInviteMail(change, after);
     await this.completeChange(change, before, { before, after });
     return this.toInvite(after);
   }
@@ -110,8 +131,8 @@ export class InviteService {
     return user;
   }
 
-  /** Enqueues the e-mail, and returns the invite's delivery columns. */
-  private async sendInvite(
+  /** Applies the rate limits, and returns the invite's delivery columns. */
+  private async prepareDelivery(
     change: UserChange,
     portalId: string,
     email: string,
@@ -119,7 +140,6 @@ export class InviteService {
     const invitedBy = change.grant.userId;
     await this.rateLimiter.recordHit(INVITES_PER_SENDER, invitedBy);
     await this.rateLimiter.recordHit(INVITES_PER_RECIPIENT, `${portalId}:${email}`);
-    await change.enqueueJob(SEND_INVITE_JOB, { portalId, email, invitedBy });
     const expiresAt = new Date(change.now.getTime() + INVITE_LIFETIME_MS).toISOString();
     return { invitedBy, sentAt: change.timestamp, expiresAt };
   }
@@ -138,10 +158,17 @@ export class InviteService {
 
   private async completeChange(
     change: UserChange,
-    { id, portalId, email }: InviteRow,
-    values: { before?: InviteRow; after?: InviteRow },
+    { id, portalId }: InviteRow,
+    { before, after }: { before?: InviteRow; after?: InviteRow },
   ): Promise<void> {
-    change.recordAudit({ resource: 'invite', resourceId: id, portalId, label: email, ...values });
+    change.recordAudit({
+      resource: 'invite',
+      resourceId: id,
+      portalId,
+      label: '',
+      before: before && omitEmail(before),
+      after: after && omitEmail(after),
+    });
     const userIds = await findViewerIds(change.tx, portalId, { roles: MANAGERS });
     change.publishChanged({ portalId, userIds }, 'invite', id);
   }

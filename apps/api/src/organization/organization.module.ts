@@ -9,5 +9,6 @@ import { UserService } from './user.service';
   imports: [MemberModule],
   controllers: [OrganizationController, UserController],
   providers: [OrganizationService, UserService],
+  exports: [OrganizationService, UserService],
 })
 export class OrganizationModule {}

@@ -23,6 +23,13 @@ function matchCurrentUsers({ orgId }: Grant): SQL {
   return matchAll(eq(users.orgId, orgId), isNull(users.removedAt));
 }
 
+async function requireRemainingAdmin({ tx, grant }: UserChange): Promise<void> {
+  const adminIds = await findOrganizationUserIds(tx, grant.orgId, 'admin');
+  if (adminIds.length > 0) return;
+  const message = 'An organization needs an admin. Make someone else an admin first.';
+  throw new ConflictError(message, 'last_admin');
+}
+
 /** An admin's management of the organization's people. */
 @Injectable()
 export class UserService {
@@ -51,12 +58,24 @@ export class UserService {
     if (user.orgRole === orgRole) return toUser(user);
 
     await change.tx.update(users).set({ orgRole }).where(eq(users.id, userId));
+    await requireRemainingAdmin(change);
     await this.completeChange(change, user, { orgRole });
     await this.memberships.applyAccessChange(change, { userId });
     return toUser({ ...user, orgRole });
   }
 
   async removeUser(change: UserChange, userId: string, query: HandOverQuery): Promise<void> {
+    await this.endMembership(change, userId);
+    await requireRemainingAdmin(change);
+    await this.memberships.applyAccessChange(change, { userId, reassignTo: query.reassignTo });
+  }
+
+  /** Removes the caller from an organization that has no other user to be admin or to take tasks. */
+  removeLastUser(change: UserChange): Promise<void> {
+    return this.endMembership(change, change.grant.userId);
+  }
+
+  private async endMembership(change: UserChange, userId: string): Promise<void> {
     const { tx } = change;
     const user = await this.lockUser(change, userId);
     // `orgRole` is reset, so that a later invite does not restore admin rights.
@@ -70,7 +89,6 @@ export class UserService {
       .delete(invites)
       .where(and(eq(invites.orgId, user.orgId), eq(invites.email, user.email)));
     await this.completeChange(change, user, null);
-    await this.memberships.applyAccessChange(change, { userId, reassignTo: query.reassignTo });
   }
 
   private async lockUser(change: UserChange, userId: string): Promise<UserRow> {
@@ -83,17 +101,12 @@ export class UserService {
     );
   }
 
-  /** Checks that an admin remains, then audits and publishes the change. `after` is null for a removal. */
+  /** Audits and publishes the change. `after` is null for a removal. */
   private async completeChange(
     change: UserChange,
     user: UserRow,
     after: UpdateUser | null,
   ): Promise<void> {
-    const adminIds = await findOrganizationUserIds(change.tx, user.orgId, 'admin');
-    if (adminIds.length === 0) {
-      const message = 'An organization needs an admin. Make someone else an admin first.';
-      throw new ConflictError(message, 'last_admin');
-    }
     change.recordAudit({
       resource: 'user',
       resourceId: user.id,

@@ -10,6 +10,7 @@ import { ReportService } from './report.service';
   imports: [PdfModule, TaskModule],
   controllers: [ReportController],
   providers: [AuditPackService, ReportService],
+  exports: [ReportService],
 })
 export class ReportModule implements NestModule {
   configure(consumer: MiddlewareConsumer): void {

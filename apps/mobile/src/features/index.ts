@@ -1,5 +1,6 @@
 import type { Feature } from '../shared/feature';
 import { activityFeature } from './activity/feature';
+import { accountFeature } from './account/feature';
 import { authFeature } from './auth/feature';
 import { chatFeature } from './chat/feature';
 import { documentFeature } from './document/feature';
@@ -48,6 +49,7 @@ export const features: readonly Feature[] = [
   importFeature,
   reportFeature,
   activityFeature,
+  accountFeature,
   notificationFeature,
   syncFeature,
 ];

@@ -6,10 +6,10 @@ import { useResetToHome } from './useResetToHome';
 export function useResetOnSignOut(): void {
   const { me, hasExpired } = useSession();
   const resetToHome = useEffectEvent(useResetToHome());
-  const isSignedIn = me !== null;
-  const wasSignedIn = useRef(isSignedIn);
+  const keepsStack = me !== null || hasExpired;
+  const keptStack = useRef(keepsStack);
   useEffect(() => {
-    if (wasSignedIn.current && !isSignedIn && !hasExpired) resetToHome();
-    wasSignedIn.current = isSignedIn;
-  }, [isSignedIn, hasExpired]);
+    if (keptStack.current && !keepsStack) resetToHome();
+    keptStack.current = keepsStack;
+  }, [keepsStack]);
 }

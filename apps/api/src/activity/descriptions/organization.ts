@@ -21,7 +21,9 @@ export function describeOrganization(change: AuditedChange<Organization>): Descr
   };
 }
 
-export function describeUser({ label, before, after }: AuditedChange<Me>): Description {
+export function describeUser(change: AuditedChange<Me>): Description {
+  const { label, before, after, isAboutActor } = change;
+  if (!after && isAboutActor) return { text: 'left the organization' };
   if (!after) return { text: `removed ${label} from the organization` };
   if (after.orgRole === 'admin') return { text: `made ${label} an admin` };
   if (after.orgRole === 'member') return { text: `removed the admin rights of ${label}` };

@@ -15,7 +15,7 @@ import {
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 import { defineEnum, instant } from './columns';
-import { users } from './organization';
+import { organizations, users } from './organization';
 import { portals } from './portal';
 import { subcontractors } from './subcontractor';
 
@@ -85,6 +85,22 @@ export const invites = pgTable(
   ],
 );
 export type InviteRow = typeof invites.$inferSelect;
+
+/**
+ * The address of every invite, past ones included. Audit entries and job payloads hold only
+ * `inviteId`, so that deleting an account can erase the address.
+ */
+export const inviteAddresses = pgTable(
+  'invite_addresses',
+  {
+    inviteId: uuid().primaryKey(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    email: text().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);
 
 /**
  * The effective role of each user in each portal, from which both grants and recipients are read.

@@ -37,6 +37,8 @@ export interface SessionActions {
   signIn(token: string, serverUrl?: string): Promise<void>;
   /** Wipes the user's cache, queue, drafts and files with no warning. Screens use `useSignOut`. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, and then wipes the device as `signOut` does. */
+  deleteAccount(): Promise<void>;
   switchOrganization(orgId: string): void;
   /** Refetches `/me`, and keeps the previous value on failure. */
   refresh(): Promise<void>;
@@ -96,11 +98,14 @@ export function createSession(device: Device): Session {
     state.setState({ isLoading: false, serverUrl, token, me, userDirectory, hasExpired: false });
   }
 
-  async function endSession(directoryToWipe: string, hasExpired: boolean): Promise<void> {
-    if (!state.getState().me) return;
+  async function clearSession(directoryToWipe: string, hasExpired: boolean): Promise<void> {
     store.remove(ME_KEY);
     state.setState({ ...SIGNED_OUT, hasExpired });
     await Promise.all([secrets.remove(TOKEN_KEY), wipeDirectory(device, directoryToWipe)]);
+  }
+
+  async function endSession(directoryToWipe: string, hasExpired: boolean): Promise<void> {
+    if (state.getState().me) await clearSession(directoryToWipe, hasExpired);
   }
 
   function expire(expiredToken: string | null): void {
@@ -139,6 +144,15 @@ export function createSession(device: Device): Session {
         .catch(() => undefined);
       unlinkUserDirectory(store, serverUrl, me.authId);
       await endSession(userDirectory, false);
+    },
+
+    async deleteAccount() {
+      const { serverUrl, me, userDirectory } = state.getState();
+      if (!me) return;
+      await getApi().delete('/me');
+      // `session:ended` can arrive before the response, and `expire` keeps the queue and drafts.
+      unlinkUserDirectory(store, serverUrl, me.authId);
+      await clearSession(userDirectory, false);
     },
 
     switchOrganization(orgId) {

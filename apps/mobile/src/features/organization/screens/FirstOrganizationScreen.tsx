@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Slot } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
 import { BrandPage, SubmitButton, SubmitContext, useSubmit } from '../../../shared/ui';
+import { DeleteAccountButton } from '../../account/components/DeleteAccountButton';
 import { AccountFooter } from '../../auth/components/AccountFooter';
 import { OrganizationFields } from '../components/OrganizationFields';
 import { WaitingInviteNotice } from '../components/WaitingInviteNotice';
@@ -12,6 +13,12 @@ export function FirstOrganizationScreen(): ReactNode {
   const { me } = useSession();
   const { form, saveOrganization } = useNewOrganizationForm();
   const submission = useSubmit(form, saveOrganization);
+  const footer = (
+    <>
+      <AccountFooter />
+      <DeleteAccountButton />
+    </>
+  );
 
   if (!me?.canCreateOrganization) {
     return (
@@ -19,7 +26,7 @@ export function FirstOrganizationScreen(): ReactNode {
         title="You need an invite"
         message="Ask your safety lead to invite this e-mail address. The invite will appear here."
         banner={<Slot name="banner" props={{}} />}
-        footer={<AccountFooter />}
+        footer={footer}
       >
         <WaitingInviteNotice />
       </BrandPage>
@@ -31,7 +38,7 @@ export function FirstOrganizationScreen(): ReactNode {
       title="Create organization"
       message="You will be its admin. Joining a team instead? Ask them to invite this e-mail address."
       banner={<Slot name="banner" props={{}} />}
-      footer={<AccountFooter />}
+      footer={footer}
     >
       <WaitingInviteNotice />
       <SubmitContext value={submission.submit}>

@@ -19,6 +19,7 @@ import {
   usePrompt,
 } from '../../../shared/ui';
 import { useSignOut } from '../../../shared/sync';
+import { DeleteAccountButton } from '../../account/components/DeleteAccountButton';
 import { formatServerUrl } from '../../auth/services/server-url';
 import { updateMe } from '../services/profile-api';
 
@@ -91,6 +92,7 @@ export function ProfileScreen(): ReactNode {
         </Text>
       </Section>
       <Button variant="secondary" icon="log-out" label="Sign out" onPress={signOut} />
+      <DeleteAccountButton />
       <Text variant="caption" color="muted" align="center">
         Toeboard · {formatServerUrl(serverUrl)}
       </Text>
