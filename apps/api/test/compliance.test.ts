@@ -220,6 +220,25 @@ describe('clearance', () => {
 });
 
 describe('expiry warnings', () => {
+  it('are raised once for each company of a run that has several batches', async () => {
+    const { admin, portal, type } = await createScenario();
+    await server.runQuery(
+      `with new_companies as (
+        insert into companies (org_id, name, name_key, search_name)
+        select $1, number, number, number from generate_series(1, 260) as number returning *
+      ), new_subcontractors as (
+        insert into subcontractors (org_id, portal_id, company_id, sort_name, updated_at)
+        select org_id, $2, id, name, now() from new_companies
+      )
+      insert into qualifications
+        (org_id, company_id, source_portal_id, type_id, starts_on, expires_on, state, created_at)
+      select org_id, id, $2, $3, '2026-01-01', '2027-02-07', 'approved', now() from new_companies`,
+      [portal.orgId, portal.id, type.id],
+    );
+    expect(await countWarningsAt(admin, '2027-01-08T06:00:00Z')).toBe(260);
+    expect(await countWarningsAt(admin, '2027-01-09T06:00:00Z')).toBe(260);
+  });
+
   it('go on approval to the approver and the contact, but not to a member', async () => {
     const { admin, portal, apex, addRecord } = await createScenario();
     const member = await addMember(server, admin, portal, { role: 'member' });

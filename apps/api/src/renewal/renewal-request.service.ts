@@ -36,7 +36,7 @@ const NEWEST_FIRST = new Keyset(
 );
 
 function getLinkState(request: RenewalRequestRow, now: Date): RenewalRequest['linkState'] {
-  if (request.items.length === 0) return 'none';
+  if (request.isSent && request.items.length === 0) return 'none';
   if (request.revokedAt) return 'revoked';
   return request.expiresAt > now.toISOString() ? 'active' : 'expired';
 }

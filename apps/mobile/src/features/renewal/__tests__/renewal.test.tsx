@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Qualification, RenewalItem } from '@toeboard/contracts';
 import {
+  advanceTime,
   buildPickedFile,
   generateId,
   MemoryServer,
@@ -98,6 +99,7 @@ describe('the review queue', () => {
     const app = await renderApp(server);
     await pressButton(app, '2 To review');
     await pressButton(app, /Apex Scaffold/);
+    await advanceTime();
     return { server, app };
   }
 
@@ -108,6 +110,14 @@ describe('the review queue', () => {
     expect(server.getRequests('PATCH /qualifications/:id')).toMatchObject([
       { body: { state: 'approved', expiresOn: getRelativeDate(200) } },
     ]);
+  });
+
+  test('a double tap does not approve the next record', async () => {
+    const { server, app } = await openFirstRecord();
+    await pressButton(app, 'Approve');
+    await screen.findByText(/^Delta Cranes/);
+    await pressButton(app, 'Approve');
+    expect(server.getRequests('PATCH /qualifications/:id')).toHaveLength(1);
   });
 
   test('a rejection opens the next record', async () => {

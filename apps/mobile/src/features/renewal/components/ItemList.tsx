@@ -39,6 +39,7 @@ export function ItemList<Item extends RenewalItem>({
             title={formatItemLabel(item)}
             subtitle={formatItemReason(item)}
             trailing={<ItemBadge status={item.status} />}
+            chevron={onPress !== undefined}
             onPress={onPress}
           />
         );

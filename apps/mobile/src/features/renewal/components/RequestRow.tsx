@@ -25,7 +25,7 @@ const KIND_LABELS: Record<RenewalRequest['kind'], string> = {
 function getBadge({ submittedAt, isSent, linkState }: RenewalRequest): BadgeProps {
   if (submittedAt) return { label: 'Answered', tone: 'success', icon: 'check' };
   if (!isSent) {
-    const isQueued = linkState === 'active' || linkState === 'none';
+    const isQueued = linkState === 'active';
     return { label: isQueued ? 'Sending' : 'Not sent', tone: 'warning', icon: 'clock' };
   }
   if (linkState === 'revoked') return { label: 'Revoked', tone: 'neutral', icon: 'slash' };

@@ -5,7 +5,7 @@ import {
   type ReviewItem,
 } from '@toeboard/contracts';
 import { formatInstant } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { usePortal, useRead } from '../../../shared/api';
@@ -33,6 +33,18 @@ import { defineQualificationList } from '../../qualification/services/qualificat
 /** Shares of the window's height. On a phone the two dates must still fit below the evidence. */
 const PREVIEW_HEIGHT_RATIOS = { narrow: 0.42, wide: 0.74 };
 
+/** The next record opens under the same buttons, so a double tap must not approve it unseen. */
+const APPROVAL_DELAY_MS = 500;
+
+function useHasElapsed(delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return hasElapsed;
+}
+
 function Evidence({ record }: { record: ReviewItem }): ReactNode {
   const { height } = useWindowDimensions();
   const ratio = PREVIEW_HEIGHT_RATIOS[useIsWide() ? 'wide' : 'narrow'];
@@ -56,6 +68,7 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
   const isWide = useIsWide();
   const today = useToday();
   const { timeZone } = useOrganization();
+  const canApprove = useHasElapsed(APPROVAL_DELAY_MS);
   const askToDiscard = useAskToDiscard();
   const portal = usePortal(portalId).data;
   const holder = { subcontractorId, workerId: workerId ?? undefined };
@@ -106,6 +119,7 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
               haptic
               icon="check"
               label="Approve"
+              disabled={!canApprove}
               busy={approval.isBusy}
               onPress={approval.submit}
             />
