@@ -12,6 +12,7 @@ import type { Change } from '../change/change';
 import { groupBy } from '../common/group-by';
 import { companies, qualifications, qualificationTypes, workers } from '../database/schema';
 import { matchAll, matchAny, matchIds } from '../database/sql';
+import { matchHasSuccessor } from '../qualification/successor';
 import {
   CompanyNotifier,
   MANAGERS_AND_CONTACTS,
@@ -50,15 +51,11 @@ function matchDueRecords(date: CalendarDate): SQL {
 
 /** Whether a later record of the same holder and type continues this one, or has started by `date`. */
 function selectIsSuperseded(date: CalendarDate): SQL<boolean> {
-  const { companyId, workerId, typeId, expiresOn } = qualifications;
-  return sql`exists (
-    select 1 from ${qualifications} as successor
-    where successor.company_id = ${companyId}
-      and successor.worker_id is not distinct from ${workerId}
-      and successor.type_id = ${typeId}
-      and successor.state = 'approved'
-      and successor.starts_on <= greatest(${expiresOn} + 1, ${date}::date)
-      and (successor.expires_on is null or successor.expires_on > ${expiresOn}))`;
+  const { expiresOn } = qualifications;
+  return matchHasSuccessor(sql`
+    successor.state = 'approved'
+    and successor.starts_on <= greatest(${expiresOn} + 1, ${date}::date)
+    and (successor.expires_on is null or successor.expires_on > ${expiresOn})`);
 }
 
 function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotification {

@@ -7,12 +7,13 @@ import {
   type ItemHolder,
   type UnresolvedRecord,
 } from '@toeboard/shared';
-import { and, eq, gte, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '../common/group-by';
 import type { Executor } from '../database/database';
 import { companies, portals, qualifications, subcontractors, workers } from '../database/schema';
 import { matchAny, matchIds } from '../database/sql';
 import { loadRequirementRules } from '../qualification-type/qualification-type-queries';
+import { matchHasSuccessor } from '../qualification/successor';
 import { loadWorkers } from '../worker/worker-queries';
 
 /** A company on one portal, with what it and its workers have yet to get approved there. */
@@ -35,12 +36,7 @@ async function loadUnresolvedRecords(
   const isUnansweredRejection = and(
     eq(state, 'rejected'),
     gte(qualifications.reviewedAt, addDays(today, -CHASING_PERIOD_DAYS)),
-    sql`not exists (
-      select 1 from ${qualifications} as successor
-      where successor.company_id = ${companyId}
-        and successor.worker_id is not distinct from ${workerId}
-        and successor.type_id = ${typeId}
-        and successor.created_at > ${createdAt})`,
+    not(matchHasSuccessor(sql`successor.created_at > ${createdAt}`)),
   );
   const records = await executor
     .select({ companyId, workerId, typeId, state, reason, sourcePortalId })
