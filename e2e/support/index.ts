@@ -1,3 +1,4 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
+export { goOfflineWhenCached } from './offline';
