@@ -1,16 +1,18 @@
 const path = require('node:path');
 const nodeExternals = require('webpack-node-externals');
 
-// Workspace packages export TypeScript source, so they are bundled. Everything else stays external.
+// Workspace packages export TypeScript source, so they are bundled. So is Drizzle, whose CommonJS
+// build reads each of its own imports through getters. Everything else stays external.
 const commonConfig = {
   mode: 'none',
   target: 'node',
   devtool: 'source-map',
   stats: 'errors-warnings',
+  optimization: { concatenateModules: true },
   resolve: { extensions: ['.ts', '.js'] },
   externals: [
     nodeExternals({
-      allowlist: [/^@toeboard\//],
+      allowlist: [/^@toeboard\//, /^drizzle-orm/],
       additionalModuleDirs: [path.resolve(__dirname, '../../node_modules')],
     }),
   ],

@@ -12,7 +12,7 @@ import { FEATURE_MODULES } from './feature-modules';
 import { GracefulShutdown } from './graceful-shutdown';
 import { HealthModule } from './health/health.module';
 import { ErrorFilter } from './http/error.filter';
-import { createLoggerOptions } from './http/logger-options';
+import { createLoggerOptions } from './http/logging';
 import { JobsModule } from './jobs/jobs.module';
 import { MailModule } from './mail/mail.module';
 import { RateLimitModule } from './rate-limit/rate-limit.module';

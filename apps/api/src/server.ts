@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import { SystemClock, type Clock } from './common/clock';
 import { applyMigrations } from './database/migrations';
 import { configureHttp } from './http/configure-http';
+import { StableShapeExpressAdapter } from './http/express-adapter';
 import { PostgresSocketAdapter } from './realtime/postgres-socket.adapter';
 import type { Settings } from './settings/settings';
 
@@ -20,6 +21,7 @@ export async function createServer(
   await applyMigrations(settings.DATABASE_URL);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(settings, clock),
+    new StableShapeExpressAdapter(),
     { bufferLogs: true, bodyParser: false, abortOnError: false },
   );
   app.useLogger(app.get(Logger));

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { CalendarDate } from '@toeboard/contracts';
 import { dateIn } from '@toeboard/shared';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { UnauthenticatedError } from '../common/errors';
@@ -19,7 +19,8 @@ interface GrantRow {
   isAdmin: boolean;
   timeZone: string;
   complianceDate: CalendarDate;
-  portals: PortalGrant[];
+  /** Grouped, because most of a user's portals differ only by id. */
+  portalGroups: (Omit<PortalGrant, 'portalId'> & { portalIds: string[] })[];
 }
 
 const grantColumn = sql<GrantRow | null>`case when ${users.id} is not null then json_build_object(
@@ -29,12 +30,13 @@ const grantColumn = sql<GrantRow | null>`case when ${users.id} is not null then 
   'isAdmin', ${users.orgRole} = 'admin',
   'timeZone', ${organizations.timeZone},
   'complianceDate', ${organizations.complianceDate},
-  'portals', array(
-    select portal from (
-      select portal_id as "portalId", role, subcontractor_id as "subcontractorId",
+  'portalGroups', array(
+    select portal_group from (
+      select json_agg(portal_id) as "portalIds", role, subcontractor_id as "subcontractorId",
         company_id as "companyId", modules, archived
       from ${effectiveRoles} where user_id = ${users.id}
-    ) portal
+      group by role, subcontractor_id, company_id, modules, archived
+    ) portal_group
   )
 ) end`;
 
@@ -55,6 +57,7 @@ export class GrantService {
    */
   readonly onDateChange = new Hook<[orgId: string, today: CalendarDate]>();
   private readonly callerQuery;
+  private readonly datesByZone = new Map<string, { minute: number; today: CalendarDate }>();
 
   constructor(
     private readonly database: Database,
@@ -107,9 +110,27 @@ export class GrantService {
   }
 
   private async createGrant(row: GrantRow): Promise<Grant> {
-    const today = dateIn(row.timeZone, this.clock.now());
+    const today = this.getToday(row.timeZone);
     if (row.complianceDate !== today) await this.onDateChange.runHandlers(row.orgId, today);
-    return new Grant({ ...row, today });
+    const { userId, displayName, orgId, isAdmin, timeZone, portalGroups } = row;
+    const portals: PortalGrant[] = [];
+    for (const { portalIds, role, subcontractorId, companyId, modules, archived } of portalGroups) {
+      for (const portalId of portalIds) {
+        portals.push({ portalId, role, subcontractorId, companyId, modules, archived });
+      }
+    }
+    return new Grant({ userId, displayName, orgId, isAdmin, timeZone, today, portals });
+  }
+
+  /** Formatting in a zone is slow, and a date changes only on a whole minute. */
+  private getToday(timeZone: string): CalendarDate {
+    const now = this.clock.now();
+    const minute = Math.floor(now.getTime() / millisecondsInMinute);
+    const latest = this.datesByZone.get(timeZone);
+    if (latest?.minute === minute) return latest.today;
+    const today = dateIn(timeZone, now);
+    this.datesByZone.set(timeZone, { minute, today });
+    return today;
   }
 
   private async updateLastSeen(sessionId: string, lastSeenAt: string): Promise<void> {

@@ -3,7 +3,7 @@ import { can, rolesFor, type PortalAction } from '@toeboard/shared';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { ConflictError, ForbiddenError, NotVisibleError } from '../common/errors';
 import { matchAll, matchAny, matchIds } from '../database/sql';
-import type { RoleConditions, Viewer } from './viewer';
+import type { IdOperand, RoleConditions, Viewer } from './viewer';
 
 export interface PortalGrant {
   portalId: string;
@@ -24,11 +24,39 @@ function createArchivedError(): ConflictError {
   return new ConflictError('This portal is archived. Restore it to make changes.', 'archived');
 }
 
-function selectCondition(portal: PortalGrant, roles: RoleConditions): SQL | undefined {
+interface PortalAccess extends Pick<PortalGrant, 'role' | 'modules'> {
+  subcontractorId: IdOperand | null;
+  companyId: IdOperand | null;
+}
+
+function selectCondition(portal: PortalAccess, roles: RoleConditions): SQL | undefined {
   const { role, subcontractorId, companyId } = portal;
   if (role !== 'subcontractor') return roles[role];
   if (!subcontractorId || !companyId) return undefined;
   return roles.subcontractor?.({ subcontractorId, companyId });
+}
+
+/** Implements `Viewer.matchRoles`. `matchPortals` matches the rows of portals that share a condition. */
+export function matchPortalConditions<Portal extends PortalAccess>(
+  portals: readonly Portal[],
+  module: PortalModule | null,
+  roles: RoleConditions,
+  matchPortals: (portals: Portal[]) => SQL,
+): SQL {
+  const portalsByCondition = new Map<SQL, Portal[]>();
+  for (const portal of portals) {
+    if (module && !portal.modules.includes(module)) continue;
+    const condition = selectCondition(portal, roles);
+    if (!condition) continue;
+    const matches = portalsByCondition.get(condition) ?? [];
+    matches.push(portal);
+    portalsByCondition.set(condition, matches);
+  }
+  return matchAny(
+    ...[...portalsByCondition].map(([condition, matches]) =>
+      matchAll(matchPortals(matches), condition),
+    ),
+  );
 }
 
 /** What one user may access in one organization. It is loaded for each request and never cached. */
@@ -85,18 +113,10 @@ export class Grant implements Viewer {
   }
 
   matchRoles(portalIdColumn: SQLWrapper, module: PortalModule | null, roles: RoleConditions): SQL {
-    const portalIdsByCondition = new Map<SQL, string[]>();
-    for (const portal of this.portals) {
-      if (module && !portal.modules.includes(module)) continue;
-      const condition = selectCondition(portal, roles);
-      if (!condition) continue;
-      const portalIds = portalIdsByCondition.get(condition) ?? [];
-      portalIds.push(portal.portalId);
-      portalIdsByCondition.set(condition, portalIds);
-    }
-    return matchAny(
-      ...[...portalIdsByCondition].map(([condition, portalIds]) =>
-        matchAll(matchIds(portalIdColumn, portalIds), condition),
+    return matchPortalConditions(this.portals, module, roles, (portals) =>
+      matchIds(
+        portalIdColumn,
+        portals.map(({ portalId }) => portalId),
       ),
     );
   }

@@ -3,10 +3,11 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 import { effectiveRoles, invites } from '../database/schema';
 import { matchAny, SQL_TRUE } from '../database/sql';
 import type { Grant } from './grant';
+import type { GrantOperand } from './grant-query';
 import { STAFF_SEE_ALL } from './role-conditions';
 
 /** A condition on `effectiveRoles`. */
-export function matchVisibleMembers(grant: Grant): SQL {
+export function matchVisibleMembers(grant: GrantOperand): SQL {
   const isStaffMember = inArray(effectiveRoles.role, STAFF);
   return grant.matchRoles(effectiveRoles.portalId, null, {
     ...STAFF_SEE_ALL,

@@ -11,7 +11,7 @@ import {
   type TaskScopeKind,
 } from '../database/schema';
 import { matchAll, matchAny, matchExisting } from '../database/sql';
-import type { Grant } from './grant';
+import type { GrantOperand } from './grant-query';
 import { matchVisibleMembers } from './member.access';
 import { STAFF_SEE_ALL } from './role-conditions';
 import type { Viewer } from './viewer';
@@ -87,7 +87,7 @@ export function matchVisibleTaskEvents(viewer: Viewer): SQL {
 }
 
 /** Matches the `users` whose names `grant` may see on the current `tasks` row. */
-export function matchVisibleTaskUsers(grant: Grant): SQL {
+export function matchVisibleTaskUsers(grant: GrantOperand): SQL {
   return restrictGuests(
     grant,
     matchExisting(

@@ -2,7 +2,7 @@ import type { PortalModule } from '@toeboard/contracts';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 
 /** An id as a value (for a known user) or as a column (when searching for recipients). */
-type IdOperand = string | SQLWrapper;
+export type IdOperand = string | SQLWrapper;
 
 export interface ContactScope {
   subcontractorId: IdOperand;

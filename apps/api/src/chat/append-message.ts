@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { matchVisibleChannels } from '../access/chat.access';
 import { candidateViewer } from '../access/recipients';
 import type { Executor } from '../database/database';
+import { defineQuery, type Placeholders } from '../database/prepared-query';
 import { channels, effectiveRoles, type MessageRow } from '../database/schema';
 
 type NewMessage = Pick<
@@ -18,23 +19,12 @@ export interface AppendResult {
   revision: number;
 }
 
-interface AppendStatement {
-  execute(values: NewMessage): Promise<AppendResult[]>;
-}
-
-/** A transaction's executor lives as long as its connection, so each prepares the statement once. */
-const statementsByExecutor = new WeakMap<Executor, AppendStatement>();
-
-function prepareStatement(tx: Executor): AppendStatement {
+const runAppend = defineQuery((tx, message: Placeholders<NewMessage>) => {
   // Its alias shadows the table, so that the visibility rule reads the locked row. The statement's
   // snapshot would miss a visibility change that committed during the wait for the lock.
-  const lockedChannel = tx.$with('channels').as(
-    tx
-      .select()
-      .from(channels)
-      .where(eq(channels.id, sql.placeholder('channelId')))
-      .for('no key update'),
-  );
+  const lockedChannel = tx
+    .$with('channels')
+    .as(tx.select().from(channels).where(eq(channels.id, message.channelId)).for('no key update'));
   const viewers = tx.$with('viewers', {}).as(sql`
     select ${effectiveRoles.userId} from ${effectiveRoles}, channels
     where ${matchVisibleChannels(candidateViewer)} and not ${effectiveRoles.archived}
@@ -42,9 +32,9 @@ function prepareStatement(tx: Executor): AppendStatement {
   const inserted = tx.$with('inserted', {}).as(sql`
     insert into messages
       (id, channel_id, position, revision, author_id, body, search_text, created_at)
-    select ${sql.placeholder('id')}, id, last_position + 1, revision + 1, user_id,
-      ${sql.placeholder('body')}, ${sql.placeholder('searchText')}, ${sql.placeholder('createdAt')}
-    from channels, viewers where user_id = ${sql.placeholder('authorId')}
+    select ${message.id}, id, last_position + 1, revision + 1, user_id,
+      ${message.body}, ${message.searchText}, ${message.createdAt}
+    from channels, viewers where user_id = ${message.authorId}
     on conflict (id) do nothing
     returning channel_id, position, revision`);
   const updated = tx.$with('updated', {}).as(sql`
@@ -61,9 +51,8 @@ function prepareStatement(tx: Executor): AppendStatement {
       position: sql<number>`last_position`,
       revision: sql<number>`revision`,
     })
-    .from(sql`updated`)
-    .prepare('append_message');
-}
+    .from(sql`updated`);
+});
 
 /**
  * Locks the channel, checks access, inserts the message at the next position and finds its
@@ -74,8 +63,6 @@ export async function appendMessage(
   tx: Executor,
   message: NewMessage,
 ): Promise<AppendResult | undefined> {
-  const statement = statementsByExecutor.get(tx) ?? prepareStatement(tx);
-  statementsByExecutor.set(tx, statement);
-  const [result] = await statement.execute(message);
+  const [result] = await runAppend(tx, message);
   return result;
 }

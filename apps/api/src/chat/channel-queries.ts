@@ -1,12 +1,23 @@
 import type { ChannelSummary, Page, PageQuery } from '@toeboard/contracts';
-import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  isNotNull,
+  isNull,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { matchVisibleChannels } from '../access/chat.access';
 import type { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import type { MentionTarget } from '../access/mention.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import type { Executor } from '../database/database';
-import { Keyset, mapPage } from '../database/keyset';
+import { getPageValues, Keyset, mapPage, type PageValues } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
 import { channels, messages, readMarkers, type ChannelRow } from '../database/schema';
 import { matchAll } from '../database/sql';
@@ -26,7 +37,7 @@ function countAfterMarker(condition: SQL): SQL {
 }
 
 /** Positions have no gaps, so the unread messages themselves are never scanned. */
-function selectUnreadCount(userId: string): SQL<number> {
+function selectUnreadCount(userId: SQLWrapper): SQL<number> {
   const deletedCount = countAfterMarker(isNotNull(messages.deletedAt));
   const ownCount = countAfterMarker(
     matchAll(eq(messages.authorId, userId), isNull(messages.deletedAt)),
@@ -34,34 +45,52 @@ function selectUnreadCount(userId: string): SQL<number> {
   return sql`${channels.lastPosition} - ${lastReadPosition} - ${deletedCount} - ${ownCount}`;
 }
 
-/** Lists the channels that `grant` may read and that satisfy `condition`. */
+const findChannelSummaries = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<{ id?: string } & PageValues>) =>
+    executor
+      .select({
+        ...getTableColumns(channels),
+        sortName,
+        lastReadPosition,
+        unreadCount: selectUnreadCount(grant.userId),
+        lastMessage: messageColumns,
+      })
+      .from(channels)
+      .leftJoin(
+        readMarkers,
+        and(eq(readMarkers.userId, grant.userId), eq(readMarkers.channelId, channels.id)),
+      )
+      .leftJoin(
+        messages,
+        and(eq(messages.channelId, channels.id), eq(messages.position, channels.lastPosition)),
+      )
+      .where(
+        and(
+          matchVisibleChannels(grant),
+          placeholders.id && eq(channels.id, placeholders.id),
+          CHANNEL_ORDER.matchAfterCursor(placeholders),
+        ),
+      )
+      .orderBy(...CHANNEL_ORDER.orderBy)
+      .limit(placeholders.rowLimit),
+);
+
+const findChannel = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<{ id: string }>) =>
+    executor
+      .select()
+      .from(channels)
+      .where(and(eq(channels.id, placeholders.id), matchVisibleChannels(grant))),
+);
+
+/** Lists the channels that `grant` may read, or only the one with `id`. */
 export async function queryChannels(
   executor: Executor,
   grant: Grant,
   query: PageQuery,
-  condition?: SQL,
+  id?: string,
 ): Promise<Page<ChannelSummary>> {
-  const rows = await executor
-    .select({
-      ...getTableColumns(channels),
-      sortName,
-      lastReadPosition,
-      unreadCount: selectUnreadCount(grant.userId),
-      lastMessage: messageColumns,
-    })
-    .from(channels)
-    .leftJoin(
-      readMarkers,
-      and(eq(readMarkers.userId, grant.userId), eq(readMarkers.channelId, channels.id)),
-    )
-    .leftJoin(
-      messages,
-      and(eq(messages.channelId, channels.id), eq(messages.position, channels.lastPosition)),
-    )
-    .where(and(matchVisibleChannels(grant), condition, CHANNEL_ORDER.matchAfterCursor(query)))
-    .orderBy(...CHANNEL_ORDER.orderBy)
-    .limit(query.limit + 1);
-
+  const rows = await findChannelSummaries(executor, grant, { id, ...getPageValues(query) });
   return mapPage(CHANNEL_ORDER.toPage(rows, query), (row) => {
     const { sortName: _, lastPosition, lastMessage, ...channel } = row;
     return { ...channel, lastMessage: lastPosition > 0 ? lastMessage : null };
@@ -73,12 +102,7 @@ export async function getVisibleChannel(
   grant: Grant,
   channelId: string,
 ): Promise<ChannelRow> {
-  return requireVisibleRow(
-    await executor
-      .select()
-      .from(channels)
-      .where(and(eq(channels.id, channelId), matchVisibleChannels(grant))),
-  );
+  return requireVisibleRow(await findChannel(executor, grant, { id: channelId }));
 }
 
 /** Locks a visible channel until `change` ends, which blocks sends to it. */

@@ -65,12 +65,7 @@ export class ChannelService implements OnModuleInit {
   }
 
   async getChannel(grant: Grant, channelId: string): Promise<ChannelSummary> {
-    const page = await queryChannels(
-      this.database.orm,
-      grant,
-      { limit: 1 },
-      eq(channels.id, channelId),
-    );
+    const page = await queryChannels(this.database.orm, grant, { limit: 1 }, channelId);
     return requireVisibleRow(page.items);
   }
 

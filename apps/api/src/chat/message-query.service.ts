@@ -7,20 +7,51 @@ import type {
   MessageSearchResult,
   Page,
 } from '@toeboard/contracts';
-import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { matchVisibleChannels, matchVisibleMessages } from '../access/chat.access';
 import type { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { Database, type Executor } from '../database/database';
-import { Keyset } from '../database/keyset';
+import { getPageValues, Keyset, type PageValues } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
 import { channels, messages } from '../database/schema';
+import { selectJson } from '../database/select-json';
 import { matchIds, matchSearch } from '../database/sql';
-import { getVisibleChannel } from './channel-queries';
 import { messageColumns } from './message-columns';
 
 const HISTORY_ORDER = new Keyset({ position: messages.position }, 'desc');
 const CHANGE_ORDER = new Keyset({ revision: messages.revision });
 const SEARCH_ORDER = new Keyset({ createdAt: messages.createdAt, id: messages.id }, 'desc');
+
+type MessageFilter = Pick<MessageQuery, 'afterRevision' | 'beforePosition' | 'parentId'> & {
+  channelId: string;
+};
+
+/** One statement, so that the channel's revision and its messages come from the same snapshot. */
+const findChannelMessages = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<MessageFilter & PageValues>) => {
+    const { channelId, afterRevision, beforePosition, parentId, rowLimit } = placeholders;
+    const order = afterRevision ? CHANGE_ORDER : HISTORY_ORDER;
+    const page = executor
+      .select({ message: selectJson(messageColumns) })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.channelId, channelId),
+          parentId && eq(messages.parentId, parentId),
+          beforePosition && lt(messages.position, beforePosition),
+          afterRevision && gt(messages.revision, afterRevision),
+          order.matchAfterCursor(placeholders),
+        ),
+      )
+      .orderBy(...order.orderBy)
+      .limit(rowLimit);
+    return executor
+      .select({ revision: channels.revision, rows: sql<Message[]>`to_json(array${page})` })
+      .from(channels)
+      .where(and(eq(channels.id, channelId), matchVisibleChannels(grant)));
+  },
+);
 
 @Injectable()
 export class MessageQueryService {
@@ -28,24 +59,11 @@ export class MessageQueryService {
 
   async listMessages(grant: Grant, channelId: string, query: MessageQuery): Promise<MessagePage> {
     const { afterRevision, beforePosition, parentId } = query;
-    // Read before the messages, so that no item is older than the revision reported with it.
-    const { revision } = await getVisibleChannel(this.database.orm, grant, channelId);
     const isCatchUp = afterRevision !== undefined;
-    const order = isCatchUp ? CHANGE_ORDER : HISTORY_ORDER;
-    const rows = await this.database.orm
-      .select(messageColumns)
-      .from(messages)
-      .where(
-        and(
-          eq(messages.channelId, channelId),
-          parentId === undefined ? undefined : eq(messages.parentId, parentId),
-          beforePosition === undefined ? undefined : lt(messages.position, beforePosition),
-          isCatchUp ? gt(messages.revision, afterRevision) : undefined,
-          order.matchAfterCursor(query),
-        ),
-      )
-      .orderBy(...order.orderBy)
-      .limit(query.limit + 1);
+    const filter = { channelId, afterRevision, beforePosition, parentId };
+    const { revision, rows } = requireVisibleRow(
+      await findChannelMessages(this.database.orm, grant, { ...filter, ...getPageValues(query) }),
+    );
     const page = isCatchUp ? CHANGE_ORDER.toPage(rows, query) : HISTORY_ORDER.toPage(rows, query);
     return { ...page, revision };
   }

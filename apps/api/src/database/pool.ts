@@ -2,6 +2,10 @@ import { Logger } from '@nestjs/common';
 import { Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has to prepare its statements again, so a short pause does not close one. */
+const IDLE_TIMEOUT_MS = 300_000;
+/** Bounds the prepared statements that accumulate on a connection. */
+const MAX_LIFETIME_SECONDS = 1800;
 
 const SESSION_OPTIONS = [
   // Stale statistics after a bulk change inflate cost estimates, and JIT compilation then takes longer than the query.
@@ -23,6 +27,8 @@ export function createPool(connectionString: string, size: number): Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    maxLifetimeSeconds: MAX_LIFETIME_SECONDS,
     options: SESSION_OPTIONS.join(' '),
   });
   // An unhandled `error` event ends the process. The pool emits it only for idle clients.

@@ -1,8 +1,19 @@
 import { searchKey } from '@toeboard/shared';
-import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 export const SQL_TRUE: SQL = sql`true`;
 export const SQL_FALSE: SQL = sql`false`;
+
+/** A value, or its placeholder in a prepared statement. */
+export type Operand<Value> = Value | Placeholder<string, Value>;
+
+/** Binds `encode(value)` as a parameter. For a placeholder, `encode` runs at each execution. */
+export function bindValue<Value>(
+  operand: Operand<Value>,
+  encode: (value: Value) => unknown,
+): SQLWrapper {
+  return sql.param(operand as Value, { mapToDriverValue: encode });
+}
 
 /** Conjunction of the defined `conditions`; true when there are none. */
 export function matchAll(...conditions: (SQL | undefined)[]): SQL {
@@ -27,9 +38,13 @@ export function matchExisting(table: SQLWrapper, ...conditions: (SQL | undefined
 }
 
 /** Substring search in a column that holds `searchKey(text)`. `%` and `_` in `query` are literal. */
-export function matchSearch(column: SQLWrapper, query: string | undefined): SQL | undefined {
+export function matchSearch(
+  column: SQLWrapper,
+  query: Operand<string> | undefined,
+): SQL | undefined {
   if (!query) return undefined;
-  return sql`${column} like ${`%${searchKey(query).replace(/[\\%_]/g, '\\$&')}%`}`;
+  const toPattern = (text: string): string => `%${searchKey(text).replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`${column} like ${bindValue(query, toPattern)}`;
 }
 
 /**

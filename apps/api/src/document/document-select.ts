@@ -1,6 +1,7 @@
 import type { Document } from '@toeboard/contracts';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { matchVisibleSubcontractors } from '../access/subcontractor.access';
 import type { Executor } from '../database/database';
 import {
@@ -14,7 +15,7 @@ import {
   subcontractors,
   teamMembers,
 } from '../database/schema';
-import { matchAny, matchExisting, matchIds } from '../database/sql';
+import { matchAny, matchExisting } from '../database/sql';
 
 /** Selects a `DocumentVersion` from `documentVersions` joined with `files`. */
 export const versionColumns = {
@@ -47,7 +48,7 @@ export function matchReadRequested(
 }
 
 /** A condition on `documents`: `userId` confirmed the current version. */
-export function matchReadConfirmed(userId: string): SQL {
+export function matchReadConfirmed(userId: string | SQLWrapper): SQL {
   return matchExisting(
     documentConfirmations,
     eq(documentConfirmations.docId, documents.id),
@@ -55,6 +56,46 @@ export function matchReadConfirmed(userId: string): SQL {
     eq(documentConfirmations.version, documents.currentVersion),
   );
 }
+
+const findDocuments = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<{ documentIds: readonly string[] }>) =>
+    executor
+      .select({
+        id: documents.id,
+        portalId: documents.portalId,
+        folder: documents.folder,
+        title: documents.title,
+        tags: documents.tags,
+        subcontractorId: subcontractors.id,
+        companyName: companies.name,
+        audience: documents.audience,
+        isEvidence: documents.isEvidence,
+        currentVersion: documents.currentVersion,
+        latestVersion: versionColumns,
+        readState: sql<Document['readState']>`case
+        when not ${matchReadRequested(documents.id, grant.userId)} then null
+        when ${matchReadConfirmed(grant.userId)} then 'confirmed'
+        else 'requested' end`,
+        createdBy: documents.createdBy,
+        updatedAt: documents.updatedAt,
+        deletedAt: documents.deletedAt,
+      })
+      .from(documents)
+      .leftJoin(
+        documentVersions,
+        and(
+          eq(documentVersions.docId, documents.id),
+          eq(documentVersions.version, documents.currentVersion),
+        ),
+      )
+      .leftJoin(files, eq(files.fileKey, documentVersions.fileKey))
+      .leftJoin(
+        subcontractors,
+        and(eq(subcontractors.id, documents.subcontractorId), matchVisibleSubcontractors(grant)),
+      )
+      .leftJoin(companies, eq(companies.id, subcontractors.companyId))
+      .where(sql`${documents.id} = any(${placeholders.documentIds}::uuid[])`),
+);
 
 /**
  * Loads documents as `grant` sees them, in the order of `documentIds`. The caller has already checked
@@ -66,43 +107,7 @@ export async function loadDocuments(
   documentIds: readonly string[],
 ): Promise<Document[]> {
   if (documentIds.length === 0) return [];
-  const rows = await executor
-    .select({
-      id: documents.id,
-      portalId: documents.portalId,
-      folder: documents.folder,
-      title: documents.title,
-      tags: documents.tags,
-      subcontractorId: subcontractors.id,
-      companyName: companies.name,
-      audience: documents.audience,
-      isEvidence: documents.isEvidence,
-      currentVersion: documents.currentVersion,
-      latestVersion: versionColumns,
-      readState: sql<Document['readState']>`case
-        when not ${matchReadRequested(documents.id, grant.userId)} then null
-        when ${matchReadConfirmed(grant.userId)} then 'confirmed'
-        else 'requested' end`,
-      createdBy: documents.createdBy,
-      updatedAt: documents.updatedAt,
-      deletedAt: documents.deletedAt,
-    })
-    .from(documents)
-    .leftJoin(
-      documentVersions,
-      and(
-        eq(documentVersions.docId, documents.id),
-        eq(documentVersions.version, documents.currentVersion),
-      ),
-    )
-    .leftJoin(files, eq(files.fileKey, documentVersions.fileKey))
-    .leftJoin(
-      subcontractors,
-      and(eq(subcontractors.id, documents.subcontractorId), matchVisibleSubcontractors(grant)),
-    )
-    .leftJoin(companies, eq(companies.id, subcontractors.companyId))
-    .where(matchIds(documents.id, documentIds));
-
+  const rows = await findDocuments(executor, grant, { documentIds });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return documentIds
     .flatMap((id) => rowsById.get(id) ?? [])

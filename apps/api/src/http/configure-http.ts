@@ -3,6 +3,7 @@ import { API_PREFIX, LIMITS } from '@toeboard/contracts';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import type { Settings } from '../settings/settings';
+import { logRequest } from './logging';
 import { serveOpenApi } from './openapi';
 import { createWebAppRouter } from './web-app';
 
@@ -24,6 +25,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   app.enableCors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] });
   app.use(API_PREFIX, setApiHeaders);
   app.use(createWebAppRouter());
+  app.use(logRequest);
   app.useBodyParser('json', { limit: LIMITS.jsonBytes });
   app.setGlobalPrefix(API_PREFIX, { exclude: ['health/live', 'health/ready'] });
   serveOpenApi(app);

@@ -9,20 +9,40 @@ import type {
 } from '@toeboard/contracts';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { matchVisiblePortals } from '../access/portal.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import { Hook } from '../common/hook';
 import { Database, type Executor } from '../database/database';
-import { Keyset, mapPage } from '../database/keyset';
+import { getPageValues, Keyset, mapPage, toItemPage, type PageValues } from '../database/keyset';
 import { getSingleRow, pickChangedFields, requireVisibleRow } from '../database/rows';
 import { portals, type PortalRow } from '../database/schema';
-import { selectSubcontractorCounts } from '../subcontractor/subcontractor-counts';
+import { selectJson } from '../database/select-json';
+import { selectPortalCounts } from '../subcontractor/subcontractor-counts';
 import { selectOpenTaskCount } from '../task/task-counts';
 import { assignFieldKeys } from './custom-fields';
 
 const sortName = sql<string>`lower(${portals.name})`;
 const PORTAL_ORDER = new Keyset({ sortName, id: portals.id });
+
+const findPortals = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<PageValues>) => {
+    const { createdAt: _, ...columns } = getTableColumns(portals);
+    return executor
+      .select({
+        item: selectJson({
+          ...columns,
+          counts: selectPortalCounts(grant, selectOpenTaskCount(grant)),
+        }),
+        sortValues: PORTAL_ORDER.sortValues,
+      })
+      .from(portals)
+      .where(and(matchVisiblePortals(grant), PORTAL_ORDER.matchAfterCursor(placeholders)))
+      .orderBy(...PORTAL_ORDER.orderBy)
+      .limit(placeholders.rowLimit);
+  },
+);
 
 @Injectable()
 export class PortalService {
@@ -120,23 +140,10 @@ export class PortalService {
     grant: Grant,
     query: PageQuery,
   ): Promise<Page<Portal>> {
-    const { createdAt: _, ...columns } = getTableColumns(portals);
-    const rows = await executor
-      .select({
-        ...columns,
-        sortName,
-        subcontractorCounts: selectSubcontractorCounts(grant),
-        openTasks: selectOpenTaskCount(grant),
-      })
-      .from(portals)
-      .where(and(matchVisiblePortals(grant), PORTAL_ORDER.matchAfterCursor(query)))
-      .orderBy(...PORTAL_ORDER.orderBy)
-      .limit(query.limit + 1);
-
-    return mapPage(PORTAL_ORDER.toPage(rows, query), (row) => {
-      const { sortName: _, subcontractorCounts, openTasks, ...portal } = row;
+    const rows = await findPortals(executor, grant, getPageValues(query));
+    return mapPage(toItemPage(rows, query), (portal) => {
       const { role, subcontractorId } = grant.requirePortal(portal.id);
-      return { ...portal, role, subcontractorId, counts: { ...subcontractorCounts, openTasks } };
+      return Object.assign(portal, { role, subcontractorId });
     });
   }
 }

@@ -1,12 +1,13 @@
-import type { Page, PageQuery, Subcontractor } from '@toeboard/contracts';
+import type { Page, PageQuery, Subcontractor, SubcontractorQuery } from '@toeboard/contracts';
 import type { PortalAction } from '@toeboard/shared';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { matchVisibleSubcontractors, redactSubcontractor } from '../access/subcontractor.access';
 import type { UserChange } from '../change/change';
 import { lockCompliance } from '../compliance/compliance-lock';
 import type { Executor } from '../database/database';
-import { Keyset, mapPage } from '../database/keyset';
+import { getPageValues, Keyset, mapPage, toItemPage, type PageValues } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
 import {
   companies,
@@ -15,7 +16,8 @@ import {
   type CompanyRow,
   type SubcontractorRow,
 } from '../database/schema';
-import { selectScalar } from '../database/sql';
+import { selectJson } from '../database/select-json';
+import { matchSearch, selectScalar } from '../database/sql';
 
 export type SubcontractorWithCompany = SubcontractorRow & { company: CompanyRow };
 
@@ -43,30 +45,44 @@ const subcontractorColumns = {
     select count(*)::integer from ${workers}
     where ${workers.companyId} = ${subcontractors.companyId} and ${workers.removedAt} is null`),
   updatedAt: subcontractors.updatedAt,
-  sortName: subcontractors.sortName,
 };
 
-/** Returns the visible subcontractors that satisfy `condition`, redacted, by status and then name. */
+type SubcontractorFilter = Pick<SubcontractorQuery, 'q' | 'status' | 'cleared'> & { id?: string };
+
+const findSubcontractors = defineGrantQuery(
+  ({ executor, grant, placeholders }: QueryContext<SubcontractorFilter & PageValues>) => {
+    const { id, q, status, cleared, rowLimit } = placeholders;
+    return executor
+      .select({
+        item: selectJson(subcontractorColumns),
+        sortValues: SUBCONTRACTOR_ORDER.sortValues,
+      })
+      .from(subcontractors)
+      .innerJoin(companies, eq(companies.id, subcontractors.companyId))
+      .where(
+        and(
+          matchVisibleSubcontractors(grant),
+          id && eq(subcontractors.id, id),
+          matchSearch(companies.searchName, q),
+          status && eq(subcontractors.complianceStatus, status),
+          cleared && eq(subcontractors.cleared, cleared),
+          SUBCONTRACTOR_ORDER.matchAfterCursor(placeholders),
+        ),
+      )
+      .orderBy(...SUBCONTRACTOR_ORDER.orderBy)
+      .limit(rowLimit);
+  },
+);
+
+/** Returns the visible subcontractors that match `query`, redacted, by status and then name. */
 export async function querySubcontractors(
   executor: Executor,
   grant: Grant,
-  condition: SQL | undefined,
-  query: PageQuery,
+  { id, q, status, cleared, ...query }: SubcontractorFilter & PageQuery,
 ): Promise<Page<Subcontractor>> {
-  const rows = await executor
-    .select(subcontractorColumns)
-    .from(subcontractors)
-    .innerJoin(companies, eq(companies.id, subcontractors.companyId))
-    .where(
-      and(
-        matchVisibleSubcontractors(grant),
-        condition,
-        SUBCONTRACTOR_ORDER.matchAfterCursor(query),
-      ),
-    )
-    .orderBy(...SUBCONTRACTOR_ORDER.orderBy)
-    .limit(query.limit + 1);
-  return mapPage(SUBCONTRACTOR_ORDER.toPage(rows, query), ({ sortName: _, ...subcontractor }) =>
+  const filter = { id, q: q || undefined, status, cleared };
+  const rows = await findSubcontractors(executor, grant, { ...filter, ...getPageValues(query) });
+  return mapPage(toItemPage(rows, query), (subcontractor) =>
     redactSubcontractor(subcontractor, grant.requirePortal(subcontractor.portalId).role),
   );
 }
@@ -76,7 +92,7 @@ export async function getSubcontractor(
   grant: Grant,
   id: string,
 ): Promise<Subcontractor> {
-  const page = await querySubcontractors(executor, grant, eq(subcontractors.id, id), { limit: 1 });
+  const page = await querySubcontractors(executor, grant, { id, limit: 1 });
   return requireVisibleRow(page.items);
 }
 

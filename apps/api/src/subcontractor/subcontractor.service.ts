@@ -21,7 +21,6 @@ import { publishToCompanyViewers, recalculateCompliance } from '../compliance/re
 import { Database } from '../database/database';
 import { getSingleRow, pickChangedFields } from '../database/rows';
 import { companies, portals, subcontractors } from '../database/schema';
-import { matchSearch } from '../database/sql';
 import { CompanyService } from './company.service';
 import { getSubcontractor, lockSubcontractor, querySubcontractors } from './subcontractor-queries';
 import {
@@ -60,19 +59,10 @@ export class SubcontractorService {
   listSubcontractors(
     grant: Grant,
     portalId: string,
-    { q, status, cleared, ...query }: SubcontractorQuery,
+    query: SubcontractorQuery,
   ): Promise<Page<Subcontractor>> {
-    const condition = and(
-      matchSearch(companies.searchName, q),
-      status && eq(subcontractors.complianceStatus, status),
-      cleared === undefined ? undefined : eq(subcontractors.cleared, cleared),
-    );
-    return querySubcontractors(
-      this.database.orm,
-      grant.restrictToPortal(portalId, 'subcontractors'),
-      condition,
-      query,
-    );
+    const portalGrant = grant.restrictToPortal(portalId, 'subcontractors');
+    return querySubcontractors(this.database.orm, portalGrant, query);
   }
 
   getSubcontractor(grant: Grant, id: string): Promise<Subcontractor> {

@@ -1,7 +1,7 @@
 import type { CorrectiveAction, Task, TaskPhoto, TeamMember } from '@toeboard/contracts';
 import { eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
-import type { Grant } from '../access/grant';
+import type { GrantOperand } from '../access/grant-query';
 import { matchVisibleHazards } from '../access/hazard.access';
 import { matchVisibleInspections } from '../access/inspection.access';
 import { candidateViewer } from '../access/recipients';
@@ -35,32 +35,41 @@ export function matchUserWithAccess(userIdColumn: SQLWrapper): SQL {
   );
 }
 
-export function selectUserName(grant: Grant, userId: SQLWrapper): SQL<string | null> {
+export function selectUserName(grant: GrantOperand, userId: SQLWrapper): SQL<string | null> {
   return selectScalar(sql`
     select ${users.displayName} from ${users}
     where ${users.id} = ${userId} and ${matchVisibleTaskUsers(grant)}`);
 }
 
-export function selectAssigneeName(grant: Grant, assigneeId: SQLWrapper): SQL<string | null> {
+export function selectAssigneeName(
+  grant: GrantOperand,
+  assigneeId: SQLWrapper,
+): SQL<string | null> {
   return selectScalar(sql`coalesce(
     ${selectUserName(grant, assigneeId)},
     (select ${teams.name} from ${teams} where ${teams.id} = ${assigneeId}))`);
 }
 
-export function selectCompanyName(grant: Grant, subcontractorId: SQLWrapper): SQL<string | null> {
+export function selectCompanyName(
+  grant: GrantOperand,
+  subcontractorId: SQLWrapper,
+): SQL<string | null> {
   return selectScalar(sql`
     select (select ${companies.name} from ${companies} where ${companies.id} = ${subcontractors.companyId})
     from ${subcontractors}
     where ${subcontractors.id} = ${subcontractorId} and ${matchVisibleSubcontractors(grant)}`);
 }
 
-export function selectDocumentTitle(grant: Grant, documentId: SQLWrapper): SQL<string | null> {
+export function selectDocumentTitle(
+  grant: GrantOperand,
+  documentId: SQLWrapper,
+): SQL<string | null> {
   return selectScalar(sql`
     select ${documents.title} from ${documents}
     where ${documents.id} = ${documentId} and ${matchVisibleDocuments(grant)}`);
 }
 
-export function selectMembersWithoutAccess(grant: Grant): SQL<TeamMember[]> {
+export function selectMembersWithoutAccess(grant: GrantOperand): SQL<TeamMember[]> {
   return selectTeamMembers(
     tasks.assigneeTeamId,
     matchAll(
@@ -79,7 +88,7 @@ const PHOTOS = selectScalar<TaskPhoto[]>(sql`
   ) order by ${taskPhotos.id}), '[]')
   from ${taskPhotos} where ${taskPhotos.taskId} = ${tasks.id}`);
 
-function selectCorrectiveAction(grant: Grant): SQL<CorrectiveAction | null> {
+function selectCorrectiveAction(grant: GrantOperand): SQL<CorrectiveAction | null> {
   const action = correctiveActions;
   return selectScalar(sql`
     select json_build_object(
@@ -117,7 +126,7 @@ type ComputedField = Exclude<keyof Task, keyof typeof STORED_COLUMNS>;
 type TaskColumns = typeof STORED_COLUMNS & { [Field in ComputedField]: SQL<Task[Field]> };
 
 /** Selects a `Task` as `grant` may see it. Pass each row to `redactDocumentId`. */
-export function selectTaskColumns(grant: Grant): TaskColumns {
+export function selectTaskColumns(grant: GrantOperand): TaskColumns {
   return {
     ...STORED_COLUMNS,
     assigneeName: selectAssigneeName(grant, tasks.assigneeId),
@@ -130,7 +139,7 @@ export function selectTaskColumns(grant: Grant): TaskColumns {
   };
 }
 
-export function selectIsAssignedToMyTeam(grant: Grant): SQL<boolean> {
+export function selectIsAssignedToMyTeam(grant: GrantOperand): SQL<boolean> {
   return selectScalar(matchOwnTeams(grant, tasks.assigneeId));
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
 import { matchVisibleTasks, matchVisibleTaskScopes } from '../access/task.access';
+import type { Viewer } from '../access/viewer';
 import type { Executor } from '../database/database';
 import { getSingleRow } from '../database/rows';
 import { portals, tasks, taskScopes } from '../database/schema';
@@ -10,7 +11,7 @@ import { matchOverdueTasks } from './task-page';
 const OPEN_TASK_TOTAL = sql<number>`coalesce(sum(${taskScopes.openCount}), 0)::int`;
 
 /** Selects the number of open tasks that `grant` may see in the current `portals` row. */
-export function selectOpenTaskCount(grant: Grant): SQL<number> {
+export function selectOpenTaskCount(grant: Viewer): SQL<number> {
   // The subquery is uncorrelated, so it runs once for the whole portal list.
   return selectScalar(sql`coalesce(((
     select jsonb_object_agg(portal_id, total) from (

@@ -1,6 +1,6 @@
 import type { TaskQuery } from '@toeboard/contracts';
 import { eq, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Grant } from '../access/grant';
+import type { GrantOperand, GrantTemplate } from '../access/grant-query';
 import { EVERYONE_SEES_ALL } from '../access/role-conditions';
 import {
   matchOwnTeams,
@@ -8,7 +8,8 @@ import {
   matchVisibleTaskScopes,
   TASK_SCOPE_KINDS,
 } from '../access/task.access';
-import { Keyset } from '../database/keyset';
+import { Keyset, type PageValues } from '../database/keyset';
+import type { Placeholders } from '../database/prepared-query';
 import {
   buildDueSortKey,
   CLOSED_SORT_KEY_BOUNDARY,
@@ -29,6 +30,10 @@ export const TASK_STATE_CONDITIONS = {
   closed: gt(tasks.sortKey, CLOSED_SORT_KEY_BOUNDARY),
 };
 
+export type TaskValues = Pick<TaskQuery, 'q' | 'subcontractorId'> & PageValues;
+export type TaskVariant = Pick<TaskQuery, 'filter' | 'state'>;
+type TaskQueryTemplate = Placeholders<TaskValues> & TaskVariant;
+
 interface ScopeSelection {
   kinds: TaskScopeKind[];
   /** A condition on `taskScopes`. */
@@ -36,8 +41,8 @@ interface ScopeSelection {
 }
 
 function matchAssigneeFilter(
-  grant: Grant,
-  { filter }: TaskQuery,
+  grant: GrantTemplate,
+  { filter }: TaskQueryTemplate,
   column: SQLWrapper,
 ): SQL | undefined {
   if (filter === 'mine') return eq(column, grant.userId);
@@ -45,7 +50,7 @@ function matchAssigneeFilter(
 }
 
 /** Returns the narrowest scopes that contain every result of `query`. */
-function selectScopes(grant: Grant, query: TaskQuery): ScopeSelection {
+function selectScopes(grant: GrantTemplate, query: TaskQueryTemplate): ScopeSelection {
   const isInPortals = grant.matchRoles(taskScopes.portalId, 'tasks', EVERYONE_SEES_ALL);
   if (query.subcontractorId) {
     const condition = matchAll(isInPortals, eq(taskScopes.scopeId, query.subcontractorId));
@@ -54,12 +59,12 @@ function selectScopes(grant: Grant, query: TaskQuery): ScopeSelection {
   const isAssignee = matchAssigneeFilter(grant, query, taskScopes.scopeId);
   if (isAssignee) return { kinds: ['assignee'], condition: matchAll(isInPortals, isAssignee) };
 
-  const kinds = new Set(grant.portals.map(({ role }) => TASK_SCOPE_KINDS[role]));
+  const kinds = new Set(grant.roles.map((role) => TASK_SCOPE_KINDS[role]));
   return { kinds: [...kinds], condition: matchVisibleTaskScopes(grant) };
 }
 
 /** Matches the tasks of the current `taskScopes` row, by the leading columns of that kind's index. */
-function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
+function matchScopeTasks(grant: GrantTemplate, kind: TaskScopeKind): SQL {
   const conditions: Record<TaskScopeKind, SQL> = {
     portal: eq(tasks.orgId, grant.orgId),
     assignee: eq(tasks.assigneeId, taskScopes.scopeId),
@@ -68,12 +73,12 @@ function matchScopeTasks(grant: Grant, kind: TaskScopeKind): SQL {
   return matchAll(conditions[kind], eq(tasks.portalId, taskScopes.portalId));
 }
 
-export function matchOverdueTasks({ today }: Grant): SQL {
+export function matchOverdueTasks({ today }: GrantOperand): SQL {
   return lt(tasks.sortKey, buildDueSortKey(sql`${today}::date`));
 }
 
 /** Matches the visible tasks that `query` selects after its cursor, within one of its scopes. */
-function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
+function matchTaskQuery(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
   return matchAll(
     // The rule mostly repeats the scope. COALESCE hides it from the planner, which would otherwise
     // count its selectivity twice and abandon the ordered scan.
@@ -88,18 +93,17 @@ function matchTaskQuery(grant: Grant, query: TaskQuery): SQL {
 }
 
 /**
- * Matches the first `limit + 1` tasks of `query`. No index orders tasks across portals or teams, so
+ * Matches the first `rowLimit` tasks of `query`. No index orders tasks across portals or teams, so
  * it reads one page from each scope and merges them: the cost does not grow with the task count.
  */
-export function matchTaskPage(grant: Grant, query: TaskQuery): SQL {
+export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
   const { kinds, condition } = selectScopes(grant, query);
   if (kinds.length === 0) return SQL_FALSE;
 
-  const rowCount = query.limit + 1;
   // Statistics describe the average scope, for which sorting every row looks cheap. A limit that the
   // planner cannot evaluate makes it prefer the ordered scan. A search needs the real limit, to
   // choose between that scan and the trigram index.
-  const limit = query.q ? rowCount : sql`(select ${rowCount}::int)`;
+  const limit = query.q ? query.rowLimit : sql`(select ${query.rowLimit}::int)`;
   const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${limit}`;
   const scopePages = kinds.map(
     (kind) => sql`

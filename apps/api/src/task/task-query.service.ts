@@ -2,11 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery, Task, TaskDetail, TaskEvent, TaskQuery } from '@toeboard/contracts';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
+import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { matchVisibleTaskEvents, matchVisibleTasks } from '../access/task.access';
 import { Database, type Executor } from '../database/database';
-import { Keyset, mapPage } from '../database/keyset';
+import { getPageValues, Keyset, mapPage, toItemPage } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
 import { taskEvents, tasks } from '../database/schema';
+import { selectJson } from '../database/select-json';
 import {
   redactDocumentId,
   selectAssigneeName,
@@ -16,7 +18,7 @@ import {
   selectTaskColumns,
   selectUserName,
 } from './task-columns';
-import { matchTaskPage, TASK_ORDER } from './task-page';
+import { matchTaskPage, TASK_ORDER, type TaskValues, type TaskVariant } from './task-page';
 
 const EVENT_ORDER = new Keyset({ id: taskEvents.id });
 
@@ -28,6 +30,15 @@ function selectEventLabel(grant: Grant): SQL<string | null> {
     when 'documentId' then ${selectDocumentTitle(grant, recordId)} end`;
 }
 
+const findTasks = defineGrantQuery(
+  ({ executor, grant, placeholders, variant }: QueryContext<TaskValues, TaskVariant>) =>
+    executor
+      .select({ item: selectJson(selectTaskColumns(grant)), sortValues: TASK_ORDER.sortValues })
+      .from(tasks)
+      .where(matchTaskPage(grant, { ...placeholders, ...variant }))
+      .orderBy(...TASK_ORDER.orderBy),
+);
+
 @Injectable()
 export class TaskQueryService {
   constructor(private readonly database: Database) {}
@@ -36,14 +47,10 @@ export class TaskQueryService {
     const grant = query.portalId
       ? callerGrant.restrictToPortal(query.portalId, 'tasks')
       : callerGrant.restrictToActivePortals();
-    const rows = await this.database.orm
-      .select({ ...selectTaskColumns(grant), sortKey: tasks.sortKey })
-      .from(tasks)
-      .where(matchTaskPage(grant, query))
-      .orderBy(...TASK_ORDER.orderBy);
-    return mapPage(TASK_ORDER.toPage(rows, query), ({ sortKey: _, ...task }) =>
-      redactDocumentId(task),
-    );
+    const { q, subcontractorId, filter, state } = query;
+    const values = { q: q || undefined, subcontractorId, ...getPageValues(query) };
+    const rows = await findTasks(this.database.orm, grant, values, { filter, state });
+    return mapPage(toItemPage(rows, query), redactDocumentId);
   }
 
   async getTask(

@@ -51,7 +51,7 @@ export function buildSubcontractorSheet(
       })),
     ],
     batches: iteratePages((cursor) =>
-      querySubcontractors(executor, grant, undefined, { limit: LIMITS.pageRows, cursor }),
+      querySubcontractors(executor, grant, { limit: LIMITS.pageRows, cursor }),
     ),
   };
 }
