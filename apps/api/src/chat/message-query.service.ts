@@ -11,6 +11,7 @@ import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { matchVisibleChannels, matchVisibleMessages } from '../access/chat.access';
 import type { Grant } from '../access/grant';
 import { defineGrantQuery, type QueryContext } from '../access/grant-query';
+import { NotVisibleError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { getPageValues, Keyset, type PageValues } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
@@ -108,6 +109,7 @@ export class MessageQueryService {
     grant: Grant,
     { portalId, channelId }: MessageSearchQuery,
   ): Promise<string[]> {
+    if (portalId) grant.requirePortal(portalId, 'chat');
     const viewer = portalId || channelId ? grant : grant.restrictToActivePortals();
     const rows = await this.database.orm
       .select({ id: channels.id })
@@ -119,6 +121,7 @@ export class MessageQueryService {
           channelId ? eq(channels.id, channelId) : undefined,
         ),
       );
+    if (channelId && rows.length === 0) throw new NotVisibleError();
     return rows.map(({ id }) => id);
   }
 }

@@ -4,9 +4,11 @@ import { splitSearchTerms } from '@toeboard/shared';
 import { and, count, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
+import { matchVisibleSubcontractors } from '../access/subcontractor.access';
+import type { IdOperand, Viewer } from '../access/viewer';
 import { Database } from '../database/database';
 import { Keyset } from '../database/keyset';
-import { documentPages, documents } from '../database/schema';
+import { documentPages, documents, subcontractors } from '../database/schema';
 import { matchAll, matchExisting, matchIds, matchSearch } from '../database/sql';
 import { loadDocuments } from './document-select';
 import { buildPrefixQuery, buildSnippet, splitWords } from './page-text';
@@ -34,6 +36,18 @@ function matchPageWords(words: readonly string[]): SQL {
   return sql`${documentPages.words} @@ ${buildPrefixQuery(words)}::tsquery`;
 }
 
+/** A hidden subcontractor matches nothing, so the filter cannot reveal a link that the list omits. */
+function matchSubcontractor(viewer: Viewer, subcontractorId: IdOperand): SQL {
+  return matchAll(
+    eq(documents.subcontractorId, subcontractorId),
+    matchExisting(
+      subcontractors,
+      eq(subcontractors.id, subcontractorId),
+      matchVisibleSubcontractors(viewer),
+    ),
+  );
+}
+
 @Injectable()
 export class DocumentListService {
   constructor(private readonly database: Database) {}
@@ -44,7 +58,7 @@ export class DocumentListService {
     const condition = matchAll(
       matchVisibleDocuments(grant),
       folder ? eq(documents.folder, folder) : undefined,
-      subcontractorId ? eq(documents.subcontractorId, subcontractorId) : undefined,
+      subcontractorId ? matchSubcontractor(grant, subcontractorId) : undefined,
     );
     return q
       ? this.searchDocuments(grant, condition, q, query)
