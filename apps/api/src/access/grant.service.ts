@@ -49,6 +49,17 @@ async function findGrantRow(executor: Executor, userId: string): Promise<GrantRo
   return row?.grant ?? null;
 }
 
+function buildGrant(row: GrantRow, today: CalendarDate): Grant {
+  const { userId, displayName, orgId, isAdmin, timeZone, portalGroups } = row;
+  const portals: PortalGrant[] = [];
+  for (const { portalIds, role, subcontractorId, companyId, modules, archived } of portalGroups) {
+    for (const portalId of portalIds) {
+      portals.push({ portalId, role, subcontractorId, companyId, modules, archived });
+    }
+  }
+  return new Grant({ userId, displayName, orgId, isAdmin, timeZone, today, portals });
+}
+
 @Injectable()
 export class GrantService {
   /**
@@ -106,20 +117,13 @@ export class GrantService {
   /** Like `loadGrant`, but skips `onDateChange`, whose handlers open their own transaction. */
   async loadGrantInTransaction(tx: Executor, userId: string): Promise<Grant | null> {
     const row = await findGrantRow(tx, userId);
-    return row && new Grant({ ...row, today: dateIn(row.timeZone, this.clock.now()) });
+    return row && buildGrant(row, this.getToday(row.timeZone));
   }
 
   private async createGrant(row: GrantRow): Promise<Grant> {
     const today = this.getToday(row.timeZone);
     if (row.complianceDate !== today) await this.onDateChange.runHandlers(row.orgId, today);
-    const { userId, displayName, orgId, isAdmin, timeZone, portalGroups } = row;
-    const portals: PortalGrant[] = [];
-    for (const { portalIds, role, subcontractorId, companyId, modules, archived } of portalGroups) {
-      for (const portalId of portalIds) {
-        portals.push({ portalId, role, subcontractorId, companyId, modules, archived });
-      }
-    }
-    return new Grant({ userId, displayName, orgId, isAdmin, timeZone, today, portals });
+    return buildGrant(row, today);
   }
 
   /** Formatting in a zone is slow, and a date changes only on a whole minute. */

@@ -11,7 +11,7 @@ import type { Grant } from '../access/grant';
 import { MessageQueryService } from '../chat/message-query.service';
 import { Database } from '../database/database';
 import { mapPage } from '../database/keyset';
-import { companies, workers } from '../database/schema';
+import { workers } from '../database/schema';
 import { matchSearch } from '../database/sql';
 import { DocumentListService } from '../document/document-list.service';
 import { querySubcontractors } from '../subcontractor/subcontractor-queries';
@@ -45,8 +45,7 @@ export class SearchService {
     const { orm } = this.database;
     switch (kind) {
       case 'subcontractor': {
-        const condition = matchSearch(companies.searchName, query.q);
-        const page = await querySubcontractors(orm, grant, condition, query);
+        const page = await querySubcontractors(orm, grant, query);
         return mapPage(page, (record) => ({ kind, record }));
       }
       case 'worker': {

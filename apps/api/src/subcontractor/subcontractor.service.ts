@@ -9,7 +9,7 @@ import {
   type SubcontractorQuery,
   type UpdateSubcontractor,
 } from '@toeboard/contracts';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import type { Grant } from '../access/grant';
@@ -20,7 +20,7 @@ import { lockCompliance } from '../compliance/compliance-lock';
 import { publishToCompanyViewers, recalculateCompliance } from '../compliance/recalculation';
 import { Database } from '../database/database';
 import { getSingleRow, pickChangedFields } from '../database/rows';
-import { companies, portals, subcontractors } from '../database/schema';
+import { portals } from '../database/schema';
 import { CompanyService } from './company.service';
 import { getSubcontractor, lockSubcontractor, querySubcontractors } from './subcontractor-queries';
 import {
