@@ -17,6 +17,7 @@ async function createSender(
   portal: Portal,
   fields: Partial<Channel>,
 ): Promise<MessageSender> {
+  backdateClock(server, { days: 30 });
   const route = `/portals/${portal.id}/channels`;
   const channels = await users.manager.listAll<Channel>(route);
   const { id } =

@@ -73,6 +73,33 @@ export const DEMO_DOCUMENTS: DemoDocument[] = [
     ],
   },
   {
+    portal: 'harbor',
+    uploader: 'manager',
+    ageDays: 1,
+    fields: { title: 'Traffic Management Plan', folder: 'Site plans', audience: 'everyone' },
+    pages: [
+      'Traffic management\nDeliveries enter by gate 1 and leave by gate 3.\nNo vehicle reverses without a banksman.\nThe site speed limit is 15 km/h.',
+    ],
+  },
+  {
+    portal: 'harbor',
+    uploader: 'member',
+    ageDays: 0,
+    fields: { title: 'Dive Permit: Berth 2', folder: 'Permits', tags: ['diving'] },
+    pages: [
+      'Dive permit\nInspection of the sheet piles at berth 2.\nNo vessel moves within 50 m while the flag is up.',
+    ],
+  },
+  {
+    portal: 'harbor',
+    uploader: 'advisor',
+    ageDays: 0,
+    fields: { title: 'Toolbox Talk: High Winds', folder: 'Briefings', audience: 'everyone' },
+    pages: [
+      'High winds\nTie down sheets and boards before each break.\nLeave the scaffold when gusts pass 50 km/h.',
+    ],
+  },
+  {
     portal: 'depot',
     uploader: 'manager',
     ageDays: 33,

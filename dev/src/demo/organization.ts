@@ -32,13 +32,13 @@ async function seedPortals(admin: TestUser): Promise<Demo['portals']> {
       name: 'Eastgate Rail Depot',
       typeLabel: 'subcontractor_tracking',
       modules: ['subcontractors', 'documents', 'tasks'],
-      color: '#FF9F43',
+      color: '#C39BFF',
     }),
     audit: await createPortal(admin, {
       name: 'Site Audit Program',
       typeLabel: 'audit_compliance',
       modules: ['subcontractors', 'documents', 'tasks', 'chat', 'inspections'],
-      color: '#35C76A',
+      color: '#5EDBC8',
     }),
   };
 }

@@ -20,6 +20,9 @@ import {
   type DemoType,
 } from './subcontractor-data';
 
+/** Later companies' records have no evidence, as after an import. Uploads dominate the seeding time. */
+const EVIDENCED_COMPANY_COUNT = 6;
+
 type SavedType = DemoType & { id: string };
 
 interface Certificate {
@@ -28,6 +31,7 @@ interface Certificate {
   /** Days from today until it expires. It was issued a year before that. */
   expiryOffset: number;
   state: 'approved' | 'pending';
+  hasEvidence: boolean;
 }
 
 async function seedTypes(admin: TestUser): Promise<SavedType[]> {
@@ -85,12 +89,15 @@ async function seedCompany(
 
 async function seedCertificate(
   user: TestUser,
-  { subcontractor, type, expiryOffset, state }: Certificate,
+  { subcontractor, type, expiryOffset, state, hasEvidence }: Certificate,
 ): Promise<Qualification> {
   const { id: subcontractorId, portalId, companyName } = subcontractor;
   const issuedOn = getRelativeDate(expiryOffset - 364);
   const expiresOn = getRelativeDate(expiryOffset);
   const number = `${type.numberPrefix}-${20_000 + expiryOffset * 131 + companyName.length * 17}`;
+  const fields = { issuedOn, expiresOn, number, state };
+  if (!hasEvidence) return addQualification(user, subcontractor, type, fields);
+
   const content = await buildPdf(
     [
       type.name,
@@ -106,13 +113,7 @@ async function seedCertificate(
     { title: `${type.name} for ${companyName}`, subcontractorId, isEvidence: true },
     { name: `${number}.pdf`, content },
   );
-  return addQualification(user, subcontractor, type, {
-    issuedOn,
-    expiresOn,
-    number,
-    state,
-    evidenceDocId: evidence.id,
-  });
+  return addQualification(user, subcontractor, type, { ...fields, evidenceDocId: evidence.id });
 }
 
 /** Adds the submissions, rejection, waiver and suspension of the last few days. */
@@ -143,6 +144,7 @@ async function seedRecentActivity(
       ...findPair(companyName, typeName),
       expiryOffset,
       state: 'pending',
+      hasEvidence: true,
     });
   }
 
@@ -159,17 +161,21 @@ async function seedRecentActivity(
     reason: 'Ground-floor frames only until the course is done.',
   });
 
-  backdateClock(demo.server, { days: 1 });
+  backdateClock(demo.server, { days: 3, minutes: 95 });
+  await submitCertificate('Fenwick Roofing', LIABILITY, 387);
+
+  backdateClock(demo.server, { days: 2, minutes: 20 });
+  await submitCertificate('Tidewall Marine', COMPENSATION, 370);
+
+  backdateClock(demo.server, { days: 1, minutes: 140 });
   const suspended = findPair('Redfern Haulage', LIABILITY).subcontractor;
   await manager.post(`/subcontractors/${suspended.id}/suspension`, {
     reason: 'Reversed through the yard gate without a banksman.',
   });
   await submitCertificate('Dunlin Cladding', COMPENSATION, 350);
 
-  backdateClock(demo.server, { hours: 3 });
+  backdateClock(demo.server, { days: 1, minutes: 35 });
   await submitCertificate('Kestrel Electrical', LICENCE, 362);
-  await submitCertificate('Tidewall Marine', COMPENSATION, 370);
-  await submitCertificate('Fenwick Roofing', LIABILITY, 387);
 }
 
 export async function seedSubcontractors(demo: Demo): Promise<void> {
@@ -193,6 +199,7 @@ export async function seedSubcontractors(demo: Demo): Promise<void> {
           type,
           expiryOffset,
           state: 'approved',
+          hasEvidence: index < EVIDENCED_COMPANY_COUNT,
         });
       }
       return subcontractor;

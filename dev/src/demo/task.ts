@@ -123,6 +123,7 @@ async function buildTasks({ users, portals, apex }: Demo): Promise<DemoTask[]> {
 
 export async function seedTasks(demo: Demo): Promise<void> {
   const { server, users } = demo;
+  backdateClock(server, { days: 90 });
   for (const [index, { portal, progress, ...fields }] of (await buildTasks(demo)).entries()) {
     backdateClock(server, { days: 8, hours: -index * 7 });
     const task = await users.manager.post<Task>(`/portals/${portal.id}/tasks`, fields);
