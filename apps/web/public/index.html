@@ -34,6 +34,12 @@
       textarea {
         field-sizing: content;
       }
+      /* ChoiceBox draws the same chevron as the other pickers. */
+      select {
+        appearance: none;
+        padding: 0 28px 0 4px;
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

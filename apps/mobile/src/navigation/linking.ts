@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
-import { screenPaths, type RootRoutes } from './routes';
+import { screenPaths, tabPaths, type RootRoutes } from './routes';
 
 export const APP_LINK_PREFIX = 'toeboard://';
 
@@ -15,15 +15,7 @@ export const linking: LinkingOptions<RootRoutes> = {
     // Puts the tabs under a screen that a link opens, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: {
-        screens: {
-          Portals: '',
-          Tasks: 'tasks',
-          Chat: 'chat',
-          Notifications: 'notifications',
-          Profile: 'profile',
-        },
-      },
+      Tabs: { screens: tabPaths },
       ...screenPaths,
     },
   },

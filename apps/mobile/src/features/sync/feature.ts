@@ -4,6 +4,6 @@ import { UnsentWorkRow } from './components/UnsentWorkRow';
 import { UnsentWorkScreen } from './screens/UnsentWorkScreen';
 
 export const syncFeature: Feature = {
-  screens: { UnsentWork: { component: UnsentWorkScreen } },
+  screens: { UnsentWork: { component: UnsentWorkScreen, withTabBar: true } },
   slots: { banner: SyncBanner, profileRows: UnsentWorkRow },
 };

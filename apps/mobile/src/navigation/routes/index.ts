@@ -54,6 +54,15 @@ export type ScreenRoutes = ActivityRoutes &
 
 export type RootRoutes = ScreenRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
+/** The deep link of each tab. */
+export const tabPaths: Record<keyof TabRoutes, string> = {
+  Portals: '',
+  Tasks: 'tasks',
+  Chat: 'chat',
+  Notifications: 'notifications',
+  Profile: 'profile',
+};
+
 /** The deep link of each screen. */
 export const screenPaths: Record<keyof ScreenRoutes, string> = {
   ...activityPaths,

@@ -11,16 +11,21 @@ const dark = {
   accentFill: '#FFC800',
   onAccent: '#0B0B0C',
   neutral: '#A0A0A6',
+  neutralFill: '#A0A0A6',
   neutralTint: '#1D1D20',
   accent: '#FFC800',
   accentTint: '#2B2200',
   success: '#35C76A',
+  successFill: '#35C76A',
   successTint: '#0C2416',
   warning: '#FF9F43',
+  warningFill: '#FF9F43',
   warningTint: '#2E1B06',
   danger: '#FF6B61',
+  dangerFill: '#FF6B61',
   dangerTint: '#2F0F0D',
   info: '#66B0FF',
+  infoFill: '#66B0FF',
   infoTint: '#0B1C30',
   scrim: '#000000A6',
   // Ink on paper is the same in both schemes: document pages, QR codes, labels over a photo.
@@ -38,16 +43,21 @@ const light: typeof dark = {
   text: '#111113',
   muted: '#5C5C63',
   neutral: '#5C5C63',
+  neutralFill: '#85858B',
   neutralTint: '#EEEEEB',
   accent: '#755800',
   accentTint: '#FFF4CC',
   success: '#11703A',
+  successFill: '#1FA055',
   successTint: '#E3F5EA',
   warning: '#9A4A00',
+  warningFill: '#DD7A0A',
   warningTint: '#FFEEDC',
   danger: '#B3261E',
+  dangerFill: '#D9342B',
   dangerTint: '#FDE9E7',
   info: '#0B5CC2',
+  infoFill: '#2F80E4',
   infoTint: '#E6F0FE',
   scrim: '#00000066',
 };
@@ -56,7 +66,7 @@ export const palettes = { dark, light };
 export type Scheme = keyof typeof palettes;
 export type ColorName = keyof typeof dark;
 
-/** A state's colour is `colors[tone]`, and its background is `colors[`${tone}Tint`]`. */
+/** Each tone has a colour for text, a `Fill` for bars and a `Tint` for backgrounds. */
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
 export const PORTAL_COLORS = {

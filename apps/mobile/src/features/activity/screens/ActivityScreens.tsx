@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { usePagedList, usePortal, usePortals } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useOrganization, useToday } from '../../../shared/session';
-import { Chip, ChipRow, QueryList, QueryScreen, Screen, SearchBox } from '../../../shared/ui';
+import { Chip, FilterBar, QueryList, QueryScreen, Screen } from '../../../shared/ui';
 import { ActivityRow } from '../components/ActivityRow';
 import { ACTIVITY_CATEGORIES, listCategories } from '../services/activity-categories';
 import { defineActivityList } from '../services/activity-reads';
@@ -23,24 +23,21 @@ function ActivityLog({ portal }: { portal?: Portal }): ReactNode {
   });
 
   const header = (
-    <>
-      <SearchBox placeholder="Search by person or item" onSearch={setQ} />
-      <ChipRow>
-        <Chip label="All" selected={!category} onPress={() => setCategory(undefined)} />
-        {listCategories(portal).map((value) => (
-          <Chip
-            key={value}
-            label={ACTIVITY_CATEGORIES[value].label}
-            selected={value === category}
-            onPress={() => setCategory(value)}
-          />
-        ))}
-      </ChipRow>
-    </>
+    <FilterBar placeholder="Search by person or item" onSearch={setQ}>
+      <Chip label="All" selected={!category} onPress={() => setCategory(undefined)} />
+      {listCategories(portal).map((value) => (
+        <Chip
+          key={value}
+          label={ACTIVITY_CATEGORIES[value].label}
+          selected={value === category}
+          onPress={() => setCategory(value)}
+        />
+      ))}
+    </FilterBar>
   );
 
   return (
-    <Screen narrow title={TITLE} subtitle={portal?.name ?? organization.name}>
+    <Screen title={TITLE} subtitle={portal?.name ?? organization.name}>
       <QueryList
         query={entries}
         items={entries.items}

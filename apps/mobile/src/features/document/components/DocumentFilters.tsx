@@ -6,9 +6,8 @@ import { usePagedList, useRead } from '../../../shared/api';
 import { useToday } from '../../../shared/session';
 import {
   Chip,
-  ChipRow,
+  FilterBar,
   PickerSheet,
-  SearchBox,
   useDialog,
   type Option,
   type SheetControl,
@@ -90,8 +89,7 @@ export function DocumentFilters({ portal, values, onChange }: DocumentFiltersPro
 
   return (
     <>
-      <SearchBox placeholder="Search documents" onSearch={(text) => onChange({ q: text })} />
-      <ChipRow>
+      <FilterBar placeholder="Search documents" onSearch={(text) => onChange({ q: text })}>
         <FilterChip
           name="Folder"
           value={folder}
@@ -107,7 +105,7 @@ export function DocumentFilters({ portal, values, onChange }: DocumentFiltersPro
           />
         )}
         <Chip icon="download" label="Downloads" onPress={() => navigation.navigate('Downloads')} />
-      </ChipRow>
+      </FilterBar>
       {!q && !folder && !company && (
         <FolderTiles
           folders={folders}

@@ -54,7 +54,7 @@ export function BinScreen({ route }: ScreenProps<'DocumentBin'>): ReactNode {
   const canRestore = portal !== undefined && can(portal, 'document.manage');
 
   return (
-    <Screen narrow title="Document bin" subtitle={portal?.name}>
+    <Screen title="Document bin" subtitle={portal?.name}>
       <QueryList
         query={bin}
         items={bin.items}

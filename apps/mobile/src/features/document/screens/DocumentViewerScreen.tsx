@@ -8,6 +8,8 @@ import { useSession } from '../../../shared/session';
 import { useIsWide } from '../../../shared/theme';
 import {
   Button,
+  Column,
+  Columns,
   EmptyState,
   IconButton,
   Notice,
@@ -68,7 +70,6 @@ function DocumentViewer({ document, query, focusedCommentId }: DocumentViewerPro
 
   return (
     <Screen
-      narrow
       title={title}
       subtitle={facts.filter(Boolean).join(' · ')}
       actions={
@@ -93,36 +94,42 @@ function DocumentViewer({ document, query, focusedCommentId }: DocumentViewerPro
       }
     >
       <ScrollBody onRefresh={query.refetch}>
-        {isReplaced && <ReplacedNotice currentVersion={currentVersion} />}
-        <QueuedUploads readResult={query} isShown={(upload) => upload.id === id} />
-        <Stack>
-          <FilePreview
-            file={shownVersion}
-            title={isReplaced ? `Replaced: ${title}` : title}
-            height={isWide ? WIDE_PREVIEW_HEIGHT : PREVIEW_HEIGHT}
-          />
-          <Stack row wrap gap="sm">
-            <DownloadButton document={document} />
-            <Button
-              compact
-              grow
-              variant="secondary"
-              icon="layers"
-              label="Versions"
-              onPress={() =>
-                void openDialog((sheet) => <VersionsSheet {...sheet} document={document} />)
-              }
-            />
-          </Stack>
-          {!isReplaced && !portal?.archived && (
-            <ReadConfirmation document={document} readResult={query} />
-          )}
-          <ReadProgressCard
-            request={readRequest.data}
-            onPress={() => navigation.navigate('DocumentReaders', { documentId: id })}
-          />
-        </Stack>
-        <CommentThread target={target} focusedCommentId={focusedCommentId} />
+        <Columns>
+          <Column weight={1.5}>
+            {isReplaced && <ReplacedNotice currentVersion={currentVersion} />}
+            <QueuedUploads readResult={query} isShown={(upload) => upload.id === id} />
+            <Stack>
+              <FilePreview
+                file={shownVersion}
+                title={isReplaced ? `Replaced: ${title}` : title}
+                height={isWide ? WIDE_PREVIEW_HEIGHT : PREVIEW_HEIGHT}
+              />
+              <Stack row wrap gap="sm">
+                <DownloadButton document={document} />
+                <Button
+                  compact
+                  grow
+                  variant="secondary"
+                  icon="layers"
+                  label="Versions"
+                  onPress={() =>
+                    void openDialog((sheet) => <VersionsSheet {...sheet} document={document} />)
+                  }
+                />
+              </Stack>
+              {!isReplaced && !portal?.archived && (
+                <ReadConfirmation document={document} readResult={query} />
+              )}
+              <ReadProgressCard
+                request={readRequest.data}
+                onPress={() => navigation.navigate('DocumentReaders', { documentId: id })}
+              />
+            </Stack>
+          </Column>
+          <Column>
+            <CommentThread target={target} focusedCommentId={focusedCommentId} />
+          </Column>
+        </Columns>
       </ScrollBody>
     </Screen>
   );

@@ -50,7 +50,6 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): React
 
   return (
     <Screen
-      narrow
       title="Downloads"
       subtitle={
         downloads.length > 0

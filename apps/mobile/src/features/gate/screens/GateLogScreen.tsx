@@ -11,7 +11,7 @@ import { usePagedList, usePortal } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useQueuedEntries, type QueueEntry } from '../../../shared/offline';
 import { useOrganization, useToday } from '../../../shared/session';
-import { Chip, ChipRow, QueryList, Screen, SearchBox } from '../../../shared/ui';
+import { Chip, FilterBar, QueryList, Screen } from '../../../shared/ui';
 import { GateLogRow } from '../components/GateLogRow';
 import { defineGateLog, recordCheckWrite } from '../services/gate-api';
 
@@ -43,7 +43,7 @@ export function GateLogScreen({ route }: ScreenProps<'GateLog'>): ReactNode {
   ];
 
   return (
-    <Screen narrow title="Gate log" subtitle={portal?.name}>
+    <Screen title="Gate log" subtitle={portal?.name}>
       <QueryList
         query={log}
         items={rows}
@@ -52,20 +52,17 @@ export function GateLogScreen({ route }: ScreenProps<'GateLog'>): ReactNode {
         renderItem={(row) => <GateLogRow {...row} />}
         empty={{ icon: 'list', ...(q || outcome ? NO_MATCHES : NO_CHECKS) }}
         header={
-          <>
-            <SearchBox placeholder="Search by worker or company" onSearch={setQ} />
-            <ChipRow>
-              <Chip label="All" selected={!outcome} onPress={() => setOutcome(undefined)} />
-              {gateOutcomeSchema.options.map((option) => (
-                <Chip
-                  key={option}
-                  label={GATE_OUTCOME_LABELS[option]}
-                  selected={option === outcome}
-                  onPress={() => setOutcome(option)}
-                />
-              ))}
-            </ChipRow>
-          </>
+          <FilterBar placeholder="Search by worker or company" onSearch={setQ}>
+            <Chip label="All" selected={!outcome} onPress={() => setOutcome(undefined)} />
+            {gateOutcomeSchema.options.map((option) => (
+              <Chip
+                key={option}
+                label={GATE_OUTCOME_LABELS[option]}
+                selected={option === outcome}
+                onPress={() => setOutcome(option)}
+              />
+            ))}
+          </FilterBar>
         }
       />
     </Screen>

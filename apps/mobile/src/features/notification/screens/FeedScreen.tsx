@@ -46,7 +46,6 @@ export function FeedScreen(): ReactNode {
 
   return (
     <Screen
-      narrow
       title="Notifications"
       actions={
         <IconButton

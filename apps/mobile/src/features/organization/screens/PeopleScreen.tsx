@@ -13,7 +13,7 @@ export function PeopleScreen(): ReactNode {
   const users = usePagedList(defineUserList(searchText), { keepPrevious: true });
 
   return (
-    <Screen narrow title="People" subtitle={organization.name}>
+    <Screen title="People" subtitle={organization.name}>
       <QueryList
         query={users}
         items={users.items}

@@ -22,7 +22,7 @@ export function ArchivedPortalsRow(): ReactNode {
 export function ArchivedPortalsScreen({ navigation }: ScreenProps<'ArchivedPortals'>): ReactNode {
   const portals = usePagedList(archivedPortalList);
   return (
-    <Screen narrow title="Archived portals" subtitle="Open one to read or restore it">
+    <Screen title="Archived portals" subtitle="Open one to read or restore it">
       <QueryList
         query={portals}
         items={portals.items}

@@ -47,7 +47,7 @@ function Members({ portal }: { portal: Portal }): ReactNode {
     Promise.all([members.refetch(), canManage && invites.refetch()]);
 
   return (
-    <Screen narrow title="Members" subtitle={portal.name}>
+    <Screen title="Members" subtitle={portal.name}>
       <QueryList
         query={{ ...members, refetch }}
         items={members.data && listEntries(members.data, invites.data ?? [], searchText)}

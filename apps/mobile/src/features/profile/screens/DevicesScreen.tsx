@@ -41,7 +41,7 @@ export function DevicesScreen(): ReactNode {
   };
 
   return (
-    <Screen narrow title="Devices" subtitle="Where you are signed in">
+    <Screen title="Devices" subtitle="Where you are signed in">
       <QueryList
         query={sessions}
         items={sessions.data}

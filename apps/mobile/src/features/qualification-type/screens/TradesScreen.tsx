@@ -53,7 +53,7 @@ export function TradesScreen(): ReactNode {
   }
 
   return (
-    <Screen narrow title="Trades" subtitle="Ask each trade only for what it needs">
+    <Screen title="Trades" subtitle="Ask each trade only for what it needs">
       <QueryList
         query={query}
         items={query.data}

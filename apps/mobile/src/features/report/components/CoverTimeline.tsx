@@ -109,9 +109,9 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     overflow: 'hidden',
   },
   segment: { position: 'absolute', height: TRACK_HEIGHT },
-  cover: { backgroundColor: colors.success },
+  cover: { backgroundColor: colors.successFill },
   // A gap of one day would otherwise be narrower than a pixel.
-  gap: { minWidth: 3, backgroundColor: colors.danger },
+  gap: { minWidth: 3, backgroundColor: colors.dangerFill },
   todayMarker: {
     position: 'absolute',
     top: 0,

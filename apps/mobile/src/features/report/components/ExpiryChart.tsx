@@ -112,6 +112,6 @@ const useStyles = makeStyles(({ colors, fonts, space }) => ({
   action: { marginLeft: 'auto' },
   week: { flex: 1 },
   count: { fontFamily: fonts.mono },
-  bar: { borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.warning },
+  bar: { borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.warningFill },
   emptyBar: { backgroundColor: colors.hairline },
 }));

@@ -2,7 +2,7 @@ import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache } from '../../../shared/api';
 import { Slot, type ScreenProps } from '../../../shared/feature';
-import { IconButton, Screen, ScrollBody } from '../../../shared/ui';
+import { Column, Columns, IconButton, Screen, ScrollBody } from '../../../shared/ui';
 import { ComplianceCard } from '../../compliance/components/ComplianceCard';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
 import { QualificationSection } from '../../qualification/components/QualificationSection';
@@ -24,7 +24,6 @@ function SubcontractorDetail({
 
   return (
     <Screen
-      narrow
       title={subcontractor.companyName}
       subtitle={[subcontractor.trade, portal.name].filter(Boolean).join(' · ')}
       actions={
@@ -43,19 +42,25 @@ function SubcontractorDetail({
       }
     >
       <ScrollBody onRefresh={() => cache.invalidate()}>
-        <ComplianceCard evaluation={evaluation}>
-          <CompanyActions {...props} />
-        </ComplianceCard>
-        <ExceptionNotices {...props} />
-        <QualificationSection
-          portal={portal}
-          holder={{ subcontractorId }}
-          evaluation={evaluation}
-          openRecordId={route.params.qualificationId}
-          onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
-        />
-        <Slot name="subcontractorSections" props={{ portal, subcontractorId }} />
-        {portal.role !== 'client' && <CompanyDetails {...props} />}
+        <Columns>
+          <Column>
+            <ComplianceCard evaluation={evaluation}>
+              <CompanyActions {...props} />
+            </ComplianceCard>
+            <ExceptionNotices {...props} />
+            <QualificationSection
+              portal={portal}
+              holder={{ subcontractorId }}
+              evaluation={evaluation}
+              openRecordId={route.params.qualificationId}
+              onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
+            />
+            {portal.role !== 'client' && <CompanyDetails {...props} />}
+          </Column>
+          <Column>
+            <Slot name="subcontractorSections" props={{ portal, subcontractorId }} />
+          </Column>
+        </Columns>
       </ScrollBody>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { UnsentList } from '../components/UnsentList';
 
 export function UnsentWorkScreen(): ReactNode {
   return (
-    <Screen narrow title="Unsent work">
+    <Screen title="Unsent work">
       <UnsentList />
     </Screen>
   );

@@ -15,7 +15,7 @@ function describeMembers({ members }: Team): string {
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
   const teams = useRead(teamList);
   return (
-    <Screen narrow title="Teams">
+    <Screen title="Teams">
       <QueryList
         query={teams}
         items={teams.data}

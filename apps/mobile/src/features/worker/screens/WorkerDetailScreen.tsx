@@ -2,7 +2,15 @@ import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache, useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import { IconButton, Screen, ScrollBody, useConfirm, useToast } from '../../../shared/ui';
+import {
+  Column,
+  Columns,
+  IconButton,
+  Screen,
+  ScrollBody,
+  useConfirm,
+  useToast,
+} from '../../../shared/ui';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
 import { QualificationSection } from '../../qualification/components/QualificationSection';
 import { CoverTimeline } from '../../report/components/CoverTimeline';
@@ -38,7 +46,6 @@ function WorkerDetail({
 
   return (
     <Screen
-      narrow
       title={worker.name}
       subtitle={[worker.companyName, worker.trade].filter(Boolean).join(' · ')}
       actions={
@@ -56,17 +63,23 @@ function WorkerDetail({
       }
     >
       <ScrollBody onRefresh={() => cache.invalidate()}>
-        <WorkerStatus {...props} evaluation={evaluation} />
-        <QualificationSection
-          // A removed worker's records are read-only, like those of an archived portal.
-          portal={{ ...portal, archived: portal.archived || isRemoved }}
-          holder={{ subcontractorId, workerId }}
-          evaluation={evaluation}
-          openRecordId={route.params.qualificationId}
-          onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
-        />
-        {!isRemoved && <CardSection {...props} />}
-        <CoverTimeline requirements={worker.requirements} />
+        <Columns>
+          <Column>
+            <WorkerStatus {...props} evaluation={evaluation} />
+            <QualificationSection
+              // A removed worker's records are read-only, like those of an archived portal.
+              portal={{ ...portal, archived: portal.archived || isRemoved }}
+              holder={{ subcontractorId, workerId }}
+              evaluation={evaluation}
+              openRecordId={route.params.qualificationId}
+              onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
+            />
+          </Column>
+          <Column>
+            {!isRemoved && <CardSection {...props} />}
+            <CoverTimeline requirements={worker.requirements} />
+          </Column>
+        </Columns>
       </ScrollBody>
     </Screen>
   );

@@ -32,7 +32,7 @@ function WorkerList({ subcontractor, portal }: SubcontractorProps): ReactNode {
   const { printCompanyCards, isPrinting } = usePrintCards(subcontractor);
 
   return (
-    <Screen narrow title="Workers" subtitle={`${companyName} · ${portal.name}`}>
+    <Screen title="Workers" subtitle={`${companyName} · ${portal.name}`}>
       <QueryList
         query={workers}
         items={workers.items}

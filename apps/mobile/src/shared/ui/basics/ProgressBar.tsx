@@ -23,7 +23,7 @@ export function ProgressBar({ label, value, tone = 'accent' }: ProgressBarProps)
       aria-valuenow={percent}
       style={[styles.bar, styles.track]}
     >
-      <View style={{ width: `${percent}%`, backgroundColor: colors[tone] }} />
+      <View style={{ width: `${percent}%`, backgroundColor: colors[`${tone}Fill`] }} />
     </View>
   );
 }
@@ -41,7 +41,10 @@ export function ShareBar({
       {parts
         .filter(({ value }) => value > 0)
         .map(({ value, tone }, index) => (
-          <View key={index} style={[styles.part, { flex: value, backgroundColor: colors[tone] }]} />
+          <View
+            key={index}
+            style={[styles.part, { flex: value, backgroundColor: colors[`${tone}Fill`] }]}
+          />
         ))}
     </View>
   );

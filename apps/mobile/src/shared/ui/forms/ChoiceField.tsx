@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../basics/Button';
+import { Icon } from '../basics/Icon';
 import { Sheet } from '../overlays/Sheet';
 import { useSheet } from '../overlays/useDialog';
 import { useField, type FieldProps } from './form';
@@ -60,7 +61,18 @@ export function ChoiceBox({
       ))}
     </Picker>
   );
-  if (Platform.OS !== 'ios') return <View style={frame}>{picker}</View>;
+  if (Platform.OS !== 'ios') {
+    return (
+      <View style={frame}>
+        {picker}
+        {Platform.OS === 'web' && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-down" size={18} color="muted" />
+          </View>
+        )}
+      </View>
+    );
+  }
 
   // On iOS the picker is a tall wheel, which belongs in a sheet.
   return (
@@ -110,6 +122,7 @@ const useStyles = makeStyles(({ colors, fonts, size, space, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  chevron: { position: 'absolute', right: size.cardPadding, pointerEvents: 'none' },
   blank: { color: colors.muted },
   wheelItem: { color: colors.text, fontFamily: fonts.regular },
 }));

@@ -21,13 +21,14 @@ interface DateBoxProps {
 export function DateBox({ clearable, invalid, ...input }: DateBoxProps): ReactNode {
   const { DateInput } = useDevice().views;
   const { colors, fonts, scheme, type } = useTheme();
+  const fontFamily = input.value ? fonts.mono : fonts.regular;
   return (
     <View style={useInputFrame({ invalid })}>
       <Icon name="calendar" size={18} color="muted" />
       <Stack fill>
         <DateInput
           {...input}
-          textStyle={{ ...type.input, fontFamily: fonts.mono, color: colors.text }}
+          textStyle={{ ...type.input, fontFamily, color: colors.text }}
           placeholderColor={colors.muted}
           scheme={scheme}
         />

@@ -13,7 +13,7 @@ export interface ScreenFrameProps extends HeaderProps {
   children?: ReactNode;
   /** Wraps the children in a ScrollBody. Lists and QueryView scroll by themselves. */
   scroll?: boolean;
-  /** Keeps to a readable width in a wide window. A scrolling screen does so unless told not to. */
+  /** Limits the width to `size.readable`, for forms. Defaults to `scroll`. */
   narrow?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -32,7 +32,7 @@ export function Screen({
   return (
     <HeaderContext value={headerStore}>
       <Page>
-        <View style={[styles.fill, isWide && styles.wide, narrow && styles.narrow]}>
+        <View style={[styles.fill, narrow && styles.narrow, isWide && styles.wide]}>
           <Header {...header} />
           <Slot name="banner" props={{}} />
           <View style={styles.fill}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
@@ -63,8 +63,9 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
 const useStyles = makeStyles(({ colors, size, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  wide: { paddingHorizontal: space.md },
   narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  // Start-aligned, so that the title and Back button keep their position between screens.
+  wide: { width: '100%', alignSelf: 'flex-start', paddingHorizontal: space.md },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

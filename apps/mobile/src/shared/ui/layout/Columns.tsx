@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useIsWide } from '../../theme';
+import { Stack } from './Stack';
+
+/** Lays out its Column children side by side in a wide window, and top to bottom on a phone. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Stack row={useIsWide()} align="stretch" gap="lg">
+      {children}
+    </Stack>
+  );
+}
+
+interface ColumnProps {
+  /** The column's share of the width, relative to its siblings. */
+  weight?: number;
+  children: ReactNode;
+}
+
+export function Column({ weight = 1, children }: ColumnProps): ReactNode {
+  return (
+    <Stack gap="lg" style={useIsWide() && { flex: weight }}>
+      {children}
+    </Stack>
+  );
+}
