@@ -28,7 +28,7 @@ export function ExpiringListScreen({ navigation }: ScreenProps<'ExpiringList'>):
   );
 
   return (
-    <Screen narrow title="Expiring" subtitle="Company qualifications, soonest first">
+    <Screen title="Expiring" subtitle="Company qualifications, soonest first">
       <QueryList
         query={subcontractors}
         items={rows}

@@ -13,7 +13,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<'ReviewQueue'>): R
   const today = useToday();
 
   return (
-    <Screen narrow title="To review" subtitle="Oldest first, from all your portals">
+    <Screen title="To review" subtitle="Oldest first, from all your portals">
       <QueryList
         query={queue}
         items={queue.items}

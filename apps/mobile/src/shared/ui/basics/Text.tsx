@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
@@ -20,9 +20,12 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      style={[variants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, variants[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
 
 const useVariants = makeStyles(({ type }) => type);
+
+// In a browser, a flex item otherwise cannot shrink below its longest word.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
