@@ -5,10 +5,10 @@ import { files } from '../../database/schema';
 import { matchIds } from '../../database/sql';
 import type { FileStore } from '../../storage/file-store';
 
-/** About 300 dpi at the size that the report prints a photo. */
-const MAX_SIDE_PX = 700;
-/** Leaves half of libuv's thread pool to other requests, and bounds the originals in memory. */
-const CONCURRENCY = 2;
+/** About 220 dpi in print. As a quarter of the app's photo size, it lets libjpeg do the scaling. */
+const MAX_SIDE_PX = 512;
+/** Leaves one of libuv's four threads to other requests, and bounds the originals in memory. */
+const CONCURRENCY = 3;
 
 /** JPEG data URLs by file key. A photo that cannot be decoded, such as HEIC, has no entry. */
 export type ReportPhotos = ReadonlyMap<string, string>;
