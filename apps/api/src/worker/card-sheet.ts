@@ -1,5 +1,5 @@
 import type { Worker } from '@toeboard/contracts';
-import { formatCardCode, formatCardNumber } from '@toeboard/shared';
+import { formatCardCode, formatCardNumber, truncateText } from '@toeboard/shared';
 import type { Content } from 'pdfmake/interfaces';
 import QRCode from 'qrcode';
 import { PRINT_COLORS } from '../output/colors';
@@ -22,11 +22,6 @@ const QR_LEFT = CARD_WIDTH - QR_SIZE - 2;
 const COLUMN_COUNT = 2;
 const CARDS_PER_PAGE = 8;
 const GRID = { left: 40, top: 84, columnGap: 30, rowGap: 20 };
-
-function truncateText(text: string, maxLength: number): string {
-  const characters = [...text];
-  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
-}
 
 async function buildCard(
   card: PrintedCard,

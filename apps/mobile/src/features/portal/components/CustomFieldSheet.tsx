@@ -17,6 +17,7 @@ import {
   useZodForm,
   type SheetControl,
 } from '../../../shared/ui';
+import { ChoicesField, parseChoices } from './ChoicesField';
 
 const KIND_OPTIONS = createOptions(FIELD_KIND_LABELS);
 
@@ -31,7 +32,7 @@ const fieldFormSchema = z
   })
   .transform((field): z.input<typeof customFieldInputSchema> => ({
     ...field,
-    options: field.kind === 'choice' ? field.options.split('\n').filter((line) => line.trim()) : [],
+    options: parseChoices(field),
   }))
   .pipe(customFieldInputSchema);
 
@@ -75,15 +76,7 @@ export function CustomFieldSheet({
       ) : (
         <SegmentedField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
       )}
-      {kind === 'choice' && (
-        <TextField
-          multiline
-          control={control}
-          name="options"
-          label="Choices"
-          hint="One on each line"
-        />
-      )}
+      {kind === 'choice' && <ChoicesField control={control} name="options" />}
       <SwitchField control={control} name="required" label="Required" />
     </FormSheet>
   );

@@ -12,15 +12,16 @@ import {
   useZodForm,
   type SheetControl,
 } from '../../../../shared/ui';
+import { ChoicesField, parseChoices } from '../../../portal/components/ChoicesField';
 
 const KIND_OPTIONS = createOptions(ITEM_KIND_LABELS);
 const NEW_ITEM: ItemInput = { label: '', kind: 'check', required: true, options: [] };
 
 const itemFormSchema = z
   .object({ label: z.string(), kind: itemKindSchema, required: z.boolean(), options: z.string() })
-  .transform(({ options, ...item }): z.input<typeof itemInputSchema> => ({
+  .transform((item): z.input<typeof itemInputSchema> => ({
     ...item,
-    options: item.kind === 'choice' ? options.split('\n').filter((line) => line.trim()) : [],
+    options: parseChoices(item),
   }))
   .pipe(itemInputSchema);
 
@@ -56,15 +57,7 @@ export function ItemSheet({ item = NEW_ITEM, onSave, ...sheet }: ItemSheetProps)
         hint="Only Pass/Fail items count towards the score."
         options={KIND_OPTIONS}
       />
-      {kind === 'choice' && (
-        <TextField
-          multiline
-          control={control}
-          name="options"
-          label="Choices"
-          hint="One on each line"
-        />
-      )}
+      {kind === 'choice' && <ChoicesField control={control} name="options" />}
       <SwitchField control={control} name="required" label="Must be answered" />
     </FormSheet>
   );
