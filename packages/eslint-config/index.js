@@ -9,6 +9,7 @@ export default [
     ignores: [
       '**/{dist,.expo,.turbo,.data,test-results,playwright-report}/',
       'apps/mobile/{android,ios}/',
+      'apps/web/public/pdfjs/',
     ],
   },
   js.configs.recommended,
