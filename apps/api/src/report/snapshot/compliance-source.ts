@@ -1,4 +1,4 @@
-import type { Holder, Qualification, Subcontractor } from '@toeboard/contracts';
+import type { Holder, Qualification, Requirement, Subcontractor } from '@toeboard/contracts';
 import type { DatedRecord, RequirementRules } from '@toeboard/shared';
 
 export type SubcontractorState = Pick<
@@ -26,6 +26,8 @@ export interface ComplianceSource {
   loadSubcontractors(id: string | undefined): Promise<SubcontractorState[]>;
   loadWorkers(companyIds: readonly string[]): Promise<WorkerState[]>;
   loadApprovedRecords(companyIds: readonly string[], holder: Holder): Promise<ApprovedRecord[]>;
+  /** Loads companies' requirements by subcontractor id, if the source stores them ready-made. */
+  loadStoredRequirements?(ids: readonly string[]): Promise<Map<string, Requirement[]>>;
   /** Returns the current `records` that existed at that time, as they were then. */
   restoreRecords(records: Qualification[]): Promise<Qualification[]>;
 }

@@ -1,4 +1,4 @@
-import type { Holder, Qualification } from '@toeboard/contracts';
+import type { Holder, Qualification, Requirement } from '@toeboard/contracts';
 import type { RequirementRules } from '@toeboard/shared';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Grant } from '../../access/grant';
@@ -63,6 +63,14 @@ export class CurrentSource implements ComplianceSource {
           eq(state, 'approved'),
         ),
       );
+  }
+
+  async loadStoredRequirements(ids: readonly string[]): Promise<Map<string, Requirement[]>> {
+    const rows = await this.executor
+      .select({ id: subcontractors.id, requirements: subcontractors.requirements })
+      .from(subcontractors)
+      .where(matchIds(subcontractors.id, ids));
+    return new Map(rows.map(({ id, requirements }) => [id, requirements]));
   }
 
   restoreRecords(records: Qualification[]): Promise<Qualification[]> {

@@ -1,4 +1,4 @@
-import type { Holder, Matrix } from '@toeboard/contracts';
+import type { Holder, Matrix, Requirement } from '@toeboard/contracts';
 import {
   buildRequirements,
   createRequiredTypeSelector,
@@ -17,24 +17,41 @@ interface BatchContext extends Snapshot {
 
 type CompanySubject = MatrixSubject & { companyId: string };
 
-async function loadCompanySubjects(
+async function loadCompanyRequirements(
   { source, selectRequiredTypes }: BatchContext,
   batch: readonly SubcontractorState[],
-): Promise<CompanySubject[]> {
+): Promise<Map<string, Requirement[]>> {
+  if (source.loadStoredRequirements)
+    return source.loadStoredRequirements(batch.map(({ id }) => id));
+
   const companyIds = batch.map(({ companyId }) => companyId);
   const records = await source.loadApprovedRecords(companyIds, 'company');
   const recordsByCompany = groupBy(records, ({ holderId }) => holderId);
-  return batch.map(({ id, waivers, ...company }) => ({
-    ...company,
-    subcontractorId: id,
-    workerId: null,
-    workerName: null,
-    requirements: buildRequirements(
-      selectRequiredTypes({ ...company, heldBy: 'company' }),
-      recordsByCompany.get(company.companyId) ?? [],
-      waivers,
-    ),
-  }));
+  return new Map(
+    batch.map(({ id, portalId, companyId, trade, waivers }) => {
+      const types = selectRequiredTypes({ heldBy: 'company', portalId, trade });
+      return [id, buildRequirements(types, recordsByCompany.get(companyId) ?? [], waivers)];
+    }),
+  );
+}
+
+async function loadCompanySubjects(
+  context: BatchContext,
+  batch: readonly SubcontractorState[],
+): Promise<CompanySubject[]> {
+  const requirementsById = await loadCompanyRequirements(context, batch);
+  return batch.flatMap((company) => {
+    const requirements = requirementsById.get(company.id);
+    // The company was taken off its portal after the snapshot listed it.
+    if (!requirements) return [];
+    return {
+      subcontractorId: company.id,
+      workerId: null,
+      workerName: null,
+      requirements,
+      ...company,
+    };
+  });
 }
 
 async function loadWorkerSubjects(
