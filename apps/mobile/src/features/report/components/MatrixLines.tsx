@@ -1,49 +1,23 @@
-import type { MatrixColumn, MatrixRow } from '@toeboard/contracts';
+import type { MatrixRow } from '@toeboard/contracts';
 import { isBlockedByCompany } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
 import { Stack, Tappable, Text } from '../../../shared/ui';
 import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
 import type { CellSelection } from '../services/cell-record';
 import type { MatrixLayout } from '../services/matrix-layout';
+import { ScrollingColumns } from './ColumnScroller';
 import { MatrixCellView } from './MatrixCellView';
 
-/** What the header and every row share, so that their columns line up. */
-export interface ColumnWindow {
-  layout: MatrixLayout;
-  /** Only the columns near the viewport, each with its index among all columns. */
-  columns: { column: MatrixColumn; index: number }[];
-  /** The negated horizontal scroll offset. */
-  translateX: Animated.AnimatedMultiplication<number>;
-}
-
-function ScrollingColumns({
-  columnWindow,
-  children,
-}: {
-  columnWindow: ColumnWindow;
-  children: ReactNode;
-}): ReactNode {
-  const styles = useStyles();
-  const { layout, translateX } = columnWindow;
-  return (
-    <View style={styles.clip}>
-      <Animated.View style={{ width: layout.totalWidth, transform: [{ translateX }] }}>
-        {children}
-      </Animated.View>
-    </View>
-  );
-}
-
 interface MatrixHeaderProps {
-  columnWindow: ColumnWindow;
+  layout: MatrixLayout;
   nameHeader: string;
 }
 
-export function MatrixHeader({ columnWindow, nameHeader }: MatrixHeaderProps): ReactNode {
+export function MatrixHeader({ layout, nameHeader }: MatrixHeaderProps): ReactNode {
   const styles = useStyles();
-  const { nameWidth, statusWidth, columnWidth, headerHeight } = columnWindow.layout;
+  const { nameWidth, statusWidth, columnWidth, headerHeight } = layout;
   const renderTitle = (title: string): ReactNode => (
     <Text variant="small" color="muted" numberOfLines={2}>
       {title}
@@ -55,16 +29,16 @@ export function MatrixHeader({ columnWindow, nameHeader }: MatrixHeaderProps): R
       {statusWidth > 0 && (
         <View style={[styles.pinned, { width: statusWidth }]}>{renderTitle('Status')}</View>
       )}
-      <ScrollingColumns columnWindow={columnWindow}>
-        {columnWindow.columns.map(({ column, index }) => (
+      <ScrollingColumns
+        renderColumn={(column, index) => (
           <View
             key={column.typeId}
             style={[styles.columnTitle, { left: index * columnWidth, width: columnWidth }]}
           >
             {renderTitle(column.name)}
           </View>
-        ))}
-      </ScrollingColumns>
+        )}
+      />
     </View>
   );
 }
@@ -115,24 +89,23 @@ const HolderCell = memo(function HolderCell({
   );
 });
 
-interface MatrixRowViewProps extends Omit<HolderCellProps, 'layout'> {
-  columnWindow: ColumnWindow;
+interface MatrixRowViewProps extends HolderCellProps {
   onSelectCell(selection: CellSelection): void;
 }
 
 export const MatrixRowView = memo(function MatrixRowView({
   row,
-  columnWindow,
+  layout,
   onSelectCell,
   ...holderProps
 }: MatrixRowViewProps): ReactNode {
   const styles = useStyles();
-  const { columnWidth, renderedColumnCount } = columnWindow.layout;
+  const { columnWidth, renderedColumnCount } = layout;
   return (
     <View style={[styles.line, styles.row]}>
-      <HolderCell {...holderProps} row={row} layout={columnWindow.layout} />
-      <ScrollingColumns columnWindow={columnWindow}>
-        {columnWindow.columns.map(({ column, index }) => (
+      <HolderCell {...holderProps} row={row} layout={layout} />
+      <ScrollingColumns
+        renderColumn={(column, index) => (
           <MatrixCellView
             // A column that enters the window reuses the views of the one that left it.
             key={index % renderedColumnCount}
@@ -143,8 +116,8 @@ export const MatrixRowView = memo(function MatrixRowView({
             width={columnWidth}
             onSelect={onSelectCell}
           />
-        ))}
-      </ScrollingColumns>
+        )}
+      />
     </View>
   );
 });
@@ -159,13 +132,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     paddingLeft: space.md,
     paddingRight: space.xs,
     paddingVertical: space.sm,
-  },
-  clip: {
-    flex: 1,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderLeftWidth: 1,
-    borderColor: colors.hairline,
   },
   columnTitle: {
     position: 'absolute',

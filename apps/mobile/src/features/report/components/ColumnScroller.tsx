@@ -1,0 +1,124 @@
+import type { MatrixColumn } from '@toeboard/contracts';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { Animated, Platform, View, type NativeScrollEvent } from 'react-native';
+import { makeStyles } from '../../../shared/theme';
+import { getFirstRenderedColumn, type MatrixLayout } from '../services/matrix-layout';
+
+const IS_NATIVE = Platform.OS !== 'web';
+/** A browser has no native driver, so a transform there would trail the scroll by a frame. */
+const STICKY_STYLE: object = { position: 'sticky', left: 0 };
+
+/** What the header and every row share, so that their columns line up. */
+interface ColumnWindow {
+  /** Only the columns near the viewport, each with its index among all columns. */
+  columns: { column: MatrixColumn; index: number }[];
+  lineStyle: {
+    width: number;
+    transform: { translateX: Animated.AnimatedMultiplication<number> }[];
+  };
+}
+
+// A context, so that a scroll renders the cells again, and not the list that contains them.
+const ColumnWindowContext = createContext<ColumnWindow | null>(null);
+
+interface ColumnScrollerProps {
+  columns: readonly MatrixColumn[];
+  layout: MatrixLayout;
+  viewportWidth: number;
+  onViewportWidthChange(width: number): void;
+  children: ReactNode;
+}
+
+/**
+ * The ScrollView only supplies the gesture and its offset: `children` stay in the viewport, and each
+ * `ScrollingColumns` in them translates itself, on the native driver.
+ */
+export function ColumnScroller({
+  columns,
+  layout,
+  viewportWidth,
+  onViewportWidthChange,
+  children,
+}: ColumnScrollerProps): ReactNode {
+  const styles = useStyles();
+  const [firstColumnIndex, setFirstColumnIndex] = useState(0);
+  const [scrollX] = useState(() => new Animated.Value(0));
+
+  const lineStyle = useMemo(
+    () => ({
+      width: layout.totalWidth,
+      transform: [{ translateX: Animated.multiply<number>(scrollX, -1) }],
+    }),
+    [layout.totalWidth, scrollX],
+  );
+  const columnWindow = useMemo(
+    (): ColumnWindow => ({
+      lineStyle,
+      columns: columns
+        .map((column, index) => ({ column, index }))
+        .slice(firstColumnIndex, firstColumnIndex + layout.renderedColumnCount),
+    }),
+    [columns, firstColumnIndex, layout.renderedColumnCount, lineStyle],
+  );
+  const handleScroll = useMemo(
+    () =>
+      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: IS_NATIVE,
+        listener: ({ nativeEvent }) =>
+          setFirstColumnIndex(getFirstRenderedColumn(layout, nativeEvent.contentOffset.x)),
+      }),
+    [scrollX, layout],
+  );
+  const pinStyle = IS_NATIVE ? { transform: [{ translateX: scrollX }] } : STICKY_STYLE;
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      testID="matrix-columns"
+      bounces={false}
+      overScrollMode="never"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={1}
+      onScroll={handleScroll}
+      onLayout={({ nativeEvent }) => {
+        // A browser reports a width of 0 while another screen covers this one.
+        if (nativeEvent.layout.width > 0) onViewportWidthChange(nativeEvent.layout.width);
+      }}
+    >
+      <View style={{ width: layout.totalWidth }}>
+        <Animated.View style={[styles.fill, { width: viewportWidth }, pinStyle]}>
+          <ColumnWindowContext value={columnWindow}>{children}</ColumnWindowContext>
+        </Animated.View>
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+interface ScrollingColumnsProps {
+  renderColumn(column: MatrixColumn, index: number): ReactNode;
+}
+
+/** The part of one line that follows the enclosing `ColumnScroller`. */
+export function ScrollingColumns({ renderColumn }: ScrollingColumnsProps): ReactNode {
+  const styles = useStyles();
+  const columnWindow = useContext(ColumnWindowContext);
+  if (!columnWindow) throw new Error('ScrollingColumns must be rendered inside ColumnScroller');
+  return (
+    <View style={styles.clip}>
+      <Animated.View style={columnWindow.lineStyle}>
+        {columnWindow.columns.map(({ column, index }) => renderColumn(column, index))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  clip: {
+    flex: 1,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));
