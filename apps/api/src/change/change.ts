@@ -43,7 +43,7 @@ export class Change {
   recordAuditAs({ orgId, userId }: Actor, entry: AuditEntry): void {
     const actionOnExisting = entry.after ? 'update' : 'delete';
     const action = entry.before ? actionOnExisting : 'create';
-    this.auditRows.push({ ...entry, orgId, actorId: userId, action, at: this.timestamp });
+    this.auditRows.push({ orgId, actorId: userId, action, at: this.timestamp, ...entry });
   }
 
   enqueueJob<Payload>(job: JobDefinition<Payload>, payload: Payload): Promise<void> {

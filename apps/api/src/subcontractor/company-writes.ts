@@ -24,11 +24,11 @@ function pickFields({ name, trade, contactEmail, phone }: CompanyFields): Compan
 
 function buildRow(id: string, orgId: string, fields: CompanyFields): CompanyRow {
   return {
-    ...pickFields(fields),
     id,
     orgId,
     nameKey: nameKey(fields.name),
     searchName: searchKey(fields.name),
+    ...pickFields(fields),
   };
 }
 

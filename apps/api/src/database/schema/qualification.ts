@@ -42,7 +42,9 @@ export const qualifications = pgTable(
   (table) => [
     index().on(table.companyId, table.id),
     index().on(table.typeId),
-    index().on(table.workerId, table.companyId),
+    index('qualifications_worker_index')
+      .on(table.workerId, table.companyId)
+      .where(sql`${table.workerId} is not null`),
     index('qualifications_evidence_version_index')
       .on(table.evidenceDocId, table.evidenceVersion)
       .where(sql`${table.evidenceDocId} is not null`),
