@@ -755,7 +755,7 @@ CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USIN
 CREATE INDEX "users_org_id_org_role_index" ON "users" USING btree ("org_id","org_role");--> statement-breakpoint
 CREATE INDEX "qualifications_company_id_id_index" ON "qualifications" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "qualifications_type_id_index" ON "qualifications" USING btree ("type_id");--> statement-breakpoint
-CREATE INDEX "qualifications_worker_id_company_id_index" ON "qualifications" USING btree ("worker_id","company_id");--> statement-breakpoint
+CREATE INDEX "qualifications_worker_index" ON "qualifications" USING btree ("worker_id","company_id") WHERE "qualifications"."worker_id" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_version_index" ON "qualifications" USING btree ("evidence_doc_id","evidence_version") WHERE "qualifications"."evidence_doc_id" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_evidence_file_index" ON "qualifications" USING btree ("evidence_file_key") WHERE "qualifications"."evidence_file_key" is not null;--> statement-breakpoint
 CREATE INDEX "qualifications_review_queue_index" ON "qualifications" USING btree ("org_id","created_at","id") WHERE "qualifications"."state" = 'pending';--> statement-breakpoint

@@ -281,6 +281,21 @@ describe('a commit', () => {
     ]);
   });
 
+  it('stores the status of each new company', async () => {
+    const { runImport, listCompanies } = await createWorkspace();
+    await runImport(
+      buildCsv(
+        'Company,Bond',
+        'Apex,2099-01-01',
+        `Delta,${addDays(today, 5)}`,
+        'Granite,2020-01-01',
+        'Halden,',
+      ),
+    );
+    const statuses = (await listCompanies()).map(({ complianceStatus }) => complianceStatus);
+    expect(statuses).toEqual(['compliant', 'expiring', 'expired', 'missing']);
+  });
+
   it('sends the other managers one summary, and no warning or invite', async () => {
     const { admin, portal, runImport } = await createWorkspace();
     const manager = await addMember(server, admin, portal, { role: 'manager' });

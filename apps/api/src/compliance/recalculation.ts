@@ -17,6 +17,7 @@ import {
   organizations,
   qualifications,
   subcontractors,
+  type QualificationRow,
   type SubcontractorRow,
 } from '../database/schema';
 import { matchAll, matchIds } from '../database/sql';
@@ -33,7 +34,7 @@ const DERIVED_KEYS = [
   'firstExpiryOn',
   'nextChangeOn',
 ] as const;
-type DerivedColumns = Pick<SubcontractorRow, (typeof DERIVED_KEYS)[number]>;
+export type DerivedColumns = Pick<SubcontractorRow, (typeof DERIVED_KEYS)[number]>;
 
 /** Bounds memory, and the time for which one batch blocks the event loop. */
 const BATCH_SIZE = 2000;
@@ -64,6 +65,35 @@ export async function recalculateCompliance(
     matchIds(subcontractors.companyId, companyIds),
   );
   await publishToCompanyViewers(change, companyIds);
+}
+
+interface NewCompany {
+  company: { trade: string | null };
+  /** All of the company's own records. */
+  records: readonly QualificationRow[];
+}
+
+/**
+ * Derives the status of companies that are about to join their first portal, so that a bulk insert
+ * writes each row once. It replaces `recalculateCompliance` for them, but publishes nothing.
+ */
+export async function deriveInitialColumns<Input extends NewCompany>(
+  change: Change,
+  { orgId, portalId }: { orgId: string; portalId: string },
+  inputs: readonly Input[],
+): Promise<(Input & { derived: DerivedColumns })[]> {
+  const { complianceDate } = await lockComplianceDate(change, orgId);
+  const selectRequiredTypes = createRequiredTypeSelector(
+    await loadRequirementRules(change.tx, orgId),
+  );
+  const outputs = inputs.map((input) => {
+    const types = selectRequiredTypes({ heldBy: 'company', portalId, trade: input.company.trade });
+    const requirements = buildRequirements(types, input.records);
+    return { derived: deriveColumns({ suspension: null }, requirements, complianceDate), ...input };
+  });
+  if (outputs.some(({ derived }) => meetsRequirements(derived)))
+    await finishOnboarding(change, orgId);
+  return outputs;
 }
 
 /** Moves the stored statuses to the organization's current date. A zone change can move it backwards. */
@@ -159,7 +189,7 @@ function meetsRequirements({ complianceStatus, requirements }: DerivedColumns): 
 }
 
 function deriveColumns(
-  { suspension }: SubcontractorRow,
+  { suspension }: Pick<SubcontractorRow, 'suspension'>,
   requirements: Requirement[],
   date: CalendarDate,
 ): DerivedColumns {

@@ -2,6 +2,7 @@ import type { CustomValues } from '@toeboard/contracts';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Actor, Change } from '../change/change';
+import type { DerivedColumns } from '../compliance/recalculation';
 import { buildBulkInsert } from '../database/bulk-insert';
 import { buildBulkUpdate } from '../database/bulk-update';
 import { subcontractors, type CompanyRow, type SubcontractorRow } from '../database/schema';
@@ -17,6 +18,8 @@ interface NewSubcontractor {
   portalId: string;
   company: CompanyRow;
   customValues: CustomValues;
+  /** From `deriveInitialColumns`. Set it on all the inputs of one call, or on none. */
+  derived?: DerivedColumns;
 }
 
 interface SubcontractorUpdate {
@@ -51,16 +54,17 @@ export async function insertSubcontractors(
   inputs: readonly NewSubcontractor[],
 ): Promise<string[]> {
   if (inputs.length === 0) return [];
-  const rows = inputs.map(({ id = randomUUID(), portalId, company, customValues }) => {
+  const rows = inputs.map(({ id = randomUUID(), portalId, company, customValues, derived }) => {
     const after = { companyId: company.id, customValues, suspension: null };
     recordAudit(change, actor, { id, portalId, company }, { after });
     return {
-      ...after,
       id,
       orgId: actor.orgId,
       portalId,
       sortName: company.searchName,
       updatedAt: change.timestamp,
+      ...after,
+      ...derived,
     };
   });
   await change.tx.execute(buildBulkInsert(subcontractors, rows));

@@ -89,6 +89,7 @@ export class ImportNotifier {
     if (summary.created + summary.updated === 0) return;
 
     const organization = { userIds: await findOrganizationUserIds(tx, grant.orgId) };
+    change.publishChanged(organization, 'subcontractor');
     change.publishChanged(organization, 'qualification');
     change.publishChanged(organization, 'worker');
 

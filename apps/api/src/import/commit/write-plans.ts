@@ -1,7 +1,8 @@
 import { formatRecordLabel } from '@toeboard/shared';
 import type { UserChange } from '../../change/change';
-import { recalculateCompliance } from '../../compliance/recalculation';
-import type { CompanyRow, ImportRow } from '../../database/schema';
+import { groupBy } from '../../common/group-by';
+import { deriveInitialColumns, recalculateCompliance } from '../../compliance/recalculation';
+import type { CompanyRow, ImportRow, QualificationRow } from '../../database/schema';
 import {
   insertQualifications,
   updateQualification,
@@ -15,7 +16,7 @@ import { insertWorkers } from '../../worker/worker-writes';
 import { getOutcome, hasEntries, type CompanyPlan } from '../planning/company-plan';
 import type { ImportedRecord } from '../planning/record-plan';
 
-type ImportSource = Pick<ImportRow, 'portalId' | 'fileName'>;
+type ImportSource = Pick<ImportRow, 'orgId' | 'portalId' | 'fileName'>;
 type PlanWithCompany = CompanyPlan & { company: CompanyRow };
 
 async function writeCompanies(
@@ -41,15 +42,36 @@ async function writeCompanies(
   return plans.map((plan) => {
     const company = plan.stored?.company ?? insertedByName.get(plan.source.name);
     if (!company) throw new Error(`insertCompanies returned no row named "${plan.source.name}"`);
-    return { ...plan, company };
+    return { company, ...plan };
   });
 }
 
-async function writeSubcontractors(
+async function addNewCompaniesToPortal(
   change: UserChange,
-  { portalId }: ImportSource,
+  source: ImportSource,
+  plans: readonly PlanWithCompany[],
+  records: readonly QualificationRow[],
+): Promise<void> {
+  const recordsByHolder = groupBy(records, ({ workerId, companyId }) => workerId ?? companyId);
+  const inputs = plans.map(({ company, changedValues }) => ({
+    portalId: source.portalId,
+    company,
+    customValues: changedValues,
+    records: recordsByHolder.get(company.id) ?? [],
+  }));
+  await insertSubcontractors(
+    change,
+    change.grant,
+    await deriveInitialColumns(change, source, inputs),
+  );
+}
+
+async function updateStoredCompaniesOnPortal(
+  change: UserChange,
+  { orgId, portalId }: ImportSource,
   plans: readonly PlanWithCompany[],
 ): Promise<void> {
+  if (plans.length === 0) return;
   const updates = plans.flatMap(({ stored, company, changedValues }) => {
     if (!stored?.subcontractor || !hasEntries(changedValues)) return [];
     const customValues = { ...stored.subcontractor.customValues, ...changedValues };
@@ -61,6 +83,9 @@ async function writeSubcontractors(
     .filter(({ stored }) => !stored?.subcontractor)
     .map(({ company, changedValues }) => ({ portalId, company, customValues: changedValues }));
   await insertSubcontractors(change, change.grant, inputs);
+
+  const companyIds = plans.map(({ company }) => company.id);
+  await recalculateCompliance(change, orgId, companyIds);
 }
 
 function formatLabel({ typeName, workerName }: ImportedRecord, company: CompanyRow): string {
@@ -72,11 +97,12 @@ function formatReason({ state, row }: ImportedRecord, fileName: string): string 
   return needsReason ? `Listed as not in force in ${fileName}, row ${row}.` : null;
 }
 
+/** Returns the inserted records. */
 async function writeRecords(
   change: UserChange,
   { portalId, fileName }: ImportSource,
   plans: readonly PlanWithCompany[],
-): Promise<void> {
+): Promise<QualificationRow[]> {
   const { grant, timestamp } = change;
   const inputs = plans.flatMap(({ company, newRecords }) =>
     newRecords.map((record) => ({
@@ -92,7 +118,6 @@ async function writeRecords(
       label: formatLabel(record, company),
     })),
   );
-  await insertQualifications(change, grant, inputs, { today: grant.today, suppressWarnings: true });
 
   for (const { company, revocations } of plans) {
     for (const { before, source } of revocations) {
@@ -104,6 +129,10 @@ async function writeRecords(
       });
     }
   }
+  return insertQualifications(change, grant, inputs, {
+    today: grant.today,
+    suppressWarnings: true,
+  });
 }
 
 /** Applies one batch of plans, and recalculates its companies. The caller holds the compliance lock. */
@@ -116,14 +145,14 @@ export async function writePlans(
   if (changedPlans.length === 0) return;
 
   const plans = await writeCompanies(change, changedPlans);
-  await writeSubcontractors(change, source, plans);
   const newWorkers = plans.flatMap((plan) =>
     plan.newWorkers.map((worker) => ({ ...worker, companyId: plan.company.id })),
   );
   await insertWorkers(change, change.grant, newWorkers);
-  await writeRecords(change, source, plans);
+  const records = await writeRecords(change, source, plans);
+  const newPlans = plans.filter(({ stored }) => !stored);
+  const storedPlans = plans.filter(({ stored }) => stored);
+  await addNewCompaniesToPortal(change, source, newPlans, records);
+  await updateStoredCompaniesOnPortal(change, source, storedPlans);
   await change.flushAuditEntries();
-
-  const companyIds = plans.map(({ company }) => company.id);
-  await recalculateCompliance(change, change.grant.orgId, companyIds);
 }
