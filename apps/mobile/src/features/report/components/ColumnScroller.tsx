@@ -7,6 +7,8 @@ import { getFirstRenderedColumn, type MatrixLayout } from '../services/matrix-la
 const IS_NATIVE = Platform.OS !== 'web';
 /** A browser has no native driver, so a transform there would trail the scroll by a frame. */
 const STICKY_STYLE: object = { position: 'sticky', left: 0 };
+/** Without its own layer, a browser repaints a line on every frame of a scroll. */
+const LAYER_STYLE: object = IS_NATIVE ? {} : { willChange: 'transform' };
 
 /** What the header and every row share, so that their columns line up. */
 interface ColumnWindow {
@@ -105,7 +107,7 @@ export function ScrollingColumns({ renderColumn }: ScrollingColumnsProps): React
   if (!columnWindow) throw new Error('ScrollingColumns must be rendered inside ColumnScroller');
   return (
     <View style={styles.clip}>
-      <Animated.View style={columnWindow.lineStyle}>
+      <Animated.View style={[LAYER_STYLE, columnWindow.lineStyle]}>
         {columnWindow.columns.map(({ column, index }) => renderColumn(column, index))}
       </Animated.View>
     </View>
