@@ -27,7 +27,15 @@ export type MatrixSubject = ComplianceSubject &
 interface EvaluatedRow {
   fields: Omit<MatrixRow, 'cells'>;
   sortName: string;
-  cellsByTypeId: Map<string, MatrixCell>;
+  /** By `ColumnEntry.cellIndex`. */
+  cells: MatrixCell[];
+}
+
+interface ColumnEntry {
+  column: MatrixColumn;
+  /** The order in which the types were first seen. */
+  cellIndex: number;
+  rowCount: number;
 }
 
 function compareText(a: string, b: string): number {
@@ -40,6 +48,11 @@ function compareRows(a: EvaluatedRow, b: EvaluatedRow): number {
     compareStatuses(a.fields.status, b.fields.status) ||
     compareText(a.sortName, b.sortName)
   );
+}
+
+/** A phone shows one or two columns, so those that apply to the most rows come first. */
+function compareColumns(a: ColumnEntry, b: ColumnEntry): number {
+  return b.rowCount - a.rowCount || compareText(searchKey(a.column.name), searchKey(b.column.name));
 }
 
 /** Like the gate, clears a worker only if their company is also cleared. */
@@ -59,7 +72,7 @@ export function isBlockedByCompany({
 
 /** Evaluates holders on `date`, one at a time, so that a caller can load them in batches. */
 export class MatrixBuilder {
-  private readonly typeNamesById = new Map<string, string>();
+  private readonly columnsByTypeId = new Map<string, ColumnEntry>();
   private readonly rows: EvaluatedRow[] = [];
 
   constructor(
@@ -70,37 +83,33 @@ export class MatrixBuilder {
   addSubject(subject: MatrixSubject): void {
     const { subcontractorId, portalId, companyName, workerId, workerName, trade } = subject;
     const { results, ...outcome } = evaluateSubject(subject, this.date);
-    const cellsByTypeId = new Map<string, MatrixCell>();
+    const cells: MatrixCell[] = [];
     for (const { typeId, name, status, endsOn, waivedUntil } of results) {
-      this.typeNamesById.set(typeId, name);
-      cellsByTypeId.set(typeId, waivedUntil ? { status, endsOn, waivedUntil } : { status, endsOn });
+      const entry = this.columnsByTypeId.get(typeId) ?? this.addColumn({ typeId, name });
+      entry.rowCount += 1;
+      cells[entry.cellIndex] = waivedUntil ? { status, endsOn, waivedUntil } : { status, endsOn };
     }
     this.rows.push({
       fields: { subcontractorId, portalId, companyName, workerId, workerName, trade, ...outcome },
       sortName: `${searchKey(companyName)}\n${searchKey(workerName ?? '')}`,
-      cellsByTypeId,
+      cells,
     });
   }
 
   buildMatrix(): Matrix {
-    const columns = this.buildColumns();
-    const rows = this.rows.sort(compareRows).map(({ fields, cellsByTypeId }) => ({
+    const entries = [...this.columnsByTypeId.values()].sort(compareColumns);
+    const columns = entries.map(({ column }) => column);
+    const rows = this.rows.sort(compareRows).map(({ fields, cells }) => ({
+      cells: entries.map(({ cellIndex }) => cells[cellIndex] ?? null),
       ...fields,
-      cells: columns.map(({ typeId }) => cellsByTypeId.get(typeId) ?? null),
     }));
     return { date: this.date, holder: this.holder, columns, rows };
   }
 
-  /** A phone shows one or two columns, so those that apply to the most rows come first. */
-  private buildColumns(): MatrixColumn[] {
-    return [...this.typeNamesById]
-      .map(([typeId, name]) => ({
-        column: { typeId, name },
-        sortName: searchKey(name),
-        rowCount: this.rows.filter(({ cellsByTypeId }) => cellsByTypeId.has(typeId)).length,
-      }))
-      .sort((a, b) => b.rowCount - a.rowCount || compareText(a.sortName, b.sortName))
-      .map(({ column }) => column);
+  private addColumn(column: MatrixColumn): ColumnEntry {
+    const entry = { column, cellIndex: this.columnsByTypeId.size, rowCount: 0 };
+    this.columnsByTypeId.set(column.typeId, entry);
+    return entry;
   }
 }
 
