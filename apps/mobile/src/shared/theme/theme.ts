@@ -2,6 +2,8 @@ import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { fonts, palettes, radius, shadow, size, space, type, type Scheme } from './tokens';
 
+const LARGE_FONT_SCALE = 1.4;
+
 const scales = { fonts, radius, shadow, size, space, type };
 
 export type Theme = typeof scales & { scheme: Scheme; colors: (typeof palettes)[Scheme] };
@@ -30,4 +32,9 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wide;
+}
+
+/** True when the system's text is too large to share a line with a badge or a button. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

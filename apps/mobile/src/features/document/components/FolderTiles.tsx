@@ -1,12 +1,13 @@
 import type { DocumentFolder } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
 import { Card, Icon, Section, Stack, Text } from '../../../shared/ui';
 
 /** More tiles would push the files below the fold. */
 const MAX_TILES = 4;
+const MIN_TILE_WIDTH = 136;
 
 interface FolderTilesProps {
   folders: readonly DocumentFolder[];
@@ -17,6 +18,7 @@ interface FolderTilesProps {
 /** The largest folders of a portal. */
 export function FolderTiles({ folders, onSelect, onShowAll }: FolderTilesProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   if (folders.length === 0) return null;
   const largestFolders = [...folders]
     .sort((a, b) => b.documentCount - a.documentCount)
@@ -29,7 +31,7 @@ export function FolderTiles({ folders, onSelect, onShowAll }: FolderTilesProps):
     >
       <Stack row wrap gap="sm" align="stretch">
         {largestFolders.map(({ name, documentCount }) => (
-          <Card key={name} style={styles.tile} onPress={() => onSelect(name)}>
+          <Card key={name} style={[styles.tile, { flexBasis }]} onPress={() => onSelect(name)}>
             <Icon name="folder" color="accent" />
             <View style={styles.text}>
               <Text variant="label" numberOfLines={2}>
@@ -49,7 +51,7 @@ export function FolderTiles({ folders, onSelect, onShowAll }: FolderTilesProps):
 const useStyles = makeStyles(({ space }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: space.md,

@@ -2,14 +2,17 @@ import type { Portal } from '@toeboard/contracts';
 import { can, isStaff } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useIsWide } from '../../../shared/theme';
 import { Button, Row } from '../../../shared/ui';
 
 export function ReportHazardButton({ portal }: { portal: Portal }): ReactNode {
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   if (!can(portal, 'hazard.report')) return null;
   return (
     <Button
-      grow
+      compact={isWide}
+      grow={!isWide}
       variant="secondary"
       icon="alert-triangle"
       label="Report a hazard"

@@ -7,6 +7,8 @@ import { useOrganization } from '../../../shared/session';
 import { SyncStatus } from '../../../shared/sync';
 import {
   Badge,
+  Column,
+  Columns,
   FactRow,
   Notice,
   QueryScreen,
@@ -35,38 +37,44 @@ function HazardDetail({ hazard }: { hazard: LocalHazard }): ReactNode {
   const state = actions.length > 0 ? 'actioned' : hazard.state;
 
   return (
-    <Screen narrow title="Hazard report" subtitle={portal?.name}>
+    <Screen title="Hazard report" subtitle={portal?.name}>
       <ScrollBody onRefresh={() => cache.invalidate(['hazard', 'task'])}>
-        <Stack>
-          <Stack row wrap gap="sm">
-            <Badge {...HAZARD_STATE_BADGES[state]} />
-            <Badge icon={HAZARD_ICONS[kind]} label={HAZARD_KIND_LABELS[kind]} />
-          </Stack>
-          <Text selectable variant="heading">
-            {hazard.description}
-          </Text>
-          <SyncStatus entry={hazard.entry} />
-        </Stack>
-        {hazard.photo && <FilePreview file={hazard.photo} height={PHOTO_HEIGHT} />}
-        {hazard.closingNote && (
-          <Notice tone="neutral" title="No action needed" message={hazard.closingNote} />
-        )}
-        <RowGroup>
-          <FactRow label="Reported by" value={hazard.reporterName} />
-          <FactRow mono label="When" value={formatInstant(timeZone, hazard.reportedAt)} />
-        </RowGroup>
-        {actions.length > 0 && (
-          <Section title="Corrective actions">
+        <Columns>
+          <Column>
+            <Stack>
+              <Stack row wrap gap="sm">
+                <Badge {...HAZARD_STATE_BADGES[state]} />
+                <Badge icon={HAZARD_ICONS[kind]} label={HAZARD_KIND_LABELS[kind]} />
+              </Stack>
+              <Text selectable variant="heading">
+                {hazard.description}
+              </Text>
+              <SyncStatus entry={hazard.entry} />
+            </Stack>
+            {hazard.photo && <FilePreview file={hazard.photo} height={PHOTO_HEIGHT} />}
+          </Column>
+          <Column>
+            {hazard.closingNote && (
+              <Notice tone="neutral" title="No action needed" message={hazard.closingNote} />
+            )}
             <RowGroup>
-              {actions.map((task) => (
-                <ActionRow key={task.id} task={task} />
-              ))}
+              <FactRow label="Reported by" value={hazard.reporterName} />
+              <FactRow mono label="When" value={formatInstant(timeZone, hazard.reportedAt)} />
             </RowGroup>
-          </Section>
-        )}
-        {portal && can(portal, 'hazard.manage') && (
-          <ManagerButtons hazard={{ ...hazard, state }} portal={portal} />
-        )}
+            {actions.length > 0 && (
+              <Section title="Corrective actions">
+                <RowGroup>
+                  {actions.map((task) => (
+                    <ActionRow key={task.id} task={task} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            {portal && can(portal, 'hazard.manage') && (
+              <ManagerButtons hazard={{ ...hazard, state }} portal={portal} />
+            )}
+          </Column>
+        </Columns>
       </ScrollBody>
     </Screen>
   );

@@ -17,7 +17,7 @@ export function HazardsScreen({ route, navigation }: ScreenProps<'Hazards'>): Re
   const hazards = useHazardList(portalId, state);
 
   return (
-    <Screen narrow title="Hazard reports" subtitle={portal?.name}>
+    <Screen title="Hazard reports" subtitle={portal?.name}>
       <QueryList
         query={hazards}
         items={hazards.items}

@@ -3,9 +3,11 @@ import { can, INSPECTION_FOLDER, isStaff } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePagedList } from '../../../shared/api';
+import { useIsWide } from '../../../shared/theme';
 import {
   Button,
   EmptyState,
+  InHeader,
   QueryList,
   ScrollBody,
   Stack,
@@ -27,16 +29,25 @@ const NO_REPORTS: EmptyStateProps = {
 
 function MainButtons({ portal }: { portal: Portal }): ReactNode {
   const navigation = useAppNavigation();
-  return (
+  const isWide = useIsWide();
+  const startButton = can(portal, 'inspection.run') && (
+    <Button
+      compact={isWide}
+      grow={!isWide}
+      label="Start inspection"
+      onPress={() => navigation.navigate('StartInspection', { portalId: portal.id })}
+    />
+  );
+  const reportButton = <ReportHazardButton portal={portal} />;
+  return isWide ? (
+    <InHeader>
+      {reportButton}
+      {startButton}
+    </InHeader>
+  ) : (
     <Stack row wrap gap="sm">
-      {can(portal, 'inspection.run') && (
-        <Button
-          grow
-          label="Start inspection"
-          onPress={() => navigation.navigate('StartInspection', { portalId: portal.id })}
-        />
-      )}
-      <ReportHazardButton portal={portal} />
+      {startButton}
+      {reportButton}
     </Stack>
   );
 }

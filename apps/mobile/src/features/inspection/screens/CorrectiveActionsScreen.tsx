@@ -18,7 +18,7 @@ export function CorrectiveActionsScreen({ route }: ScreenProps<'CorrectiveAction
   const openActions = actions.items.filter(isTaskOpen);
 
   return (
-    <Screen narrow title="Corrective actions" subtitle={portal?.name}>
+    <Screen title="Corrective actions" subtitle={portal?.name}>
       <QueryList
         query={actions}
         items={[...actions.items.filter(isAwaitingVerification), ...openActions]}

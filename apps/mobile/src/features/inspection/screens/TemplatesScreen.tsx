@@ -8,7 +8,7 @@ import { describeTemplate } from '../services/template-editing';
 export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): ReactNode {
   const templates = useRead(templateList);
   return (
-    <Screen narrow title="Inspection checklists">
+    <Screen title="Inspection checklists">
       <QueryList
         query={templates}
         items={templates.data}

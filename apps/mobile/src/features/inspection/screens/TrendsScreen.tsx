@@ -3,7 +3,7 @@ import type { InspectionTrends } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { usePortal, useRead } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import { QueryView, Screen, Section, StatRow } from '../../../shared/ui';
+import { Column, Columns, QueryView, Screen, Section, StatRow } from '../../../shared/ui';
 import { ActionAgeChart, FailureChart } from '../components/trends/BarCharts';
 import { ScoreChart } from '../components/trends/ScoreChart';
 import { defineTrendsRead } from '../services/inspection-reads';
@@ -33,7 +33,7 @@ export function TrendsScreen({ route }: ScreenProps<'InspectionTrends'>): ReactN
   const portal = usePortal(portalId).data;
   const query = useRead(defineTrendsRead(portalId));
   return (
-    <Screen narrow title="Trends" subtitle={portal?.name}>
+    <Screen title="Trends" subtitle={portal?.name}>
       <QueryView query={query}>
         {(trends) => (
           <>
@@ -41,8 +41,14 @@ export function TrendsScreen({ route }: ScreenProps<'InspectionTrends'>): ReactN
             <Section title="Score by week">
               <ScoreChart weeks={trends.weeks} />
             </Section>
-            <FailureChart trends={trends} />
-            <ActionAgeChart trends={trends} />
+            <Columns>
+              <Column>
+                <FailureChart trends={trends} />
+              </Column>
+              <Column>
+                <ActionAgeChart trends={trends} />
+              </Column>
+            </Columns>
           </>
         )}
       </QueryView>

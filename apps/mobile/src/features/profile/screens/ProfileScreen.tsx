@@ -8,6 +8,9 @@ import { useAppearance, type Appearance } from '../../../shared/theme';
 import {
   Avatar,
   Button,
+  Column,
+  Columns,
+  createOptions,
   IconButton,
   Row,
   RowGroup,
@@ -15,7 +18,6 @@ import {
   Section,
   Segmented,
   Text,
-  createOptions,
   usePrompt,
 } from '../../../shared/ui';
 import { useSignOut } from '../../../shared/sync';
@@ -62,40 +64,46 @@ export function ProfileScreen(): ReactNode {
   const signOut = useSignOut();
 
   return (
-    <Screen scroll title="Profile">
-      <IdentityCard />
-      <RowGroup>
-        <Slot name="profileRows" props={{}} />
-        <Row
-          chevron
-          icon="smartphone"
-          title="Devices"
-          onPress={() => navigation.navigate('Devices')}
-        />
-      </RowGroup>
-      {isAdmin && (
-        <Section title="Admin">
+    <Screen scroll narrow={false} title="Profile">
+      <Columns>
+        <Column>
+          <IdentityCard />
           <RowGroup>
-            <Slot name="adminRows" props={{}} />
+            <Slot name="profileRows" props={{}} />
+            <Row
+              chevron
+              icon="smartphone"
+              title="Devices"
+              onPress={() => navigation.navigate('Devices')}
+            />
           </RowGroup>
-        </Section>
-      )}
-      <Section title="Theme">
-        <Segmented
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={appearance}
-          onChange={setAppearance}
-        />
-        <Text variant="caption" color="muted">
-          Light is easier to read in sunlight.
-        </Text>
-      </Section>
-      <Button variant="secondary" icon="log-out" label="Sign out" onPress={signOut} />
-      <DeleteAccountButton />
-      <Text variant="caption" color="muted" align="center">
-        Toeboard · {formatServerUrl(serverUrl)}
-      </Text>
+        </Column>
+        <Column>
+          {isAdmin && (
+            <Section title="Admin">
+              <RowGroup>
+                <Slot name="adminRows" props={{}} />
+              </RowGroup>
+            </Section>
+          )}
+          <Section title="Theme">
+            <Segmented
+              label="Theme"
+              options={THEME_OPTIONS}
+              value={appearance}
+              onChange={setAppearance}
+            />
+            <Text variant="caption" color="muted">
+              Light is easier to read in sunlight.
+            </Text>
+          </Section>
+          <Button variant="secondary" icon="log-out" label="Sign out" onPress={signOut} />
+          <DeleteAccountButton />
+          <Text variant="caption" color="muted" align="center">
+            Toeboard · {formatServerUrl(serverUrl)}
+          </Text>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

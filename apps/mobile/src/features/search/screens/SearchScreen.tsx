@@ -1,14 +1,6 @@
 import { searchKindSchema, type SearchKind } from '@toeboard/contracts';
 import { useState, type ReactNode } from 'react';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  Screen,
-  ScrollBody,
-  SearchBox,
-  Stack,
-} from '../../../shared/ui';
+import { Chip, EmptyState, FilterBar, Screen, ScrollBody, Stack } from '../../../shared/ui';
 import { SearchResults } from '../components/SearchResults';
 import { KIND_LABELS } from '../services/search-labels';
 
@@ -19,9 +11,8 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen title="Search">
       <Stack fill gap="sm">
-        <Stack gutter gap="sm">
-          <SearchBox autoFocus placeholder="Search all your portals" onSearch={setQ} />
-          <ChipRow>
+        <Stack gutter>
+          <FilterBar autoFocus placeholder="Search all your portals" onSearch={setQ}>
             <Chip label="All" selected={!kind} onPress={() => setKind(undefined)} />
             {searchKindSchema.options.map((option) => (
               <Chip
@@ -31,7 +22,7 @@ export function SearchScreen(): ReactNode {
                 onPress={() => setKind(option)}
               />
             ))}
-          </ChipRow>
+          </FilterBar>
         </Stack>
         {q ? (
           // The key drops the previous kind's rows.

@@ -2,6 +2,7 @@ import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache } from '../../../shared/api';
 import { Slot, type ScreenProps } from '../../../shared/feature';
+import { useIsWide } from '../../../shared/theme';
 import { Column, Columns, IconButton, Screen, ScrollBody } from '../../../shared/ui';
 import { ComplianceCard } from '../../compliance/components/ComplianceCard';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
@@ -21,6 +22,8 @@ function SubcontractorDetail({
   const subcontractorId = subcontractor.id;
   const cache = useCache();
   const evaluation = useEvaluation(subcontractor);
+  const isWide = useIsWide();
+  const details = portal.role !== 'client' && <CompanyDetails {...props} />;
 
   return (
     <Screen
@@ -55,10 +58,11 @@ function SubcontractorDetail({
               openRecordId={route.params.qualificationId}
               onOpenRecord={(qualificationId) => navigation.setParams({ qualificationId })}
             />
-            {portal.role !== 'client' && <CompanyDetails {...props} />}
+            {isWide && details}
           </Column>
           <Column>
             <Slot name="subcontractorSections" props={{ portal, subcontractorId }} />
+            {!isWide && details}
           </Column>
         </Columns>
       </ScrollBody>

@@ -1,6 +1,5 @@
 import type { Portal } from '@toeboard/contracts';
 import { useState, type ReactNode } from 'react';
-import { SearchBox, Stack } from '../../../shared/ui';
 import type { TaskView } from '../hooks/useTaskView';
 import { TaskList } from './TaskList';
 
@@ -8,17 +7,13 @@ export function PortalTasks({ portal }: { portal: Portal }): ReactNode {
   const [view, setView] = useState<TaskView>('all');
   const [searchText, setSearchText] = useState('');
   return (
-    <Stack fill>
-      <Stack gutter>
-        <SearchBox placeholder="Search tasks" onSearch={setSearchText} />
-      </Stack>
-      <TaskList
-        portals={[portal]}
-        portalId={portal.id}
-        searchText={searchText}
-        view={view}
-        onViewChange={setView}
-      />
-    </Stack>
+    <TaskList
+      portals={[portal]}
+      portalId={portal.id}
+      searchText={searchText}
+      view={view}
+      onViewChange={setView}
+      onSearch={setSearchText}
+    />
   );
 }

@@ -7,6 +7,7 @@ import {
   Chip,
   ChipRow,
   createOptions,
+  FilterBar,
   QueryList,
   Stack,
   type EmptyStateProps,
@@ -65,6 +66,8 @@ interface TaskListProps {
   searchText: string;
   view: TaskView;
   onViewChange(view: TaskView): void;
+  /** Adds a search box beside the views. */
+  onSearch?(searchText: string): void;
 }
 
 export function TaskList({
@@ -73,6 +76,7 @@ export function TaskList({
   searchText,
   view,
   onViewChange,
+  onSearch,
 }: TaskListProps): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -95,21 +99,25 @@ export function TaskList({
     );
   }
 
+  const viewChips = VIEW_OPTIONS.map(({ value, label }) => (
+    <Chip
+      key={value}
+      label={value === 'overdue' && overdue.items.length > 0 ? `${label} ${overdueCount}` : label}
+      selected={value === view}
+      onPress={() => onViewChange(value)}
+    />
+  ));
+
   return (
     <Stack fill gap="sm">
       <Stack gutter>
-        <ChipRow>
-          {VIEW_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={
-                value === 'overdue' && overdue.items.length > 0 ? `${label} ${overdueCount}` : label
-              }
-              selected={value === view}
-              onPress={() => onViewChange(value)}
-            />
-          ))}
-        </ChipRow>
+        {onSearch ? (
+          <FilterBar placeholder="Search tasks" onSearch={onSearch}>
+            {viewChips}
+          </FilterBar>
+        ) : (
+          <ChipRow>{viewChips}</ChipRow>
+        )}
       </Stack>
       <QueryList
         key={view}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useCache, usePortal } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useMe } from '../../../shared/session';
-import { IconButton, QueryScreen, Screen, ScrollBody } from '../../../shared/ui';
+import { Column, Columns, IconButton, QueryScreen, Screen, ScrollBody } from '../../../shared/ui';
 import { CommentComposer, CommentThread, type CommentTarget } from '../../comment';
 import { ActionProof } from '../components/ActionProof';
 import { StatusButtons } from '../components/StatusButtons';
@@ -37,7 +37,6 @@ function TaskDetail({ task, isUnsent, route, navigation }: TaskDetailProps): Rea
 
   return (
     <Screen
-      narrow
       title="Task"
       subtitle={portal?.name}
       actions={
@@ -60,19 +59,25 @@ function TaskDetail({ task, isUnsent, route, navigation }: TaskDetailProps): Rea
       }
     >
       <ScrollBody onRefresh={() => cache.invalidate(['task', 'comment'])}>
-        <TaskSummary task={task} />
-        {correctiveAction ? (
-          <ActionProof task={task} action={correctiveAction} permissions={permissions} />
-        ) : (
-          <StatusButtons task={task} permissions={permissions} />
-        )}
-        <TaskFacts task={task} portal={portal} />
-        {portal && isStaff(portal.role) && isTaskOpen(task) && (
-          <TeamAccessNotice fields={audienceFields} assignees={assignees} />
-        )}
-        {!correctiveAction && <TaskPhotos task={task} permissions={permissions} />}
-        <TaskHistory task={task} isUnsent={isUnsent} />
-        <CommentThread target={target} focusedCommentId={route.params.commentId} />
+        <Columns>
+          <Column>
+            <TaskSummary task={task} />
+            {correctiveAction ? (
+              <ActionProof task={task} action={correctiveAction} permissions={permissions} />
+            ) : (
+              <StatusButtons task={task} permissions={permissions} />
+            )}
+            <TaskFacts task={task} portal={portal} />
+            {portal && isStaff(portal.role) && isTaskOpen(task) && (
+              <TeamAccessNotice fields={audienceFields} assignees={assignees} />
+            )}
+            {!correctiveAction && <TaskPhotos task={task} permissions={permissions} />}
+          </Column>
+          <Column>
+            <TaskHistory task={task} isUnsent={isUnsent} />
+            <CommentThread target={target} focusedCommentId={route.params.commentId} />
+          </Column>
+        </Columns>
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../../theme';
+import { makeStyles, useHasLargeText, useTheme, type Tone } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,6 +22,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.box, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon ?? ICONS[tone] ?? 'info'} size={18} color={tone} />
@@ -29,7 +30,7 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
-        style={styles.words}
+        style={styles.text}
       >
         {title ? (
           <Text variant="action" color={tone}>
@@ -40,7 +41,9 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
           {message}
         </Text>
       </View>
-      {action && <Button variant="plain" {...action} />}
+      {action && (
+        <Button variant="plain" {...action} style={hasLargeText && styles.stackedAction} />
+      )}
     </View>
   );
 }
@@ -48,10 +51,12 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
 const useStyles = makeStyles(({ radius, size, space }) => ({
   box: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: size.cardPadding,
     borderRadius: radius.md,
   },
-  words: { flex: 1, gap: 2, paddingVertical: space.md },
+  text: { flex: 1, gap: 2, paddingVertical: space.md },
+  stackedAction: { width: '100%' },
 }));

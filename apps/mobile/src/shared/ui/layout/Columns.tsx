@@ -4,8 +4,9 @@ import { Stack } from './Stack';
 
 /** Lays out its Column children side by side in a wide window, and top to bottom on a phone. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
   return (
-    <Stack row={useIsWide()} align="stretch" gap="lg">
+    <Stack row={isWide} align="stretch" gap={isWide ? 'xl' : 'lg'}>
       {children}
     </Stack>
   );

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { makeStyles, type ColorName } from '../../theme';
+import { makeStyles, useHasLargeText, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Tappable, type TappableProps } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { Card } from './Card';
 
-// `trailing` moves below the text above this font scale, or below this width if `leading` is set.
-const MAX_INLINE_FONT_SCALE = 1.4;
+// `trailing` moves below the title with large text, or below this width if `leading` is set.
 const MIN_INLINE_WIDTH = 350;
 
 interface RowProps extends Omit<TappableProps, 'style'> {
@@ -58,9 +57,8 @@ export function Row({
   ...press
 }: RowProps): ReactNode {
   const styles = useStyles();
-  const { fontScale, width } = useWindowDimensions();
-  const isStacked =
-    fontScale > MAX_INLINE_FONT_SCALE || (Boolean(leading) && width < MIN_INLINE_WIDTH);
+  const { width } = useWindowDimensions();
+  const isStacked = useHasLargeText() || (Boolean(leading) && width < MIN_INLINE_WIDTH);
   const Body = press.onPress || press.onLongPress ? Tappable : View;
 
   return (

@@ -29,7 +29,10 @@ export function ScoreChart({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNod
                 styles.bar,
                 {
                   height: ((week.score ?? 0) / 100) * MAX_BAR_HEIGHT,
-                  backgroundColor: colors[week.score === null ? 'hairline' : getScoreTone(week)],
+                  backgroundColor:
+                    colors[
+                      week.score === null ? 'hairline' : (`${getScoreTone(week)}Fill` as const)
+                    ],
                 },
               ]}
             />
