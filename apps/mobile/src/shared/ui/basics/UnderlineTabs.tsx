@@ -1,11 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { makeStyles, useIsWide } from '../../theme';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** How much of the preceding tabs stays visible when the selected tab is scrolled into view. */
 const SCROLL_MARGIN = 160;
+/** With more tabs than this, a phone narrows the gaps so that the last one starts on screen. */
+const MAX_SPACED_TAB_COUNT = 4;
+const OVERFLOW_INDICATOR_WIDTH = 16;
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface UnderlineTabsProps<Value extends string> {
   /** The accessible name of the tab list. */
@@ -25,42 +30,60 @@ export function UnderlineTabs<Value extends string>({
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hiddenWidth = contentWidth - scrollOffset - useWindowDimensions().width;
+  const isCompact = !useIsWide() && options.length > MAX_SPACED_TAB_COUNT;
   const selectedOffset = value === undefined ? 0 : (tabOffsets[value] ?? 0);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
   }, [selectedOffset]);
 
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <View role="tablist" aria-label={label} style={styles.list}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Tappable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
-              }
-              style={styles.tab}
-            >
-              <Text variant="label" color={isSelected ? 'text' : 'muted'}>
-                {option.label}
-              </Text>
-              {isSelected && <View style={styles.underline} />}
-            </Tappable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <View
+          role="tablist"
+          aria-label={label}
+          style={[styles.list, isCompact && styles.compactList]}
+        >
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Tappable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(option.value)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+                }
+                style={styles.tab}
+              >
+                <Text variant="label" color={isSelected ? 'text' : 'muted'}>
+                  {option.label}
+                </Text>
+                {isSelected && <View style={styles.underline} />}
+              </Tappable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      {hiddenWidth > OVERFLOW_INDICATOR_WIDTH && (
+        <View style={styles.overflowIndicator}>
+          <Icon name="chevron-right" size={OVERFLOW_INDICATOR_WIDTH} color="accent" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -73,6 +96,16 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     gap: space.lg,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
+  },
+  compactList: { gap: space.sm },
+  overflowIndicator: {
+    position: 'absolute',
+    top: 0,
+    right: -space.lg,
+    bottom: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
   },
   tab: {
     minHeight: size.tap,
