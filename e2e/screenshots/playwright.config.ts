@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../playwright.config';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  outputDir: '../test-results',
+  timeout: 300_000,
+  use: { deviceScaleFactor: 1.5 },
+});
