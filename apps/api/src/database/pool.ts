@@ -10,6 +10,8 @@ const MAX_LIFETIME_SECONDS = 1800;
 const SESSION_OPTIONS = [
   // Stale statistics after a bulk change inflate cost estimates, and JIT compilation then takes longer than the query.
   '-c jit=off',
+  // The default of 4 suits spinning disks, and makes the planner scan a whole table to join a few rows.
+  '-c random_page_cost=1.1',
   // PostgreSQL frees the locks of a host that lost power after a minute, instead of two hours.
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
 ];

@@ -37,14 +37,18 @@ export function matchExisting(table: SQLWrapper, ...conditions: (SQL | undefined
   return sql`exists (select 1 from ${table} where ${matchAll(...conditions)})`;
 }
 
-/** Substring search in a column that holds `searchKey(text)`. `%` and `_` in `query` are literal. */
+/** Builds the LIKE pattern that finds `text` anywhere. `%` and `_` in `text` are literal. */
+export function toSearchPattern(text: string): string {
+  return `%${searchKey(text).replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Substring search in a column that holds `searchKey(text)`. */
 export function matchSearch(
   column: SQLWrapper,
   query: Operand<string> | undefined,
 ): SQL | undefined {
   if (!query) return undefined;
-  const toPattern = (text: string): string => `%${searchKey(text).replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`${column} like ${bindValue(query, toPattern)}`;
+  return sql`${column} like ${bindValue(query, toSearchPattern)}`;
 }
 
 /**

@@ -15,6 +15,7 @@ import {
   subcontractors,
   teamMembers,
 } from '../database/schema';
+import { selectJson } from '../database/select-json';
 import { matchAny, matchExisting } from '../database/sql';
 
 /** Selects a `DocumentVersion` from `documentVersions` joined with `files`. */
@@ -61,24 +62,27 @@ const findDocuments = defineGrantQuery(
   ({ executor, grant, placeholders }: QueryContext<{ documentIds: readonly string[] }>) =>
     executor
       .select({
-        id: documents.id,
-        portalId: documents.portalId,
-        folder: documents.folder,
-        title: documents.title,
-        tags: documents.tags,
-        subcontractorId: subcontractors.id,
-        companyName: companies.name,
-        audience: documents.audience,
-        isEvidence: documents.isEvidence,
-        currentVersion: documents.currentVersion,
-        latestVersion: versionColumns,
-        readState: sql<Document['readState']>`case
+        document: selectJson({
+          id: documents.id,
+          portalId: documents.portalId,
+          folder: documents.folder,
+          title: documents.title,
+          tags: documents.tags,
+          subcontractorId: subcontractors.id,
+          companyName: companies.name,
+          audience: documents.audience,
+          isEvidence: documents.isEvidence,
+          currentVersion: documents.currentVersion,
+          latestVersion: sql<Document['latestVersion']>`
+            case when ${documents.currentVersion} > 0 then ${selectJson(versionColumns)} end`,
+          readState: sql<Document['readState']>`case
         when not ${matchReadRequested(documents.id, grant.userId)} then null
         when ${matchReadConfirmed(grant.userId)} then 'confirmed'
         else 'requested' end`,
-        createdBy: documents.createdBy,
-        updatedAt: documents.updatedAt,
-        deletedAt: documents.deletedAt,
+          createdBy: documents.createdBy,
+          updatedAt: documents.updatedAt,
+          deletedAt: documents.deletedAt,
+        }),
       })
       .from(documents)
       .leftJoin(
@@ -108,13 +112,6 @@ export async function loadDocuments(
 ): Promise<Document[]> {
   if (documentIds.length === 0) return [];
   const rows = await findDocuments(executor, grant, { documentIds });
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return documentIds
-    .flatMap((id) => rowsById.get(id) ?? [])
-    .map((row) => ({
-      ...row,
-      // The outer joins make each column nullable, but they are null only together.
-      latestVersion:
-        row.currentVersion > 0 ? (row.latestVersion as Document['latestVersion']) : null,
-    }));
+  const documentsById = new Map(rows.map(({ document }) => [document.id, document]));
+  return documentIds.flatMap((id) => documentsById.get(id) ?? []);
 }

@@ -31,7 +31,7 @@ export const TASK_STATE_CONDITIONS = {
 };
 
 export type TaskValues = Pick<TaskQuery, 'q' | 'subcontractorId'> & PageValues;
-export type TaskVariant = Pick<TaskQuery, 'filter' | 'state'>;
+export type TaskVariant = Pick<TaskQuery, 'filter' | 'state'> & { isSinglePortal: boolean };
 type TaskQueryTemplate = Placeholders<TaskValues> & TaskVariant;
 
 interface ScopeSelection {
@@ -105,6 +105,12 @@ export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): S
   // choose between that scan and the trigram index.
   const limit = query.q ? query.rowLimit : sql`(select ${query.rowLimit}::int)`;
   const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${limit}`;
+  // Per-portal pages would repeat the same scan of the trigram index for every portal.
+  if (query.q && !query.isSinglePortal && kinds.includes('portal')) {
+    return sql`${tasks.id} = any(array(
+      select ${tasks.id} from ${tasks}
+      where ${tasks.orgId} = ${grant.orgId} and ${matchTaskQuery(grant, query)} ${orderAndLimit}))`;
+  }
   const scopePages = kinds.map(
     (kind) => sql`
       select page.* from ${taskScopes} cross join lateral (

@@ -49,7 +49,8 @@ export class TaskQueryService {
       : callerGrant.restrictToActivePortals();
     const { q, subcontractorId, filter, state } = query;
     const values = { q: q || undefined, subcontractorId, ...getPageValues(query) };
-    const rows = await findTasks(this.database.orm, grant, values, { filter, state });
+    const variant = { filter, state, isSinglePortal: grant.portals.length === 1 };
+    const rows = await findTasks(this.database.orm, grant, values, variant);
     return mapPage(toItemPage(rows, query), redactDocumentId);
   }
 
