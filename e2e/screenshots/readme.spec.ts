@@ -27,6 +27,11 @@ test('writes the README screenshots from the demo organization', async ({ server
   await openPath(page, harborPath);
   phoneScreens.push(await captureScreen(page, 'Brightwater Civil'));
   await openPath(page, `/subcontractors/${apex.id}`);
+  await page
+    .getByRole('button', { name: /Apprentice Scaffolder/ })
+    .first()
+    .locator('img')
+    .waitFor();
   phoneScreens.push(await captureScreen(page, 'Liability insurance'));
   await openPath(page, `/portals/${portals.audit.id}?tab=inspections`);
   phoneScreens.push(await captureScreen(page, 'Score by week'));

@@ -40,7 +40,7 @@ export function UnderlineTabs<Value extends string>({
   }, [selectedOffset]);
 
   return (
-    <View>
+    <View style={styles.container}>
       <ScrollView
         ref={scrollView}
         horizontal
@@ -88,7 +88,8 @@ export function UnderlineTabs<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  container: { marginHorizontal: -space.lg },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, paddingHorizontal: space.lg },
   list: {
     flexGrow: 1,
@@ -101,7 +102,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   overflowIndicator: {
     position: 'absolute',
     top: 0,
-    right: -space.lg,
+    right: 0,
     bottom: 1,
     justifyContent: 'center',
     backgroundColor: colors.page,
