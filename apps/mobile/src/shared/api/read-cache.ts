@@ -28,6 +28,7 @@ import {
 
 /** A query that has no data after this delay shows its fallback while the request continues. */
 const FALLBACK_DELAY_MS = 200;
+const REFETCH_RETRY_MS = 10_000;
 const PREFETCH_STALE_TIME_MS = 10 * 60_000;
 
 type CachedQuery = Query<unknown, Error, QueryData, QueryKey>;
@@ -60,7 +61,14 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Socket events invalidate changed data, and a reconnect refetches failed queries.
-      queries: { networkMode: 'always', retry: false, staleTime: 60_000 },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 60_000,
+        // A request can fail while the socket stays connected. Cached data hides that error.
+        refetchInterval: ({ state: { data, error } }) =>
+          data && error instanceof ApiError && error.isRetryable ? REFETCH_RETRY_MS : false,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -51,7 +51,7 @@ export function useRead<Data>(
   const query = useQuery<Snapshot<Data>, ApiError>({
     ...useCache().getQueryOptions<Data>(read ?? DISABLED_READ),
     enabled: read !== null,
-    refetchInterval: pollMs,
+    ...(pollMs ? { refetchInterval: pollMs } : {}),
   });
   return toReadResult(query, query.data?.value);
 }

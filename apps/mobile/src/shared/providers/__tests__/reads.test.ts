@@ -46,6 +46,20 @@ beforeEach(async () => {
   await createSession(device).actions.signIn(server.createSession());
 });
 
+test('a refetch that fails while the socket stays connected is repeated', async () => {
+  const readWithoutFallback = defineRead<Note>('comment', `/notes/${note.id}`);
+  const { result } = await renderDataHook(device, () => useRead(readWithoutFallback));
+  server.notes = [{ ...note, text: 'Edited text' }];
+  const stopFailing = server.failRequests('GET /notes/:id', 503);
+  await act(async () => server.emit('changed', { resource: 'comment' }));
+  await advanceTime();
+  stopFailing();
+
+  await advanceTime(10_000);
+
+  expect(result.current.data?.text).toBe('Edited text');
+});
+
 describe('offline', () => {
   test('a cold start shows a prefetched record that was never opened', async () => {
     await warmCache();
