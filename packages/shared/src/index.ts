@@ -11,5 +11,6 @@ export * from './portal';
 export * from './renewal';
 export * from './report';
 export * from './roles';
+export * from './sum-by';
 export * from './task';
 export * from './text';

@@ -1,6 +1,11 @@
+/** Replaces each run of white space, including line breaks, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 /** What names are compared by: trimmed, lower-cased, with runs of white space as one. */
 export function nameKey(name: string): string {
-  return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return collapseWhitespace(name.normalize('NFC').trim()).toLowerCase();
 }
 
 /** What search compares by: a name key without accents. */
@@ -8,13 +13,23 @@ export function searchKey(text: string): string {
   return nameKey(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''));
 }
 
+/** `1,200`, whatever the locale of the device or server. */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
 /** `1 day`, `2 days`, `1,200 companies`. */
 export function counted(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${formatNumber(count)} ${count === 1 ? one : many}`;
 }
 
 /** Shortens `text` to at most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** `Apex Scaffold · Harbor Expansion`. Falsy `parts` are omitted. */
+export function joinDetails(parts: readonly (string | false | 0 | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

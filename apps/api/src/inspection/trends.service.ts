@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { InspectionTrends } from '@toeboard/contracts';
-import { addDays, calculateScore } from '@toeboard/shared';
+import { addDays, calculateScore, sumBy } from '@toeboard/shared';
 import { and, count, eq, isNull, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import { matchVisibleInspections } from '../access/inspection.access';
@@ -105,7 +105,7 @@ export class TrendsService {
         minAgeDays,
         count: rows.find(({ ageIndex }) => ageIndex === index)?.openCount ?? 0,
       })),
-      unverifiedActionCount: rows.reduce((total, { doneCount }) => total + doneCount, 0),
+      unverifiedActionCount: sumBy(rows, ({ doneCount }) => doneCount),
     };
   }
 }

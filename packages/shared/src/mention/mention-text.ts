@@ -1,4 +1,5 @@
 import type { MentionedUser } from '@toeboard/contracts';
+import { collapseWhitespace } from '../text';
 
 const EXCERPT_LENGTH = 140;
 /** Only scripts with letter case: Chinese, Japanese and Thai put no space around a mention. */
@@ -74,7 +75,7 @@ export function formatMentionText(mention: {
 }): string {
   const sentence = `${mention.authorName} mentioned you in ${mention.location}`;
   // Slicing by code point keeps surrogate pairs intact.
-  const characters = [...mention.body.trim().replace(/\s+/g, ' ')];
+  const characters = [...collapseWhitespace(mention.body.trim())];
   if (characters.length === 0) return sentence;
   const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
   return `${sentence}: ${characters.slice(0, EXCERPT_LENGTH).join('')}${ellipsis}`;

@@ -1,10 +1,9 @@
 import type { Channel, CorrectiveAction, Document, Task } from '@toeboard/contracts';
-import { describeStatusChange, formatDate } from '@toeboard/shared';
+import { describeStatusChange, formatDate, joinDetails } from '@toeboard/shared';
 import {
   describeEdit,
   formatValueChanges,
   hasChanged,
-  joinDetails,
   type AuditedChange,
   type Description,
 } from './description';

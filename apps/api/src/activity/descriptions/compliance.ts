@@ -1,11 +1,10 @@
 import type { Qualification, QualificationType, Subcontractor, Waiver } from '@toeboard/contracts';
-import { counted, formatDate } from '@toeboard/shared';
+import { counted, formatDate, joinDetails } from '@toeboard/shared';
 import type { CompanyFields } from '../../subcontractor/company-writes';
 import {
   describeEdit,
   formatValueChanges,
   hasChanged,
-  joinDetails,
   type AuditedChange,
   type Description,
 } from './description';

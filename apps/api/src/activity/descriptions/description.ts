@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/shared';
 import { isDeepStrictEqual } from 'node:util';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
@@ -22,10 +23,6 @@ export function hasChanged<Fields>(
   key: keyof Fields,
 ): boolean {
   return !isDeepStrictEqual(before?.[key], after?.[key]);
-}
-
-export function joinDetails(parts: readonly (string | false | 0 | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** `changed the trade and phone of SUBJECT`, for those of `fieldLabels` that differ. */

@@ -1,6 +1,6 @@
 import type { Hazard, Inspection } from '@toeboard/contracts';
-import { calculateScore, describeScore, HAZARD_KIND_LABELS } from '@toeboard/shared';
-import { joinDetails, type AuditedChange, type Description } from './description';
+import { calculateScore, describeScore, HAZARD_KIND_LABELS, joinDetails } from '@toeboard/shared';
+import { type AuditedChange, type Description } from './description';
 
 export function describeInspection({ label, after }: AuditedChange<Inspection>): Description {
   const score = calculateScore(after?.passedCount ?? 0, after?.failedCount ?? 0);

@@ -1,10 +1,9 @@
 import type { Invite, Me, Organization, Portal, PortalMember, Team } from '@toeboard/contracts';
-import { counted, MODULE_LABELS, ROLE_LABELS } from '@toeboard/shared';
+import { counted, joinDetails, MODULE_LABELS, ROLE_LABELS } from '@toeboard/shared';
 import {
   describeEdit,
   formatValueChanges,
   hasChanged,
-  joinDetails,
   type AuditedChange,
   type Description,
 } from './description';

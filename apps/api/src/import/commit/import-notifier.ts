@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ImportSummary } from '@toeboard/contracts';
-import { counted, MANAGERS } from '@toeboard/shared';
+import { counted, formatNumber, MANAGERS } from '@toeboard/shared';
 import { findCompanyViewers } from '../../access/company-viewers';
 import { findOrganizationUserIds, findViewerIds } from '../../access/recipients';
 import type { Change, UserChange } from '../../change/change';
@@ -47,7 +47,7 @@ function formatSharedChanges(changes: readonly SharedChange[]): string {
 }
 
 function formatSummary({ created, updated, recordsCreated }: ImportSummary): string {
-  return `${counted(created, 'new subcontractor')}, ${updated.toLocaleString('en')} changed, ${counted(recordsCreated, 'new record')}`;
+  return `${counted(created, 'new subcontractor')}, ${formatNumber(updated)} changed, ${counted(recordsCreated, 'new record')}`;
 }
 
 /** Builds one message for each portal that has a company of `changes`, about only its own companies. */

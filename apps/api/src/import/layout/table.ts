@@ -1,6 +1,5 @@
 import type { ImportField } from '@toeboard/contracts';
-import { isRecordField } from '@toeboard/shared';
-import { collapseWhitespace } from '../parsing/cell-values';
+import { collapseWhitespace, isRecordField } from '@toeboard/shared';
 import { getColumnCount, type SheetRow } from '../reading/sheet';
 import { findHeaderRow } from './header-row';
 import { classifyHeader, extractTypeName, MAX_HEADER_LENGTH } from './header-words';

@@ -6,7 +6,7 @@ import {
   type DateOrder,
   type QualificationState,
 } from '@toeboard/contracts';
-import { nameKey } from '@toeboard/shared';
+import { collapseWhitespace, nameKey } from '@toeboard/shared';
 import type { ZodType } from 'zod';
 import { parseDateReadings } from './dates';
 
@@ -40,10 +40,6 @@ const DECIMAL_COMMA_NUMBER = /^[+-]?(?:\d+|\d{1,3}(?:\.\d{3})+)(?:,\d+)?$/;
 /** Whether `text` is empty, or a placeholder such as `N/A`. */
 export function isBlank(text: string): boolean {
   return PLACEHOLDER.test(text);
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
 }
 
 /** Returns `text` as one short line, for quoting to the user. */

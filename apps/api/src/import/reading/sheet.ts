@@ -1,4 +1,5 @@
 import { LIMITS } from '@toeboard/contracts';
+import { formatNumber } from '@toeboard/shared';
 import { TooLargeError } from '../../common/errors';
 
 export interface SheetRow {
@@ -28,7 +29,7 @@ export function getColumnCount(rows: readonly SheetRow[]): number {
 export function enforceRowLimit(rowCount: number): void {
   if (rowCount <= LIMITS.importRows) return;
   throw new TooLargeError(
-    `This file is over the limit of ${LIMITS.importRows.toLocaleString('en')} rows. Split it into smaller files.`,
+    `This file is over the limit of ${formatNumber(LIMITS.importRows)} rows. Split it into smaller files.`,
   );
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '@toeboard/shared';
 import { once } from 'node:events';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
@@ -70,7 +71,7 @@ async function scanArchive(content: Buffer): Promise<ArchiveScan> {
   const entries: Entry[] = [];
   zip.on('entry', (entry: Entry) => entries.push(entry));
   await once(zip, 'end');
-  enforceUnpackedLimit(entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0));
+  enforceUnpackedLimit(sumBy(entries, (entry) => entry.uncompressedSize));
 
   // yauzl fails the stream of an entry that exceeds its declared size.
   const openEntry = promisify<Entry, Readable>(zip.openReadStream.bind(zip));
@@ -136,7 +137,10 @@ export async function readXlsx(content: Buffer): Promise<Sheet[]> {
   enforceColumnLimit(getColumnCount(rows));
   // Many cells can reference one shared string, so the text can be larger than the archive.
   enforceUnpackedLimit(
-    rows.flatMap((row) => row.cells).reduce((sum, cell) => sum + cell.length, 0),
+    sumBy(
+      rows.flatMap((row) => row.cells),
+      (cell) => cell.length,
+    ),
   );
   return sheets;
 }

@@ -7,6 +7,7 @@ import type {
 } from '@toeboard/contracts';
 import {
   CHECK_RESULT_TONES,
+  collapseWhitespace,
   dateIn,
   describeScore,
   findItemsWithResult,
@@ -17,6 +18,7 @@ import {
   getCheckResult,
   getScoreTone,
   getTaskStatusLabel,
+  joinDetails,
 } from '@toeboard/shared';
 import type { Content } from 'pdfmake/interfaces';
 import {
@@ -61,7 +63,7 @@ interface CaptionedPhoto {
 
 /** A table row cannot span pages, so typed line breaks must not make it taller than one. */
 function joinLines(text: string = ''): string {
-  return text.replace(/\s+/g, ' ');
+  return collapseWhitespace(text);
 }
 
 function numberItems({ items }: ChecklistSection, sectionIndex: number): NumberedItem[] {
@@ -82,11 +84,7 @@ function buildSummary({ inspection, portalName, timeZone }: ReportData): Content
     sentences.push(`Received on ${formatInstant(timeZone, receivedAt)}.`);
   }
   return [
-    buildTitle(
-      'Inspection report',
-      templateName,
-      [portalName, location, companyName].filter(Boolean).join(' · '),
-    ),
+    buildTitle('Inspection report', templateName, joinDetails([portalName, location, companyName])),
     buildCallout(formatScore(inspection), sentences.join(' '), getScoreTone(inspection)),
     buildStatisticRow([
       { label: 'Passed', value: inspection.passedCount, tone: 'success' },

@@ -1,3 +1,4 @@
+import { formatNumber } from '@toeboard/shared';
 import type { Content, ContentText, Size, TableCell } from 'pdfmake/interfaces';
 import { PRINT_COLORS, TONE_COLORS, type Tone } from '../colors';
 
@@ -56,7 +57,7 @@ export function buildStatisticRow(statistics: readonly Statistic[]): Content {
     fillColor: PRINT_COLORS.surface,
     stack: [
       {
-        text: value.toLocaleString('en'),
+        text: typeof value === 'number' ? formatNumber(value) : value,
         style: 'figure',
         color: tone && value !== 0 ? TONE_COLORS[tone].text : PRINT_COLORS.muted,
       },

@@ -4,6 +4,7 @@ import {
   formatDate,
   formatFullReason,
   formatInstant,
+  formatNumber,
   getPrimaryResult,
   NO_REQUIREMENTS,
 } from '@toeboard/shared';
@@ -33,7 +34,7 @@ export interface AuditPackRequest {
 export type HoldersByKind = Record<Holder, EvaluatedHolder[]>;
 
 function formatClearedCount(kind: Holder, holders: readonly EvaluatedHolder[]): string {
-  const clearedCount = holders.filter(({ cleared }) => cleared).length.toLocaleString('en');
+  const clearedCount = formatNumber(holders.filter(({ cleared }) => cleared).length);
   return `${clearedCount} of ${counted(holders.length, ...HOLDER_NOUNS[kind])} cleared to work`;
 }
 

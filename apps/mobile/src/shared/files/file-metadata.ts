@@ -1,4 +1,5 @@
 import { FILE_TYPES, type StoredFile } from '@toeboard/contracts';
+import { joinDetails } from '@toeboard/shared';
 import type { PickedFile } from '../device';
 
 /** A file that was just picked, or one that has a `fileKey` (queued or on the server). */
@@ -41,5 +42,5 @@ export function formatFileSize(sizeBytes: number): string {
 /** `PDF · 1.4 MB`. */
 export function formatFileSummary({ fileName, sizeBytes }: Attachment): string {
   const parts = [getExtension(fileName).toUpperCase(), formatFileSize(sizeBytes)];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/shared';
 import { useRef, type ReactNode } from 'react';
 import { usePortal } from '../../../shared/api';
 import { EmptyState, Notice, QueryView, Screen } from '../../../shared/ui';
@@ -36,7 +37,7 @@ export function Conversation({ parentId, actions, notice, ...list }: Conversatio
   return (
     <Screen
       title={parentId ? 'Thread' : channelTitle}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitleParts)}
       actions={actions}
       footer={
         <>

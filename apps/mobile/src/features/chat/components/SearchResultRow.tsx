@@ -1,4 +1,5 @@
 import type { MessageSearchResult } from '@toeboard/contracts';
+import { joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals } from '../../../shared/api';
@@ -25,7 +26,7 @@ export function SearchResultRow({ result, query }: SearchResultRowProps): ReactN
   return (
     <Row
       title={result.authorName}
-      subtitle={[`# ${result.channelName}`, portal?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([`# ${result.channelName}`, portal?.name])}
       trailing={<SentAt instant={result.createdAt} color="muted" />}
       onPress={openMessage}
     >

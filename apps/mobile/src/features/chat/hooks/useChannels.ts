@@ -1,4 +1,5 @@
 import type { ChannelSummary } from '@toeboard/contracts';
+import { sumBy } from '@toeboard/shared';
 import { useRead, type ReadResult } from '../../../shared/api';
 import { channelList, defineChannelRead } from '../services/chat-reads';
 
@@ -13,5 +14,5 @@ export function useChannel(channelId: string): ReadResult<ChannelSummary> {
 
 export function useUnreadCount(): number {
   const channels = useRead(channelList).data ?? [];
-  return channels.reduce((total, { unreadCount }) => total + unreadCount, 0);
+  return sumBy(channels, ({ unreadCount }) => unreadCount);
 }

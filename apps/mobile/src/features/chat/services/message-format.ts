@@ -1,5 +1,5 @@
 import { LIMITS, type CalendarDate, type Message } from '@toeboard/contracts';
-import { dateIn, formatDate, formatInstant, searchKey } from '@toeboard/shared';
+import { collapseWhitespace, dateIn, formatDate, formatInstant, searchKey } from '@toeboard/shared';
 import { getFileKind } from '../../../shared/files';
 
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
@@ -15,7 +15,7 @@ export function hasPhoto({ attachment }: MessageContent): boolean {
 export function formatPreview(message: MessageContent): string {
   const { body, attachment, deletedAt } = message;
   if (deletedAt) return DELETED_MESSAGE_TEXT;
-  if (body || !attachment) return body.replace(/\s+/g, ' ');
+  if (body || !attachment) return collapseWhitespace(body);
   return hasPhoto(message) ? 'Photo' : attachment.fileName;
 }
 

@@ -1,5 +1,6 @@
 import {
   formatFullReason,
+  formatNumber,
   getPrimaryResult,
   NO_REQUIREMENTS,
   type Evaluation,
@@ -22,7 +23,7 @@ function Countdown({ status, daysLeft }: RequirementResult): ReactNode {
   return (
     <Stack accessible row wrap gap="sm" align="baseline">
       <Text variant="hero" color={tone}>
-        {dayCount.toLocaleString('en')}
+        {formatNumber(dayCount)}
       </Text>
       <Text variant="subheading">{`${dayCount === 1 ? 'day' : 'days'} ${daysLeft > 0 ? 'left' : 'overdue'}`}</Text>
     </Stack>

@@ -1,4 +1,4 @@
-import { formatInstant } from '@toeboard/shared';
+import { formatInstant, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useOrganization } from '../../../shared/session';
@@ -47,7 +47,7 @@ export function DocumentRow({ document, children }: DocumentRowProps): ReactNode
   return (
     <Row
       title={title}
-      subtitle={[companyName ?? folder, uploadDate].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([companyName ?? folder, uploadDate])}
       leading={<DocumentThumbnail version={latestVersion} />}
       indicator={
         <Text variant="mono" color="muted">

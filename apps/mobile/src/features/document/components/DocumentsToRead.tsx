@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals, useRead } from '../../../shared/api';
@@ -34,9 +35,7 @@ export function DocumentsToRead(): ReactNode {
               key={id}
               chevron
               title={title}
-              subtitle={[portalName, `Version\u00a0${latestVersion.version}`]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joinDetails([portalName, `Version\u00a0${latestVersion.version}`])}
               leading={<DocumentThumbnail version={latestVersion} />}
               onPress={() => navigation.navigate('DocumentViewer', { documentId: id })}
             />

@@ -1,5 +1,5 @@
 import type { VersionHistoryEntry } from '@toeboard/contracts';
-import { formatInstant } from '@toeboard/shared';
+import { formatInstant, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePagedList } from '../../../shared/api';
 import { formatFileSize, useOpenFile } from '../../../shared/files';
@@ -21,7 +21,7 @@ function VersionRow({
   return (
     <Row
       title={title}
-      subtitle={[entry.uploaderName, uploadTime].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([entry.uploaderName, uploadTime])}
       leading={<DocumentThumbnail version={entry} />}
       chevron
       onPress={() => void openFile(entry, isCurrent ? title : `${title} (replaced)`)}

@@ -1,4 +1,5 @@
 import type { DocumentVersion } from '@toeboard/contracts';
+import { sumBy } from '@toeboard/shared';
 import { ApiError, type Api } from '../../../shared/api';
 import type { Device } from '../../../shared/device';
 import type { DownloadOptions, FileStore } from '../../../shared/files';
@@ -37,7 +38,7 @@ export function isReplaced({ document, savedVersion }: Download): boolean {
 }
 
 export function sumBytes(downloads: readonly Download[]): number {
-  return downloads.reduce((total, { savedVersion }) => total + savedVersion.sizeBytes, 0);
+  return sumBy(downloads, ({ savedVersion }) => savedVersion.sizeBytes);
 }
 
 export function createDownloadStore(options: DownloadStoreOptions): DownloadStore {

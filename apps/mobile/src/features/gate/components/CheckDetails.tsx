@@ -1,5 +1,6 @@
 import {
   formatDate,
+  joinDetails,
   RECORD_STATUS_LABELS,
   type EvaluatedEntry,
   type RequirementResult,
@@ -48,7 +49,7 @@ export function CheckDetails({
           <Stack fill gap="xs">
             <Text variant="heading">{worker.name}</Text>
             <Text variant="detail" color="muted">
-              {[company.name, worker.trade].filter(Boolean).join(' · ')}
+              {joinDetails([company.name, worker.trade])}
             </Text>
           </Stack>
           <Icon name="chevron-right" size={18} color="muted" />

@@ -1,4 +1,4 @@
-import type { RosterEntry } from '@toeboard/shared';
+import { joinDetails, type RosterEntry } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ReadResult } from '../../../shared/api';
 import { Badge, Notice, QueryList, Row, SearchBox } from '../../../shared/ui';
@@ -49,7 +49,7 @@ export function WorkerSearch({
         <Row
           chevron
           title={worker.name}
-          subtitle={[company.name, worker.trade].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([company.name, worker.trade])}
           leading={<WorkerPhoto photoKey={worker.photoKey} />}
           trailing={worker.removedAt && <Badge label="Removed" />}
           onPress={() => onSelect(worker.id)}

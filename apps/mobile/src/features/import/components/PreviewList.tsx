@@ -1,3 +1,4 @@
+import { formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import {
   Icon,
@@ -37,7 +38,7 @@ export function PreviewList({ items, totalCount, ...list }: PreviewListProps): R
       footer={
         omittedCount > 0 && (
           <Text variant="detail" color="muted" align="center">
-            {`And ${omittedCount.toLocaleString('en')} more`}
+            {`And ${formatNumber(omittedCount)} more`}
           </Text>
         )
       }

@@ -1,5 +1,5 @@
 import type { Import } from '@toeboard/contracts';
-import { counted } from '@toeboard/shared';
+import { counted, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Button, Notice, Screen, StatRow } from '../../../shared/ui';
@@ -12,14 +12,12 @@ function formatResult({
   workersCreated,
   newTypes,
 }: Import): string {
-  return [
+  return joinDetails([
     counted(recordsCreated, 'new record'),
     recordsRevoked > 0 && counted(recordsRevoked, 'revoked record'),
     workersCreated > 0 && counted(workersCreated, 'new worker'),
     newTypes.length > 0 && counted(newTypes.length, 'new type'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function SummaryStep({ result }: { result: Import }): ReactNode {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@toeboard/contracts';
+import { formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePortal } from '../../../shared/api';
 import type { PickedFile } from '../../../shared/device';
@@ -60,7 +61,7 @@ export function ChooseFileScreen({ route, navigation }: ScreenProps<'Import'>): 
             icon="file-text"
             tone="accent"
             title="Bring your register as it is"
-            message={`Excel, CSV or TSV, up to ${formatFileSize(LIMITS.importBytes)} and ${LIMITS.importRows.toLocaleString('en')} rows. Nothing is saved until you have seen a preview.`}
+            message={`Excel, CSV or TSV, up to ${formatFileSize(LIMITS.importBytes)} and ${formatNumber(LIMITS.importRows)} rows. Nothing is saved until you have seen a preview.`}
             action={{ label: 'Choose a file', icon: 'upload', onPress: chooseFile }}
           />
         </Card>

@@ -1,5 +1,5 @@
 import { LIMITS, type CreatePortal, type CustomFieldInput } from '@toeboard/contracts';
-import { FIELD_KIND_LABELS } from '@toeboard/shared';
+import { FIELD_KIND_LABELS, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import {
   Button,
@@ -16,9 +16,7 @@ import type { PortalForm, PortalFormValues } from '../hooks/usePortalForm';
 import { CustomFieldSheet } from './CustomFieldSheet';
 
 function describeField({ kind, required, options }: CustomFieldInput): string {
-  return [FIELD_KIND_LABELS[kind], required && 'Required', options.join(', ')]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([FIELD_KIND_LABELS[kind], required && 'Required', options.join(', ')]);
 }
 
 export function CustomFieldsEditor({ control }: Pick<PortalForm, 'control'>): ReactNode {

@@ -1,5 +1,5 @@
 import type { Portal, PortalMember } from '@toeboard/contracts';
-import { can } from '@toeboard/shared';
+import { can, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../shared/session';
 import { Avatar, Badge, Row, useActionSheet, useDialog } from '../../../shared/ui';
@@ -36,7 +36,7 @@ export function MemberRow({ portal, member }: { portal: Portal; member: PortalMe
     <Row
       singleLine
       title={member.userId === me.id ? `${member.displayName} (you)` : member.displayName}
-      subtitle={[member.companyName, member.email].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([member.companyName, member.email])}
       leading={<Avatar round name={member.displayName} />}
       trailing={member.isAdmin && <Badge tone="accent" label="Admin" />}
       chevron={isEditable}

@@ -1,5 +1,5 @@
 import type { Portal } from '@toeboard/contracts';
-import { PORTAL_TYPE_LABELS } from '@toeboard/shared';
+import { formatNumber, PORTAL_TYPE_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles, type Tone } from '../../../shared/theme';
@@ -10,7 +10,7 @@ function Count({ value, label, tone }: { value: number; label: string; tone?: To
   return (
     <Text variant="caption" color="muted">
       <Text variant="mono" color={value > 0 ? tone : undefined}>
-        {value.toLocaleString('en')}
+        {formatNumber(value)}
       </Text>{' '}
       {label}
     </Text>
@@ -66,7 +66,7 @@ export function PortalCard({ portal }: { portal: Portal }): ReactNode {
           </Stack>
           {companyCount > 0 && (
             <Text variant="caption" color="muted">
-              {counts.cleared.toLocaleString('en')} of {companyCount.toLocaleString('en')} cleared
+              {formatNumber(counts.cleared)} of {formatNumber(companyCount)} cleared
             </Text>
           )}
         </Stack>

@@ -1,5 +1,5 @@
 import { buildQualificationSchema, LIMITS, type QualificationType } from '@toeboard/contracts';
-import { can, formatRecordLabel } from '@toeboard/shared';
+import { can, formatRecordLabel, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -95,7 +95,7 @@ function QualificationForm({
   return (
     <FormScreen
       title={TITLE}
-      subtitle={[workerName, companyName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([workerName, companyName])}
       form={form}
       submitLabel={canReview ? 'Save qualification' : 'Send for review'}
       onSubmit={enqueueRecord}

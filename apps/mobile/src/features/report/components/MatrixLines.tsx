@@ -1,5 +1,5 @@
 import type { MatrixRow } from '@toeboard/contracts';
-import { isBlockedByCompany } from '@toeboard/shared';
+import { isBlockedByCompany, joinDetails } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
@@ -59,7 +59,7 @@ const HolderCell = memo(function HolderCell({
   const styles = useStyles();
   const hasStatusColumn = statusWidth > 0;
   const captions = [portalName, row.workerName && row.companyName, hasStatusColumn && row.trade];
-  const caption = captions.filter(Boolean).join(' · ');
+  const caption = joinDetails(captions);
   const badges = (
     <Stack row wrap gap="xs">
       <ComplianceBadge evaluation={row} />

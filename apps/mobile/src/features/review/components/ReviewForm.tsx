@@ -4,7 +4,7 @@ import {
   validateExpiry,
   type ReviewItem,
 } from '@toeboard/contracts';
-import { formatInstant } from '@toeboard/shared';
+import { formatInstant, joinDetails } from '@toeboard/shared';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
@@ -105,7 +105,7 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
       scroll
       narrow={!isWide}
       title={record.typeName}
-      subtitle={[record.workerName, record.companyName, portal?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([record.workerName, record.companyName, portal?.name])}
       actions={onSkip && <IconButton icon="skip-forward" label="Skip" onPress={skipRecord} />}
       footer={
         <>

@@ -1,5 +1,5 @@
 import type { ComplianceStatus, Portal } from '@toeboard/contracts';
-import { can } from '@toeboard/shared';
+import { can, formatNumber, sumBy } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Slot } from '../../../shared/feature';
@@ -44,7 +44,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
   const canAdd = can(portal, 'subcontractor.manage');
   const isFiltered = q !== '' || Object.keys(selection).length > 0;
   const showsNotCleared = selection.cleared === false;
-  const totalCount = STAT_ORDER.reduce((sum, status) => sum + counts[status], 0);
+  const totalCount = sumBy(STAT_ORDER, (status) => counts[status]);
   const stats = STAT_ORDER.map((status): Stat => ({
     label: STATUS_BADGES[status].label,
     tone: STATUS_BADGES[status].tone,
@@ -109,7 +109,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
       {isTruncated && (
         <Notice
           tone="warning"
-          message={`Only the first ${MAX_OFFLINE_SUBCONTRACTORS.toLocaleString('en')} companies are available offline.`}
+          message={`Only the first ${formatNumber(MAX_OFFLINE_SUBCONTRACTORS)} companies are available offline.`}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import type { Subcontractor } from '@toeboard/contracts';
-import { counted, formatBadgeReason } from '@toeboard/shared';
+import { counted, formatBadgeReason, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles, useIsWide } from '../../../shared/theme';
@@ -20,9 +20,7 @@ export function SubcontractorRow({ subcontractor, children }: SubcontractorRowPr
   const isWide = useIsWide();
   const evaluation = useEvaluation(subcontractor);
   const reason = formatBadgeReason(evaluation);
-  const description = [trade, workerCount && counted(workerCount, 'worker')]
-    .filter(Boolean)
-    .join(' · ');
+  const description = joinDetails([trade, workerCount && counted(workerCount, 'worker')]);
   const badge = <ComplianceBadge evaluation={evaluation} />;
   const rowProps = {
     title: companyName,

@@ -1,4 +1,4 @@
-import { formatDate } from '@toeboard/shared';
+import { formatDate, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { SyncBadge } from '../../../shared/sync';
@@ -7,7 +7,7 @@ import { getStatusBadge } from '../services/task-labels';
 import type { LocalTask } from '../services/task-overlay';
 
 export function describeAssignment({ assigneeName, dueOn }: LocalTask): string {
-  return [assigneeName, dueOn && `due ${formatDate(dueOn)}`].filter(Boolean).join(' · ');
+  return joinDetails([assigneeName, dueOn && `due ${formatDate(dueOn)}`]);
 }
 
 /** A corrective action, listed under the finding that it was raised from. */

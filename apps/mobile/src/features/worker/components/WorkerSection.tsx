@@ -1,5 +1,5 @@
 import type { CalendarDate, Portal, Worker } from '@toeboard/contracts';
-import { can, compareStatuses, evaluateCompliance } from '@toeboard/shared';
+import { can, compareStatuses, evaluateCompliance, formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRead } from '../../../shared/api';
@@ -51,7 +51,7 @@ export function WorkerSection({ portal, subcontractorId }: WorkerSectionProps): 
           chevron
           icon="users"
           title={workerCount ? 'All workers and cards' : 'No workers yet'}
-          trailing={workerCount ? workerCount.toLocaleString('en') : undefined}
+          trailing={workerCount ? formatNumber(workerCount) : undefined}
           onPress={() => navigation.navigate('Workers', { subcontractorId })}
         />
       </RowGroup>

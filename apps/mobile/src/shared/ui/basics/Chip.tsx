@@ -1,3 +1,4 @@
+import { formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '../../theme';
@@ -36,7 +37,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={15} color={ink} />}
       <Text variant="label" color={ink} style={styles.label}>
-        {count === undefined ? label : `${label} ${count.toLocaleString('en')}`}
+        {count === undefined ? label : `${label} ${formatNumber(count)}`}
       </Text>
       {endIcon && <Icon name={endIcon} size={15} color={ink} />}
     </Tappable>

@@ -1,3 +1,4 @@
+import { formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '../../theme';
@@ -17,7 +18,7 @@ export interface Stat {
 function Figure({ label, value, tone, selected, onPress }: Stat): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const figure = value.toLocaleString('en');
+  const figure = typeof value === 'number' ? formatNumber(value) : value;
   const content = (
     <>
       <Text variant="figure" color={value === 0 ? 'muted' : tone}>
