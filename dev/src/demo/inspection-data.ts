@@ -1,6 +1,6 @@
 import type { SceneName } from './inspection-photos';
 
-export interface Finding {
+interface Finding {
   /** The start of the failed item's label in a starter template. */
   labelPrefix: string;
   note: string;

@@ -15,7 +15,6 @@ export const uploadFieldsSchema = z.object({
   fileKey: idSchema.optional(),
   fileName: optionalText(255).optional(),
 });
-export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';

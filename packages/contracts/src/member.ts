@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { emailSchema, idSchema, instantSchema } from './fields';
-import { searchPageQuerySchema } from './page';
 import { portalRoleSchema } from './portal';
 
 export const portalMemberSchema = z.object({
@@ -16,9 +15,6 @@ export const portalMemberSchema = z.object({
   isAdmin: z.boolean(),
 });
 export type PortalMember = z.infer<typeof portalMemberSchema>;
-
-export const memberQuerySchema = searchPageQuerySchema;
-export type MemberQuery = z.infer<typeof memberQuerySchema>;
 
 export const updateMemberSchema = z
   .object({ role: portalRoleSchema, subcontractorId: idSchema.nullish() })

@@ -20,7 +20,7 @@ export interface Actor {
 }
 
 /** With `portalId`, only the users' sockets that joined that portal; without, all their sockets. */
-export interface Recipients {
+interface Recipients {
   portalId?: string;
   userIds: readonly string[];
 }

@@ -21,12 +21,7 @@ function formatDaysLeft(daysLeft: number): string {
 }
 
 /** A few words for a list row: `Trade licence expired 3 days ago`. */
-export function formatShortReason({
-  name,
-  status,
-  daysLeft,
-  resumesOn,
-}: RequirementResult): string {
+function formatShortReason({ name, status, daysLeft, resumesOn }: RequirementResult): string {
   if (status === 'missing') {
     return resumesOn ? `${name} starts on ${formatDate(resumesOn)}` : `No ${name}`;
   }

@@ -11,7 +11,7 @@ export interface RequirementRules {
 }
 
 /** A company or a worker on one portal. */
-export interface HolderContext {
+interface HolderContext {
   heldBy: Holder;
   portalId: string;
   trade: string | null;

@@ -5,7 +5,7 @@ import { isMentionStart } from './mention-text';
 const MAX_QUERY_LENGTH = 40;
 
 /** A partly typed mention. `start` is the index of its `@`, and `end` is the caret's index. */
-export interface MentionQuery {
+interface MentionQuery {
   start: number;
   end: number;
   text: string;

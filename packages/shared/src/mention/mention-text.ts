@@ -5,7 +5,7 @@ const EXCERPT_LENGTH = 140;
 /** Only scripts with letter case: Chinese, Japanese and Thai put no space around a mention. */
 const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMention: boolean;
 }

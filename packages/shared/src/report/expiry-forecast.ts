@@ -4,7 +4,7 @@ import { addDays, daysBetween } from '../calendar';
 export const FORECAST_WEEK_COUNT = 12;
 const DAYS_PER_WEEK = 7;
 
-export interface ForecastWeek {
+interface ForecastWeek {
   startsOn: CalendarDate;
   expiryCount: number;
 }

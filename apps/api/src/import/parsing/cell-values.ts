@@ -18,7 +18,7 @@ const PLACEHOLDER =
   /^(?:[-–—.?]*|#?n[./]?a\.?|nil|null|nan|none|none (?:provided|given)|not (?:provided|given|applicable|available|required)|unknown|tb[acd]|missing|waived|no expiry)$/i;
 
 /** `expired` agrees with an approved record only if its expiry date has passed. */
-export type Standing = QualificationState | 'expired';
+type Standing = QualificationState | 'expired';
 
 const STANDING_PATTERNS: [Standing, RegExp][] = [
   [

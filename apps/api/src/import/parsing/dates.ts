@@ -1,7 +1,7 @@
 import type { CalendarDate, DateOrder } from '@toeboard/contracts';
 
 /** The date that a text denotes in each order, or null where that date does not exist. */
-export type DateReadings = Record<DateOrder, CalendarDate | null>;
+type DateReadings = Record<DateOrder, CalendarDate | null>;
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

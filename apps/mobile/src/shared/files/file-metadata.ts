@@ -15,7 +15,7 @@ const MEGABYTE = 1024 * KILOBYTE;
 const MIME_TYPES = new Map<string, string>(Object.entries(FILE_TYPES));
 
 /** Lower case, without the dot. Empty when `fileName` has no extension. */
-export function getExtension(fileName: string): string {
+function getExtension(fileName: string): string {
   return /\.([^.]+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
 }
 

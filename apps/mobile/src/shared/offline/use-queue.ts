@@ -47,13 +47,6 @@ export function useIsRetrying(): boolean {
   });
 }
 
-/** The unsent upload of `fileKey`. The local file is at `entry.file.path`. */
-export function useQueuedFile(fileKey: string | null | undefined): QueueEntry | undefined {
-  return useQueueState(({ entries }) =>
-    entries.find((entry) => isUnsent(entry) && entry.file && entry.file.fileKey === fileKey),
-  );
-}
-
 interface EntryStatus {
   /** The rejected entry that blocks this one: itself, or a dependency. */
   rejection: QueueEntry | undefined;

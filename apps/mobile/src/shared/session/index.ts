@@ -1,9 +1,3 @@
 export { createSession } from './session';
-export {
-  useMe,
-  useOrganization,
-  usePublicApi,
-  useSession,
-  type SessionStatus,
-} from './use-session';
+export { useMe, useOrganization, usePublicApi, useSession } from './use-session';
 export { useToday } from './use-today';

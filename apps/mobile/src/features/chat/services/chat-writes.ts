@@ -2,7 +2,7 @@ import type { Channel, CreateChannel, Message } from '@toeboard/contracts';
 import type { Api } from '../../../shared/api';
 import { defineQueuedWrite } from '../../../shared/offline';
 
-export interface OutgoingMessage extends Pick<
+interface OutgoingMessage extends Pick<
   Message,
   'id' | 'channelId' | 'parentId' | 'body' | 'mentionedUsers' | 'attachment'
 > {

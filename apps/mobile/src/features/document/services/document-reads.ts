@@ -19,7 +19,7 @@ import type { Prefetcher } from '../../../shared/offline';
 /** How many of a portal's most recent documents can be listed and searched offline. */
 const MAX_OFFLINE_DOCUMENTS = 600;
 
-export type DocumentFilter = Pick<DocumentQuery, 'q' | 'folder' | 'subcontractorId'>;
+type DocumentFilter = Pick<DocumentQuery, 'q' | 'folder' | 'subcontractorId'>;
 export type DocumentWithFile = Document & { latestVersion: DocumentVersion };
 
 /** False for the user's own documents whose first upload is unfinished or was cancelled. */

@@ -1,7 +1,7 @@
 import type { ImportPreview, ImportSummary, PreviewCompany } from '@toeboard/contracts';
 import type { Stat } from '../../../shared/ui';
 
-export type PreviewFilter = 'new' | 'changed' | 'unchanged' | 'problems';
+type PreviewFilter = 'new' | 'changed' | 'unchanged' | 'problems';
 
 type SummaryStat = Stat & { filter: PreviewFilter; value: number };
 

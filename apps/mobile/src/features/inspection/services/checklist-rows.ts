@@ -1,6 +1,6 @@
 import type { ChecklistItem, ChecklistSection } from '@toeboard/contracts';
 
-export interface ChecklistRow {
+interface ChecklistRow {
   item: ChecklistItem;
   sectionTitle: string;
   isFirstInSection: boolean;

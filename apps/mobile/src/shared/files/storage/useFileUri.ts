@@ -4,7 +4,7 @@ import { useOnConnect } from '../../realtime';
 import type { FileSource } from '../file-metadata';
 import { useFileStore } from './useFileStore';
 
-export interface FileUriResult {
+interface FileUriResult {
   /** Undefined while loading and after an error. */
   uri: string | undefined;
   error: unknown;

@@ -27,7 +27,7 @@ export interface SenderOptions {
   getBackoffMs?(failureCount: number): number;
 }
 
-export interface Sender {
+interface Sender {
   /** Aborts the request of a discarded entry, and starts sending unless a backoff is running. */
   handleEntriesChange(): void;
   /** Cancels the backoff and starts sending. */

@@ -19,7 +19,7 @@ interface Overlays {
   toast: Toast | null;
 }
 
-export type OverlayStore = StoreApi<Overlays>;
+type OverlayStore = StoreApi<Overlays>;
 
 export function createOverlayStore(): OverlayStore {
   return createStore<Overlays>(() => ({ sheets: [], dialogs: [], toast: null }));
