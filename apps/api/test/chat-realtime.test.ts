@@ -111,7 +111,12 @@ describe.each([
   it('is absent from their search results', async () => {
     await sendMessage(member, channel, 'payroll');
     expect(await guest.listAll('/messages?q=payroll')).toEqual([]);
-    expect(await guest.listAll(`/messages?q=payroll&channelId=${channel.id}`)).toEqual([]);
+  });
+
+  it('is not found when their search names it', async () => {
+    await sendMessage(member, channel, 'payroll');
+    const response = await guest.request('GET', `/messages?q=payroll&channelId=${channel.id}`);
+    expect(response.status).toBe(404);
   });
 
   it('does not suggest them for a mention', async () => {

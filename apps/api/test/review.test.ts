@@ -11,7 +11,7 @@ import {
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
-const today = dateIn('UTC', new Date());
+const today = dateIn('UTC', server.clock.now());
 
 // `manager` is only on Harbor. Apex is on Harbor and Depot, Delta on Depot, and Orchard on an archived portal.
 const { admin, portal: harbor, manager, member, client } = await createProject(server);

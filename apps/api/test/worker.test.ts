@@ -182,7 +182,7 @@ describe('removing a worker', () => {
 });
 
 describe("a worker's compliance", () => {
-  const today = dateIn('UTC', new Date());
+  const today = dateIn('UTC', server.clock.now());
 
   async function listRequiredNames(worker: Worker) {
     return (await admin.get<Worker>(getRoute(worker))).requirements.map(({ name }) => name);

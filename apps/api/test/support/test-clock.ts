@@ -1,7 +1,13 @@
 /** A clock that runs at real speed from a settable time. Its minutes elapse only on request. */
 export class TestClock {
-  private offsetMs = 0;
+  private readonly initialOffsetMs: number;
+  private offsetMs: number;
   private readonly listeners = new Set<() => Promise<void>>();
+
+  constructor(startTime?: string) {
+    this.initialOffsetMs = startTime ? Date.parse(startTime) - Date.now() : 0;
+    this.offsetMs = this.initialOffsetMs;
+  }
 
   now(): Date {
     return new Date(Date.now() + this.offsetMs);
@@ -15,8 +21,9 @@ export class TestClock {
     this.offsetMs += ((days * 24 + hours) * 60 + minutes) * 60_000;
   }
 
+  /** Undoes `setTime` and `advanceTime`. */
   resetTime(): void {
-    this.offsetMs = 0;
+    this.offsetMs = this.initialOffsetMs;
   }
 
   subscribeToMinutes(listener: () => Promise<void>): () => void {

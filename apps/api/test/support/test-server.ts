@@ -13,6 +13,8 @@ interface TestServerOptions<App> {
   /** Builds the application, from source or from the bundle. */
   createApp(environment: Environment, clock: TestClock): Promise<App>;
   templateDatabase?: string;
+  /** The time that the clock starts from. Defaults to the real time. */
+  startTime?: string;
   /** Overrides settings. */
   environment?: Environment;
 }
@@ -23,7 +25,7 @@ export async function startTestServer<App extends Application>(options: TestServ
     options.templateDatabase,
   );
   const environment = { ...resources.environment, LOG_LEVEL: 'error', ...options.environment };
-  const clock = new TestClock();
+  const clock = new TestClock(options.startTime);
   const app = await options.createApp(environment, clock);
   await app.listen(Number(environment.PORT), environment.HOST);
 
