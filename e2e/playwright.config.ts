@@ -3,6 +3,8 @@ import { findChromium } from './support/chromium';
 
 export default defineConfig({
   testDir: 'tests',
+  // Playwright would otherwise run the API's bundle through Babel.
+  build: { external: ['**/dist/**'] },
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,

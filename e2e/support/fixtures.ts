@@ -6,17 +6,20 @@ import {
   type Page,
 } from '@playwright/test';
 import { createServer, parseSettings } from '@toeboard/api';
-import { requestSignIn, startTestServer, type TestServer } from '@toeboard/api/testing';
+import { startTestServer, type TestServer } from '@toeboard/api/testing';
+import { createBrowserSession, waitForSocketConnection } from './session';
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** The deep link to open. */
   path?: string;
+  /** The time that the browser's clock starts from. Defaults to the real time. */
+  startTime?: Date | string;
 }
 
 interface TestFixtures {
   /**
-   * Opens the app in a new browser context, signed in as `user` through the mailed link, or signed out
-   * for null. Service workers are blocked unless `serviceWorkers` is `allow`.
+   * Opens the app in a new browser context, in a new session of `user` with its socket connected,
+   * or signed out for null. Service workers are blocked unless `serviceWorkers` is `allow`.
    */
   openApp(user: { email: string } | null, options?: OpenAppOptions): Promise<Page>;
 }
@@ -38,17 +41,20 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
 
-    await provide(async (user, { path, ...options } = {}) => {
+    await provide(async (user, { path = '/', startTime, ...options } = {}) => {
+      const session = user && (await createBrowserSession(server, user.email));
       const context = await browser.newContext({
         baseURL: server.url,
         serviceWorkers: 'block',
+        storageState: session?.storageState,
         ...options,
       });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+      if (startTime) await context.clock.setSystemTime(startTime);
       const page = await context.newPage();
-      if (user) await signInWithLink(page, server, user.email);
-      if (path || !user) await page.goto(path ?? '/');
+      // The app opens no socket without an organization.
+      await Promise.all([session?.me.orgId && waitForSocketConnection(page), page.goto(path)]);
       return page;
     });
 
@@ -58,10 +64,3 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     expect(uncaughtErrors).toEqual([]);
   },
 });
-
-async function signInWithLink(page: Page, server: TestServer, email: string): Promise<void> {
-  const { link } = await requestSignIn(server, email);
-  await page.goto(link);
-  await page.getByRole('button', { name: /Continue in (this|the) browser/ }).click();
-  await page.waitForURL((url) => !url.pathname.startsWith('/sign-in'));
-}

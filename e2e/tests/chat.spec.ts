@@ -2,8 +2,6 @@ import type { Locator, Page } from '@playwright/test';
 import { buildJpeg, createPortal, createProject, type ServerEndpoint } from '@toeboard/api/testing';
 import { expect, test } from '../support';
 
-const LONG_PRESS_MS = 700;
-
 async function createChatProject(server: ServerEndpoint) {
   const project = await createProject(server);
   const [general, internal] = await project.admin.listAll('/channels');
@@ -73,8 +71,12 @@ test('a long press starts a thread, and a mention in it opens the reply', async 
   const { manager, member, path, messagesRoute } = await createChatProject(server);
   await manager.post(messagesRoute, { body: 'Can we move the lift?' });
   const sender = await openApp(member, { path });
-  await getMessage(sender, 'Can we move the lift?').click({ delay: LONG_PRESS_MS });
-  await sender.getByRole('button', { name: 'Reply in thread' }).click();
+  await getMessage(sender, 'Can we move the lift?').hover();
+  await sender.mouse.down();
+  const replyButton = sender.getByRole('button', { name: 'Reply in thread' });
+  await expect(replyButton).toBeVisible();
+  await sender.mouse.up();
+  await replyButton.click();
   await sender.getByRole('textbox', { name: 'Reply' }).fill('@Project Manager yes, to 10:00');
   await sender.getByRole('button', { name: 'Send reply' }).click();
   await sender.getByRole('button', { name: 'Back' }).click();

@@ -12,8 +12,10 @@ import {
 import { addDays, dateIn, formatDate } from '@toeboard/shared';
 import { expect, test } from '../support';
 
+const today = dateIn('UTC', new Date());
+
 function getRelativeDate(dayOffset: number): string {
-  return addDays(dateIn('UTC', new Date()), dayOffset);
+  return addDays(today, dayOffset);
 }
 
 async function createTrackingPortal(server: ServerEndpoint) {

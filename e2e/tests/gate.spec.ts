@@ -45,9 +45,7 @@ test("gate check: offline, past a worker's expiry date, is Not cleared with the 
 
   const evening = `${lastDay}T18:00:00Z`;
   server.clock.setTime(evening);
-  const page = await openApp(member);
-  await page.clock.setSystemTime(evening);
-  await page.reload();
+  const page = await openApp(member, { startTime: evening });
   const result = page.getByRole('alert');
 
   await showCardToCamera(page, rigger);

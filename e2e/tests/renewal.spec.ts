@@ -11,8 +11,10 @@ import {
 import { addDays, dateIn } from '@toeboard/shared';
 import { expect, test } from '../support';
 
+const today = dateIn('UTC', new Date());
+
 function getRelativeDate(dayOffset: number): string {
-  return addDays(dateIn('UTC', new Date()), dayOffset);
+  return addDays(today, dayOffset);
 }
 
 test('renewal: a reminder leads to a signed-out upload, and its approval clears both portals', async ({
@@ -20,7 +22,8 @@ test('renewal: a reminder leads to a signed-out upload, and its approval clears 
   openApp,
 }) => {
   // The scenario starts two days ago, so that it ends on the browser's own date.
-  server.clock.advanceTime({ days: -2 });
+  // Both times are after 06:00, when the daily run is due.
+  server.clock.setTime(`${getRelativeDate(-2)}T09:00:00Z`);
   const admin = await createAdmin(server);
   const harbor = await createPortal(admin, { modules: ['subcontractors'] });
   const depot = await createPortal(admin, { name: 'Mill Road Depot', modules: ['subcontractors'] });
@@ -35,7 +38,7 @@ test('renewal: a reminder leads to a signed-out upload, and its approval clears 
   await server.runPeriodicJobs();
   expect(server.inbox.findMails(contactEmail)).toEqual([]);
 
-  server.clock.resetTime();
+  server.clock.setTime(`${today}T09:00:00Z`);
   await server.runPeriodicJobs();
   const mail = await server.inbox.waitForMail(contactEmail, /^Renewal reminder/);
 
