@@ -1,6 +1,6 @@
 import type { Page, PageQuery, Subcontractor, SubcontractorQuery } from '@toeboard/contracts';
 import type { PortalAction } from '@toeboard/shared';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import { defineGrantQuery, type QueryContext } from '../access/grant-query';
 import { matchVisibleSubcontractors, redactSubcontractor } from '../access/subcontractor.access';
@@ -17,7 +17,7 @@ import {
   type SubcontractorRow,
 } from '../database/schema';
 import { selectJson } from '../database/select-json';
-import { matchSearch, selectScalar } from '../database/sql';
+import { matchAll, matchSearch, selectScalar, type Operand } from '../database/sql';
 
 export type SubcontractorWithCompany = SubcontractorRow & { company: CompanyRow };
 
@@ -47,6 +47,17 @@ const subcontractorColumns = {
   updatedAt: subcontractors.updatedAt,
 };
 
+/**
+ * Tests both copies of the name: `searchName` has the index that finds a rare term, and `sortName` saves
+ * an ordered scan a join for each row. NULLIF keeps the planner from counting the selectivity twice.
+ */
+function matchCompanyName(q: Operand<string>): SQL {
+  return matchAll(
+    matchSearch(companies.searchName, q),
+    sql`nullif(${matchSearch(subcontractors.sortName, q)}, false) is not null`,
+  );
+}
+
 type SubcontractorFilter = Pick<SubcontractorQuery, 'q' | 'status' | 'cleared'> & { id?: string };
 
 const findSubcontractors = defineGrantQuery(
@@ -63,7 +74,7 @@ const findSubcontractors = defineGrantQuery(
         and(
           matchVisibleSubcontractors(grant),
           id && eq(subcontractors.id, id),
-          matchSearch(companies.searchName, q),
+          q && matchCompanyName(q),
           status && eq(subcontractors.complianceStatus, status),
           cleared && eq(subcontractors.cleared, cleared),
           SUBCONTRACTOR_ORDER.matchAfterCursor(placeholders),
