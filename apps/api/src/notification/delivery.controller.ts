@@ -1,13 +1,12 @@
-import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
 import type { Notification, NotificationSettings, Page } from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Caller } from '../access/caller';
 import type { Change } from '../change/change';
-import { CurrentCaller, CurrentChange, Returns, ReturnsNoContent } from '../http/route.decorators';
+import { CurrentCaller, CurrentChange, Returns } from '../http/route.decorators';
 import {
   NotificationPageDto,
   NotificationSettingsDto,
-  PushTokenDto,
   UpdateNotificationSettingDto,
 } from './dto/notification.dto';
 import { NotificationSettingsService } from './notification-settings.service';
@@ -21,16 +20,6 @@ export class DeliveryController {
     private readonly pushService: PushService,
     private readonly settingsService: NotificationSettingsService,
   ) {}
-
-  @Post('push-token')
-  @ReturnsNoContent()
-  registerToken(
-    @CurrentChange() change: Change,
-    @CurrentCaller() caller: Caller,
-    @Body() body: PushTokenDto,
-  ): Promise<void> {
-    return this.pushService.registerToken(change, caller, body);
-  }
 
   @Get('pushes')
   @Returns(NotificationPageDto)

@@ -1,14 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import {
-  MAX_PENDING_PUSHES,
-  type Notification,
-  type Page,
-  type PushToken,
-} from '@toeboard/contracts';
+import { MAX_PENDING_PUSHES, type Notification, type Page } from '@toeboard/contracts';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Caller } from '../access/caller';
 import { GrantService } from '../access/grant.service';
-import type { Change } from '../change/change';
 import { Database } from '../database/database';
 import { notifications, sessions, users } from '../database/schema';
 import { FeedService } from './feed.service';
@@ -21,10 +15,6 @@ export class PushService {
     private readonly grants: GrantService,
     private readonly feed: FeedService,
   ) {}
-
-  async registerToken({ tx }: Change, { sessionId }: Caller, { token }: PushToken): Promise<void> {
-    await tx.update(sessions).set({ pushToken: token }).where(eq(sessions.id, sessionId));
-  }
 
   /**
    * Lists what a device may have missed: the newest unread notifications with push enabled, from

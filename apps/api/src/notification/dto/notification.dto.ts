@@ -4,7 +4,6 @@ import {
   notificationSchema,
   notificationSettingsSchema,
   pageSchema,
-  pushTokenSchema,
   unreadCountSchema,
   updateNotificationSettingSchema,
 } from '@toeboard/contracts';
@@ -14,6 +13,5 @@ export class MarkAllReadDto extends createZodDto(markAllReadSchema) {}
 export class NotificationPageDto extends createZodDto(pageSchema(notificationSchema)) {}
 export class NotificationQueryDto extends createZodDto(notificationQuerySchema) {}
 export class NotificationSettingsDto extends createZodDto(notificationSettingsSchema) {}
-export class PushTokenDto extends createZodDto(pushTokenSchema) {}
 export class UnreadCountDto extends createZodDto(unreadCountSchema) {}
 export class UpdateNotificationSettingDto extends createZodDto(updateNotificationSettingSchema) {}
