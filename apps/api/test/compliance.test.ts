@@ -247,7 +247,9 @@ describe('expiry warnings', () => {
       subcontractorId: apex.id,
     });
     await addRecord('2027-01-17');
-    const expected = ['Working at Heights for Apex Scaffold expires on 17 Jan 2027.'];
+    const expected = [
+      '30-day warning: Working at Heights for Apex Scaffold expires on 17 Jan 2027.',
+    ];
     expect(await Promise.all([admin, contact, member].map(listWarnings))).toEqual([
       expected,
       expected,
@@ -263,6 +265,15 @@ describe('expiry warnings', () => {
       counts.push(await countWarningsAt(admin, `2027-${date}T06:00:00Z`));
     }
     expect(counts).toEqual([0, 1, 1, 2, 2, 3, 3]);
+  });
+
+  it('name their threshold', async () => {
+    const { admin, addRecord } = await createScenario();
+    await addRecord('2027-01-17');
+    await countWarningsAt(admin, '2027-01-10T06:00:00Z');
+    await countWarningsAt(admin, '2027-01-17T06:00:00Z');
+    const prefixes = (await listWarnings(admin)).map((text) => text.split(':')[0]);
+    expect(prefixes.sort()).toEqual(['30-day warning', '7-day warning', 'Final warning']);
   });
 
   it.each([

@@ -58,13 +58,22 @@ function selectIsSuperseded(date: CalendarDate): SQL<boolean> {
     and (successor.expires_on is null or successor.expires_on > ${expiresOn})`);
 }
 
+/** Names the threshold, so that the warnings of one record do not read as duplicates. */
+function formatWarningText(record: DueRecord, date: CalendarDate): string {
+  const { expiresOn } = record;
+  const label = formatRecordLabel(record);
+  const formattedDate = formatDate(expiresOn);
+  if (expiresOn < date) return `${label} expired on ${formattedDate}.`;
+  const prefix = expiresOn === date ? 'Final' : `${getWarningThreshold(expiresOn, date)}-day`;
+  return `${prefix} warning: ${label} expires on ${formattedDate}.`;
+}
+
 function buildWarning(record: DueRecord, date: CalendarDate): CompanyNotification {
-  const { id, companyId, workerId, expiresOn } = record;
-  const verb = expiresOn < date ? 'expired' : 'expires';
+  const { id, companyId, workerId } = record;
   return {
     companyId,
     kind: 'expiry',
-    text: `${formatRecordLabel(record)} ${verb} on ${formatDate(expiresOn)}.`,
+    text: formatWarningText(record, date),
     focus: { qualificationId: id, workerId: workerId ?? undefined },
   };
 }
