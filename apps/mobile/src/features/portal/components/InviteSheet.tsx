@@ -1,4 +1,9 @@
-import { createInviteSchema, type CreateInvite, type Portal } from '@toeboard/contracts';
+import {
+  createInviteSchema,
+  type CreateInvite,
+  type Portal,
+  type Subcontractor,
+} from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useWrite } from '../../../shared/api';
@@ -6,10 +11,28 @@ import { FormSheet, TextField, useToast, useZodForm, type SheetControl } from '.
 import { createInvite } from '../services/portal-writes';
 import { normalizeRole, RoleFields } from './RoleFields';
 
-export function InviteSheet({ portal, ...sheet }: SheetControl & { portal: Portal }): ReactNode {
+const BLANK_INVITE: CreateInvite = { email: '', role: 'member', subcontractorId: null };
+
+interface InviteSheetProps extends SheetControl {
+  portal: Portal;
+  /** Prefills the form with an invite for this company's contact. */
+  subcontractor?: Subcontractor;
+}
+
+function buildContactInvite({ id, contactEmail }: Subcontractor): CreateInvite {
+  return { email: contactEmail ?? '', role: 'subcontractor', subcontractorId: id };
+}
+
+export function InviteSheet({ portal, subcontractor, ...sheet }: InviteSheetProps): ReactNode {
   const toast = useToast();
   const creation = useWrite(createInvite, ['invite', 'member']);
-  const form = useZodForm(createInviteSchema, { email: '', role: 'member', subcontractorId: null });
+  const form = useZodForm(
+    createInviteSchema,
+    subcontractor ? buildContactInvite(subcontractor) : BLANK_INVITE,
+  );
+  const initialCompanies = subcontractor && [
+    { value: subcontractor.id, label: subcontractor.companyName },
+  ];
 
   const sendInvite = async ({ email, ...role }: CreateInvite): Promise<void> => {
     const invite = await creation.mutateAsync({
@@ -38,7 +61,7 @@ export function InviteSheet({ portal, ...sheet }: SheetControl & { portal: Porta
         placeholder="name@company.com"
       />
       <FormProvider {...form}>
-        <RoleFields portal={portal} />
+        <RoleFields portal={portal} initialCompanies={initialCompanies} />
       </FormProvider>
     </FormSheet>
   );

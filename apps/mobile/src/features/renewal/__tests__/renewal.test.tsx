@@ -148,3 +148,24 @@ test("a contact's home opens the form for what their company owes", async () => 
   await pressButton(await renderApp(server), /Working at Heights/);
   expect(await screen.findByRole('button', { name: 'Send for review' })).toBeOnTheScreen();
 });
+
+test("a request to a company with no contact e-mail saves its invited contact's address", async () => {
+  const server = new MemoryServer();
+  const apex = addSubcontractorRoutes(server, server.addPortal()).addSubcontractor({
+    contactEmail: null,
+  });
+  const email = 'office@apex.example';
+  const contact = { userId: generateId(), role: 'subcontractor', subcontractorId: apex.id, email };
+  const requestRoute = 'POST /subcontractors/:id/renewal-requests';
+  server.addRoute('GET /portals/:id/members', ({ query }) => paginateRows([contact], query));
+  server.addRoute('GET /subcontractors/:id/renewal-items', () => ({
+    items: [buildItem('Working at Heights')],
+  }));
+  server.addRoute(requestRoute, () => ({ email: apex.contactEmail }));
+  const app = await renderApp(server, { path: `subcontractors/${apex.id}` });
+
+  await pressButton(app, 'Request renewal');
+  await pressButton(app, 'Save and continue');
+  await pressButton(app, 'Send request');
+  expect(await screen.findByText(`Request sent to ${email}`)).toBeOnTheScreen();
+});

@@ -1,10 +1,11 @@
-import type { Portal } from '@toeboard/contracts';
+import { emailSchema, type Portal } from '@toeboard/contracts';
 import { can, needsSubmission } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useRead } from '../../../shared/api';
-import { Button, useConfirm, useDialog } from '../../../shared/ui';
+import { useRead, useWrite } from '../../../shared/api';
+import { Button, useDialog, usePrompt } from '../../../shared/ui';
+import { useMembers } from '../../portal/hooks/useMembers';
 import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
+import { updateSubcontractor } from '../../subcontractor/services/subcontractor-writes';
 import { defineItemsRead } from '../services/renewal-api';
 import { RequestRenewalSheet } from './RequestRenewalSheet';
 
@@ -17,28 +18,35 @@ export function RequestRenewalButton({
   portal,
   subcontractorId,
 }: RequestRenewalButtonProps): ReactNode {
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const prompt = usePrompt();
   const openDialog = useDialog();
   const canRequest = can(portal, 'renewal.request');
-  const email = useRead(defineSubcontractorRead(subcontractorId)).data?.contactEmail;
+  const members = useMembers(canRequest ? portal.id : undefined).data;
+  const update = useWrite(updateSubcontractor, ['subcontractor']);
+  const contactEmail = useRead(defineSubcontractorRead(subcontractorId)).data?.contactEmail;
   const outstanding = useRead(canRequest ? defineItemsRead(subcontractorId) : null).data;
   const items = outstanding?.items.filter(needsSubmission) ?? [];
   if (items.length === 0) return null;
 
-  async function offerToAddEmail(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'No contact e-mail',
-      message: "Add the company's e-mail address, then request the renewal.",
-      confirmLabel: 'Add e-mail',
+  /** Resolves to the address once it is saved as `contactEmail`, or to undefined on cancel. */
+  function promptForContactEmail(): Promise<string | undefined> {
+    const contact = members?.find((member) => member.subcontractorId === subcontractorId);
+    return prompt({
+      title: 'Where should requests go?',
+      message: "This is saved as the company's contact e-mail.",
+      label: 'Contact e-mail',
+      kind: 'email',
+      schema: emailSchema,
+      initialValue: contact?.email ?? '',
+      confirmLabel: 'Save and continue',
+      onSubmit: (email) => update.mutateAsync({ id: subcontractorId, contactEmail: email }),
     });
-    if (isConfirmed)
-      navigation.navigate('SubcontractorForm', { portalId: portal.id, subcontractorId });
   }
 
-  function startRequest(): Promise<unknown> {
-    if (!email) return offerToAddEmail();
-    return openDialog((sheet) => (
+  async function startRequest(): Promise<void> {
+    const email = contactEmail ?? (await promptForContactEmail());
+    if (!email) return;
+    await openDialog((sheet) => (
       <RequestRenewalSheet
         {...sheet}
         subcontractorId={subcontractorId}

@@ -132,3 +132,17 @@ test('a suspension withdraws the clearance of a compliant company', async () => 
   await pressButton('Suspend company');
   expect(await screen.findByText('Not cleared')).toBeOnTheScreen();
 });
+
+test("a company's menu invites its contact with nothing to type", async () => {
+  const { server, addSubcontractor } = createScenario();
+  const email = 'office@delta.example';
+  const { id } = addSubcontractor({ companyName: 'Delta Cranes', contactEmail: email });
+  server.addRoute('POST /portals/:id/invites', () => ({ state: 'accepted' }));
+  await renderApp(server, { path: `subcontractors/${id}` });
+  await pressButton('Company actions');
+  await pressButton(/Invite a contact/);
+  await pressButton('Send invite');
+  expect(server.getRequests('POST /portals/:id/invites')).toMatchObject([
+    { body: { email, role: 'subcontractor', subcontractorId: id } },
+  ]);
+});

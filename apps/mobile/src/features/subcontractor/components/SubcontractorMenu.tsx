@@ -10,11 +10,12 @@ import {
   usePrompt,
   useToast,
 } from '../../../shared/ui';
+import { InviteSheet } from '../../portal/components/InviteSheet';
 import { createSuspension, removeSubcontractor } from '../services/subcontractor-writes';
 import type { SubcontractorProps } from './SubcontractorLoader';
 import { WaiverSheet } from './WaiverSheet';
 
-/** A manager's less frequent actions: waive, suspend and remove. */
+/** A manager's less frequent actions: invite, waive, suspend and remove. */
 export function SubcontractorMenu({ subcontractor, portal }: SubcontractorProps): ReactNode {
   const { id, companyName, requirements, suspension } = subcontractor;
   const navigation = useAppNavigation();
@@ -56,6 +57,15 @@ export function SubcontractorMenu({ subcontractor, portal }: SubcontractorProps)
     return showActions({
       title: companyName,
       actions: [
+        {
+          label: 'Invite a contact',
+          detail: 'They see only their own company',
+          icon: 'user-plus',
+          onPress: () =>
+            openDialog((sheet) => (
+              <InviteSheet {...sheet} portal={portal} subcontractor={subcontractor} />
+            )),
+        },
         requirements.length > 0 && {
           label: 'Waive a requirement',
           detail: 'Let it work without one until a date',
