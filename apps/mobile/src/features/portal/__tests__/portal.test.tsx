@@ -41,6 +41,15 @@ describe('portal builder', () => {
     expect(screen.getByText('Only an admin can open this')).toBeOnTheScreen();
   });
 
+  test('offers Tasks when Inspections is enabled without it', async () => {
+    const server = new MemoryServer();
+    const portal = server.addPortal({ modules: ['inspections'] });
+    await renderApp(server, { path: `${path}?portalId=${portal.id}` });
+
+    await pressControl('button', 'Turn on Tasks');
+    expect(getModuleSwitch('Tasks')).toBeChecked();
+  });
+
   test('the Audit/Compliance type turns Inspections on', async () => {
     await renderApp(new MemoryServer(), { path });
     expect(getModuleSwitch('Inspections')).not.toBeChecked();

@@ -1,7 +1,7 @@
 import { portalModuleSchema, type CreatePortal, type PortalModule } from '@toeboard/contracts';
 import { MODULE_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { Labelled, RowGroup, SwitchRow, useField, type IconName } from '../../../shared/ui';
+import { Labelled, Notice, RowGroup, SwitchRow, useField, type IconName } from '../../../shared/ui';
 import type { PortalForm, PortalFormValues } from '../hooks/usePortalForm';
 
 const MODULE_DETAILS: Record<PortalModule, { icon: IconName; hint: string }> = {
@@ -42,6 +42,13 @@ export function ModulesField({ control }: Pick<PortalForm, 'control'>): ReactNod
           />
         ))}
       </RowGroup>
+      {enabledModules.includes('inspections') && !enabledModules.includes('tasks') && (
+        <Notice
+          tone="warning"
+          message="Without Tasks, a failed item cannot raise a corrective action."
+          action={{ label: 'Turn on Tasks', onPress: () => setEnabled('tasks', true) }}
+        />
+      )}
     </Labelled>
   );
 }
