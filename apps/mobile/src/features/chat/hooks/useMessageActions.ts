@@ -35,7 +35,7 @@ export function useMessageActions(
   function openTaskForm(message: DisplayedMessage): void {
     navigation.navigate('TaskForm', {
       portalId: channel.portalId,
-      title: formatTaskTitle(message.body),
+      title: formatTaskTitle(message),
       description: message.body,
       ...(hasPhoto(message) && { photoKey: message.attachment?.fileKey }),
     });

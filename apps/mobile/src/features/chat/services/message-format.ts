@@ -1,10 +1,18 @@
 import { LIMITS, type CalendarDate, type Message } from '@toeboard/contracts';
-import { collapseWhitespace, dateIn, formatDate, formatInstant, searchKey } from '@toeboard/shared';
+import {
+  collapseWhitespace,
+  dateIn,
+  formatDate,
+  formatInstant,
+  searchKey,
+  splitMentions,
+} from '@toeboard/shared';
 import { getFileKind } from '../../../shared/files';
 
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
 const SNIPPET_LEAD_LENGTH = 40;
 
+type MessageText = Pick<Message, 'body' | 'mentionedUsers'>;
 type MessageContent = Pick<Message, 'body' | 'attachment' | 'deletedAt'>;
 
 export function hasPhoto({ attachment }: MessageContent): boolean {
@@ -27,9 +35,19 @@ export function formatSnippet(message: MessageContent, query: string): string {
   return startIndex > 0 ? `…${preview.slice(startIndex + 1)}` : preview;
 }
 
-/** The first line of `body`, shortened to fit a title without splitting a surrogate pair. */
-export function formatTaskTitle(body: string): string {
-  const [firstLine = ''] = body.split('\n');
+function stripLeadingMentions({ body, mentionedUsers }: MessageText): string {
+  const segments = splitMentions(body, mentionedUsers);
+  const startIndex = segments.findIndex(
+    ({ isMention, text }) => !isMention && /[^\s,:]/.test(text),
+  );
+  if (startIndex === -1) return '';
+  const remainder = segments.slice(startIndex).map(({ text }) => text);
+  return remainder.join('').replace(/^[\s,:]+/, '');
+}
+
+/** The first line after any leading mentions, shortened without splitting a surrogate pair. */
+export function formatTaskTitle(message: MessageText): string {
+  const [firstLine = ''] = stripLeadingMentions(message).split('\n');
   if (firstLine.length <= LIMITS.titleLength) return firstLine;
   return `${firstLine.slice(0, LIMITS.titleLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
