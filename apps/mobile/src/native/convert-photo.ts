@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { PickedFile } from '../shared/device';
-import { getDownscaledSize, JPEG_QUALITY, toJpegFileName } from '../shared/device/common';
+import { getDownscaledSize, JPEG_QUALITY, toJpegFileName } from '../shared/device/common/photo';
 
 /** Downscales and re-encodes as JPEG, which applies the EXIF orientation and drops GPS tags. */
 export async function convertPhoto({ uri, fileName }: PickedFile): Promise<PickedFile> {
