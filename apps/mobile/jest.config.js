@@ -23,6 +23,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   // The first test of a run also transforms the modules that it loads.
   testTimeout: 300_000,
   projects: [

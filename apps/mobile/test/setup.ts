@@ -3,8 +3,11 @@ import { configure } from '@testing-library/react-native';
 // Simulated time, so it does not depend on the machine's load.
 configure({ asyncUtilTimeout: 3000 });
 
+// With Jest's limit of 100, each warning prints a screenful of React's internal frames.
+Error.stackTraceLimit = 10;
+
 // After Testing Library has loaded: React's scheduler must capture the real `setImmediate`.
-jest.useFakeTimers();
+jest.useFakeTimers({ now: new Date('2027-01-07T09:00:00Z') });
 beforeEach(() => jest.clearAllTimers());
 
 jest.mock('expo-font', () => ({
