@@ -20,6 +20,7 @@ import { RealtimeModule } from './realtime/realtime.module';
 import { SETTINGS, type Settings } from './settings/settings';
 import { StorageModule } from './storage/storage.module';
 import { UploadInterceptor } from './storage/upload.interceptor';
+import { WriteInterceptor } from './write.interceptor';
 
 @Module({
   imports: [
@@ -36,11 +37,11 @@ import { UploadInterceptor } from './storage/upload.interceptor';
   ],
   providers: [
     { provide: APP_GUARD, useExisting: AccessGuard },
-    // Order matters: an upload is on disk before its transaction opens.
-    { provide: APP_INTERCEPTOR, useClass: UploadInterceptor },
-    { provide: APP_INTERCEPTOR, useClass: ChangeInterceptor },
+    { provide: APP_INTERCEPTOR, useClass: WriteInterceptor },
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_FILTER, useClass: ErrorFilter },
+    UploadInterceptor,
+    ChangeInterceptor,
     GracefulShutdown,
   ],
 })

@@ -61,15 +61,14 @@ export class GrantTemplate implements Viewer {
       companyId: bindValue(GRANT_VALUES, ({ groups }) => groups[index]?.companyId),
     }));
     return matchPortalConditions(templates, module, roles, (matches) => {
-      const getIds = ({ groups }: GrantValues): string[] =>
-        matches.flatMap(({ index }) => groups[index]?.portalIds ?? []);
+      const joinIds = ({ groups }: GrantValues): string =>
+        matches.map(({ index }) => groups[index]?.portalIds.join(',')).join(',');
       // Plain equality lets PostgreSQL use the rest of a composite index for ordering.
-      return matches.length === 1 && matches[0]?.isSinglePortal
-        ? eq(
-            portalIdColumn,
-            bindValue(GRANT_VALUES, (values) => getIds(values)[0]),
-          )
-        : sql`${portalIdColumn} = any(${bindValue(GRANT_VALUES, getIds)}::uuid[])`;
+      if (matches.length === 1 && matches[0]?.isSinglePortal) {
+        return eq(portalIdColumn, bindValue(GRANT_VALUES, joinIds));
+      }
+      const idArray = bindValue(GRANT_VALUES, (values) => `{${joinIds(values)}}`);
+      return sql`${portalIdColumn} = any(${idArray}::uuid[])`;
     });
   }
 }
