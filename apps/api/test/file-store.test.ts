@@ -8,13 +8,25 @@ import { s3SettingsSchema } from '../src/settings/settings';
 import { DirectoryFileStore } from '../src/storage/directory-file-store';
 import type { FileStore } from '../src/storage/file-store';
 import { S3FileStore } from '../src/storage/s3-file-store';
+import { buildUpload, createProject } from './support';
+import { setUpServer } from './support/source-server';
 
 const directory = await mkdtemp(path.join(tmpdir(), 'toeboard-store-'));
 afterAll(() => rm(directory, { recursive: true }));
 
 const stores: [string, FileStore][] = [['directory', new DirectoryFileStore(directory)]];
 if (process.env.S3_ENDPOINT) {
-  stores.push(['S3', await S3FileStore.createStore(s3SettingsSchema.parse(process.env))]);
+  const s3Settings = s3SettingsSchema.parse(process.env);
+  stores.push(['S3', await S3FileStore.createStore(s3Settings)]);
+  const server = await setUpServer(s3Settings);
+
+  it('a server with S3 settings serves an upload that is not on its disk', async () => {
+    const { member } = await createProject(server);
+    const file = { name: 'notes.txt', content: 'Keep clear' };
+    const { fileKey } = await member.post('/files', buildUpload(file));
+    expect(await server.listFilePaths()).toEqual([]);
+    expect(String(await member.get(`/files/${fileKey}`))).toBe(file.content);
+  });
 }
 
 describe.each(stores)('the %s file store', (_name, store) => {
