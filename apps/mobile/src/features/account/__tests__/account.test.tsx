@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { DeletionEffect } from '@toeboard/contracts';
-import { advanceTime, MemoryServer, paginateRows, renderApp } from '../../../../test';
+import { advanceTime, MemoryServer, paginateRows, pressButton, renderApp } from '../../../../test';
 import { addChatRoutes } from '../../../../test/routes/chat';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 function setUpServer(outcome: DeletionEffect['outcome']) {
   const server = new MemoryServer();
@@ -16,20 +14,16 @@ function setUpServer(outcome: DeletionEffect['outcome']) {
   return server;
 }
 
-async function pressButton(app: App, name: string) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
-async function submitDeletion(app: App, email: string) {
-  await pressButton(app, 'Delete account');
+async function submitDeletion(email: string) {
+  await pressButton('Delete account');
   fireEvent.changeText(screen.getByLabelText('Type your e-mail address to confirm'), email);
-  await pressButton(app, 'Delete my account');
+  await pressButton('Delete my account');
 }
 
 test('a wrong address deletes nothing', async () => {
   const server = setUpServer('leave');
-  await submitDeletion(await renderApp(server, { path: 'profile' }), 'other@toeboard.example');
+  await renderApp(server, { path: 'profile' });
+  await submitDeletion('other@toeboard.example');
   expect(screen.getByRole('alert')).toHaveTextContent(`Type ${server.me.email} to confirm`);
   expect(server.getRequests('DELETE /me')).toEqual([]);
 });
@@ -44,7 +38,7 @@ test('drafts are wiped although the session ends before the response arrives', a
   await app.restart('profile');
   expect(readStore()).toContain('Sling is frayed');
 
-  await submitDeletion(app, server.me.email.toUpperCase());
+  await submitDeletion(server.me.email.toUpperCase());
 
   expect(readStore()).not.toContain('Sling is frayed');
 });
@@ -52,13 +46,14 @@ test('drafts are wiped although the session ends before the response arrives', a
 test('a refusal is shown, and the session continues', async () => {
   const server = setUpServer('leave');
   server.failRequests('DELETE /me', 409, 'Make someone else an admin first.');
-  await submitDeletion(await renderApp(server, { path: 'profile' }), server.me.email);
+  await renderApp(server, { path: 'profile' });
+  await submitDeletion(server.me.email);
   expect(screen.getByText('Make someone else an admin first.')).toBeOnTheScreen();
 });
 
 test('the last admin is led to People instead', async () => {
-  const app = await renderApp(setUpServer('blocked'), { path: 'profile' });
-  await pressButton(app, 'Delete account');
-  await pressButton(app, 'Open People');
+  await renderApp(setUpServer('blocked'), { path: 'profile' });
+  await pressButton('Delete account');
+  await pressButton('Open People');
   expect(await screen.findByRole('heading', { name: 'People' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import {
   createMemoryDevice,
   MemoryServer,
   paginateRows,
+  pressButton,
   renderApp,
 } from '../../../../test';
 import { addAuthRoutes } from '../../../../test/routes/auth';
@@ -12,11 +13,6 @@ function createServer(...options: ConstructorParameters<typeof MemoryServer>) {
   const server = new MemoryServer(...options);
   addAuthRoutes(server);
   return server;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 async function submitField(label: string, text: string, buttonName: string) {

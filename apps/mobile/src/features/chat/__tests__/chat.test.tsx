@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Portal } from '@toeboard/contracts';
-import { advanceTime, MemoryServer, renderApp, type MemoryDevice } from '../../../../test';
+import { MemoryServer, pressButton, renderApp, type MemoryDevice } from '../../../../test';
 import { addChatRoutes } from '../../../../test/routes/chat';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 function setUpChannel(portalFields: Partial<Portal> = { role: 'member' }) {
   const server = new MemoryServer({ orgRole: 'member' });
@@ -12,14 +10,9 @@ function setUpChannel(portalFields: Partial<Portal> = { role: 'member' }) {
   return { server, channel, path: `channels/${channel.id}` };
 }
 
-async function pressButton(app: App, name: string | RegExp): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
-async function sendMessage(app: App, body: string): Promise<void> {
+async function sendMessage(body: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Message'), body);
-  await pressButton(app, 'Send message');
+  await pressButton('Send message');
 }
 
 async function readAllStorage({ store, cache }: MemoryDevice): Promise<string> {
@@ -67,7 +60,8 @@ test('a channel read offline is marked read on reconnect', async () => {
 test('a message of over 4,000 characters is refused and stays in the box', async () => {
   const { server, channel, path } = setUpChannel();
   const body = 'x'.repeat(4001);
-  await sendMessage(await renderApp(server, { path }), body);
+  await renderApp(server, { path });
+  await sendMessage(body);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(body);
   expect(channel.messages).toEqual([]);
 });
@@ -83,23 +77,23 @@ test('a draft survives a restart', async () => {
 test('a rejected message shows "Not sent" until Retry delivers it', async () => {
   const { server, channel, path } = setUpChannel();
   const restoreRoute = server.failRequests('SOCKET /message/send', 403);
-  const app = await renderApp(server, { path });
-  await sendMessage(app, 'Gate is open');
+  await renderApp(server, { path });
+  await sendMessage('Gate is open');
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
   restoreRoute();
-  await pressButton(app, 'Retry');
+  await pressButton('Retry');
   expect(channel.messages).toMatchObject([{ body: 'Gate is open' }]);
 });
 
 test("deleting a message removes its text from the device's storage", async () => {
   const { server, path } = setUpChannel();
   const app = await renderApp(server, { path });
-  await sendMessage(app, 'Gate code 4471');
+  await sendMessage('Gate code 4471');
   expect(await readAllStorage(app.device)).toContain('Gate code 4471');
 
   fireEvent(screen.getByText('Gate code 4471'), 'longPress');
-  await pressButton(app, 'Delete');
-  await pressButton(app, 'Delete message');
+  await pressButton('Delete');
+  await pressButton('Delete message');
   expect(screen.getByText('Message deleted')).toBeOnTheScreen();
   expect(await readAllStorage(app.device)).not.toContain('Gate code 4471');
 });
@@ -128,10 +122,10 @@ test('a link to an old reply loads its thread', async () => {
 test('widening a channel warns that its history will show', async () => {
   const { server, channel, path } = setUpChannel({ role: 'manager' });
   const app = await renderApp(server, { path });
-  await pressButton(app, 'Channel options');
-  await pressButton(app, /Edit channel/);
+  await pressButton('Channel options');
+  await pressButton(/Edit channel/);
   await app.user.press(screen.getByRole('switch', { name: 'Visible to clients' }));
   expect(screen.getByText('Earlier messages will show')).toBeOnTheScreen();
-  await pressButton(app, 'Save and share history');
+  await pressButton('Save and share history');
   expect(channel.fields.isClientVisible).toBe(true);
 });

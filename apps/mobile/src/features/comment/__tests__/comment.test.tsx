@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LIMITS } from '@toeboard/contracts';
-import { advanceTime, MemoryServer, renderApp } from '../../../../test';
+import { MemoryServer, pressButton, renderApp } from '../../../../test';
 import { addCommentRoutes } from '../../../../test/routes/comment';
 import { addTaskRoutes } from '../../../../test/routes/task';
 
@@ -16,11 +16,6 @@ async function openThread() {
 
 function typeComment(text: string) {
   fireEvent.changeText(screen.getByLabelText('Comment'), text);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('a chosen suggestion is sent as a user id', async () => {

@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Portal } from '@toeboard/contracts';
-import { advanceTime, buildPickedFile, MemoryServer, renderApp } from '../../../../test';
+import {
+  advanceTime,
+  buildPickedFile,
+  MemoryServer,
+  pressButton,
+  renderApp,
+} from '../../../../test';
 import { addCommentRoutes } from '../../../../test/routes/comment';
 import { addDocumentRoutes } from '../../../../test/routes/document';
 
@@ -15,18 +21,13 @@ function setUpServer(portalFields: Partial<Portal> = {}) {
   return { server, portal, ...addDocumentRoutes(server) };
 }
 
-async function pressButton(app: App, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 async function uploadFiles(app: App, ...fileNames: string[]) {
   app.device.system.pickResult = fileNames.map((fileName) =>
     buildPickedFile({ uri: `file:///${fileName}`, fileName, mimeType: 'application/pdf' }),
   );
-  await pressButton(app, 'Upload documents');
-  await pressButton(app, /Choose (a file|files)/);
-  await pressButton(app, 'Upload');
+  await pressButton('Upload documents');
+  await pressButton(/Choose (a file|files)/);
+  await pressButton('Upload');
 }
 
 function listPinnedPaths({ device }: App) {
@@ -53,7 +54,7 @@ describe('uploading', () => {
     expect(screen.getByText('This portal is archived.')).toBeOnTheScreen();
 
     stopFailing();
-    await pressButton(app, 'Retry');
+    await pressButton('Retry');
     expect(documents).toMatchObject([{ title: 'Permit', currentVersion: 1 }]);
   });
 
@@ -70,8 +71,8 @@ describe('uploading', () => {
     const app = await renderApp(server, { path: `portals/${portal.id}` });
     await app.setOnline(false);
     await uploadFiles(app, 'Permit.pdf');
-    await pressButton(app, 'Cancel upload of Permit');
-    await pressButton(app, 'Cancel upload');
+    await pressButton('Cancel upload of Permit');
+    await pressButton('Cancel upload');
     await app.setOnline(true);
     expect(documents).toEqual([]);
   });
@@ -82,7 +83,7 @@ describe('a downloaded document', () => {
     const fixture = setUpServer();
     const document = fixture.addDocument(fixture.portal.id);
     const app = await renderApp(fixture.server, { path: `documents/${document.id}` });
-    await pressButton(app, 'Download');
+    await pressButton('Download');
 
     async function publishChange() {
       await act(async () =>
@@ -140,8 +141,8 @@ describe('a downloaded document', () => {
   test('is freed from the Downloads screen', async () => {
     const { app } = await renderDownloadedDocument();
     await app.restart('downloads');
-    await pressButton(app, 'Remove download of Crane Lift Plan');
-    await pressButton(app, 'Remove from device');
+    await pressButton('Remove download of Crane Lift Plan');
+    await pressButton('Remove from device');
     expect(screen.getByText('Nothing downloaded')).toBeOnTheScreen();
     expect(listPinnedPaths(app)).toEqual([]);
   });
@@ -152,7 +153,7 @@ test('a read confirmation made offline is sent for the version that was shown', 
   const document = addDocument(portal.id, { readState: 'requested' });
   const app = await renderApp(server, { path: `documents/${document.id}` });
   await app.setOnline(false);
-  await pressButton(app, 'I have read version 1');
+  await pressButton('I have read version 1');
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 
   addVersion(document);
@@ -178,10 +179,10 @@ test('an edit sends only the fields that changed', async () => {
   const { server, portal, addDocument } = setUpServer();
   const document = addDocument(portal.id, { tags: ['lifting', 'bay 4'] });
   const app = await renderApp(server, { path: `documents/${document.id}` });
-  await pressButton(app, 'Document menu');
-  await pressButton(app, /^Edit/);
+  await pressButton('Document menu');
+  await pressButton(/^Edit/);
   await app.user.paste(screen.getByLabelText('Folder'), 'Lifting');
-  await pressButton(app, 'Save');
+  await pressButton('Save');
   expect(server.getRequests('PATCH /documents/:id')[0]?.body).toEqual({ folder: 'Lifting' });
 });
 

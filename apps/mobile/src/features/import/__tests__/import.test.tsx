@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { ImportMapping } from '@toeboard/contracts';
-import { advanceTime, buildPickedFile, MemoryServer, renderApp } from '../../../../test';
+import {
+  buildPickedFile,
+  MemoryServer,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test';
 import { addImportRoutes } from '../../../../test/routes/import';
 import { addSubcontractorRoutes } from '../../../../test/routes/subcontractor';
 
@@ -12,38 +18,34 @@ async function renderImport() {
   const app = await renderApp(server, { path: `portals/${portal.id}/import` });
   app.device.system.pickResult = [buildPickedFile({ fileName: 'register.xlsx' })];
 
-  const pressControl = async (role: 'button' | 'radio' | 'switch', name: string | RegExp) => {
-    await app.user.press(await screen.findByRole(role, { name }));
-    await advanceTime();
-  };
-  return { server, pressControl, ...routes };
+  return { server, ...routes };
 }
 
 async function renderDraft() {
   const context = await renderImport();
-  await context.pressControl('button', 'Choose a file');
+  await pressButton('Choose a file');
   return context;
 }
 
 test('a refused file shows the reason', async () => {
-  const { server, pressControl } = await renderImport();
+  const { server } = await renderImport();
   server.failRequests('POST /portals/:id/imports', 400, 'Open it and save it as .xlsx.');
-  await pressControl('button', 'Choose a file');
+  await pressButton('Choose a file');
   expect(screen.getByText('Open it and save it as .xlsx.')).toBeOnTheScreen();
 });
 
 test('another sheet can be chosen', async () => {
-  const { pressControl } = await renderDraft();
-  await pressControl('button', 'Sheet: Current');
-  await pressControl('button', 'Former');
+  await renderDraft();
+  await pressButton('Sheet: Current');
+  await pressButton('Former');
   expect(screen.getByRole('button', { name: 'Sheet: Former' })).toBeOnTheScreen();
 });
 
 test('giving a field to a column takes it from the guessed one', async () => {
-  const { server, pressControl } = await renderDraft();
-  await pressControl('button', 'Trading as: Not imported');
+  const { server } = await renderDraft();
+  await pressButton('Trading as: Not imported');
   await pressControl('radio', 'Company');
-  await pressControl('button', 'Preview import');
+  await pressButton('Preview import');
   const [request] = server.getRequests<ImportMapping>('POST /imports/:id/preview');
   expect(request?.body.columns.slice(0, 2)).toMatchObject([
     { field: null },
@@ -52,29 +54,29 @@ test('giving a field to a column takes it from the guessed one', async () => {
 });
 
 test('the preview lists problems by row and column', async () => {
-  const { preview, pressControl } = await renderDraft();
+  const { preview } = await renderDraft();
   preview.problemCount = 1;
   preview.problems = [{ row: 9, column: 'GL To', message: '“30” is a number, not a date.' }];
-  await pressControl('button', 'Preview import');
+  await pressButton('Preview import');
   expect(screen.getByText('Row 9 · GL To')).toBeOnTheScreen();
 });
 
 test('a new type that is switched off is committed as optional', async () => {
-  const { server, pressControl } = await renderDraft();
-  await pressControl('button', 'Preview import');
-  await pressControl('button', /1 new qualification type/);
+  const { server } = await renderDraft();
+  await pressButton('Preview import');
+  await pressButton(/1 new qualification type/);
   await pressControl('switch', 'GL');
-  await pressControl('button', 'Done');
-  await pressControl('button', 'Import 1 company');
+  await pressButton('Done');
+  await pressButton('Import 1 company');
   const [request] = server.getRequests<ImportMapping>('POST /imports/:id/commit');
   expect(request?.body.optionalTypeNames).toEqual(['GL']);
 });
 
 describe('a running import', () => {
   async function startImport() {
-    const { draft, pressControl } = await renderDraft();
-    await pressControl('button', 'Preview import');
-    await pressControl('button', 'Import 1 company');
+    const { draft } = await renderDraft();
+    await pressButton('Preview import');
+    await pressButton('Import 1 company');
     return draft;
   }
 

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PortalRole } from '@toeboard/contracts';
-import { advanceTime, buildPickedFile, MemoryServer, renderApp } from '../../../../test';
+import {
+  advanceTime,
+  buildPickedFile,
+  MemoryServer,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test';
 import { addInspectionRoutes } from '../../../../test/routes/inspection';
 import { addTaskRoutes } from '../../../../test/routes/task';
 
@@ -14,36 +21,31 @@ function setUpServer(role: PortalRole = 'member') {
   return { server, portal, ...addInspectionRoutes(server) };
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function startInspection(...answers: string[]) {
   const { server, portal, template } = setUpServer();
   const app = await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
-  await pressControl(/Scaffold/, 'radio');
+  await pressControl('radio', /Scaffold/);
   fireEvent.changeText(screen.getByLabelText('Location'), 'Bay 4');
-  await pressControl('Start');
-  for (const answer of answers) await pressControl(answer, 'radio');
+  await pressButton('Start');
+  for (const answer of answers) await pressControl('radio', answer);
   return { server, app, template };
 }
 
 async function raiseAction(server: MemoryServer) {
-  await pressControl('Raise action');
-  await pressControl(/^Assign to/);
-  await pressControl(new RegExp(server.me.displayName), 'radio');
-  await pressControl('Save action');
+  await pressButton('Raise action');
+  await pressButton(/^Assign to/);
+  await pressControl('radio', new RegExp(server.me.displayName));
+  await pressButton('Save action');
 }
 
 async function finishInspection() {
-  await pressControl('Finish');
-  await pressControl('Finish and lock');
+  await pressButton('Finish');
+  await pressButton('Finish and lock');
 }
 
 test('finishing shows only the required items that have no answer', async () => {
   await startInspection('Pass: Toeboards');
-  await pressControl('Finish');
+  await pressButton('Finish');
   expect(screen.getByText('Answer 1 more item to finish.')).toBeOnTheScreen();
   expect(screen.getByText('Ladders')).toBeOnTheScreen();
   expect(screen.queryByText(/Toeboards|Crew/)).toBeNull();
@@ -60,7 +62,7 @@ test('a template edit during an inspection loses no answer', async () => {
   const { server, template } = await startInspection('Fail: Toeboards');
   Object.assign(template, { version: 2, sections: [] });
   await act(async () => server.emit('changed', { resource: 'template' }));
-  await pressControl('Pass: Ladders', 'radio');
+  await pressControl('radio', 'Pass: Ladders');
   await finishInspection();
   expect(server.getRequests(FINISH_ROUTE)[0]?.body).toMatchObject({
     templateVersion: 1,
@@ -71,7 +73,7 @@ test('a template edit during an inspection loses no answer', async () => {
 test('the action of an item that was changed to Pass is not sent', async () => {
   const { server } = await startInspection('Fail: Toeboards', 'Pass: Ladders');
   await raiseAction(server);
-  await pressControl('Pass: Toeboards', 'radio');
+  await pressControl('radio', 'Pass: Toeboards');
   await finishInspection();
   expect(server.getRequests(FINISH_ROUTE)).toHaveLength(1);
   expect(server.getRequests(ACTION_ROUTE)).toEqual([]);
@@ -83,7 +85,7 @@ test('a rejected inspection can be corrected and sent again with its action', as
   const stopFailing = server.failRequests(FINISH_ROUTE, 403);
   await finishInspection();
   stopFailing();
-  await pressControl('Correct and finish again');
+  await pressButton('Correct and finish again');
   await finishInspection();
   expect(server.getRequests(ACTION_ROUTE)).toMatchObject([{ body: { itemKey: 'toeboards' } }]);
 });
@@ -93,7 +95,7 @@ test('an answer that the device cannot store is reported and not shown', async (
   jest.spyOn(app.device.store, 'set').mockImplementationOnce(() => {
     throw new Error('Quota exceeded');
   });
-  await pressControl('Pass: Toeboards', 'radio');
+  await pressControl('radio', 'Pass: Toeboards');
   expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Pass: Toeboards' })).not.toBeChecked();
 });
@@ -101,7 +103,7 @@ test('an answer that the device cannot store is reported and not shown', async (
 test('signing out warns about an unfinished inspection', async () => {
   const { app } = await startInspection('Pass: Toeboards');
   await app.restart('profile');
-  await pressControl('Sign out');
+  await pressButton('Sign out');
   expect(screen.getByText(/You have 1 unfinished inspection/)).toBeOnTheScreen();
 });
 
@@ -110,11 +112,11 @@ test('someone who completes an action offline is not offered Verify', async () =
   await app.setOnline(false);
   await raiseAction(server);
   await finishInspection();
-  await pressControl(/^Fix: Toeboards/);
+  await pressButton(/^Fix: Toeboards/);
   app.device.system.pickResult = [buildPickedFile({ fileName: 'fix.jpg', mimeType: 'image/jpeg' })];
-  await pressControl('Add proof');
-  await pressControl('Take a photo');
-  await pressControl('Mark done');
+  await pressButton('Add proof');
+  await pressButton('Take a photo');
+  await pressButton('Mark done');
   expect(screen.getByText('Waiting to be verified')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Verify' })).toBeNull();
 });
@@ -123,13 +125,13 @@ test("a client's hazard report made offline is sent with its photo on reconnect"
   const { server, portal } = setUpServer('client');
   const app = await renderApp(server, { path: `portals/${portal.id}` });
   await app.setOnline(false);
-  await pressControl('Report a hazard');
+  await pressButton('Report a hazard');
   app.device.system.pickResult = [buildPickedFile({ fileName: 'oil.jpg', mimeType: 'image/jpeg' })];
-  await pressControl('Add photo');
-  await pressControl('Take a photo');
-  await pressControl('Spill', 'radio');
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  await pressControl('radio', 'Spill');
   fireEvent.changeText(screen.getByLabelText('What did you see, and where?'), 'Oil at gate 2');
-  await pressControl('Send report');
+  await pressButton('Send report');
   await app.setOnline(true);
   await advanceTime();
   expect(server.getRequests('POST /portals/:id/hazards')).toMatchObject([

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ActivityEntry, Portal, Requirement } from '@toeboard/contracts';
-import { advanceTime, generateId, MemoryServer, paginateRows, renderApp } from '../../../../test';
+import {
+  advanceTime,
+  generateId,
+  MemoryServer,
+  paginateRows,
+  pressButton,
+  renderApp,
+} from '../../../../test';
 import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
 import { buildCompanyMatrix } from '../services/matrix-reads';
 
@@ -33,11 +40,6 @@ function createScenario(portalFields: Partial<Portal> = {}, extraTypeNames: stri
   );
   server.addRoute('GET /matrix', () => matrix);
   return { server, portal, apex, record, addRecord, path: `portals/${portal.id}/matrix` };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 describe('the matrix', () => {

@@ -6,6 +6,8 @@ import {
   generateId,
   MemoryServer,
   paginateRows,
+  pressButton,
+  pressControl,
   renderApp,
 } from '../../../../test';
 import { addCommentRoutes } from '../../../../test/routes/comment';
@@ -16,11 +18,6 @@ function setUpServer(role: PortalRole = 'member') {
   const portal = server.addPortal({ role });
   addCommentRoutes(server);
   return { server, portal, ...addTaskRoutes(server, portal) };
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 describe('the task list', () => {
@@ -57,8 +54,8 @@ describe('the task list', () => {
     const { server, addTask } = setUpServer('manager');
     addTask();
     await renderApp(server, { path: 'tasks' });
-    await pressControl('Mark done: Check spill kits');
-    await pressControl('Undo');
+    await pressButton('Mark done: Check spill kits');
+    await pressButton('Undo');
     expect(server.getRequests('PATCH /tasks/:id').map(({ body }) => body)).toEqual([
       { status: 'done' },
       { status: 'open' },
@@ -78,7 +75,7 @@ describe('task detail', () => {
     const { server, addTask } = setUpServer();
     server.stallRequests('PATCH /tasks/:id');
     await renderApp(server, { path: `tasks/${addTask().id}` });
-    await pressControl('Start');
+    await pressButton('Start');
     expect(screen.getByText('In progress')).toBeOnTheScreen();
   });
 
@@ -87,7 +84,7 @@ describe('task detail', () => {
     const task = addTask();
     const app = await renderApp(server, { path: `tasks/${task.id}` });
     await app.setOnline(false);
-    await pressControl('Mark done');
+    await pressButton('Mark done');
     task.status = 'cancelled';
     server.failRequests('PATCH /tasks/:id', 409, 'This task was cancelled.');
     await app.setOnline(true);
@@ -101,16 +98,16 @@ describe('the task form', () => {
     const { server, tasks } = setUpServer();
     const app = await renderApp(server, { path: 'tasks' });
     await app.setOnline(false);
-    await pressControl('New task');
+    await pressButton('New task');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Replace sling');
-    await pressControl(/^Assign to/);
-    await pressControl(/Safety lead/, 'radio');
-    await pressControl('Create task');
-    await pressControl('View');
+    await pressButton(/^Assign to/);
+    await pressControl('radio', /Safety lead/);
+    await pressButton('Create task');
+    await pressButton('View');
     app.device.system.pickResult = [buildPickedFile()];
-    await pressControl('Add photo');
-    await pressControl('Take a photo');
-    await pressControl('Mark done');
+    await pressButton('Add photo');
+    await pressButton('Take a photo');
+    await pressButton('Mark done');
     await app.restart();
     await app.setOnline(true);
 
@@ -129,7 +126,7 @@ describe('the task form', () => {
     task.priority = 'high';
     await act(async () => server.emit('changed', { resource: 'task', id: task.id }));
     await advanceTime();
-    await pressControl('Save task');
+    await pressButton('Save task');
     expect(server.getRequests('PATCH /tasks/:id').map(({ body }) => body)).toEqual([
       { title: 'Restock spill kits' },
     ]);
@@ -146,8 +143,8 @@ describe('the task form', () => {
       members: [nonMember],
     });
     await renderApp(server, { path: 'task-form' });
-    await pressControl(/^Assign to/);
-    await pressControl(/Site A/, 'radio');
+    await pressButton(/^Assign to/);
+    await pressControl('radio', /Site A/);
     expect(screen.getByText(/Depot Foreman cannot see this task/)).toBeOnTheScreen();
   });
 
@@ -160,8 +157,8 @@ describe('the task form', () => {
       subcontractorId: generateId(),
     });
     await renderApp(server, { path: 'task-form' });
-    await pressControl(/^Assign to/);
-    await pressControl(/Scaffold Foreman/, 'radio');
+    await pressButton(/^Assign to/);
+    await pressControl('radio', /Scaffold Foreman/);
     expect(screen.getByRole('button', { name: 'Subcontractor: Apex' })).toBeOnTheScreen();
   });
 });
@@ -175,10 +172,10 @@ test("editing a team's members sends only the member list", async () => {
   server.addRoute('GET /teams/:id', () => team);
   server.addRoute('PATCH /teams/:id', () => team);
   await renderApp(server, { path: `team-form?teamId=${team.id}` });
-  await pressControl(/^Members/);
-  await pressControl(/Banksman/, 'checkbox');
-  await pressControl('Done');
-  await pressControl('Save team');
+  await pressButton(/^Members/);
+  await pressControl('checkbox', /Banksman/);
+  await pressButton('Done');
+  await pressButton('Save team');
   expect(server.getRequests('PATCH /teams/:id').map(({ body }) => body)).toEqual([
     { memberIds: memberIds.slice(0, 1) },
   ]);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FILE_TYPES, type StoredFile } from '@toeboard/contracts';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import {
   useEnqueueAttachments,
   useShareFile,
 } from '..';
-import { advanceTime, buildPickedFile, generateId, MemoryServer } from '../../../../test';
+import { buildPickedFile, generateId, MemoryServer, pressButton } from '../../../../test';
 import { renderElement } from '../../../../test/render-element';
 import { Button, useZodForm } from '../../ui';
 
@@ -48,10 +48,7 @@ function ExportButton() {
 }
 
 async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
+  for (const name of names) await pressButton(name);
 }
 
 function createServerWithFile(extension: keyof typeof FILE_TYPES) {
