@@ -1,4 +1,4 @@
-import { can } from '@toeboard/shared';
+import { can, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ScreenProps } from '../../../shared/feature';
@@ -71,7 +71,7 @@ function DocumentViewer({ document, query, focusedCommentId }: DocumentViewerPro
   return (
     <Screen
       title={title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(facts)}
       actions={
         <>
           <IconButton

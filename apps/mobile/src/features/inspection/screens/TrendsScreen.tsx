@@ -1,4 +1,4 @@
-import { calculateScore, formatScore, getScoreTone } from '@toeboard/shared';
+import { calculateScore, formatScore, getScoreTone, sumBy } from '@toeboard/shared';
 import type { InspectionTrends } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { usePortal, useRead } from '../../../shared/api';
@@ -10,8 +10,8 @@ import { defineTrendsRead } from '../services/inspection-reads';
 
 function Totals({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNode {
   const total = calculateScore(
-    weeks.reduce((sum, { passedCount }) => sum + passedCount, 0),
-    weeks.reduce((sum, { failedCount }) => sum + failedCount, 0),
+    sumBy(weeks, ({ passedCount }) => passedCount),
+    sumBy(weeks, ({ failedCount }) => failedCount),
   );
   return (
     <StatRow

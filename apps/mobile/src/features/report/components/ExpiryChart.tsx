@@ -1,5 +1,11 @@
 import type { Matrix } from '@toeboard/contracts';
-import { counted, countExpiriesByWeek, FORECAST_WEEK_COUNT, formatDate } from '@toeboard/shared';
+import {
+  counted,
+  countExpiriesByWeek,
+  FORECAST_WEEK_COUNT,
+  formatDate,
+  sumBy,
+} from '@toeboard/shared';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useIsWide } from '../../../shared/theme';
@@ -29,7 +35,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
       })),
     [matrix],
   );
-  const totalCount = weeks.reduce((sum, { expiryCount }) => sum + expiryCount, 0);
+  const totalCount = sumBy(weeks, ({ expiryCount }) => expiryCount);
   const maxCount = Math.max(...weeks.map(({ expiryCount }) => expiryCount));
   const period = `in the next ${FORECAST_WEEK_COUNT} weeks`;
   if (totalCount === 0) {

@@ -1,4 +1,4 @@
-import { dateIn, formatDayHeading, formatItemLabel } from '@toeboard/shared';
+import { dateIn, formatDayHeading, formatItemLabel, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePagedList, usePortals } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
@@ -32,7 +32,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<'ReviewQueue'>): R
               chevron
               leading={<Avatar name={record.companyName} />}
               title={formatItemLabel(record)}
-              subtitle={[record.companyName, portal?.name].filter(Boolean).join(' · ')}
+              subtitle={joinDetails([record.companyName, portal?.name])}
               onPress={() => navigation.navigate('ReviewRecord', { qualificationId: record.id })}
             />
           );

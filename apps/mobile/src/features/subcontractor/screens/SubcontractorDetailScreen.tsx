@@ -1,4 +1,4 @@
-import { can } from '@toeboard/shared';
+import { can, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache } from '../../../shared/api';
 import { Slot, type ScreenProps } from '../../../shared/feature';
@@ -28,7 +28,7 @@ function SubcontractorDetail({
   return (
     <Screen
       title={subcontractor.companyName}
-      subtitle={[subcontractor.trade, portal.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([subcontractor.trade, portal.name])}
       actions={
         <>
           {can(portal, 'subcontractor.editContact') && (

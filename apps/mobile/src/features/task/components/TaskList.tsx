@@ -1,4 +1,5 @@
 import type { Portal, Task } from '@toeboard/contracts';
+import { joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../shared/session';
@@ -89,14 +90,7 @@ export function TaskList({
     const context = portalId
       ? [task.assigneeName, task.companyName]
       : [portal?.name, view === 'mine' ? task.companyName : task.assigneeName];
-    return (
-      <TaskRow
-        task={task}
-        portal={portal}
-        today={today}
-        subtitle={context.filter(Boolean).join(' · ')}
-      />
-    );
+    return <TaskRow task={task} portal={portal} today={today} subtitle={joinDetails(context)} />;
   }
 
   const viewChips = VIEW_OPTIONS.map(({ value, label }) => (

@@ -1,4 +1,4 @@
-import { can } from '@toeboard/shared';
+import { can, joinDetails } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useCache, useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
@@ -47,7 +47,7 @@ function WorkerDetail({
   return (
     <Screen
       title={worker.name}
-      subtitle={[worker.companyName, worker.trade].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([worker.companyName, worker.trade])}
       actions={
         can(portal, 'worker.manage') &&
         !isRemoved && (

@@ -10,7 +10,7 @@ export function isGone(error: unknown): boolean {
   return error instanceof ApiError && error.isInaccessible;
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   return isGone(error) ? (
     <EmptyState
       icon="eye-off"

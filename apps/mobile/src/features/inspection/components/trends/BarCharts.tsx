@@ -1,4 +1,5 @@
 import type { InspectionTrends } from '@toeboard/contracts';
+import { sumBy } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../../../shared/theme';
 import { Card, ProgressBar, Section, Stack, Text } from '../../../../shared/ui';
@@ -14,7 +15,7 @@ interface Bar {
 }
 
 function BarChart({ bars, emptyMessage }: { bars: Bar[]; emptyMessage: string }): ReactNode {
-  const totalCount = bars.reduce((total, { count }) => total + count, 0);
+  const totalCount = sumBy(bars, ({ count }) => count);
   return (
     <Card>
       {totalCount === 0 ? (

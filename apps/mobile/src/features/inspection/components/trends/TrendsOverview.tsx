@@ -1,3 +1,4 @@
+import { sumBy } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useRead } from '../../../../shared/api';
@@ -21,7 +22,7 @@ export function TrendsOverview({ portalId }: { portalId: string }): ReactNode {
         stats={[
           {
             label: 'Open actions',
-            value: trends.openActionsByAge.reduce((total, { count }) => total + count, 0),
+            value: sumBy(trends.openActionsByAge, ({ count }) => count),
             tone: 'danger',
             onPress: openActions,
           },
