@@ -1,14 +1,10 @@
-import {
-  setReadRequestSchema,
-  type Document,
-  type ReadRequest,
-  type Team,
-} from '@toeboard/contracts';
+import { setReadRequestSchema, type Document, type ReadRequest } from '@toeboard/contracts';
 import { counted, ROLE_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { defineFullList, useRead, useWrite } from '../../../shared/api';
+import { useRead, useWrite } from '../../../shared/api';
 import { Button, FormSheet, PickerField, useZodForm, type SheetControl } from '../../../shared/ui';
 import { useMembers } from '../../portal/hooks/useMembers';
+import { teamList } from '../../team/services/team-api';
 import { describeAudience, isInAudience } from '../services/audience';
 import { setReadRequest } from '../services/document-writes';
 
@@ -25,7 +21,7 @@ export function ReadRequestSheet({
   const { userIds, teamIds } = request;
   const form = useZodForm(setReadRequestSchema, { userIds, teamIds });
   const members = useMembers(document.portalId);
-  const teams = useRead(defineFullList<Team>('team', '/teams'));
+  const teams = useRead(teamList);
   const update = useWrite(setReadRequest, ['document']);
   const candidates = members.data?.filter((member) => isInAudience(member, document)) ?? [];
 

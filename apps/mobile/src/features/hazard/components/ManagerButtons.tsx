@@ -7,16 +7,14 @@ import { Button, Stack, useDialog, usePrompt } from '../../../shared/ui';
 import { CorrectiveActionSheet } from '../../task/components/CorrectiveActionSheet';
 import { canCreateTasks } from '../../task/services/task-form';
 import { addFindingPhotos, createTaskWrite } from '../../task/services/task-writes';
+import { closeHazard } from '../services/hazard-api';
 
 export function ManagerButtons({ hazard, portal }: { hazard: Hazard; portal: Portal }): ReactNode {
   const { id, description, photo } = hazard;
   const queue = useQueue();
   const openDialog = useDialog();
   const prompt = usePrompt();
-  const closing = useWrite(
-    (api, closingNote: string) => api.post(`/hazards/${id}/close`, { closingNote }),
-    ['hazard'],
-  );
+  const closing = useWrite(closeHazard, ['hazard']);
 
   function raiseAction(): void {
     const title = truncateText(description, LIMITS.titleLength);
@@ -40,7 +38,7 @@ export function ManagerButtons({ hazard, portal }: { hazard: Hazard; portal: Por
       label: 'Reason',
       confirmLabel: 'Close report',
       schema: closeHazardSchema.shape.closingNote,
-      onSubmit: (closingNote) => closing.mutateAsync(closingNote),
+      onSubmit: (closingNote) => closing.mutateAsync({ hazardId: id, closingNote }),
     });
   }
 

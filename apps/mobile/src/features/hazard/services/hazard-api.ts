@@ -1,9 +1,10 @@
-import type { Hazard } from '@toeboard/contracts';
+import type { CloseHazard, Hazard } from '@toeboard/contracts';
 import { HAZARD_KIND_LABELS } from '@toeboard/shared';
 import {
   defineFullList,
   definePagedList,
   defineRead,
+  type Api,
   type PagedList,
   type Read,
 } from '../../../shared/api';
@@ -34,6 +35,13 @@ export function defineHazardRead(hazardId: string): Read<Hazard> {
     fallback: async (cache) =>
       (await cache.getAcrossPortals(defineOfflineHazards)).find(({ id }) => id === hazardId),
   });
+}
+
+export function closeHazard(
+  api: Api,
+  { hazardId, ...body }: CloseHazard & { hazardId: string },
+): Promise<Hazard> {
+  return api.post(`/hazards/${hazardId}/close`, body);
 }
 
 export const reportHazardWrite = defineQueuedWrite(

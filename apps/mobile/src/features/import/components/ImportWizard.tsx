@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../../shared/api';
 import { Card, EmptyState, ProgressBar, Screen } from '../../../shared/ui';
 import { fillImpliedTypes } from '../services/column-targets';
-import { previewImport } from '../services/import-requests';
+import { previewImport } from '../services/import-api';
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 import { StepFooter } from './StepFooter';

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useWrite } from '../../../shared/api';
 import { Notice, Screen, StatRow } from '../../../shared/ui';
-import { commitImport } from '../services/import-requests';
+import { commitImport } from '../services/import-api';
 import { listPreviewItems, listSummaryStats, selectInitialFilter } from '../services/preview-items';
 import { NewTypesRow } from './NewTypesRow';
 import { PreviewList } from './PreviewList';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useWrite } from '../../../shared/api';
 import { Chip, ChipRow, useActionSheet, usePrompt } from '../../../shared/ui';
-import { selectSheet } from '../services/import-requests';
+import { selectSheet } from '../services/import-api';
 
 const rowNumberSchema = z.string().regex(/^\d{1,7}$/, 'Enter a row number');
 

@@ -1,6 +1,6 @@
 import type { Import } from '@toeboard/contracts';
 import { useRead, type ReadResult } from '../../../shared/api';
-import { defineImportRead } from '../services/import-requests';
+import { defineImportRead } from '../services/import-api';
 
 const POLL_INTERVAL_MS = 500;
 

@@ -16,6 +16,7 @@ import {
 } from '../../../shared/ui';
 import { SectionListEditor } from '../components/template/SectionListEditor';
 import { templateList } from '../services/inspection-reads';
+import { createTemplate, deleteTemplate, updateTemplate } from '../services/inspection-writes';
 
 const NEW_TEMPLATE: CreateTemplate = { name: '', sections: [{ title: 'General', items: [] }] };
 
@@ -26,12 +27,9 @@ function DeleteButton({ template }: { template: Template }): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
-  const deletion = useWrite(
-    (api, id: string) => api.delete(`/inspection-templates/${id}`),
-    ['template'],
-  );
+  const deletion = useWrite(deleteTemplate, ['template']);
 
-  async function deleteTemplate(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete ${template.name}?`,
       message: 'Inspections that used it are kept, and those in progress can still be finished.',
@@ -47,7 +45,7 @@ function DeleteButton({ template }: { template: Template }): ReactNode {
     <IconButton
       icon="trash-2"
       label="Delete checklist"
-      onPress={() => void deleteTemplate().catch(toast.error)}
+      onPress={() => void confirmDeletion().catch(toast.error)}
     />
   );
 }
@@ -61,8 +59,8 @@ function TemplateForm({ initialTemplate }: { initialTemplate: Template | undefin
   const saving = useWrite(
     (api, values: CreateTemplate) =>
       template
-        ? api.put(`/inspection-templates/${template.id}`, { ...values, version: template.version })
-        : api.post('/inspection-templates', { ...values, id: api.newId() }),
+        ? updateTemplate(api, { ...values, templateId: template.id, version: template.version })
+        : createTemplate(api, values),
     ['template'],
   );
 

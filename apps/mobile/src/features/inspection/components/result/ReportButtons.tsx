@@ -11,6 +11,7 @@ import { useWrite } from '../../../../shared/api';
 import { useShareFile } from '../../../../shared/files';
 import { Button, Stack, useActionSheet, useToast, type SheetAction } from '../../../../shared/ui';
 import { useOrganization } from '../../../../shared/session';
+import { fileInspectionReport } from '../../services/inspection-writes';
 
 interface ReportButtonsProps {
   inspection: InspectionDetail;
@@ -19,22 +20,25 @@ interface ReportButtonsProps {
 
 export function ReportButtons({ inspection, portal }: ReportButtonsProps): ReactNode {
   const { documentId } = inspection;
-  const route = `/inspections/${inspection.id}/report`;
   const navigation = useAppNavigation();
   const { timeZone } = useOrganization();
   const toast = useToast();
   const showActions = useActionSheet();
   const { shareFile, isSharing } = useShareFile();
-  const filing = useWrite((api, body: Partial<FileReport>) => api.post(route, body), ['document']);
+  const filing = useWrite(fileInspectionReport, ['document']);
   const canFile = portal.modules.includes('documents') && can(portal, 'inspection.run');
 
   function shareReport(): void {
     const fileName = formatInspectionFileName(inspection, timeZone);
-    shareFile({ route, fileName, mimeType: FILE_TYPES.pdf });
+    shareFile({
+      route: `/inspections/${inspection.id}/report`,
+      fileName,
+      mimeType: FILE_TYPES.pdf,
+    });
   }
 
   async function fileReport(body: Partial<FileReport>): Promise<void> {
-    await filing.mutateAsync(body);
+    await filing.mutateAsync({ inspectionId: inspection.id, ...body });
     toast.show('Report filed in Documents');
   }
 
