@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Portal } from '@toeboard/contracts';
-import { MemoryServer, pressButton, renderApp, type MemoryDevice } from '../../../../test';
+import {
+  advanceTime,
+  MemoryServer,
+  pressButton,
+  renderApp,
+  type MemoryDevice,
+} from '../../../../test';
 import { addChatRoutes } from '../../../../test/routes/chat';
 
 function setUpChannel(portalFields: Partial<Portal> = { role: 'member' }) {
@@ -92,6 +98,7 @@ test("deleting a message removes its text from the device's storage", async () =
   expect(await readAllStorage(app.device)).toContain('Gate code 4471');
 
   fireEvent(screen.getByText('Gate code 4471'), 'longPress');
+  await advanceTime();
   await pressButton('Delete');
   await pressButton('Delete message');
   expect(screen.getByText('Message deleted')).toBeOnTheScreen();

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { CreatePortal, Portal, PortalMember } from '@toeboard/contracts';
-import { advanceTime, generateId, MemoryServer, paginateRows, renderApp } from '../../../../test';
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime();
-}
+import {
+  generateId,
+  MemoryServer,
+  paginateRows,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test';
 
 function getModuleSwitch(name: string) {
   return screen.getByRole('switch', { name });
@@ -46,7 +48,7 @@ describe('portal builder', () => {
     const portal = server.addPortal({ modules: ['inspections'] });
     await renderApp(server, { path: `${path}?portalId=${portal.id}` });
 
-    await pressControl('button', 'Turn on Tasks');
+    await pressButton('Turn on Tasks');
     expect(getModuleSwitch('Tasks')).toBeChecked();
   });
 
@@ -71,12 +73,12 @@ describe('portal builder', () => {
     server.addRoute('POST /portals', () => server.addPortal());
     await renderApp(server, { path });
     fireEvent.changeText(screen.getByLabelText('Portal name'), 'Mill Road Depot');
-    await pressControl('button', 'Add field');
+    await pressButton('Add field');
     fireEvent.changeText(screen.getByLabelText('Label'), 'Zone');
     await pressControl('radio', 'Choice');
     fireEvent.changeText(screen.getByLabelText('Choices'), 'North\n\n South ');
-    await pressControl('button', 'Done');
-    await pressControl('button', 'Save portal');
+    await pressButton('Done');
+    await pressButton('Save portal');
 
     const [request] = server.getRequests<CreatePortal>('POST /portals');
     expect(request?.body.customFields).toContainEqual({
@@ -89,9 +91,9 @@ describe('portal builder', () => {
 
   test('rejects a duplicate field label', async () => {
     await renderApp(new MemoryServer(), { path });
-    await pressControl('button', 'Add field');
+    await pressButton('Add field');
     fireEvent.changeText(screen.getByLabelText('Label'), 'contract NUMBER');
-    await pressControl('button', 'Done');
+    await pressButton('Done');
 
     expect(screen.getByText('Another field has this label')).toBeOnTheScreen();
   });
@@ -103,10 +105,10 @@ describe('portal builder', () => {
     });
     server.addRoute('PATCH /portals/:id', () => portal);
     await renderApp(server, { path: `${path}?portalId=${portal.id}` });
-    await pressControl('button', /^Crew/);
+    await pressButton(/^Crew/);
     fireEvent.changeText(screen.getByLabelText('Label'), 'Crew size');
-    await pressControl('button', 'Done');
-    await pressControl('button', 'Save portal');
+    await pressButton('Done');
+    await pressButton('Save portal');
 
     const [request] = server.getRequests<CreatePortal>('PATCH /portals/:id');
     expect(request?.body.customFields).toMatchObject([{ key: 'crew', label: 'Crew size' }]);
@@ -115,8 +117,8 @@ describe('portal builder', () => {
   test('asks before discarding input', async () => {
     await renderApp(new MemoryServer(), { path });
     fireEvent.changeText(screen.getByLabelText('Portal name'), 'Mill Road Depot');
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Portal name')).toHaveDisplayValue('Mill Road Depot');
   });
@@ -156,11 +158,11 @@ describe('members', () => {
     const { server, supervisor, engineer } = await renderMembers('manager');
     server.addRoute('GET /users/:id/workload', () => ({ openTasks: 3 }));
     server.addRoute('DELETE /portals/:id/members/:userId', () => undefined);
-    await pressControl('button', /Site Supervisor/);
-    await pressControl('button', 'Remove from portal');
-    await pressControl('button', /Who takes their 3 open tasks/);
+    await pressButton(/Site Supervisor/);
+    await pressButton('Remove from portal');
+    await pressButton(/Who takes their 3 open tasks/);
     await pressControl('radio', /Site Engineer/);
-    await pressControl('button', 'Remove');
+    await pressButton('Remove');
 
     expect(server.getRequests('DELETE /portals/:id/members/:userId')).toMatchObject([
       { params: { userId: supervisor.userId }, query: { reassignTo: engineer.userId } },
@@ -177,7 +179,7 @@ test('a screen that throws while rendering keeps its Back button', async () => {
   await renderApp(server, { path: `portals/${portal.id}/members` });
   expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Portals' })).toBeOnTheScreen();
   consoleError.mockRestore();
 });

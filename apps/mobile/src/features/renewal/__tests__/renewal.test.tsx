@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Qualification, RenewalItem } from '@toeboard/contracts';
 import {
-  advanceTime,
   buildPickedFile,
   generateId,
   MemoryServer,
   paginateRows,
+  pressButton,
   renderApp,
 } from '../../../../test';
 import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
@@ -27,10 +27,6 @@ function buildItem(typeName: string): RenewalItem {
   };
 }
 
-async function pressButton(app: Awaited<ReturnType<typeof renderApp>>, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
-
 describe('the link page', () => {
   /** Opens a link with two items, signed out, and fills in the form for the first. */
   async function fillInSubmission() {
@@ -42,19 +38,19 @@ describe('the link page', () => {
     const app = await renderApp(server, { path: 'renew/token', isSignedIn: false });
     app.device.system.pickResult = [buildPickedFile()];
 
-    await pressButton(app, 'Upload a document');
-    await pressButton(app, 'Photo or PDF: Add file');
-    await pressButton(app, 'Choose a file');
+    await pressButton('Upload a document');
+    await pressButton('Photo or PDF: Add file');
+    await pressButton('Choose a file');
     await screen.findByRole('button', { name: /^Remove / });
     await fireEvent.changeText(screen.getByLabelText('Issue date'), '2027-01-01');
     await fireEvent.changeText(screen.getByLabelText('Expiry date'), '2027-12-31');
-    return { server, app, items };
+    return { server, items };
   }
 
   test('one file is sent for several items, with the dates copied', async () => {
-    const { server, app, items } = await fillInSubmission();
-    await pressButton(app, 'Add Liability insurance');
-    await pressButton(app, 'Send for review');
+    const { server, items } = await fillInSubmission();
+    await pressButton('Add Liability insurance');
+    await pressButton('Send for review');
 
     const requests = server.getRequests<{ records: string }>(SUBMISSION_ROUTE);
     expect(requests.map(({ body }) => JSON.parse(body.records))).toMatchObject([
@@ -63,10 +59,10 @@ describe('the link page', () => {
   });
 
   test('a retry after a lost response repeats the idempotency key', async () => {
-    const { server, app } = await fillInSubmission();
+    const { server } = await fillInSubmission();
     server.dropResponses(SUBMISSION_ROUTE);
-    await pressButton(app, 'Send for review');
-    await pressButton(app, 'Retry');
+    await pressButton('Send for review');
+    await pressButton('Retry');
 
     const keys = server
       .getRequests(SUBMISSION_ROUTE)
@@ -97,16 +93,15 @@ describe('the review queue', () => {
       expiringRequirements: 0,
     }));
     const app = await renderApp(server);
-    await pressButton(app, '2 To review');
-    await pressButton(app, /Apex Scaffold/);
-    await advanceTime();
+    await pressButton('2 To review');
+    await pressButton(/Apex Scaffold/);
     return { server, app };
   }
 
   test('an approval saves the corrected date', async () => {
-    const { server, app } = await openFirstRecord();
+    const { server } = await openFirstRecord();
     await fireEvent.changeText(screen.getByLabelText('Expiry date'), getRelativeDate(200));
-    await pressButton(app, 'Approve');
+    await pressButton('Approve');
     expect(server.getRequests('PATCH /qualifications/:id')).toMatchObject([
       { body: { state: 'approved', expiresOn: getRelativeDate(200) } },
     ]);
@@ -114,25 +109,26 @@ describe('the review queue', () => {
 
   test('a double tap does not approve the next record', async () => {
     const { server, app } = await openFirstRecord();
-    await pressButton(app, 'Approve');
+    // `pressButton` would advance the clock past the approval delay.
+    await app.user.press(await screen.findByRole('button', { name: 'Approve' }));
     await screen.findByText(/^Delta Cranes/);
-    await pressButton(app, 'Approve');
+    await app.user.press(await screen.findByRole('button', { name: 'Approve' }));
     expect(server.getRequests('PATCH /qualifications/:id')).toHaveLength(1);
   });
 
   test('a rejection opens the next record', async () => {
-    const { app } = await openFirstRecord();
-    await pressButton(app, 'Reject');
+    await openFirstRecord();
+    await pressButton('Reject');
     await fireEvent.changeText(await screen.findByLabelText('Reason'), 'Page 2 is missing');
-    await pressButton(app, 'Reject record');
+    await pressButton('Reject record');
     expect(await screen.findByText(/^Delta Cranes/)).toBeOnTheScreen();
   });
 
   test('a refused approval stays on its record and says why', async () => {
-    const { server, app } = await openFirstRecord();
+    const { server } = await openFirstRecord();
     const message = 'This record has already been rejected.';
     server.failRequests('PATCH /qualifications/:id', 409, message);
-    await pressButton(app, 'Approve');
+    await pressButton('Approve');
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByText(/^Apex Scaffold/)).toBeOnTheScreen();
   });
@@ -145,7 +141,8 @@ test("a contact's home opens the form for what their company owes", async () => 
   addSubcontractorRoutes(server, portal).addSubcontractor({ id: subcontractorId });
   const item = { ...buildItem('Working at Heights'), subcontractorId };
   server.addRoute('GET /me/renewal-items', () => ({ items: [item] }));
-  await pressButton(await renderApp(server), /Working at Heights/);
+  await renderApp(server);
+  await pressButton(/Working at Heights/);
   expect(await screen.findByRole('button', { name: 'Send for review' })).toBeOnTheScreen();
 });
 
@@ -164,8 +161,8 @@ test("a request to a company with no contact e-mail saves its invited contact's 
   server.addRoute(requestRoute, () => ({ email: apex.contactEmail }));
   const app = await renderApp(server, { path: `subcontractors/${apex.id}` });
 
-  await pressButton(app, 'Request renewal');
-  await pressButton(app, 'Save and continue');
-  await pressButton(app, 'Send request');
+  await pressButton('Request renewal');
+  await pressButton('Save and continue');
+  await pressButton('Send request');
   expect(await screen.findByText(`Request sent to ${email}`)).toBeOnTheScreen();
 });

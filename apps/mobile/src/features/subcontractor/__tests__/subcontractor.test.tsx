@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Portal } from '@toeboard/contracts';
-import { advanceTime, MemoryServer, renderApp } from '../../../../test';
+import { advanceTime, MemoryServer, pressButton, renderApp } from '../../../../test';
 import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
 
 function createScenario(portalFields: Partial<Portal> = {}) {
@@ -15,11 +15,6 @@ function createScenario(portalFields: Partial<Portal> = {}) {
     listPath: `portals/${portal.id}`,
     path: `subcontractors/${apex.id}`,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 async function fillField(label: string, text: string) {
