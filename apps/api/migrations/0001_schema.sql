@@ -110,6 +110,7 @@ CREATE TABLE "comments" (
 	"portal_id" uuid NOT NULL,
 	"task_id" uuid,
 	"document_id" uuid,
+	"subcontractor_id" uuid,
 	"author_id" uuid NOT NULL,
 	"body" text NOT NULL,
 	"mentioned_users" jsonb NOT NULL,

@@ -228,12 +228,12 @@ describe('e-mail digest', () => {
 });
 
 describe('a change that creates 500 notifications for one user', () => {
-  function createBulkNotifications({ portal, user }: Recipient) {
+  function createBulkNotifications({ portal, user, document }: Recipient) {
     const input: NotificationInput = {
       kind: 'expiry',
       portalId: portal.id,
-      targetType: 'portal',
-      targetId: portal.id,
+      targetType: 'document',
+      targetId: document.id,
       userIds: [user.id],
       text: 'Insurance expires today',
     };

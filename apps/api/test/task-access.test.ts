@@ -213,9 +213,9 @@ describe('handing over open tasks', () => {
   });
 
   it('refuses a person who cannot see them, and removes nobody', async () => {
-    const { portal, manager, member, client, task, memberRoute } = await createAssignedProject();
-    await manager.delete(`/portals/${portal.id}/members/${client.id}`);
-    const response = await manager.request('DELETE', `${memberRoute}?reassignTo=${client.id}`);
+    const { portal, manager, member, task, memberRoute } = await createAssignedProject();
+    const { contact } = await addCompanyWithContact(server, manager, portal);
+    const response = await manager.request('DELETE', `${memberRoute}?reassignTo=${contact.id}`);
     expect(response.body).toMatchObject({ statusCode: 400, details: [{ path: 'reassignTo' }] });
     expect(await getAssigneeId(member, task)).toBe(member.id);
   });

@@ -21,6 +21,7 @@ export function isStaff(role: PortalRole): boolean {
  */
 const PERMITTED = {
   'member.manage': MANAGERS,
+  'knownCompany.read': MANAGERS,
   'subcontractor.manage': MANAGERS,
   'subcontractor.editContact': ['manager', 'subcontractor'],
   'qualification.add': [...STAFF, 'subcontractor'],

@@ -1,6 +1,6 @@
 import type { PortalModule, Resource } from '@toeboard/contracts';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { auditEntries, subcontractors } from '../database/schema';
+import { eq, gt, sql, type SQL } from 'drizzle-orm';
+import { auditEntries, documents, subcontractors } from '../database/schema';
 import { matchAll, matchAny, matchExisting, SQL_FALSE, SQL_TRUE } from '../database/sql';
 import type { PortalGrant } from './grant';
 
@@ -16,6 +16,15 @@ const matchPortalCompanies: EntryRule = ({ portalId }) =>
     eq(subcontractors.portalId, portalId),
     eq(subcontractors.companyId, auditEntries.companyId),
   );
+
+/** A document with no file is visible only to its creator, so its entries appear with that file. */
+function matchUploadedDocuments(): SQL {
+  const { before, after, resourceId } = auditEntries;
+  return matchAny(
+    sql`coalesce(${after}, ${before}) ->> 'currentVersion' is distinct from '0'`,
+    matchExisting(documents, eq(documents.id, resourceId), gt(documents.currentVersion, 0)),
+  );
+}
 
 function requireModule(module: PortalModule, rule: EntryRule): EntryRule {
   return (portal) => (portal.modules.includes(module) ? rule(portal) : SQL_FALSE);
@@ -67,6 +76,7 @@ export function matchVisibleEntries(
   return matchAll(
     eq(auditEntries.orgId, orgId),
     eq(auditEntries.resource, resource),
+    resource === 'document' ? matchUploadedDocuments() : undefined,
     portal && PORTAL_ENTRY_RULES[resource](portal),
   );
 }

@@ -3,7 +3,7 @@ import { isStaff, STAFF } from '@toeboard/shared';
 import { eq, isNull, type SQL } from 'drizzle-orm';
 import { qualifications, subcontractors } from '../database/schema';
 import { matchAll, matchExisting } from '../database/sql';
-import { SUBCONTRACTOR_ROLES } from './subcontractor.access';
+import { STAFF_AND_OWN_COMPANY_ROLES, SUBCONTRACTOR_ROLES } from './subcontractor.access';
 import type { Viewer } from './viewer';
 
 /** The join condition between a record and each subcontractor through which `viewer` may read it. */
@@ -24,11 +24,10 @@ export function getReaderRoles({ workerId }: Pick<Qualification, 'workerId'>): P
 
 /** Records whose evidence `viewer` may open. The portal of the evidence's document is irrelevant. */
 export function matchQualificationsWithVisibleEvidence(viewer: Viewer): SQL {
-  const { client: _, ...roles } = SUBCONTRACTOR_ROLES;
   return matchExisting(
     subcontractors,
     eq(subcontractors.companyId, qualifications.companyId),
-    viewer.matchRoles(subcontractors.portalId, 'subcontractors', roles),
+    viewer.matchRoles(subcontractors.portalId, 'subcontractors', STAFF_AND_OWN_COMPANY_ROLES),
   );
 }
 

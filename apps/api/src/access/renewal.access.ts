@@ -2,13 +2,12 @@ import { arrayContains, gt, isNull, not, type SQL } from 'drizzle-orm';
 import { portals, renewalRequests, subcontractors } from '../database/schema';
 import { matchAll } from '../database/sql';
 import { STAFF_SEE_ALL } from './role-conditions';
-import { SUBCONTRACTOR_ROLES } from './subcontractor.access';
+import { STAFF_AND_OWN_COMPANY_ROLES } from './subcontractor.access';
 import type { Viewer } from './viewer';
 
 /** Subcontractors whose outstanding items `viewer` may read. Items name workers, so clients may not. */
 export function matchSubcontractorsWithVisibleItems(viewer: Viewer): SQL {
-  const { client: _, ...roles } = SUBCONTRACTOR_ROLES;
-  return viewer.matchRoles(subcontractors.portalId, 'subcontractors', roles);
+  return viewer.matchRoles(subcontractors.portalId, 'subcontractors', STAFF_AND_OWN_COMPANY_ROLES);
 }
 
 export function matchSubcontractorsWithVisibleRequests(viewer: Viewer): SQL {

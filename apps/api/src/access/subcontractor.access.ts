@@ -15,6 +15,12 @@ const OWN_COMPANY_ROLES: RoleConditions = {
 
 export const SUBCONTRACTOR_ROLES: RoleConditions = { ...WHOLE_PORTAL_ROLES, ...OWN_COMPANY_ROLES };
 
+/** Who sees the parts of a company that clients do not: evidence, workers and reasons. */
+export const STAFF_AND_OWN_COMPANY_ROLES: RoleConditions = {
+  ...STAFF_SEE_ALL,
+  ...OWN_COMPANY_ROLES,
+};
+
 export function matchVisibleSubcontractors(viewer: Viewer): SQL {
   return viewer.matchRoles(subcontractors.portalId, 'subcontractors', SUBCONTRACTOR_ROLES);
 }

@@ -3,7 +3,7 @@ import { STAFF } from '@toeboard/shared';
 import { eq, type SQL } from 'drizzle-orm';
 import { subcontractors, workers } from '../database/schema';
 import { matchAll, matchExisting } from '../database/sql';
-import { SUBCONTRACTOR_ROLES } from './subcontractor.access';
+import { STAFF_AND_OWN_COMPANY_ROLES } from './subcontractor.access';
 import type { Viewer } from './viewer';
 
 /** Staff see every worker and contacts their own company's. Clients see none. */
@@ -13,10 +13,7 @@ export const WORKER_READER_ROLES: readonly PortalRole[] = [...STAFF, 'subcontrac
 export function matchWorkersThroughSubcontractor(viewer: Viewer): SQL {
   return matchAll(
     eq(subcontractors.companyId, workers.companyId),
-    viewer.matchRoles(subcontractors.portalId, 'subcontractors', {
-      ...SUBCONTRACTOR_ROLES,
-      client: undefined,
-    }),
+    viewer.matchRoles(subcontractors.portalId, 'subcontractors', STAFF_AND_OWN_COMPANY_ROLES),
   );
 }
 

@@ -12,7 +12,9 @@ import type {
 import { filterMentionedUsers, formatMentionText } from '@toeboard/shared';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import {
+  matchVisibleComments,
   requireCommentTarget,
+  restrictToComment,
   type CommentTarget,
   type CommentTargetKey,
 } from '../access/comment.access';
@@ -86,7 +88,13 @@ export class CommentService {
       .select({ ...getTableColumns(comments), authorName: users.displayName })
       .from(comments)
       .innerJoin(users, eq(users.id, comments.authorId))
-      .where(and(eq(targetIdColumn, key.targetId), keyset.matchAfterCursor(query)))
+      .where(
+        and(
+          eq(targetIdColumn, key.targetId),
+          matchVisibleComments(grant),
+          keyset.matchAfterCursor(query),
+        ),
+      )
       .orderBy(...keyset.orderBy)
       .limit(query.limit + 1);
     return mapPage(keyset.toPage(rows, query), (row) => toComment(row, row.authorName));
@@ -117,6 +125,7 @@ export class CommentService {
         orgId: grant.orgId,
         portalId: target.portalId,
         [TARGET_ID_FIELDS[key.targetType]]: key.targetId,
+        subcontractorId: target.subcontractorId,
         authorId: grant.userId,
         body: input.body,
         mentionedUsers,
@@ -134,11 +143,12 @@ export class CommentService {
     input: UpdateComment,
   ): Promise<Comment> {
     const { grant, tx } = change;
-    const isComment = and(eq(comments.id, commentId), eq(comments.orgId, grant.orgId));
+    const isComment = and(eq(comments.id, commentId), matchVisibleComments(grant));
     const previous = requireVisibleRow(
       await tx.select().from(comments).where(isComment).for('update'),
     );
-    const target = await requireCommentTarget(tx, grant, getTargetKey(previous));
+    const thread = await requireCommentTarget(tx, grant, getTargetKey(previous));
+    const target = restrictToComment(thread, commentId);
     if (previous.authorId !== grant.userId) {
       throw new ForbiddenError('You can only edit your own comments.');
     }

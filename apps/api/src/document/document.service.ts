@@ -6,7 +6,12 @@ import {
   type DocumentFields,
   type UpdateDocument,
 } from '@toeboard/contracts';
-import { buildDocumentSearchText, canEditDocument, nameKey } from '@toeboard/shared';
+import {
+  buildDocumentSearchText,
+  canDeleteDocument,
+  canEditDocument,
+  nameKey,
+} from '@toeboard/shared';
 import { and, eq } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
 import { matchVisibleSubcontractors } from '../access/subcontractor.access';
@@ -139,7 +144,13 @@ export class DocumentService {
 
   /** Moves a document to the bin. */
   async deleteDocument(change: UserChange, documentId: string): Promise<void> {
-    const document = await lockEditableDocument(change, documentId);
-    await saveDocument(change, change.grant, document, { deletedAt: change.timestamp });
+    const { grant } = change;
+    const document = await lockDocument(change, documentId);
+    if (
+      !canDeleteDocument(grant.requireWritablePortal(document.portalId), document, grant.userId)
+    ) {
+      throw new ForbiddenError('Ask a manager to delete this document.');
+    }
+    await saveDocument(change, grant, document, { deletedAt: change.timestamp });
   }
 }

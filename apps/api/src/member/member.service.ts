@@ -44,7 +44,7 @@ export class MemberService {
     query: SearchPageQuery,
     { filter, executor = this.database.orm }: { filter?: SQL; executor?: Executor } = {},
   ): Promise<Page<PortalMember>> {
-    const showsEmail = isStaff(grant.requirePortal(portalId).role);
+    const portal = grant.requirePortal(portalId);
     const rows = await executor
       .select({
         userId: users.id,
@@ -73,7 +73,8 @@ export class MemberService {
     return mapPage(MEMBER_ORDER.toPage(rows, query), ({ searchName: _, orgRole, ...row }) => ({
       ...row,
       portalId,
-      email: showsEmail ? row.email : null,
+      companyName: portal.modules.includes('subcontractors') ? row.companyName : null,
+      email: isStaff(portal.role) ? row.email : null,
       isAdmin: orgRole === 'admin',
     }));
   }

@@ -3,9 +3,12 @@ import type { NotificationTarget } from '@toeboard/contracts';
 import type { SQL } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
-import { matchVisibleNotifications, type TargetRule } from '../access/notification.access';
-import { matchVisiblePortals } from '../access/portal.access';
-import { matchVisibleSubcontractors } from '../access/subcontractor.access';
+import {
+  matchNotifiedPortals,
+  matchNotifiedSubcontractors,
+  matchVisibleNotifications,
+  type TargetRule,
+} from '../access/notification.access';
 import { matchVisibleTasks } from '../access/task.access';
 import { documents, portals, subcontractors, tasks } from '../database/schema';
 
@@ -13,8 +16,8 @@ import { documents, portals, subcontractors, tasks } from '../database/schema';
 @Injectable()
 export class NotificationTargets {
   private readonly rules = new Map<NotificationTarget, TargetRule>([
-    ['portal', { table: portals, rule: matchVisiblePortals }],
-    ['subcontractor', { table: subcontractors, rule: matchVisibleSubcontractors }],
+    ['portal', { table: portals, rule: matchNotifiedPortals }],
+    ['subcontractor', { table: subcontractors, rule: matchNotifiedSubcontractors }],
     ['task', { table: tasks, rule: matchVisibleTasks }],
     ['document', { table: documents, rule: matchVisibleDocuments }],
   ]);

@@ -52,7 +52,7 @@ export class CompanyService {
     portalId: string,
     query: KnownCompanyQuery,
   ): Promise<Page<KnownCompany>> {
-    grant.requirePermission(portalId, 'subcontractor.manage', 'subcontractors');
+    grant.requirePermission(portalId, 'knownCompany.read', 'subcontractors');
     const subcontractorId = selectScalar<string | null>(sql`
       select ${subcontractors.id} from ${subcontractors}
       where ${subcontractors.portalId} = ${portalId} and ${subcontractors.companyId} = ${companies.id}`);
@@ -94,7 +94,7 @@ export class CompanyService {
     const matches = await tx
       .select()
       .from(companies)
-      .where(and(eq(companies.orgId, grant.orgId), isRequested));
+      .where(and(isRequested, matchKnownCompanies(grant, name)));
     if (!companyId && matches.length === 0) {
       return getSingleRow(
         await insertCompanies(change, grant, [{ name, trade, contactEmail, phone }]),

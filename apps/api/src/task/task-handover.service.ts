@@ -3,13 +3,14 @@ import type { Workload, WorkloadQuery } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
 import { and, eq, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
+import { matchVisibleMembers } from '../access/member.access';
 import { findOrganizationUserIds, findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import { ForbiddenError, InvalidFieldError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { requireVisibleRow } from '../database/rows';
-import { tasks, users, type PortalRow, type TaskRow } from '../database/schema';
-import { matchAll, matchIds } from '../database/sql';
+import { effectiveRoles, tasks, users, type PortalRow, type TaskRow } from '../database/schema';
+import { matchAll, matchExisting, matchIds } from '../database/sql';
 import { MembershipService, type AccessChange } from '../member/membership.service';
 import { NotificationService, type NotificationInput } from '../notification/notification.service';
 import { PortalService } from '../portal/portal.service';
@@ -25,8 +26,19 @@ function hasActiveTasks({ archived, modules }: Pick<PortalGrant, 'archived' | 'm
   return !archived && modules.includes('tasks');
 }
 
-async function requireUser(executor: Executor, { orgId }: Grant, userId: string): Promise<void> {
-  const condition = and(eq(users.id, userId), eq(users.orgId, orgId), isNull(users.removedAt));
+/** An admin sees every user of the organization, and anyone else the members of their portals. */
+async function requireVisibleUser(executor: Executor, grant: Grant, userId: string): Promise<void> {
+  const isVisibleMember = matchExisting(
+    effectiveRoles,
+    eq(effectiveRoles.userId, users.id),
+    matchVisibleMembers(grant),
+  );
+  const condition = and(
+    eq(users.id, userId),
+    eq(users.orgId, grant.orgId),
+    isNull(users.removedAt),
+    grant.isAdmin ? undefined : isVisibleMember,
+  );
   requireVisibleRow(await executor.select({ id: users.id }).from(users).where(condition));
 }
 
@@ -70,7 +82,7 @@ export class TaskHandoverService implements OnModuleInit {
   async getWorkload(grant: Grant, userId: string, { portalId }: WorkloadQuery): Promise<Workload> {
     const { orm } = this.database;
     if (grant.isAdmin) {
-      await requireUser(orm, grant, userId);
+      await requireVisibleUser(orm, grant, userId);
     } else {
       if (!portalId) throw new ForbiddenError();
       grant.requirePermission(portalId, 'member.manage');
@@ -85,6 +97,7 @@ export class TaskHandoverService implements OnModuleInit {
     { userId, reassignTo }: AccessChange,
   ): Promise<void> {
     const { tx, grant } = change;
+    if (reassignTo) await requireVisibleUser(tx, grant, reassignTo);
     // Waits for concurrent assignments to this user, which hold a share lock on the row.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
     const portalIds = grant.portals.filter(hasActiveTasks).map(({ portalId }) => portalId);
@@ -125,8 +138,7 @@ export class TaskHandoverService implements OnModuleInit {
     orphans: readonly OrphanedTask[],
     assigneeUserId: string,
   ): Promise<void> {
-    const { tx, grant } = change;
-    await requireUser(tx, grant, assigneeUserId);
+    const { tx } = change;
     const isOrphan = matchIds(
       tasks.id,
       orphans.map(({ id }) => id),

@@ -3,8 +3,8 @@ import { FILE_TYPES, MAX_CARDS_PER_FILE, type CardSheetQuery } from '@toeboard/c
 import { and, eq, isNull } from 'drizzle-orm';
 import { Readable } from 'node:stream';
 import type { Grant } from '../access/grant';
-import { matchWorkersThroughSubcontractor } from '../access/worker.access';
-import { ApiError } from '../common/errors';
+import { matchWorkersThroughSubcontractor, WORKER_READER_ROLES } from '../access/worker.access';
+import { ApiError, NotVisibleError } from '../common/errors';
 import { Database } from '../database/database';
 import { getSingleRow } from '../database/rows';
 import { organizations, subcontractors, workers } from '../database/schema';
@@ -29,7 +29,9 @@ export class CardSheetService {
     query: CardSheetQuery,
   ): Promise<Download> {
     const { orm } = this.database;
-    const { companyName } = await getSubcontractor(orm, grant, subcontractorId);
+    const { companyName, portalId } = await getSubcontractor(orm, grant, subcontractorId);
+    if (!WORKER_READER_ROLES.includes(grant.requirePortal(portalId).role))
+      throw new NotVisibleError();
     const cards = await this.loadCards(grant, subcontractorId, query);
     if (cards.length === 0) throw new ApiError(404, 'not_found', 'There are no cards to print.');
 

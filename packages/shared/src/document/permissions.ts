@@ -4,7 +4,7 @@ import { can, isStaff } from '../roles';
 type PortalAccess = Pick<Portal, 'role' | 'archived'>;
 type DocumentOwnership = Pick<Document, 'createdBy' | 'audience'>;
 
-/** Whether `userId` may edit or delete a document that they can see. */
+/** Whether `userId` may edit a document that they can see. */
 export function canEditDocument(
   portal: PortalAccess,
   document: DocumentOwnership,
@@ -14,6 +14,15 @@ export function canEditDocument(
   if (!can(portal, 'document.upload') || document.createdBy !== userId) return false;
   // Once staff share a contact's upload more widely, the contact can no longer change it.
   return isStaff(portal.role) || document.audience === 'company';
+}
+
+/** Whether `userId` may delete a document that they can see. A contact cannot withdraw an upload. */
+export function canDeleteDocument(
+  portal: PortalAccess,
+  document: DocumentOwnership,
+  userId: string,
+): boolean {
+  return isStaff(portal.role) && canEditDocument(portal, document, userId);
 }
 
 /** Whether `userId` may upload a version of a document that they can see. */

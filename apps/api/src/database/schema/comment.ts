@@ -15,6 +15,8 @@ export const comments = pgTable(
     // One column per target type, so that each has a foreign key.
     taskId: uuid(),
     documentId: uuid(),
+    /** The one company that could see the target when this was written. No other ever reads it. */
+    subcontractorId: uuid(),
     authorId: uuid().notNull(),
     body: text().notNull(),
     mentionedUsers: jsonb().$type<MentionedUser[]>().notNull(),

@@ -1,5 +1,5 @@
 import { BIN_RETENTION_DAYS, type Portal } from '@toeboard/contracts';
-import { can, canAddVersion, canEditDocument } from '@toeboard/shared';
+import { can, canAddVersion, canDeleteDocument, canEditDocument } from '@toeboard/shared';
 import { use } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useWrite } from '../../../shared/api';
@@ -58,14 +58,13 @@ export function useDocumentMenu(document: DocumentWithFile, portal?: Portal): ()
   }
 
   function buildRoleActions(currentPortal: Portal): (SheetAction | false)[] {
-    const canEdit = canEditDocument(currentPortal, document, me.id);
     return [
       canAddVersion(currentPortal, document, me.id) && {
         label: 'New version',
         icon: 'upload',
         onPress: uploadVersion,
       },
-      canEdit && {
+      canEditDocument(currentPortal, document, me.id) && {
         label: 'Edit',
         detail: 'Rename, move, tag, or change who sees it',
         icon: 'edit-2',
@@ -80,7 +79,12 @@ export function useDocumentMenu(document: DocumentWithFile, portal?: Portal): ()
         icon: 'user-check',
         onPress: () => navigation.navigate('DocumentReaders', { documentId: id }),
       },
-      canEdit && { label: 'Delete', icon: 'trash-2', destructive: true, onPress: moveToBin },
+      canDeleteDocument(currentPortal, document, me.id) && {
+        label: 'Delete',
+        icon: 'trash-2',
+        destructive: true,
+        onPress: moveToBin,
+      },
     ];
   }
 
