@@ -3,15 +3,14 @@ import { onTestFinished } from 'vitest';
 import type { ApiClient } from './api-client';
 import { waitUntil } from './wait-until';
 
-/** Connects as `client`, joins `portalIds`, and records every event until the test ends. */
-export async function connectSocket(client: ApiClient, ...portalIds: string[]) {
+/** Connects as `client`, joins `portalIds`, and records every event. The caller closes the socket. */
+export async function openSocket(client: ApiClient, ...portalIds: string[]) {
   const socket = io(client.serverUrl, {
     auth: { token: client.token, organizationId: client.orgId },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
   });
-  onTestFinished(() => void socket.close());
   const events: { name: string; payload: Record<string, unknown> }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
   await new Promise<void>((resolve, reject) => {
@@ -33,4 +32,15 @@ export async function connectSocket(client: ApiClient, ...portalIds: string[]) {
   }
 
   return { socket, events, getPayloads, waitForEvent };
+}
+export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+
+/** Like `openSocket`, and closes the socket when the test ends. */
+export async function connectSocket(
+  client: ApiClient,
+  ...portalIds: string[]
+): Promise<TestSocket> {
+  const connection = await openSocket(client, ...portalIds);
+  onTestFinished(() => void connection.socket.close());
+  return connection;
 }
