@@ -6,6 +6,6 @@ test.each([
   ['Ask @Site Supervisor for the key', 'Ask @Site Supervisor for the key'],
   ['@Site Supervisor', ''],
 ])('a task made from the message %j gets the title %j', (body, expectedTitle) => {
-  const mentionedUsers = [{ id: 'user-1', displayName: 'Site Supervisor' }];
+  const mentionedUsers = [{ userId: 'user-1', displayName: 'Site Supervisor' }];
   expect(formatTaskTitle({ body, mentionedUsers })).toBe(expectedTitle);
 });
