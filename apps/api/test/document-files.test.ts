@@ -289,6 +289,18 @@ describe('search', () => {
     expect(await listTitles({ q: 'harness' })).toEqual(['Newer', 'Older']);
   });
 
+  it('finds a word in a document that many newer ones follow', async () => {
+    const { id } = await uploadAndProcess(await buildPdfFile('Lanyard'), 'Oldest');
+    await server.runQuery(
+      `INSERT INTO documents
+         (org_id, portal_id, folder, title, tags, audience, current_version, search_text, updated_at)
+       SELECT org_id, portal_id, '', 'Newer', tags, audience, 1, 'newer', updated_at + interval '1 hour'
+       FROM documents, generate_series(1, 200) WHERE id = $1`,
+      [id],
+    );
+    expect(await listTitles({ q: 'lanyard' })).toEqual(['Oldest']);
+  });
+
   it('looks only inside the current version', async () => {
     const document = await uploadAndProcess(await buildPdfFile('Tower crane'));
     await uploadVersion(admin, document, await buildPdfFile('Mobile crane'));

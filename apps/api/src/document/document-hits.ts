@@ -25,9 +25,12 @@ export interface ContentFilter {
   contentQuery?: string;
 }
 
-type HitValues = Pick<DocumentQuery, 'q' | 'folder' | 'subcontractorId'> &
+export type HitValues = Pick<DocumentQuery, 'q' | 'folder' | 'subcontractorId'> &
   ContentFilter &
-  PageValues;
+  PageValues & {
+    /** Considers only this many of the most recent documents. */
+    recentCount?: number;
+  };
 
 const RECENCY_COLUMNS = { updatedAt: documents.updatedAt, id: documents.id };
 export const RECENCY_ORDER = new Keyset(RECENCY_COLUMNS, 'desc');
@@ -62,9 +65,16 @@ function matchAnyPage(tsquery: SQLWrapper): SQL {
   return sql`(select true from ${documentPages} where ${isMatch} limit 1)`;
 }
 
+function matchRecent(viewer: Viewer, count: SQLWrapper): SQL {
+  return sql`${documents.id} = any(array(
+    select ${documents.id} from ${documents} where ${matchVisibleDocuments(viewer)}
+    order by ${sql.join(RECENCY_ORDER.orderBy, sql`, `)} limit ${count}))`;
+}
+
 const findHits = defineGrantQuery(
   ({ executor, grant, placeholders, variant }: QueryContext<HitValues, { termCount: number }>) => {
-    const { q, folder, subcontractorId, contentIds, contentQuery, rowLimit } = placeholders;
+    const { q, folder, subcontractorId, contentIds, contentQuery, recentCount, rowLimit } =
+      placeholders;
     const matchTerm = (_: unknown, index: number): SQL | undefined =>
       q &&
       like(
@@ -85,6 +95,7 @@ const findHits = defineGrantQuery(
           isNameMatch ? matchesName : not(matchesName),
           contentIds && sql`${documents.id} = any(${contentIds}::uuid[])`,
           contentQuery && matchAnyPage(contentQuery),
+          recentCount && matchRecent(grant, recentCount),
           order.matchAfterCursor(placeholders),
         ),
       )

@@ -13,12 +13,15 @@ import {
   matchPageWords,
   RECENCY_ORDER,
   type ContentFilter,
+  type DocumentHit,
+  type HitValues,
 } from './document-hits';
 import { loadDocuments } from './document-select';
 import { buildPrefixQuery, buildSnippet, splitWords } from './page-text';
 
 /** Words on at least this many pages are common enough to turn up early in a scan by recency. */
 const COMMON_PAGE_COUNT = 1000;
+const RECENT_DOCUMENT_COUNT = 150;
 
 const FOLDER_ORDER = new Keyset({ name: documents.folder });
 
@@ -72,11 +75,12 @@ export class DocumentListService {
     const words = q && nameHits.length <= limit ? splitWords(q) : [];
     if (words.length === 0) return this.loadPage(grant, toItemPage(nameHits, query));
 
-    const contentHits = await findDocumentHits(orm, grant, {
-      ...values,
-      ...(await this.buildContentFilter(grant, words)),
-      rowLimit: values.rowLimit - nameHits.length,
-    });
+    const rowLimit = values.rowLimit - nameHits.length;
+    const contentHits = await this.findContentHits(
+      grant,
+      { ...values, rowLimit },
+      buildPrefixQuery(words),
+    );
     const [page, contentMatches] = await Promise.all([
       this.loadPage(grant, toItemPage([...nameHits, ...contentHits], query)),
       this.findContentMatches(
@@ -128,13 +132,32 @@ export class DocumentListService {
     return { items: await loadDocuments(this.database.orm, grant, ids), nextCursor };
   }
 
+  private async findContentHits(
+    grant: Grant,
+    values: HitValues,
+    contentQuery: string,
+  ): Promise<DocumentHit[]> {
+    const { orm } = this.database;
+    // A very common word fills the page from the newest documents, while the index would list all its
+    // pages. Only one portal's documents can be read in that order.
+    if (grant.portals.length === 1) {
+      const hits = await findDocumentHits(orm, grant, {
+        ...values,
+        contentQuery,
+        recentCount: RECENT_DOCUMENT_COUNT,
+      });
+      if (hits.length === values.rowLimit) return hits;
+    }
+    const filter = await this.buildContentFilter(grant, contentQuery);
+    return findDocumentHits(orm, grant, { ...values, ...filter });
+  }
+
   /**
-   * Chooses how to find the documents that have `words` on one page. PostgreSQL assumes that any prefix
+   * Chooses how to find the documents with a page that matches `q`. PostgreSQL assumes that any prefix
    * matches 2% of rows, so for rare words it would scan every document instead of using the index.
    */
-  private async buildContentFilter(grant: Grant, words: readonly string[]): Promise<ContentFilter> {
+  private async buildContentFilter(grant: Grant, q: string): Promise<ContentFilter> {
     const portalIds = grant.portals.map(({ portalId }) => portalId);
-    const q = buildPrefixQuery(words);
     const { documentIds } = getSingleRow(
       await findMatchingPages(this.database.orm, { q, portalIds }),
     );
