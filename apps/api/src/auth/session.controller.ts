@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 import type { Page, Session } from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Caller } from '../access/caller';
@@ -11,7 +11,7 @@ import {
   Returns,
   ReturnsNoContent,
 } from '../http/route.decorators';
-import { SessionPageDto } from './dto/auth.dto';
+import { PushTokenDto, SessionPageDto } from './dto/auth.dto';
 import { SessionService } from './session.service';
 
 @Controller()
@@ -42,5 +42,15 @@ export class SessionController {
     @IdParam() id: string,
   ): Promise<void> {
     return this.sessionService.revokeSession(change, caller, id);
+  }
+
+  @Post('me/push-token')
+  @ReturnsNoContent()
+  setPushToken(
+    @CurrentChange() change: Change,
+    @CurrentCaller() caller: Caller,
+    @Body() body: PushTokenDto,
+  ): Promise<void> {
+    return this.sessionService.setPushToken(change, caller, body);
   }
 }

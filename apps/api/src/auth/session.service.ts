@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Page, PageQuery, Session, SignedIn } from '@toeboard/contracts';
+import type { Page, PageQuery, PushToken, Session, SignedIn } from '@toeboard/contracts';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../access/caller';
 import type { Change } from '../change/change';
@@ -44,6 +44,13 @@ export class SessionService {
       ...row,
       isCurrent: row.id === caller.sessionId,
     }));
+  }
+
+  async setPushToken(change: Change, caller: Caller, { token }: PushToken): Promise<void> {
+    await change.tx
+      .update(sessions)
+      .set({ pushToken: token })
+      .where(eq(sessions.id, caller.sessionId));
   }
 
   /** Deletes one of the caller's sessions, and closes its sockets on every server. */

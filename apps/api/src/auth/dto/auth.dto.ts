@@ -1,5 +1,6 @@
 import {
   pageSchema,
+  pushTokenSchema,
   requestCodeSchema,
   sessionSchema,
   signedInSchema,
@@ -12,4 +13,5 @@ export class RequestCodeDto extends createZodDto(requestCodeSchema) {}
 export class VerifyCodeDto extends createZodDto(verifyCodeSchema) {}
 export class VerifyLinkDto extends createZodDto(verifyLinkSchema) {}
 export class SignedInDto extends createZodDto(signedInSchema) {}
+export class PushTokenDto extends createZodDto(pushTokenSchema) {}
 export class SessionPageDto extends createZodDto(pageSchema(sessionSchema)) {}
