@@ -38,7 +38,7 @@ export const templates = pgTable(
   ],
 );
 
-/** Append-only, as are `inspections` and `inspectionPhotos`: see migrations/0060_inspections.sql. */
+/** Append-only, as are `inspections` and `inspectionPhotos`: see migrations/0006_inspections.sql. */
 export const templateVersions = pgTable(
   'template_versions',
   {

@@ -42,7 +42,7 @@ const SORT_KEY = sql`case when closed_at is null
     + case priority when 'high' then 0 when 'normal' then 1 else 2 end
   else (extract(epoch from timestamptz '3000-01-01 00:00+00' - closed_at) * 1000)::bigint end`;
 
-/** The foreign keys of `subcontractorId` and `documentId` are in migrations/0020_tasks.sql. */
+/** The foreign keys of `subcontractorId` and `documentId` are in migrations/0005_tasks.sql. */
 export const tasks = pgTable(
   'tasks',
   {
