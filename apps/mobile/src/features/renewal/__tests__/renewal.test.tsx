@@ -159,7 +159,7 @@ test("a request to a company with no contact e-mail saves its invited contact's 
     items: [buildItem('Working at Heights')],
   }));
   server.addRoute(requestRoute, () => ({ email: apex.contactEmail }));
-  const app = await renderApp(server, { path: `subcontractors/${apex.id}` });
+  await renderApp(server, { path: `subcontractors/${apex.id}` });
 
   await pressButton('Request renewal');
   await pressButton('Save and continue');
