@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
+export { getRelativeDate, today } from './dates';
 export { test } from './fixtures';
 export { goOfflineWhenCached } from './offline';

@@ -9,14 +9,8 @@ import {
   createQualificationType,
   type ServerEndpoint,
 } from '@toeboard/api/testing';
-import { addDays, dateIn, formatDate } from '@toeboard/shared';
-import { expect, test } from '../support';
-
-const today = dateIn('UTC', new Date());
-
-function getRelativeDate(dayOffset: number): string {
-  return addDays(today, dayOffset);
-}
+import { formatDate } from '@toeboard/shared';
+import { expect, getRelativeDate, test } from '../support';
 
 async function createTrackingPortal(server: ServerEndpoint) {
   const admin = await createAdmin(server);

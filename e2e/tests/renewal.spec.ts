@@ -8,14 +8,7 @@ import {
   createQualificationType,
   generateEmail,
 } from '@toeboard/api/testing';
-import { addDays, dateIn } from '@toeboard/shared';
-import { expect, test } from '../support';
-
-const today = dateIn('UTC', new Date());
-
-function getRelativeDate(dayOffset: number): string {
-  return addDays(today, dayOffset);
-}
+import { expect, getRelativeDate, test, today } from '../support';
 
 test('renewal: a reminder leads to a signed-out upload, and its approval clears both portals', async ({
   server,

@@ -1,19 +1,19 @@
 import { IDEMPOTENCY_HEADER, type ActivityEntry, type DeletionEffect } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { listTableNames } from './account-support';
 import {
   addMember,
   createAdmin,
   createPortal,
+  createTask,
   generateEmail,
   requestSignIn,
   signIn,
   type ApiClient,
 } from './support';
 import { setUpServer } from './support/source-server';
+import { listTableNames } from './support/table-names';
 import { connectSocket } from './support/test-socket';
-import { createTask } from './task-factories';
 
 const server = await setUpServer();
 
@@ -22,10 +22,6 @@ async function createOrganization() {
   const portal = await createPortal(admin);
   const addPerson = (email?: string) => addMember(server, admin, portal, { role: 'member', email });
   return { admin, portal, addPerson };
-}
-
-async function getStatus(client: ApiClient, method: string, route: string) {
-  return (await client.request(method, route)).status;
 }
 
 async function listOutcomes(client: ApiClient) {
@@ -62,7 +58,7 @@ describe('deleting an account', () => {
     const { waitForEvent } = await connectSocket(otherDevice);
     await person.delete('/me');
     await waitForEvent('session:ended');
-    expect(await getStatus(otherDevice, 'GET', '/me')).toBe(401);
+    expect(await otherDevice.getStatus('GET', '/me')).toBe(401);
   });
 
   test('hands open tasks to an admin in each organization', async () => {
@@ -114,7 +110,7 @@ describe('deleting an account', () => {
   });
 
   test('works for someone in no organization', async () => {
-    expect(await getStatus(await signIn(server), 'DELETE', '/me')).toBe(204);
+    expect(await (await signIn(server)).getStatus('DELETE', '/me')).toBe(204);
   });
 });
 
@@ -142,7 +138,7 @@ describe('the last admin of other people', () => {
     await organization.addPerson();
     await organization.admin.patch(`/users/${secondAdmin.id}`, { orgRole: 'admin' });
     const statuses = await Promise.all(
-      [organization.admin, secondAdmin].map((user) => getStatus(user, 'DELETE', '/me')),
+      [organization.admin, secondAdmin].map((user) => user.getStatus('DELETE', '/me')),
     );
     expect(statuses.sort()).toEqual([204, 409]);
   });

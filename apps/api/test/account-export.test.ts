@@ -1,21 +1,23 @@
 import { expect, test } from 'vitest';
-import { listTableNames } from './account-support';
-import { createChannel, sendMessage } from './chat-support';
-import { extractZip, parseCsv, parseXlsx } from './report-support';
 import {
   addMember,
   addQualification,
   addSubcontractor,
   addWorker,
   createAdmin,
+  createChannel,
   createPortal,
   createQualificationType,
+  createTask,
+  sendMessage,
   uploadDocument,
+  uploadPhoto,
   uploadVersion,
   type TestUser,
 } from './support';
+import { extractZip, parseCsv, parseXlsx } from './support/output-parsers';
 import { setUpServer } from './support/source-server';
-import { createTask, uploadPhoto } from './task-factories';
+import { listTableNames } from './support/table-names';
 
 /** A new table goes here with its reason, or else in src/account/export/exported-tables.ts. */
 const EXCLUDED_TABLES = {

@@ -1,6 +1,5 @@
 import type { ActivityEntry, Portal } from '@toeboard/contracts';
 import { describe, expect, it } from 'vitest';
-import { importFile } from './import-support';
 import {
   addQualification,
   addSubcontractor,
@@ -8,6 +7,7 @@ import {
   createPortal,
   createProject,
   createQualificationType,
+  importFile,
   uploadDocument,
 } from './support';
 import { setUpServer } from './support/source-server';

@@ -2,8 +2,17 @@ import { LIMITS, type Channel, type Message } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createServer, parseSettings } from '../src/server';
-import { createChannel, getMessagesRoute, sendMessage, uploadPhoto } from './chat-support';
-import { addCompanyWithContact, addMember, ApiClient, createProject, waitUntil } from './support';
+import {
+  addCompanyWithContact,
+  addMember,
+  ApiClient,
+  createChannel,
+  createProject,
+  getMessagesRoute,
+  sendMessage,
+  uploadPhoto,
+  waitUntil,
+} from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
 

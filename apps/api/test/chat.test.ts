@@ -1,8 +1,14 @@
 import { LIMITS, type Channel } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createChannel, getMessagesRoute, sendMessage, uploadPhoto } from './chat-support';
-import { createPortal, createProject } from './support';
+import {
+  createChannel,
+  createPortal,
+  createProject,
+  getMessagesRoute,
+  sendMessage,
+  uploadPhoto,
+} from './support';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
@@ -237,7 +243,7 @@ describe('search', () => {
   });
 
   it('matches the name of an attachment', async () => {
-    const attachmentKey = await uploadPhoto(member);
+    const attachmentKey = await uploadPhoto(member, { name: 'north-gate.jpg' });
     const { id } = await sendMessage(member, channel, '', { attachmentKey });
     const results = await manager.listAll(`/messages?q=north-gate&channelId=${channel.id}`);
     expect(results).toMatchObject([{ id, channelName: channel.name }]);

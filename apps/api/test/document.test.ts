@@ -21,17 +21,13 @@ const delta = await addCompanyWithContact(server, manager, portal, 'Delta Cranes
 const outsider = await createAdmin(server);
 const listRoute = `/portals/${portal.id}/documents`;
 
-async function getStatus(user: TestUser, method: string, route: string, body?: unknown) {
-  return (await user.request(method, route, body)).status;
-}
-
 async function listIds(user: TestUser, route = listRoute) {
   return (await user.listAll<Document>(route)).map(({ id }) => id);
 }
 
 function getVersionUploadStatus(user: TestUser, { id }: Document) {
   const upload = buildUpload({ name: 'notes.txt', content: 'Revised' });
-  return getStatus(user, 'POST', `/documents/${id}/versions`, upload);
+  return user.getStatus('POST', `/documents/${id}/versions`, upload);
 }
 
 describe('audience', () => {
@@ -53,7 +49,7 @@ describe('audience', () => {
     for (const [name, user] of Object.entries(users)) {
       for (const route of routes) {
         const expectedStatus = readers.includes(name) ? 200 : 404;
-        expect(await getStatus(user, 'GET', route), `${name} ${route}`).toBe(expectedStatus);
+        expect(await user.getStatus('GET', route), `${name} ${route}`).toBe(expectedStatus);
       }
     }
   });
@@ -81,7 +77,7 @@ describe('audience', () => {
     ['a wider audience', { audience: 'everyone' }],
     ['another company', { subcontractorId: delta.subcontractor.id }],
   ])("refuses a contact's upload for %s", async (_, fields) => {
-    expect(await getStatus(apex.contact, 'POST', listRoute, { title: 'A', ...fields })).toBe(403);
+    expect(await apex.contact.getStatus('POST', listRoute, { title: 'A', ...fields })).toBe(403);
   });
 
   it('needs a company when it is company', async () => {
@@ -119,8 +115,8 @@ describe('audience', () => {
 describe('a document with no file', () => {
   it('is visible only to its creator', async () => {
     const { id } = await member.post(listRoute, { title: 'Draft' });
-    expect(await getStatus(member, 'GET', `/documents/${id}`)).toBe(200);
-    expect(await getStatus(manager, 'GET', `/documents/${id}`)).toBe(404);
+    expect(await member.getStatus('GET', `/documents/${id}`)).toBe(200);
+    expect(await manager.getStatus('GET', `/documents/${id}`)).toBe(404);
     expect(await listIds(manager)).not.toContain(id);
   });
 
@@ -146,8 +142,8 @@ describe('editing', () => {
 
   it("is refused to a member on someone else's document", async () => {
     const { id } = await uploadDocument(manager, portal);
-    expect(await getStatus(member, 'PATCH', `/documents/${id}`, { title: 'B' })).toBe(403);
-    expect(await getStatus(member, 'DELETE', `/documents/${id}`)).toBe(403);
+    expect(await member.getStatus('PATCH', `/documents/${id}`, { title: 'B' })).toBe(403);
+    expect(await member.getStatus('DELETE', `/documents/${id}`)).toBe(403);
   });
 
   it("lets staff, and no guest, add a version to a manager's document", async () => {
@@ -159,20 +155,20 @@ describe('editing', () => {
   });
 
   it("refuses a client's upload", async () => {
-    expect(await getStatus(client, 'POST', listRoute, { title: 'A' })).toBe(403);
+    expect(await client.getStatus('POST', listRoute, { title: 'A' })).toBe(403);
   });
 
   it("refuses another portal's subcontractor", async () => {
     const route = `/portals/${(await createPortal(admin)).id}/documents`;
     const body = { title: 'A', subcontractorId: apex.subcontractor.id };
-    expect(await getStatus(admin, 'POST', route, body)).toBe(403);
+    expect(await admin.getStatus('POST', route, body)).toBe(403);
   });
 
   it('is a conflict in an archived portal', async () => {
     const archivedPortal = await createPortal(admin);
     const document = await uploadDocument(admin, archivedPortal);
     await admin.patch(`/portals/${archivedPortal.id}`, { archived: true });
-    expect(await getStatus(admin, 'DELETE', `/documents/${document.id}`)).toBe(409);
+    expect(await admin.getStatus('DELETE', `/documents/${document.id}`)).toBe(409);
     expect(await getVersionUploadStatus(admin, document)).toBe(409);
   });
 });
@@ -251,9 +247,9 @@ describe('read requests', () => {
 
   it('are for managers only', async () => {
     const { route } = await requestRead({ userIds: [member.id] });
-    expect(await getStatus(member, 'GET', route)).toBe(403);
-    expect(await getStatus(member, 'PUT', route, { userIds: [] })).toBe(403);
-    expect(await getStatus(member, 'POST', `${route}/reminders`)).toBe(403);
+    expect(await member.getStatus('GET', route)).toBe(403);
+    expect(await member.getStatus('PUT', route, { userIds: [] })).toBe(403);
+    expect(await member.getStatus('POST', `${route}/reminders`)).toBe(403);
   });
 
   it('remind only those who have not confirmed, once a day', async () => {
@@ -278,14 +274,14 @@ describe('the bin', () => {
   it('hides a document and its file', async () => {
     const { id, latestVersion } = await createDeletedDocument();
     expect(await listIds(manager)).not.toContain(id);
-    expect(await getStatus(manager, 'GET', `/files/${latestVersion.fileKey}`)).toBe(404);
+    expect(await manager.getStatus('GET', `/files/${latestVersion.fileKey}`)).toBe(404);
   });
 
   it('is for managers only', async () => {
     const { id } = await createDeletedDocument();
     expect(await listIds(manager, binRoute)).toContain(id);
-    expect(await getStatus(member, 'GET', binRoute)).toBe(403);
-    expect(await getStatus(member, 'POST', `/documents/${id}/restore`)).toBe(403);
+    expect(await member.getStatus('GET', binRoute)).toBe(403);
+    expect(await member.getStatus('POST', `/documents/${id}/restore`)).toBe(403);
   });
 
   it('restores a document on its last day', async () => {
@@ -293,7 +289,7 @@ describe('the bin', () => {
     server.clock.advanceTime({ hours: 30 * 24 - 1 });
     await server.runPeriodicJobs();
     await manager.post(`/documents/${id}/restore`);
-    expect(await getStatus(member, 'GET', `/files/${latestVersion.fileKey}`)).toBe(200);
+    expect(await member.getStatus('GET', `/files/${latestVersion.fileKey}`)).toBe(200);
   });
 
   it('purges a document that has comments and a task, and keeps the task', async () => {
@@ -332,20 +328,20 @@ describe('evidence', async () => {
     const company = await admin.post(`${route}/subcontractors`, { companyName: 'Ridge Roofing' });
     const { id } = await uploadEvidence(tracker, company.id);
     expect((await addQualification(admin, company.id, id)).status).toBe(201);
-    expect(await getStatus(admin, 'POST', `${route}/documents`, { title: 'Plan' })).toBe(403);
+    expect(await admin.getStatus('POST', `${route}/documents`, { title: 'Plan' })).toBe(403);
   });
 
   it('cannot be shared more widely or moved to another company', async () => {
     const route = `/documents/${(await uploadEvidence(portal, apex.subcontractor.id)).id}`;
     const subcontractorId = delta.subcontractor.id;
-    expect(await getStatus(admin, 'PATCH', route, { audience: 'portal' })).toBe(409);
-    expect(await getStatus(admin, 'PATCH', route, { subcontractorId })).toBe(409);
+    expect(await admin.getStatus('PATCH', route, { audience: 'portal' })).toBe(409);
+    expect(await admin.getStatus('PATCH', route, { subcontractorId })).toBe(409);
   });
 
   it('narrows an ordinary document to the company', async () => {
     const { id } = await uploadDocument(manager, portal);
     await addQualification(manager, apex.subcontractor.id, id);
-    expect(await getStatus(client, 'GET', `/documents/${id}`)).toBe(404);
+    expect(await client.getStatus('GET', `/documents/${id}`)).toBe(404);
   });
 
   it('cannot be made by a contact from a document shared with everyone', async () => {
@@ -362,7 +358,7 @@ describe('evidence', async () => {
     await server.runPeriodicJobs();
     const query = 'SELECT version FROM document_versions WHERE doc_id = $1';
     expect(await server.runQuery(query, [id])).toEqual([{ version: 1 }]);
-    expect(await getStatus(apex.contact, 'GET', `/files/${latestVersion.fileKey}`)).toBe(200);
+    expect(await apex.contact.getStatus('GET', `/files/${latestVersion.fileKey}`)).toBe(200);
     expect(await listIds(manager, `/portals/${portal.id}/bin`)).not.toContain(id);
   });
 });

@@ -9,7 +9,6 @@ import type {
 import { decideGateCheck, formatCardCode } from '@toeboard/shared';
 import { randomUUID } from 'node:crypto';
 import { assert, describe, expect, it, onTestFinished } from 'vitest';
-import { importFile } from './import-support';
 import {
   addCompanyWithContact,
   addQualification,
@@ -22,6 +21,7 @@ import {
   createQualificationType,
   generateEmail,
   getLinkRoute,
+  importFile,
   requestRenewal,
 } from './support';
 import { setUpServer } from './support/source-server';

@@ -12,16 +12,18 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { commitImport, importFile, uploadImport } from './import-support';
 import {
   addMember,
   addSubcontractor,
   addWorker,
   buildUpload,
+  commitImport,
   createAdmin,
   createPortal,
   createProject,
   createQualificationType,
+  importFile,
+  uploadImport,
   type FileContent,
 } from './support';
 import { setUpServer } from './support/source-server';

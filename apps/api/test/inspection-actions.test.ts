@@ -6,11 +6,14 @@ import {
   createInspection,
   createPortal,
   createProject,
+  createTask,
   createTemplate,
+  listTaskEvents,
+  listTaskNotificationTexts,
+  uploadPhoto,
   type TestUser,
 } from './support';
 import { setUpServer } from './support/source-server';
-import { createTask, listEvents, listNotificationTexts, uploadPhoto } from './task-factories';
 
 const server = await setUpServer();
 const { admin, portal, manager, member, client } = await createProject(server);
@@ -118,7 +121,7 @@ describe('proof', () => {
 describe('verification', () => {
   it('is requested from the managers when the action is done', async () => {
     const action = await completeAction(contact, await raiseAction());
-    expect(await listNotificationTexts(manager, action, 'status')).toEqual([
+    expect(await listTaskNotificationTexts(manager, action, 'status')).toEqual([
       'Apex Scaffold Office marked "Refit toeboard" as done, ready to verify',
     ]);
   });
@@ -155,7 +158,7 @@ describe('verification', () => {
   it('is recorded once when two people verify together', async () => {
     const action = await completeAction(contact, await raiseAction());
     await Promise.all([verifyAction(manager, action), verifyAction(member, action)]);
-    const events = await listEvents(contact, action);
+    const events = await listTaskEvents(contact, action);
     expect(events.map(({ field }) => field)).toEqual(['photo', 'status', 'verifiedAt']);
   });
 

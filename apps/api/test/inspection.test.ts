@@ -1,6 +1,5 @@
 import type { InspectionTrends, Notification, Template } from '@toeboard/contracts';
 import { describe, expect, it } from 'vitest';
-import { extractPdfText } from './report-support';
 import {
   addCompanyWithContact,
   buildInspectionBody,
@@ -9,10 +8,11 @@ import {
   createPortal,
   createProject,
   createTemplate,
+  uploadPhoto,
   type TestUser,
 } from './support';
+import { extractPdfText } from './support/output-parsers';
 import { setUpServer } from './support/source-server';
-import { uploadPhoto } from './task-factories';
 
 const server = await setUpServer();
 const { admin, portal, manager, member, client } = await createProject(server);

@@ -9,7 +9,7 @@ import { createCsvStream } from '../src/output/sheet/csv';
 import type { CellValue, Sheet } from '../src/output/sheet/sheet';
 import { createXlsxStream } from '../src/output/sheet/xlsx';
 import { createZipStream, ZipPathAllocator } from '../src/output/zip';
-import { extractPdfText, parseCsv, parseXlsx } from './report-support';
+import { extractPdfText, parseCsv, parseXlsx } from './support/output-parsers';
 
 function buildSheet(value: CellValue, headers = ['Value']): Sheet<CellValue> {
   const columns = headers.map((header) => ({ header, getValue: (row: CellValue) => row }));

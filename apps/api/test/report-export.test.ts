@@ -1,6 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { importFile } from './import-support';
-import { extractPdfText, extractZip, parseCsv, parseXlsx } from './report-support';
 import {
   addCompanyWithContact,
   addQualification,
@@ -8,10 +6,12 @@ import {
   createAdmin,
   createProject,
   createQualificationType,
+  importFile,
   uploadDocument,
   uploadVersion,
   type ApiClient,
 } from './support';
+import { extractPdfText, extractZip, parseCsv, parseXlsx } from './support/output-parsers';
 import { setUpServer } from './support/source-server';
 
 const FORMULA_NAME = '=SUM(1,2) "Müller" & 上海';

@@ -1,6 +1,5 @@
 import type { Matrix, Portal } from '@toeboard/contracts';
 import { describe, expect, it } from 'vitest';
-import { importFile } from './import-support';
 import {
   addCompanyWithContact,
   addMember,
@@ -10,9 +9,10 @@ import {
   createAdmin,
   createPortal,
   createQualificationType,
+  importFile,
   type ApiClient,
 } from './support';
-import { parseCsv } from './report-support';
+import { parseCsv } from './support/output-parsers';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();

@@ -1,18 +1,19 @@
 import type { Page, SearchResult } from '@toeboard/contracts';
 import { describe, expect, test } from 'vitest';
-import { createChannel, sendMessage } from './chat-support';
 import {
   addCompanyWithContact,
   addSubcontractor,
   addWorker,
   createAdmin,
+  createChannel,
   createPortal,
   createProject,
+  createTask,
+  sendMessage,
   uploadDocument,
   type TestUser,
 } from './support';
 import { setUpServer } from './support/source-server';
-import { createTask } from './task-factories';
 
 const server = await setUpServer();
 const { admin, portal, member, client } = await createProject(server);

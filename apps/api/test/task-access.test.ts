@@ -5,17 +5,15 @@ import {
   createAdmin,
   createPortal,
   createProject,
+  createTask,
+  createTeam,
+  listTaskEvents,
+  listTaskNotificationTexts,
+  listTaskTitles,
   uploadDocument,
   type TestUser,
 } from './support';
 import { setUpServer } from './support/source-server';
-import {
-  createTask,
-  createTeam,
-  listEvents,
-  listNotificationTexts,
-  listTitles,
-} from './task-factories';
 
 const server = await setUpServer();
 
@@ -69,29 +67,29 @@ describe('task lists', async () => {
     ['q=CAFE', ['Undated']],
     ['q=%25', ['Undated']],
   ])('answer %s in order across pages', async (query, expectedTitles) => {
-    expect(await listTitles(member, query)).toEqual(expectedTitles);
+    expect(await listTaskTitles(member, query)).toEqual(expectedTitles);
   });
 
   it("list a subcontractor's open tasks", async () => {
-    expect(await listTitles(manager, `subcontractorId=${subcontractorId}&state=open`)).toEqual([
+    expect(await listTaskTitles(manager, `subcontractorId=${subcontractorId}&state=open`)).toEqual([
       'High',
     ]);
   });
 
   it('show a contact only the tasks linked to their company', async () => {
-    expect(await listTitles(contact)).toEqual(['High', 'Closed']);
+    expect(await listTaskTitles(contact)).toEqual(['High', 'Closed']);
   });
 
   it('show a client only their assigned tasks', async () => {
-    expect(await listTitles(client, `portalId=${portal.id}`)).toEqual(['Team']);
+    expect(await listTaskTitles(client, `portalId=${portal.id}`)).toEqual(['Team']);
   });
 
   it("do not show a client a company's tasks", async () => {
-    expect(await listTitles(client, `subcontractorId=${subcontractorId}`)).toEqual([]);
+    expect(await listTaskTitles(client, `subcontractorId=${subcontractorId}`)).toEqual([]);
   });
 
   it('merge portals in which the user has different roles', async () => {
-    expect(await listTitles(client)).toEqual(['Depot', 'Team']);
+    expect(await listTaskTitles(client)).toEqual(['Depot', 'Team']);
   });
 
   it.each([
@@ -112,9 +110,9 @@ describe('task lists', async () => {
     const owner = await createAdmin(server, { timeZone: 'Asia/Tokyo' });
     await createTask(owner, await createPortal(owner), { dueOn: '2031-01-17' });
     server.clock.setTime('2031-01-17T23:50:00+09:00');
-    expect(await listTitles(owner, 'filter=overdue')).toEqual([]);
+    expect(await listTaskTitles(owner, 'filter=overdue')).toEqual([]);
     server.clock.setTime('2031-01-18T00:00:00+09:00');
-    expect(await listTitles(owner, 'filter=overdue')).toEqual(['Check spill kits']);
+    expect(await listTaskTitles(owner, 'filter=overdue')).toEqual(['Check spill kits']);
   });
 
   it.each([{ archived: true }, { modules: ['chat'] }])('omit a portal with %j', async (patch) => {
@@ -122,7 +120,7 @@ describe('task lists', async () => {
     const hiddenPortal = await createPortal(owner);
     await createTask(owner, hiddenPortal);
     await owner.patch(`/portals/${hiddenPortal.id}`, patch);
-    expect(await listTitles(owner)).toEqual([]);
+    expect(await listTaskTitles(owner)).toEqual([]);
   });
 });
 
@@ -162,7 +160,7 @@ describe("a contact's view of a task", async () => {
       subcontractorId: delta.subcontractor.id,
       assigneeUserId: delta.contact.id,
     });
-    expect(await listEvents(delta.contact, task)).toMatchObject([
+    expect(await listTaskEvents(delta.contact, task)).toMatchObject([
       { field: 'status', actorName: null },
     ]);
   });
@@ -191,10 +189,10 @@ describe('handing over open tasks', () => {
       dueOn: '2031-01-01',
     });
     await manager.delete(`${memberRoute}?reassignTo=${client.id}`);
-    expect(await listEvents(manager, task)).toMatchObject([
+    expect(await listTaskEvents(manager, task)).toMatchObject([
       { field: 'assignee', oldValue: member.id, newValue: client.id },
     ]);
-    expect(await listNotificationTexts(client, urgentTask, 'assignment')).toEqual([
+    expect(await listTaskNotificationTexts(client, urgentTask, 'assignment')).toEqual([
       'Project Manager handed "Replace sling" and 1 other task over to you',
     ]);
   });

@@ -8,17 +8,15 @@ import {
   createAdmin,
   createPortal,
   createProject,
+  createTask,
+  createTeam,
+  listTaskEvents,
+  listTaskNotificationTexts,
   uploadDocument,
+  uploadPhoto,
 } from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
-import {
-  createTask,
-  createTeam,
-  listEvents,
-  listNotificationTexts,
-  uploadPhoto,
-} from './task-factories';
 
 const server = await setUpServer();
 const { admin, portal, manager, member, client } = await createProject(server);
@@ -165,7 +163,7 @@ describe('status transitions', () => {
     const task = await createTask(manager, portal, { assigneeTeamId: team.id });
     await member.patch(`/tasks/${task.id}`, { status: 'done' });
     await client.patch(`/tasks/${task.id}`, { status: 'done' });
-    expect(await listEvents(manager, task)).toMatchObject([
+    expect(await listTaskEvents(manager, task)).toMatchObject([
       { actorId: member.id, field: 'status', oldValue: 'open', newValue: 'done' },
     ]);
   });
@@ -191,7 +189,7 @@ describe('editing a task', () => {
       title: 'Restock spill kits',
       priority: 'high',
     });
-    expect((await listEvents(member, task)).map(({ field }) => field).sort()).toEqual([
+    expect((await listTaskEvents(member, task)).map(({ field }) => field).sort()).toEqual([
       'priority',
       'title',
     ]);
@@ -205,7 +203,7 @@ describe('editing a task', () => {
     ]);
     const { title: lastTitle } = await member.get<Task>(`/tasks/${task.id}`);
     const firstTitle = lastTitle === 'By member' ? 'By manager' : 'By member';
-    expect(await listEvents(member, task)).toMatchObject([
+    expect(await listTaskEvents(member, task)).toMatchObject([
       { oldValue: 'Original', newValue: firstTitle },
       { oldValue: firstTitle, newValue: lastTitle },
     ]);
@@ -214,7 +212,7 @@ describe('editing a task', () => {
   it('treats the assignee as one field', async () => {
     const task = await createTask(member, portal);
     await member.patch(`/tasks/${task.id}`, { assigneeTeamId: team.id });
-    expect(await listEvents(member, task)).toMatchObject([
+    expect(await listTaskEvents(member, task)).toMatchObject([
       { field: 'assignee', oldValue: member.id, newValue: team.id, newLabel: 'Site A' },
     ]);
   });
@@ -256,7 +254,7 @@ describe('task notifications', () => {
   it('reach the team members who can see the task, except the actor', async () => {
     const task = await createTask(member, portal, { assigneeTeamId: team.id, dueOn: '2031-01-17' });
     const texts = await Promise.all(
-      [member, client, contact].map((user) => listNotificationTexts(user, task, 'assignment')),
+      [member, client, contact].map((user) => listTaskNotificationTexts(user, task, 'assignment')),
     );
     expect(texts).toEqual([
       [],
@@ -268,7 +266,7 @@ describe('task notifications', () => {
   it('reach a new assignee', async () => {
     const task = await createTask(manager, portal);
     await manager.patch(`/tasks/${task.id}`, { assigneeUserId: client.id });
-    expect(await listNotificationTexts(client, task, 'assignment')).toEqual([
+    expect(await listTaskNotificationTexts(client, task, 'assignment')).toEqual([
       'Project Manager assigned "Check spill kits" to you',
     ]);
   });
@@ -280,7 +278,7 @@ describe('task notifications', () => {
     });
     await contact.patch(`/tasks/${task.id}`, { status: 'done' });
     const texts = await Promise.all(
-      [admin, client, contact].map((user) => listNotificationTexts(user, task, 'status')),
+      [admin, client, contact].map((user) => listTaskNotificationTexts(user, task, 'status')),
     );
     expect(texts).toEqual([
       ['Apex Scaffold Office marked "Check spill kits" as done'],

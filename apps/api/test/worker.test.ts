@@ -1,4 +1,4 @@
-import type { StoredFile, Worker } from '@toeboard/contracts';
+import type { Worker } from '@toeboard/contracts';
 import { addDays, dateIn, evaluateCompliance, parseCardCode } from '@toeboard/shared';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -9,14 +9,14 @@ import {
   addSubcontractor,
   addWorker,
   buildJpeg,
-  buildUpload,
   createPortal,
   createProject,
   createQualificationType,
+  uploadPhoto,
   type TestUser,
 } from './support';
+import { decodeCardSheet } from './support/card-sheet-decoder';
 import { setUpServer } from './support/source-server';
-import { decodeCardSheet } from './worker-support';
 
 const server = await setUpServer();
 const { admin, portal, manager, member, client } = await createProject(server);
@@ -46,15 +46,6 @@ function addApexWorker(fields: Parameters<typeof addWorker>[2] = {}) {
   return addWorker(contact, apex, { name: `Scaffolder ${randomUUID()}`, ...fields });
 }
 
-async function uploadPhoto(user: TestUser, content?: Buffer) {
-  const upload = buildUpload({ name: 'face.jpg', content: content ?? (await buildJpeg()) });
-  return (await user.post<StoredFile>('/files', upload)).fileKey;
-}
-
-async function getStatus(user: TestUser, method: string, route: string, body?: object) {
-  return (await user.request(method, route, body)).status;
-}
-
 async function listNotificationTexts(user: TestUser, worker: Worker) {
   const notifications = await user.listAll('/notifications');
   return notifications.filter(({ focus }) => focus.workerId === worker.id).map(({ text }) => text);
@@ -77,7 +68,7 @@ describe('access to workers', async () => {
         `/files/${pictured.photo?.fileKey}`,
         getSheetRoute(pictured),
       ]) {
-        expect(await getStatus(users[role], 'GET', route), route).toBe(expectedStatus);
+        expect(await users[role].getStatus('GET', route), route).toBe(expectedStatus);
       }
     },
   );
@@ -100,7 +91,7 @@ describe('access to workers', async () => {
       ] as const;
       for (const [method, path] of writes) {
         expect(
-          await getStatus(users[role], method, path, { name: 'Renamed' }),
+          await users[role].getStatus(method, path, { name: 'Renamed' }),
           `${method} ${path}`,
         ).toBe(403);
       }
@@ -109,7 +100,7 @@ describe('access to workers', async () => {
 
   it("refuses another company's worker under a contact's own company", async () => {
     const route = getRoute({ ...pictured, subcontractorId: rival.id });
-    expect(await getStatus(rivalContact, 'DELETE', route)).toBe(403);
+    expect(await rivalContact.getStatus('DELETE', route)).toBe(403);
   });
 });
 
@@ -127,20 +118,22 @@ describe('editing a worker', () => {
   });
 
   it('stores a photo as a small square', async () => {
-    const photoKey = await uploadPhoto(contact, await buildJpeg({ width: 900, height: 1200 }));
+    const photoKey = await uploadPhoto(contact, {
+      content: await buildJpeg({ width: 900, height: 1200 }),
+    });
     const { photo } = await addApexWorker({ photoKey });
     const metadata = await sharp(await member.get<Buffer>(`/files/${photo?.fileKey}`)).metadata();
     expect(metadata).toMatchObject({ width: 320, height: 320 });
   });
 
   it('refuses a damaged photo', async () => {
-    const photoKey = await uploadPhoto(contact, (await buildJpeg()).subarray(0, 100));
-    expect(await getStatus(contact, 'POST', listRoute, { name: 'Yard Hand', photoKey })).toBe(400);
+    const photoKey = await uploadPhoto(contact, { content: (await buildJpeg()).subarray(0, 100) });
+    expect(await contact.getStatus('POST', listRoute, { name: 'Yard Hand', photoKey })).toBe(400);
   });
 
   it("refuses another person's upload as a photo", async () => {
     const photoKey = await uploadPhoto(rivalContact);
-    expect(await getStatus(contact, 'POST', listRoute, { name: 'Yard Hand', photoKey })).toBe(403);
+    expect(await contact.getStatus('POST', listRoute, { name: 'Yard Hand', photoKey })).toBe(403);
   });
 
   it("notifies managers when a contact changes a worker's trade", async () => {
@@ -164,13 +157,11 @@ describe('removing a worker', () => {
   });
 
   it('blocks a new card', async () => {
-    expect(await getStatus(manager, 'POST', `${getRoute(await addRemovedWorker())}/card`)).toBe(
-      409,
-    );
+    expect(await manager.getStatus('POST', `${getRoute(await addRemovedWorker())}/card`)).toBe(409);
   });
 
   it('cannot be undone by a contact', async () => {
-    expect(await getStatus(contact, 'POST', `${getRoute(await addRemovedWorker())}/restore`)).toBe(
+    expect(await contact.getStatus('POST', `${getRoute(await addRemovedWorker())}/restore`)).toBe(
       403,
     );
   });

@@ -1,18 +1,19 @@
 import type { Comment, Notification } from '@toeboard/contracts';
 import { describe, expect, it } from 'vitest';
-import { createChannel, sendMessage } from '../chat-support';
-import { importFile } from '../import-support';
 import {
   addMember,
   addQualification,
+  createChannel,
   createInspection,
   createQualificationType,
+  createTask,
   createTemplate,
+  importFile,
+  sendMessage,
   uploadDocument,
   type TestUser,
 } from '../support';
 import { setUpServer } from '../support/source-server';
-import { createTask } from '../task-factories';
 import { createAction, getRelativeDate } from './fixture/factories';
 import { createUsers } from './fixture/users';
 import { MarkerRegistry } from './support/markers';

@@ -21,7 +21,7 @@ export function buildUpload(file: FileContent, fields: Record<string, string> = 
   return form;
 }
 
-/** Calls the API over HTTP. `request` returns any response; the other methods throw unless it is 2xx. */
+/** Calls the API over HTTP. `request` and `getStatus` accept any response; the others throw unless it is 2xx. */
 export class ApiClient {
   constructor(
     readonly serverUrl: string,
@@ -53,6 +53,10 @@ export class ApiClient {
       headers: response.headers,
       body: isJsonResponse ? JSON.parse(bytes.toString()) : (bytes as Body),
     };
+  }
+
+  async getStatus(method: string, route: string, body?: unknown): Promise<number> {
+    return (await this.request(method, route, body)).status;
   }
 
   get<Body = any>(route: string): Promise<Body> {

@@ -7,7 +7,7 @@ export const MARKER_PREFIX = 'zqmark';
 /** The part of the main portal that hides a record or a route when it is disabled or archived. */
 export type Scope = PortalModule | 'portal';
 
-export interface Marker {
+interface Marker {
   text: string;
   description: string;
   readers: Group;

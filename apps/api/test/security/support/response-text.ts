@@ -1,4 +1,4 @@
-import { extractPdfText, extractZip } from '../../report-support';
+import { extractPdfText, extractZip } from '../../support/output-parsers';
 
 /** Unpacks ZIP and XLSX files recursively, and reads the pages of a PDF. */
 async function extractFileText(content: Buffer): Promise<string> {

@@ -1,7 +1,5 @@
 import type { ServerEvents } from '@toeboard/contracts';
-import { createChannel } from '../../chat-support';
-import { addWorker, signIn, uploadDocument } from '../../support';
-import { createTask } from '../../task-factories';
+import { addWorker, createChannel, createTask, signIn, uploadDocument } from '../../support';
 import type { Fixture } from '../fixture';
 import { generateName, reportHazard } from '../fixture/factories';
 import { SIGNED_IN, STAFF, type Group } from '../support/people';

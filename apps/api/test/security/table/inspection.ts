@@ -1,6 +1,6 @@
-import { buildInspectionBody, createInspection } from '../../support';
+import { buildInspectionBody, createInspection, uploadPhoto } from '../../support';
 import type { Fixture } from '../fixture';
-import { createAction, reportHazard, uploadPhoto } from '../fixture/factories';
+import { createAction, reportHazard } from '../fixture/factories';
 import { MANAGERS, PORTAL_USERS, STAFF, type Group } from '../support/people';
 import { applyScope, repeatRow, targetId, targetPortal, type AccessRow } from './row';
 import { ASSIGNEE_FIELDS, buildTaskBody } from './task';

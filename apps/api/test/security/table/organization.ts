@@ -1,7 +1,12 @@
-import { buildUpload, createQualificationType, createTemplate } from '../../support';
-import { createTeam } from '../../task-factories';
+import {
+  buildUpload,
+  createQualificationType,
+  createTeam,
+  createTemplate,
+  uploadPhoto,
+} from '../../support';
 import type { Fixture } from '../fixture';
-import { generateName, uploadPhoto } from '../fixture/factories';
+import { generateName } from '../fixture/factories';
 import { MARKER_PREFIX } from '../support/markers';
 import { ADMINS, MANAGERS, PORTAL_USERS, SIGNED_IN } from '../support/people';
 import { createMember, createMemberWithTask } from './portal';

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addMember, generateEmail } from '../../support';
-import { createTask } from '../../task-factories';
+import { addMember, createTask, generateEmail } from '../../support';
 import type { Fixture } from '../fixture';
 import { MANAGERS, PORTAL_USERS } from '../support/people';
 import { applyScope, repeatRow, targetId, targetPortal } from './row';

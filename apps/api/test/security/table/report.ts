@@ -1,5 +1,4 @@
-import { uploadImport } from '../../import-support';
-import { buildUpload } from '../../support';
+import { buildUpload, uploadImport } from '../../support';
 import type { Fixture } from '../fixture';
 import { generateName, getRelativeDate } from '../fixture/factories';
 import { ADMINS, MANAGERS, PORTAL_USERS, SIGNED_IN } from '../support/people';

@@ -1,4 +1,4 @@
-import { createTask } from '../../task-factories';
+import { createTask } from '../../support';
 import type { Fixture } from '../fixture';
 import { getRelativeDate } from '../fixture/factories';
 import { MANAGERS, PORTAL_USERS, SIGNED_IN, STAFF, type Group } from '../support/people';

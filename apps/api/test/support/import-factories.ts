@@ -1,5 +1,6 @@
 import type { Import, ImportMapping, Portal } from '@toeboard/contracts';
-import { buildUpload, waitUntil, type ApiClient, type FileContent } from './support';
+import { buildUpload, type ApiClient, type FileContent } from './api-client';
+import { waitUntil } from './wait-until';
 
 export function uploadImport(user: ApiClient, portal: Portal, file: FileContent): Promise<Import> {
   return user.post(`/portals/${portal.id}/imports`, buildUpload(file));

@@ -1,4 +1,4 @@
-import type { TestServer } from './support';
+import type { TestServer } from './test-server';
 
 /** Reads the migrated database, so it also finds tables that a hand-written migration created. */
 export async function listTableNames(server: Pick<TestServer, 'runQuery'>): Promise<string[]> {

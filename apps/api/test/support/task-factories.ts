@@ -2,14 +2,13 @@ import type {
   CreateTask,
   Notification,
   Portal,
-  StoredFile,
   Task,
   TaskDetail,
   TaskEvent,
   Team,
 } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
-import { buildJpeg, buildUpload, type TestUser } from './support';
+import type { TestUser } from './factories';
 
 /** Creates a task that is assigned to `creator`, unless `fields` names an assignee. */
 export function createTask(
@@ -32,20 +31,15 @@ export function createTeam(
   return admin.post('/teams', { name, memberIds: members.map(({ id }) => id) });
 }
 
-export async function uploadPhoto(uploader: TestUser): Promise<string> {
-  const upload = buildUpload({ name: 'sling.jpg', content: await buildJpeg() });
-  return (await uploader.post<StoredFile>('/files', upload)).fileKey;
-}
-
-export function listEvents(user: TestUser, task: Task): Promise<TaskEvent[]> {
+export function listTaskEvents(user: TestUser, task: Task): Promise<TaskEvent[]> {
   return user.listAll(`/tasks/${task.id}/events`);
 }
 
-export async function listTitles(user: TestUser, query = ''): Promise<string[]> {
+export async function listTaskTitles(user: TestUser, query = ''): Promise<string[]> {
   return (await user.listAll<Task>(`/tasks?limit=2&${query}`)).map(({ title }) => title);
 }
 
-export async function listNotificationTexts(
+export async function listTaskNotificationTexts(
   user: TestUser,
   task: Task,
   kind: Notification['kind'],

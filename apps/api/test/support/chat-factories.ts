@@ -1,6 +1,6 @@
 import type { Channel, CreateChannel, CreateMessage, Message, Portal } from '@toeboard/contracts';
 import { randomUUID } from 'node:crypto';
-import { buildJpeg, buildUpload, type TestUser } from './support';
+import type { TestUser } from './factories';
 
 export function createChannel(
   { manager, portal }: { manager: TestUser; portal: Portal },
@@ -20,9 +20,4 @@ export function sendMessage(
   fields: Partial<CreateMessage> = {},
 ): Promise<Message> {
   return author.post(getMessagesRoute(channel), { body, ...fields });
-}
-
-export async function uploadPhoto(uploader: TestUser): Promise<string> {
-  const upload = buildUpload({ name: 'north-gate.jpg', content: await buildJpeg() });
-  return (await uploader.post('/files', upload)).fileKey;
 }
