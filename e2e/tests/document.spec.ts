@@ -3,16 +3,16 @@ import { buildPdf, createProject, uploadDocument } from '@toeboard/api/testing';
 import { expect, test } from '../support';
 
 /** Counts the dark, opaque pixels of the first PDF page. A blank canvas has none. */
-function countInkPixels(page: Page) {
+function countDarkPixels(page: Page) {
   const canvas = page.getByRole('img', { name: /^Page 1 of/ }).locator('canvas');
   return canvas.evaluate((element: HTMLCanvasElement) => {
     const { width, height } = element;
     const pixels = element.getContext('2d')?.getImageData(0, 0, width, height).data ?? [];
-    let inkPixelCount = 0;
+    let darkPixelCount = 0;
     for (let index = 0; index < pixels.length; index += 4) {
-      if (Number(pixels[index]) < 128 && pixels[index + 3] === 255) inkPixelCount++;
+      if (Number(pixels[index]) < 128 && pixels[index + 3] === 255) darkPixelCount++;
     }
-    return inkPixelCount;
+    return darkPixelCount;
   });
 }
 
@@ -43,7 +43,7 @@ test('acceptance check 7: a PDF is found by search, downloaded and drawn offline
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByRole('button', { name: /^Offline/ })).toBeVisible();
-  await expect.poll(() => countInkPixels(page)).toBeGreaterThan(100);
+  await expect.poll(() => countDarkPixels(page)).toBeGreaterThan(100);
 });
 
 test('acceptance check 8: a tap on a mention lands on the comment', async ({ server, openApp }) => {

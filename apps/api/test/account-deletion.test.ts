@@ -105,8 +105,8 @@ describe('deleting an account', () => {
   test('lets the address start again as an unrelated person', async () => {
     const person = await addPerson();
     await person.delete('/me');
-    const newcomer = await addPerson(person.email);
-    expect(newcomer.id).not.toBe(person.id);
+    const newUser = await addPerson(person.email);
+    expect(newUser.id).not.toBe(person.id);
   });
 
   test('works for someone in no organization', async () => {

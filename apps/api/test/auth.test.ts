@@ -127,8 +127,8 @@ describe('sessions', () => {
 
   it('cannot be revoked by another person', async () => {
     const [session] = await (await signIn(server)).listAll('/me/sessions');
-    const stranger = await signIn(server);
-    expect((await stranger.request('DELETE', `/me/sessions/${session.id}`)).status).toBe(403);
+    const otherUser = await signIn(server);
+    expect((await otherUser.request('DELETE', `/me/sessions/${session.id}`)).status).toBe(403);
   });
 
   it('close their sockets at sign-out', async () => {

@@ -128,9 +128,10 @@ describe('finishing an inspection', () => {
   it("keeps the device's time, unless it is in the future", async () => {
     const finishedAt = server.clock.now().toISOString();
     server.clock.advanceTime({ days: 2 });
-    const finish = (fields: object) => createInspection(member, portal, template, ALL_PASS, fields);
-    expect(await finish({ finishedAt })).toMatchObject({ finishedAt });
-    const future = await finish({ finishedAt: '2199-01-01T00:00:00Z' });
+    const finishInspection = (fields: object) =>
+      createInspection(member, portal, template, ALL_PASS, fields);
+    expect(await finishInspection({ finishedAt })).toMatchObject({ finishedAt });
+    const future = await finishInspection({ finishedAt: '2199-01-01T00:00:00Z' });
     expect(future.finishedAt).toBe(future.receivedAt);
   });
 

@@ -114,8 +114,8 @@ describe('organization settings', () => {
   });
 
   it("are closed to another organization's admin", async () => {
-    const [admin, stranger] = await Promise.all([createAdmin(server), createAdmin(server)]);
-    const response = await stranger.request('PATCH', `/organizations/${admin.orgId}`, {
+    const [admin, otherAdmin] = await Promise.all([createAdmin(server), createAdmin(server)]);
+    const response = await otherAdmin.request('PATCH', `/organizations/${admin.orgId}`, {
       name: 'Mine',
     });
     expect(response.status).toBe(403);

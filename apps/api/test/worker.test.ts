@@ -52,7 +52,7 @@ async function listNotificationTexts(user: TestUser, worker: Worker) {
 }
 
 describe('access to workers', async () => {
-  const pictured = await addApexWorker({ photoKey: await uploadPhoto(contact) });
+  const workerWithPhoto = await addApexWorker({ photoKey: await uploadPhoto(contact) });
 
   it.each([
     ['manager', 200],
@@ -64,9 +64,9 @@ describe('access to workers', async () => {
     'answers a %s who reads a worker, photo or card with %i',
     async (role, expectedStatus) => {
       for (const route of [
-        getRoute(pictured),
-        `/files/${pictured.photo?.fileKey}`,
-        getSheetRoute(pictured),
+        getRoute(workerWithPhoto),
+        `/files/${workerWithPhoto.photo?.fileKey}`,
+        getSheetRoute(workerWithPhoto),
       ]) {
         expect(await users[role].getStatus('GET', route), route).toBe(expectedStatus);
       }
@@ -80,7 +80,7 @@ describe('access to workers', async () => {
   it.each(['member', 'client', 'rivalContact'] as const)(
     'refuses every write by a %s',
     async (role) => {
-      const route = getRoute(pictured);
+      const route = getRoute(workerWithPhoto);
       const writes = [
         ['POST', listRoute],
         ['PATCH', route],
@@ -99,7 +99,7 @@ describe('access to workers', async () => {
   );
 
   it("refuses another company's worker under a contact's own company", async () => {
-    const route = getRoute({ ...pictured, subcontractorId: rival.id });
+    const route = getRoute({ ...workerWithPhoto, subcontractorId: rival.id });
     expect(await rivalContact.getStatus('DELETE', route)).toBe(403);
   });
 });

@@ -11,12 +11,12 @@ export function OwedItemsSection(): ReactNode {
   const isContact = usePortals().data?.some(
     ({ role, modules }) => role === 'subcontractor' && modules.includes('subcontractors'),
   );
-  const owed = useRead(isContact ? ownItemsRead : null);
+  const itemsQuery = useRead(isContact ? ownItemsRead : null);
   if (!isContact) return null;
 
   return (
     <Section title="Your company owes">
-      <QueryView inline query={owed}>
+      <QueryView inline query={itemsQuery}>
         {({ items }) =>
           items.length === 0 ? (
             <Notice tone="success" message="Nothing. Every required qualification is valid." />

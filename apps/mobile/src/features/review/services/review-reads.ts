@@ -34,8 +34,8 @@ export function defineExpiringList(today: CalendarDate): PagedList<ExpiringSubco
       return subcontractors
         .filter(({ portalId }) => staffPortals.some(({ id }) => id === portalId))
         .flatMap((subcontractor) => {
-          const [soonest] = listExpiringResults(subcontractor, today);
-          return soonest ? { ...subcontractor, daysLeft: soonest.daysLeft ?? 0 } : [];
+          const [earliestResult] = listExpiringResults(subcontractor, today);
+          return earliestResult ? { ...subcontractor, daysLeft: earliestResult.daysLeft ?? 0 } : [];
         })
         .sort((a, b) => a.daysLeft - b.daysLeft);
     },
