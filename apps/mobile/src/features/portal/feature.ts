@@ -1,5 +1,6 @@
 import type { Feature } from '../../shared/feature';
-import { ArchivedPortalsRow, ArchivedPortalsScreen } from './screens/ArchivedPortalsScreen';
+import { ArchivedPortalsRow } from './components/ArchivedPortalsRow';
+import { ArchivedPortalsScreen } from './screens/ArchivedPortalsScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { PortalBuilderScreen } from './screens/PortalBuilderScreen';
 import { PortalHomeScreen } from './screens/PortalHomeScreen';

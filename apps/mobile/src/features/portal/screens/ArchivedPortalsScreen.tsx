@@ -1,23 +1,10 @@
 import { PORTAL_TYPE_LABELS } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePagedList } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { QueryList, Row, Screen } from '../../../shared/ui';
 import { PortalIcon } from '../components/PortalIcon';
 import { archivedPortalList } from '../services/portal-reads';
-
-export function ArchivedPortalsRow(): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <Row
-      chevron
-      icon="archive"
-      title="Archived portals"
-      onPress={() => navigation.navigate('ArchivedPortals')}
-    />
-  );
-}
 
 export function ArchivedPortalsScreen({ navigation }: ScreenProps<'ArchivedPortals'>): ReactNode {
   const portals = usePagedList(archivedPortalList);
