@@ -28,7 +28,7 @@ export function useShareFile(): FileSharer {
   const waitForSheetsHidden = useSheetsHidden();
   const toast = useToast();
 
-  async function shareFile(file: Attachment | ServerExport): Promise<void> {
+  async function resolveAndShareFile(file: Attachment | ServerExport): Promise<void> {
     // Under `cache`, so that eviction, sign-out and loss of access delete it.
     const temporaryDirectory = `${directory}/cache/shared/${newId()}`;
     let path = `${temporaryDirectory}.source`;
@@ -41,6 +41,9 @@ export function useShareFile(): FileSharer {
     await sharing.share({ path, fileName, mimeType, temporaryDirectory });
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: shareFile, onError: toast.error });
+  const { mutate, isPending } = useMutation({
+    mutationFn: resolveAndShareFile,
+    onError: toast.error,
+  });
   return { shareFile: mutate, isSharing: isPending };
 }
