@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { makeStyles } from '../../theme';
+import { LayerContext, topLayer, useOverlayStore } from '../overlays/overlay-store';
 import { usePullToRefresh } from './usePullToRefresh';
 import { ScrollIntoViewContext, useScrollIntoView } from './useScrollIntoView';
 import { InitialHeightContext } from './useScrollTarget';
@@ -17,6 +18,8 @@ interface ScrollBodyProps {
 /** Scrolling content with the screen's margins and a gap between its children. */
 export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode {
   const styles = useStyles();
+  const layer = use(LayerContext);
+  const overlayStore = useOverlayStore();
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -27,7 +30,10 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode 
   // The keyboard shrinks this view, which can move the focused input out of the viewport.
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
     viewport.current.height = nativeEvent.layout.height;
-    const focusedInput = Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    // A browser scrolls by itself. Under a sheet, the focused input belongs to that sheet.
+    if (Platform.OS === 'web' || layer !== topLayer(overlayStore.getState())) return;
+    // No `Keyboard.isVisible()` check: on iOS it stays false until the animation has ended.
+    const focusedInput = TextInput.State.currentlyFocusedInput();
     if (focusedInput) scrollIntoView(focusedInput);
   };
 

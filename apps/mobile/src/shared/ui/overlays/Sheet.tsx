@@ -16,7 +16,7 @@ import { makeStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { ScrollBody } from '../layout/ScrollBody';
-import { isAnyClosing, useOverlayStore } from './overlay-store';
+import { isAnyClosing, LayerContext, useOverlayStore } from './overlay-store';
 import { OverlayOutlet } from './OverlayOutlet';
 import { ReducedMotionContext } from './reduced-motion';
 
@@ -158,8 +158,10 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
               {actions}
               <IconButton icon="x" label="Close" onPress={onClose} />
             </View>
-            {hasFixedHeight && <View style={styles.fill}>{children}</View>}
-            {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
+            <LayerContext value={layer}>
+              {hasFixedHeight && <View style={styles.fill}>{children}</View>}
+              {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
+            </LayerContext>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </View>

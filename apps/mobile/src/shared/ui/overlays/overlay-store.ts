@@ -5,6 +5,9 @@ import type { Tone } from '../../theme';
 /** The app itself, under every sheet. */
 export const ROOT_LAYER = 'root';
 
+/** The layer id of the nearest enclosing sheet. */
+export const LayerContext = createContext(ROOT_LAYER);
+
 export interface Toast {
   message: string;
   tone?: Tone;
