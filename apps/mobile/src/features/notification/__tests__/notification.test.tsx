@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Notification } from '@toeboard/contracts';
+import { AppState, Platform } from 'react-native';
 import {
   advanceTime,
   buildMembership,
@@ -83,6 +84,24 @@ describe('feed', () => {
     });
   });
 });
+
+if (Platform.OS === 'android') {
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  test('a push in the background reaches the tray while timers are paused', async () => {
+    const { server, addNotification } = setUpServer();
+    const app = await renderApp(server, { hasFakePush: false });
+    const notification = addNotification();
+    AppState.currentState = 'background';
+
+    server.emit('notification:new', notification);
+    await advanceTime(0);
+
+    expect(app.device.system.trayNotifications).toEqual([notification]);
+  });
+}
 
 describe('shipped push gateway', () => {
   test('registers the same device id after a restart', async () => {

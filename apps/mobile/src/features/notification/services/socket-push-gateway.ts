@@ -1,4 +1,5 @@
 import type { Notification, PushToken } from '@toeboard/contracts';
+import { AppState, Platform } from 'react-native';
 import type { LiveSocket, PushGateway } from '../../../shared/device';
 import { MAX_SEPARATE_PUSHES, PushPresenter, type PushPresenterOptions } from './push-presenter';
 
@@ -13,6 +14,11 @@ interface SocketPushOptions extends PushPresenterOptions {
 
 /** Delivery is best effort: the feed has every notification, and each reconnect syncs again. */
 export function ignoreDeliveryError(): void {}
+
+/** Android pauses JavaScript timers in the background, while the socket still delivers events. */
+function areTimersPaused(): boolean {
+  return Platform.OS === 'android' && AppState.currentState === 'background';
+}
 
 /** The shipped PushGateway: the app's own socket and the device's tray, with no push service. */
 export class SocketPushGateway implements PushGateway {
@@ -55,6 +61,7 @@ export class SocketPushGateway implements PushGateway {
 
     const unsubscribers = [
       this.onReceive((notification) => {
+        if (areTimersPaused()) return syncWithServer();
         received.push(notification);
         clearTimeout(debounceTimer);
         debounceTimer = setTimeout(presentBatch, DEBOUNCE_MS);
