@@ -7,6 +7,7 @@ import {
   createMemoryDevice,
   generateId,
   MemoryServer,
+  pressButton,
   renderApp,
 } from '../../../../test';
 import { addNotificationRoutes } from '../../../../test/routes/notification';
@@ -100,6 +101,19 @@ if (Platform.OS === 'android') {
     await advanceTime(0);
 
     expect(app.device.system.trayNotifications).toEqual([notification]);
+  });
+
+  test('a tap closes the sheet of the screen that its target covers', async () => {
+    const { server, addNotification } = setUpServer();
+    const portal = server.addPortal({ name: 'Mill Road Depot', modules: [] });
+    const app = await renderApp(server, { path: `portals/${portal.id}` });
+    await pressButton('Portal menu');
+    expect(screen.getByText('See members')).toBeOnTheScreen();
+
+    await act(async () => app.push.emitOpen(addNotification()));
+    await advanceTime();
+
+    expect(screen.queryByText('See members', { includeHiddenElements: true })).toBeNull();
   });
 }
 

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   use,
   useEffect,
@@ -16,7 +17,7 @@ import { makeStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { ScrollBody } from '../layout/ScrollBody';
-import { isAnyClosing, LayerContext, useOverlayStore } from './overlay-store';
+import { isAnyClosing, LayerContext, ROOT_LAYER, useOverlayStore } from './overlay-store';
 import { OverlayOutlet } from './OverlayOutlet';
 import { ReducedMotionContext } from './reduced-motion';
 
@@ -67,6 +68,20 @@ function useLayer({ visible, onHidden }: SheetControl): string {
   return id;
 }
 
+/**
+ * Android dismisses a modal with no event when its screen is covered, as after a notification tap.
+ * If it stayed the top layer, later dialogs and toasts would render inside it, unseen.
+ */
+function useCloseOnBlur({ onClose }: SheetControl): void {
+  const navigation = use(NavigationContext);
+  // A nested sheet unmounts with its parent.
+  const isNested = use(LayerContext) !== ROOT_LAYER;
+  useEffect(() => {
+    if (Platform.OS !== 'android' || isNested) return;
+    return navigation?.addListener('blur', () => onClose());
+  }, [navigation, isNested, onClose]);
+}
+
 function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const {
     visible,
@@ -87,6 +102,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layer = useLayer(props);
+  useCloseOnBlur(props);
   const isCovered = useStore(useOverlayStore(), ({ sheets }) =>
     sheets.slice(0, -1).some(({ id }) => id === layer),
   );
@@ -166,7 +182,9 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
           </View>
         </View>
       </KeyboardAvoidingView>
-      <OverlayOutlet layer={layer} />
+      <LayerContext value={layer}>
+        <OverlayOutlet layer={layer} />
+      </LayerContext>
     </Modal>
   );
 }
