@@ -1,9 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { s3SettingsSchema } from '../src/settings/settings';
 import { DirectoryFileStore } from '../src/storage/directory-file-store';
 import type { FileStore } from '../src/storage/file-store';
@@ -84,4 +86,18 @@ describe.each(stores)('the %s file store', (_name, store) => {
   it('accepts deleting a missing key', async () => {
     await expect(store.deleteFile(randomUUID())).resolves.toBeUndefined();
   });
+});
+
+it('the S3 file store times out on a server that never answers', async () => {
+  const silentServer = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+  onTestFinished(() => void silentServer.close());
+  await once(silentServer, 'listening');
+  const settings = s3SettingsSchema.parse({
+    S3_ENDPOINT: `http://127.0.0.1:${(silentServer.address() as AddressInfo).port}`,
+    S3_BUCKET: 'files',
+    S3_ACCESS_KEY_ID: 'access-key',
+    S3_SECRET_ACCESS_KEY: 'secret-key',
+  });
+  const store = await S3FileStore.createStore(settings, 50);
+  await expect(store.openStream(randomUUID())).rejects.toThrow('idle for 50 ms');
 });
