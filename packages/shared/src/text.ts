@@ -13,9 +13,12 @@ export function searchKey(text: string): string {
   return nameKey(text.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''));
 }
 
+// `toLocaleString` constructs a formatter on every call in Hermes.
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
+
 /** `1,200`, whatever the locale of the device or server. */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** `1 day`, `2 days`, `1,200 companies`. */

@@ -1,6 +1,6 @@
 import type { Portal } from '@toeboard/contracts';
 import { formatNumber, PORTAL_TYPE_LABELS } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles, type Tone } from '../../../shared/theme';
 import { Card, Icon, ShareBar, Stack, Text } from '../../../shared/ui';
@@ -17,7 +17,8 @@ function Count({ value, label, tone }: { value: number; label: string; tone?: To
   );
 }
 
-export function PortalCard({ portal }: { portal: Portal }): ReactNode {
+/** Memoized because the list stays mounted below other screens, and every task change refetches it. */
+export const PortalCard = memo(function PortalCard({ portal }: { portal: Portal }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { counts, modules } = portal;
@@ -73,7 +74,7 @@ export function PortalCard({ portal }: { portal: Portal }): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   card: { flexGrow: 1, justifyContent: 'space-between' },

@@ -1,6 +1,6 @@
 import type { Task } from '@toeboard/contracts';
 import { formatInstant } from '@toeboard/shared';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRead } from '../../../shared/api';
 import { useOrganization } from '../../../shared/session';
@@ -19,7 +19,11 @@ interface HistoryEntryProps {
   at: string;
 }
 
-function HistoryEntry({ actorName, description, at }: HistoryEntryProps): ReactNode {
+const HistoryEntry = memo(function HistoryEntry({
+  actorName,
+  description,
+  at,
+}: HistoryEntryProps): ReactNode {
   const styles = useStyles();
   const { timeZone } = useOrganization();
   return (
@@ -33,7 +37,7 @@ function HistoryEntry({ actorName, description, at }: HistoryEntryProps): ReactN
       </Stack>
     </Stack>
   );
-}
+});
 
 /** The task's changes, newest first. */
 export function TaskHistory({ task, isUnsent }: { task: Task; isUnsent: boolean }): ReactNode {

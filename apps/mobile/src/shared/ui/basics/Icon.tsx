@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -10,8 +10,8 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+/** Hidden from screen readers: the adjacent text or the button's label is the accessible name. */
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
