@@ -10,6 +10,9 @@ import { Scanner } from '../views/Scanner';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => undefined } }));
+// On Android the library looks up these native modules when it is imported.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 
 describe('DateInput', () => {
   /** Opens the platform's picker and confirms it, after selecting `date` if one is given. */
