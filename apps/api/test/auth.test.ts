@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { SocketAuthService } from '../src/realtime/socket-auth.service';
 import { ApiClient, createAdmin, generateEmail, requestSignIn, signIn } from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
@@ -136,6 +137,21 @@ describe('sessions', () => {
     const { socket, waitForEvent } = await connectSocket(admin);
     await admin.post('/auth/sign-out');
     await waitForEvent('session:ended');
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('close a socket whose handshake overlaps the sign-out', async () => {
+    const admin = await createAdmin(server);
+    const socketAuth = server.app.get(SocketAuthService);
+    const loadCaller = socketAuth.loadCaller.bind(socketAuth);
+    vi.spyOn(socketAuth, 'loadCaller').mockImplementationOnce(async (socket) => {
+      const caller = await loadCaller(socket);
+      await admin.post('/auth/sign-out');
+      return caller;
+    });
+
+    const { socket } = await connectSocket(admin);
+
     await expect.poll(() => socket.connected).toBe(false);
   });
 

@@ -33,11 +33,14 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     });
   }
 
-  handleConnection(socket: Socket): void {
+  async handleConnection(socket: Socket): Promise<void> {
     // The event reaches the server that holds the socket, which closes it once the event is sent.
     socket.onAnyOutgoing((name: string) => {
       if (name === 'session:ended') queueMicrotask(() => socket.disconnect(true));
     });
+    // A socket receives no events during its handshake, so it may have missed `session:ended`.
+    // Closing the transport makes the client reconnect, and the next handshake reports the cause.
+    await this.socketAuth.loadCaller(socket).catch(() => socket.conn.close());
   }
 
   @SubscribeMessage('portal:join')
