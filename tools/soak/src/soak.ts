@@ -14,7 +14,7 @@ const CONVERGENCE_TIMEOUT_MS = 45_000;
 const CONVERGENCE_POLL_INTERVAL_MS = 250;
 const SERVER_SETTINGS = { LOG_LEVEL: 'warn', FAILOVER_TIMEOUT_MS: '3000' };
 
-export interface SoakOptions {
+interface SoakOptions {
   /** Determines the writes and the faults, but not how the processes interleave them. */
   seed: number;
   deviceCount: number;
@@ -23,7 +23,7 @@ export interface SoakOptions {
   onProgress?(message: string): void;
 }
 
-export interface SoakReport {
+interface SoakReport {
   /** Includes the uploads. */
   writeCount: number;
   uploadCount: number;
