@@ -4,8 +4,7 @@ const SOURCE_FILES = '\\.[jt]sx?$';
 const ESM_PACKAGES = ['@shopify/flash-list', 'p-limit', 'yocto-queue'];
 
 function createTransform(platform) {
-  // With lazy imports a test loads only the modules that it executes.
-  const presets = [['babel-preset-expo', { lazyImports: () => true }]];
+  const presets = ['babel-preset-expo'];
   return { [SOURCE_FILES]: ['babel-jest', { presets, caller: { name: 'metro', platform } }] };
 }
 

@@ -13,6 +13,14 @@ jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () =>
 // On Android the library looks up these native modules when it is imported.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 
 describe('DateInput', () => {
   /** Opens the platform's picker and confirms it, after selecting `date` if one is given. */
