@@ -1,11 +1,25 @@
 import type { CalendarDate } from '@toeboard/contracts';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { resolveTimeZone } from './time-zone';
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+
+const latestDatesByZone = new Map<string, { minute: number; today: CalendarDate }>();
 
 /** The calendar date that an instant falls on in a time zone. */
 export function dateIn(timeZone: string, instant: Date | string): CalendarDate {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return formatInstant(timeZone, instant, 'yyyy-MM-dd');
+}
+
+/** `dateIn` for every request or render. A zone lookup is slow, and a date changes only on a whole minute. */
+export function getToday(timeZone: string, now: Date): CalendarDate {
+  const minute = Math.floor(now.getTime() / MINUTE_MS);
+  const latest = latestDatesByZone.get(timeZone);
+  if (latest?.minute === minute) return latest.today;
+  const today = dateIn(timeZone, now);
+  latestDatesByZone.set(timeZone, { minute, today });
+  return today;
 }
 
 // A calendar date parses as midnight UTC, where every day has 24 hours. Local dates do not.
@@ -36,5 +50,5 @@ export function formatInstant(
   instant: Date | string,
   pattern: string = 'dd MMM yyyy, HH:mm',
 ): string {
-  return formatInTimeZone(instant, timeZone, pattern);
+  return formatInTimeZone(instant, resolveTimeZone(timeZone), pattern);
 }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { CalendarDate } from '@toeboard/contracts';
-import { dateIn } from '@toeboard/shared';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { getToday } from '@toeboard/shared';
+import { millisecondsInHour } from 'date-fns/constants';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock';
 import { UnauthenticatedError } from '../common/errors';
@@ -68,7 +68,6 @@ export class GrantService {
    */
   readonly onDateChange = new Hook<[orgId: string, today: CalendarDate]>();
   private readonly callerQuery;
-  private readonly datesByZone = new Map<string, { minute: number; today: CalendarDate }>();
 
   constructor(
     private readonly database: Database,
@@ -117,24 +116,13 @@ export class GrantService {
   /** Like `loadGrant`, but skips `onDateChange`, whose handlers open their own transaction. */
   async loadGrantInTransaction(tx: Executor, userId: string): Promise<Grant | null> {
     const row = await findGrantRow(tx, userId);
-    return row && buildGrant(row, this.getToday(row.timeZone));
+    return row && buildGrant(row, getToday(row.timeZone, this.clock.now()));
   }
 
   private async createGrant(row: GrantRow): Promise<Grant> {
-    const today = this.getToday(row.timeZone);
+    const today = getToday(row.timeZone, this.clock.now());
     if (row.complianceDate !== today) await this.onDateChange.runHandlers(row.orgId, today);
     return buildGrant(row, today);
-  }
-
-  /** Formatting in a zone is slow, and a date changes only on a whole minute. */
-  private getToday(timeZone: string): CalendarDate {
-    const now = this.clock.now();
-    const minute = Math.floor(now.getTime() / millisecondsInMinute);
-    const latest = this.datesByZone.get(timeZone);
-    if (latest?.minute === minute) return latest.today;
-    const today = dateIn(timeZone, now);
-    this.datesByZone.set(timeZone, { minute, today });
-    return today;
   }
 
   private async updateLastSeen(sessionId: string, lastSeenAt: string): Promise<void> {

@@ -1,10 +1,11 @@
-import { createOrganizationSchema, type CreateOrganization } from '@toeboard/contracts';
+import type { CreateOrganization } from '@toeboard/contracts';
 import { useState } from 'react';
 import { useWrite } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
 import { useSession } from '../../../shared/session';
 import { useZodForm, type Form } from '../../../shared/ui';
 import { createOrganization } from '../services/organization-api';
+import { organizationFormSchema } from '../services/organization-form';
 import { getDeviceTimeZone } from '../services/time-zones';
 
 interface NewOrganizationForm {
@@ -19,7 +20,7 @@ export function useNewOrganizationForm(): NewOrganizationForm {
   const creation = useWrite(createOrganization, ['organization']);
   // The form stays open if refreshing `/me` fails; a fixed id prevents a duplicate on resubmit.
   const [id] = useState(() => device.newId());
-  const form = useZodForm(createOrganizationSchema, {
+  const form = useZodForm(organizationFormSchema, {
     id,
     name: '',
     timeZone: getDeviceTimeZone(),

@@ -1,4 +1,3 @@
-import { createOrganizationSchema } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
@@ -6,6 +5,7 @@ import { useOrganization } from '../../../shared/session';
 import { FormScreen, useToast, useZodForm } from '../../../shared/ui';
 import { OrganizationFields } from '../components/OrganizationFields';
 import { updateOrganization } from '../services/organization-api';
+import { organizationFormSchema } from '../services/organization-form';
 
 export function OrganizationSettingsScreen({
   navigation,
@@ -13,7 +13,7 @@ export function OrganizationSettingsScreen({
   const { id, name, timeZone } = useOrganization();
   const toast = useToast();
   const update = useWrite(updateOrganization, ['organization']);
-  const form = useZodForm(createOrganizationSchema, { name, timeZone });
+  const form = useZodForm(organizationFormSchema, { name, timeZone });
   return (
     <FormScreen
       title="Organization settings"

@@ -1,4 +1,4 @@
-import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
+import { timeZonesNames } from '@vvo/tzdb';
 import type { Option } from '../../../shared/ui';
 
 export function getDeviceTimeZone(): string {
@@ -10,7 +10,7 @@ export function getDeviceTimeZone(): string {
  * The list is bundled because Hermes lacks `Intl.supportedValuesOf`.
  */
 export function listTimeZoneOptions(currentZone: string): Option[] {
-  return [...new Set([currentZone, ...timeZoneNames])].map((timeZone) => ({
+  return [...new Set([currentZone, ...timeZonesNames])].map((timeZone) => ({
     value: timeZone,
     label: timeZone.replaceAll('_', ' '),
   }));
