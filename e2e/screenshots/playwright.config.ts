@@ -4,6 +4,6 @@ import baseConfig from '../playwright.config';
 export default defineConfig(baseConfig, {
   testDir: '.',
   outputDir: '../test-results',
-  timeout: 300_000,
+  timeout: 900_000,
   use: { deviceScaleFactor: 1.5 },
 });

@@ -4,9 +4,11 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
+  type Route,
 } from '@playwright/test';
 import { createServer, parseSettings } from '@toeboard/api';
 import { startTestServer, type TestServer } from '@toeboard/api/testing';
+import { API_PREFIX } from '@toeboard/contracts';
 import { createBrowserSession, waitForSocketConnection } from './session';
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -14,6 +16,8 @@ interface OpenAppOptions extends BrowserContextOptions {
   path?: string;
   /** The time that the browser's clock starts from. Defaults to the real time. */
   startTime?: Date | string;
+  /** Intercepts every API request, from the first page load on. */
+  handleApiRequest?(route: Route): unknown;
 }
 
 interface TestFixtures {
@@ -41,7 +45,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
 
-    await provide(async (user, { path = '/', startTime, ...options } = {}) => {
+    await provide(async (user, { path = '/', startTime, handleApiRequest, ...options } = {}) => {
       const session = user && (await createBrowserSession(server, user.email));
       const context = await browser.newContext({
         baseURL: server.url,
@@ -52,6 +56,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
       if (startTime) await context.clock.setSystemTime(startTime);
+      if (handleApiRequest) await context.route(`**${API_PREFIX}/**`, handleApiRequest);
       const page = await context.newPage();
       // The app opens no socket without an organization.
       await Promise.all([session?.me.orgId && waitForSocketConnection(page), page.goto(path)]);

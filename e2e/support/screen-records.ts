@@ -14,6 +14,7 @@ import {
 } from '@toeboard/api/testing';
 import type { Channel } from '@toeboard/contracts';
 import { addDays, dateIn } from '@toeboard/shared';
+import type { PathParams } from './screens';
 
 /** Ends every name. Its first word is wider than a 320 px row, and the rest must wrap. */
 const NAME_SUFFIX = 'Hochseehafenerweiterungsarbeitsgemeinschaft North and South';
@@ -78,7 +79,7 @@ export async function createScreenRecords(server: TestServer) {
     description: buildLongName('Hazard'),
   });
 
-  const pathParams: Record<string, string | undefined> = {
+  const pathParams: PathParams = {
     channelId: channel.id,
     documentId: document.id,
     hazardId: hazard.id,
