@@ -21,6 +21,7 @@ export { SubmitContext, useField, useZodForm, type FieldProps, type Form } from 
 export { FormScreen } from './forms/FormScreen';
 export { FormSheet } from './forms/FormSheet';
 export { Labelled } from './forms/Labelled';
+export { omitUnchangedFields } from './forms/omit-unchanged-fields';
 export { OpenerBox } from './forms/OpenerBox';
 export { createOptions, type Option } from './forms/option';
 export { PickerField } from './forms/PickerField';

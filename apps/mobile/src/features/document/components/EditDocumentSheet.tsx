@@ -1,7 +1,7 @@
-import type { DocumentFields, Portal, UpdateDocument } from '@toeboard/contracts';
+import type { Portal } from '@toeboard/contracts';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../../shared/api';
-import type { SheetControl } from '../../../shared/ui';
+import { omitUnchangedFields, type SheetControl } from '../../../shared/ui';
 import type { DocumentWithFile } from '../services/document-reads';
 import { updateDocument } from '../services/document-writes';
 import { DocumentFormSheet } from './DocumentFormSheet';
@@ -9,15 +9,6 @@ import { DocumentFormSheet } from './DocumentFormSheet';
 interface EditDocumentSheetProps extends SheetControl {
   portal: Portal;
   document: DocumentWithFile;
-}
-
-/** Omits untouched fields, so that a rename cannot undo someone else's change of audience. */
-function pickEditedFields(initial: DocumentFields, submitted: UpdateDocument): UpdateDocument {
-  const editedEntries = Object.entries(submitted).filter(
-    ([name, value]) =>
-      JSON.stringify(value) !== JSON.stringify(initial[name as keyof DocumentFields]),
-  );
-  return Object.fromEntries(editedEntries);
 }
 
 export function EditDocumentSheet({ document, ...sheet }: EditDocumentSheetProps): ReactNode {
@@ -37,7 +28,7 @@ export function EditDocumentSheet({ document, ...sheet }: EditDocumentSheetProps
         subcontractorId && companyName ? { value: subcontractorId, label: companyName } : undefined
       }
       onSubmit={({ titles, ...fields }) =>
-        update.mutateAsync({ id, ...pickEditedFields(initial, { ...fields, title: titles[0] }) })
+        update.mutateAsync({ id, ...omitUnchangedFields({ ...fields, title: titles[0] }, initial) })
       }
     />
   );

@@ -5,15 +5,7 @@ import type { z } from 'zod';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRead, useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import {
-  FormScreen,
-  IconButton,
-  QueryScreen,
-  TextField,
-  useConfirm,
-  useToast,
-  useZodForm,
-} from '../../../shared/ui';
+import { FormScreen, QueryScreen, TextField, useZodForm } from '../../../shared/ui';
 import { SectionListEditor } from '../components/template/SectionListEditor';
 import { templateList } from '../services/inspection-reads';
 import { createTemplate, deleteTemplate, updateTemplate } from '../services/inspection-writes';
@@ -22,33 +14,6 @@ const NEW_TEMPLATE: CreateTemplate = { name: '', sections: [{ title: 'General', 
 
 /** The form always holds complete items, so its values have the schema's output type. */
 const templateFormSchema = createTemplateSchema as z.ZodType<CreateTemplate, CreateTemplate>;
-
-function DeleteButton({ template }: { template: Template }): ReactNode {
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const deletion = useWrite(deleteTemplate, ['template']);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete ${template.name}?`,
-      message: 'Inspections that used it are kept, and those in progress can still be finished.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync(template.id);
-    navigation.goBack();
-  }
-
-  return (
-    <IconButton
-      icon="trash-2"
-      label="Delete checklist"
-      onPress={() => void confirmDeletion().catch(toast.error)}
-    />
-  );
-}
 
 function TemplateForm({ initialTemplate }: { initialTemplate: Template | undefined }): ReactNode {
   const navigation = useAppNavigation();
@@ -63,12 +28,21 @@ function TemplateForm({ initialTemplate }: { initialTemplate: Template | undefin
         : createTemplate(api, values),
     ['template'],
   );
+  const deletion = useWrite(deleteTemplate, ['template']);
 
   return (
     <FormScreen
       title={template ? 'Edit checklist' : 'New checklist'}
       subtitle={template && 'Past inspections do not change'}
-      actions={template && <DeleteButton template={template} />}
+      deletion={
+        template && {
+          label: 'Delete checklist',
+          title: `Delete ${template.name}?`,
+          message:
+            'Inspections that used it are kept, and those in progress can still be finished.',
+          onDelete: () => deletion.mutateAsync(template.id),
+        }
+      }
       form={form}
       submitLabel="Save checklist"
       onSubmit={async (values) => {

@@ -1,7 +1,7 @@
 import type { Onboarding } from '@toeboard/contracts';
 import { defineRead, type Api } from '../../../shared/api';
 import {
-  saveType,
+  createType,
   type TypeInput,
 } from '../../qualification-type/services/qualification-type-writes';
 
@@ -24,5 +24,5 @@ export function dismissOnboarding(api: Api): Promise<void> {
 }
 
 export async function saveTypes(api: Api, types: readonly TypeInput[]): Promise<void> {
-  for (const type of types) await saveType(api, type);
+  for (const type of types) await createType(api, type);
 }

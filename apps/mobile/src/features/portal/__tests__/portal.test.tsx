@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { CreatePortal, Portal, PortalMember } from '@toeboard/contracts';
 import {
+  advanceTime,
   generateId,
   MemoryServer,
   paginateRows,
@@ -112,6 +113,23 @@ describe('portal builder', () => {
 
     const [request] = server.getRequests<CreatePortal>('PATCH /portals/:id');
     expect(request?.body.customFields).toMatchObject([{ key: 'crew', label: 'Crew size' }]);
+  });
+
+  test("a rename does not revert another admin's change", async () => {
+    const server = new MemoryServer();
+    const portal = server.addPortal({
+      customFields: [{ options: [], required: false, kind: 'number', label: 'Crew', key: 'crew' }],
+    });
+    server.addRoute('PATCH /portals/:id', () => portal);
+    await renderApp(server, { path: `${path}?portalId=${portal.id}` });
+    portal.modules = ['tasks'];
+    server.emit('changed', { resource: 'portal' });
+    await advanceTime();
+    fireEvent.changeText(screen.getByLabelText('Portal name'), 'Mill Road Depot');
+    await pressButton('Save portal');
+
+    const [request] = server.getRequests('PATCH /portals/:id');
+    expect(request?.body).toEqual({ name: 'Mill Road Depot' });
   });
 
   test('asks before discarding input', async () => {

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../shared/feature';
 import {
   createOptions,
   FormScreen,
+  omitUnchangedFields,
   QueryScreen,
   SegmentedField,
   TextField,
@@ -26,8 +27,9 @@ function PortalBuilder({ portal }: { portal?: Portal }): ReactNode {
   const update = useWrite(updatePortal, ['portal']);
 
   const savePortal = async (values: CreatePortal): Promise<void> => {
+    const patch = omitUnchangedFields(values, form.formState.defaultValues);
     const { id } = portal
-      ? await update.mutateAsync({ ...values, portalId: portal.id })
+      ? await update.mutateAsync({ ...patch, portalId: portal.id })
       : await creation.mutateAsync(values);
     // Replaces this screen when PortalHome is not already in the stack.
     navigation.popTo('PortalHome', { portalId: id }, { merge: true });

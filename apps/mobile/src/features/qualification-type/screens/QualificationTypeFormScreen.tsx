@@ -1,25 +1,32 @@
-import { createQualificationTypeSchema, type QualificationType } from '@toeboard/contracts';
-import type { ReactNode } from 'react';
+import {
+  createQualificationTypeSchema,
+  type CreateQualificationType,
+  type QualificationType,
+} from '@toeboard/contracts';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePortals, useRead, useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import {
   createOptions,
   FormScreen,
-  IconButton,
   NumberField,
+  omitUnchangedFields,
   PickerField,
   QueryScreen,
   SegmentedField,
   SwitchField,
   TextField,
-  useConfirm,
-  useToast,
   useZodForm,
   type Option,
 } from '../../../shared/ui';
 import { qualificationTypeList, tradeList } from '../services/qualification-type-reads';
-import { deleteType, saveType, type TypeInput } from '../services/qualification-type-writes';
+import {
+  createType,
+  deleteType,
+  updateType,
+  type TypeInput,
+} from '../services/qualification-type-writes';
 import { STARTER_TYPES } from '../services/starter-types';
 import { HOLDER_LABELS } from '../services/type-summary';
 
@@ -40,53 +47,41 @@ function toOption({ id, name }: { id: string; name: string }): Option {
 function QualificationTypeForm({
   route,
   navigation,
-  type,
-}: ScreenProps<'QualificationTypeForm'> & { type?: QualificationType }): ReactNode {
+  initialType,
+}: ScreenProps<'QualificationTypeForm'> & { initialType?: QualificationType }): ReactNode {
+  // The prop becomes undefined if the type is deleted, which must not turn an edit into a creation.
+  const [type] = useState(initialType);
   const starter = STARTER_TYPES.find(({ name }) => name === route.params?.starterName);
   const form = useZodForm(createQualificationTypeSchema, type ?? { ...DEFAULT_VALUES, ...starter });
   const { control } = form;
   const [isRequired, expires] = useWatch({ control, name: ['required', 'expires'] });
   const trades = useRead(tradeList);
   const portals = usePortals();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const save = useWrite(saveType, ['qualificationType']);
+  const creation = useWrite(createType, ['qualificationType']);
+  const update = useWrite(updateType, ['qualificationType']);
   const deletion = useWrite(deleteType, ['qualificationType']);
 
-  async function confirmDeletion({ id, name }: QualificationType): Promise<void> {
-    const message = 'It will no longer be asked of anyone.';
-    if (
-      !(await confirm({
-        title: `Delete ${name}?`,
-        message,
-        confirmLabel: 'Delete',
-        destructive: true,
-      }))
-    )
-      return;
-    form.reset();
-    await deletion.mutateAsync(id);
+  async function saveValues(values: CreateQualificationType): Promise<void> {
+    const patch = omitUnchangedFields(values, form.formState.defaultValues);
+    if (type) await update.mutateAsync({ ...patch, id: type.id });
+    else await creation.mutateAsync(values);
     navigation.goBack();
   }
 
   return (
     <FormScreen
       title={type ? 'Edit type' : 'New type'}
-      actions={
-        type && (
-          <IconButton
-            icon="trash-2"
-            label="Delete type"
-            onPress={() => confirmDeletion(type).catch(toast.error)}
-          />
-        )
+      deletion={
+        type && {
+          label: 'Delete type',
+          title: `Delete ${type.name}?`,
+          message: 'It will no longer be asked of anyone.',
+          onDelete: () => deletion.mutateAsync(type.id),
+        }
       }
       form={form}
       submitLabel="Save type"
-      onSubmit={async (values) => {
-        await save.mutateAsync(values);
-        navigation.goBack();
-      }}
+      onSubmit={saveValues}
     >
       <TextField control={control} name="name" label="Name" />
       <SegmentedField
@@ -152,7 +147,9 @@ export function QualificationTypeFormScreen(
   const typeId = props.route.params?.typeId;
   return (
     <QueryScreen query={query} title="Qualification type">
-      {(types) => <QualificationTypeForm {...props} type={types.find(({ id }) => id === typeId)} />}
+      {(types) => (
+        <QualificationTypeForm {...props} initialType={types.find(({ id }) => id === typeId)} />
+      )}
     </QueryScreen>
   );
 }

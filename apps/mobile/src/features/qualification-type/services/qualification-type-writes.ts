@@ -1,14 +1,23 @@
-import type { CreateQualificationType, QualificationType, Trade } from '@toeboard/contracts';
+import type {
+  CreateQualificationType,
+  QualificationType,
+  Trade,
+  UpdateQualificationType,
+} from '@toeboard/contracts';
 import type { Api } from '../../../shared/api';
 
 export type TypeInput = Pick<CreateQualificationType, 'name' | 'required'> &
   Partial<CreateQualificationType>;
 
-/** Updates the type if `id` is given, and creates one otherwise. */
-export function saveType(api: Api, { id, ...fields }: TypeInput): Promise<QualificationType> {
-  return id
-    ? api.patch(`/qualification-types/${id}`, fields)
-    : api.post('/qualification-types', { ...fields, id: api.newId() });
+export function createType(api: Api, input: TypeInput): Promise<QualificationType> {
+  return api.post('/qualification-types', { ...input, id: api.newId() });
+}
+
+export function updateType(
+  api: Api,
+  { id, ...patch }: UpdateQualificationType & { id: string },
+): Promise<QualificationType> {
+  return api.patch(`/qualification-types/${id}`, patch);
 }
 
 export function deleteType(api: Api, id: string): Promise<void> {

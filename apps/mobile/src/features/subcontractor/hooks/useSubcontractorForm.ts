@@ -9,7 +9,7 @@ import {
 } from '@toeboard/contracts';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { useZodForm, type Form } from '../../../shared/ui';
+import { omitUnchangedFields, useZodForm, type Form } from '../../../shared/ui';
 
 type FormValues = Omit<z.input<typeof createSubcontractorSchema>, 'customValues'> & {
   customValues: Record<string, unknown>;
@@ -17,15 +17,8 @@ type FormValues = Omit<z.input<typeof createSubcontractorSchema>, 'customValues'
 
 interface SubcontractorForm {
   form: Form<FormValues, CreateSubcontractor>;
-  /** Returns only what the user edited, so that saving does not undo someone else's change. */
+  /** Returns only the fields and custom values that the user changed. */
   buildPatch(values: CreateSubcontractor): UpdateSubcontractor;
-}
-
-function omitUnchanged<Values extends object>(values: Values, initialValues: Values): Values {
-  const changedEntries = Object.entries(values).filter(
-    ([key, value]) => value !== (initialValues[key as keyof Values] ?? null),
-  );
-  return Object.fromEntries(changedEntries) as Values;
 }
 
 export function useSubcontractorForm(
@@ -46,8 +39,8 @@ export function useSubcontractorForm(
   return {
     form: useZodForm<FormValues, CreateSubcontractor>(schema, initialValues),
     buildPatch: ({ customValues = {}, ...fields }) => ({
-      ...omitUnchanged<UpdateSubcontractor>(fields, initialValues),
-      customValues: omitUnchanged(customValues, initialValues.customValues),
+      ...omitUnchangedFields(fields, initialValues),
+      customValues: omitUnchangedFields(customValues, initialValues.customValues) as CustomValues,
     }),
   };
 }

@@ -9,6 +9,7 @@ import {
 import { can } from '@toeboard/shared';
 import { z } from 'zod';
 import { attachmentSchema } from '../../../shared/files';
+import { omitUnchangedFields } from '../../../shared/ui';
 import { findTaskAudience, type Assignees, type AudienceFields } from './task-audience';
 
 const taskFormSchema = taskFieldsSchema
@@ -75,15 +76,13 @@ export function toTaskFields(
     : { ...fields, assigneeUserId: assigneeId, assigneeTeamId: null };
 }
 
-/** Returns only the fields that the user changed, so that concurrent edits of other fields survive. */
 export function buildTaskPatch(
   initialValues: TaskFormValues,
   values: TaskFormValues,
   assignees: Assignees,
 ): Partial<TaskFields> {
-  const before = toTaskFields(initialValues, assignees);
-  const changedEntries = Object.entries(toTaskFields(values, assignees)).filter(
-    ([field, value]) => value !== before[field as keyof TaskFields],
+  return omitUnchangedFields(
+    toTaskFields(values, assignees),
+    toTaskFields(initialValues, assignees),
   );
-  return Object.fromEntries(changedEntries);
 }

@@ -2,46 +2,9 @@ import { createTeamSchema, type CreateTeam, type Team } from '@toeboard/contract
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePagedList, useWrite } from '../../../shared/api';
-import {
-  Button,
-  FormScreen,
-  PickerField,
-  TextField,
-  useConfirm,
-  useToast,
-  useZodForm,
-} from '../../../shared/ui';
+import { FormScreen, PickerField, TextField, useZodForm } from '../../../shared/ui';
 import { defineUserList } from '../../organization/services/organization-api';
 import { createTeam, deleteTeam, updateTeam } from '../services/team-api';
-
-function DeleteTeamButton({ team }: { team: Team }): ReactNode {
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const deletion = useWrite(deleteTeam, ['team']);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete ${team.name}?`,
-      message: 'Its members stay in their portals, and its closed tasks keep its name.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync(team.id);
-    navigation.goBack();
-  }
-
-  return (
-    <Button
-      variant="danger"
-      icon="trash-2"
-      label="Delete team"
-      busy={deletion.isPending}
-      onPress={() => void confirmDeletion().catch(toast.error)}
-    />
-  );
-}
 
 export function TeamForm({ team }: { team?: Team }): ReactNode {
   const navigation = useAppNavigation();
@@ -54,6 +17,7 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
   const users = usePagedList(defineUserList(searchText), { keepPrevious: true });
   const creation = useWrite(createTeam, ['team']);
   const update = useWrite(updateTeam, ['team']);
+  const deletion = useWrite(deleteTeam, ['team']);
 
   // The form can open on a cached team. Untouched fields follow the refetched one.
   useEffect(() => {
@@ -79,6 +43,14 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
       form={form}
       submitLabel={team ? 'Save team' : 'Create team'}
       onSubmit={saveTeam}
+      deletion={
+        team && {
+          label: 'Delete team',
+          title: `Delete ${team.name}?`,
+          message: 'Its members stay in their portals, and its closed tasks keep its name.',
+          onDelete: () => deletion.mutateAsync(team.id),
+        }
+      }
     >
       <TextField control={form.control} name="name" label="Name" placeholder="Night shift" />
       <PickerField
@@ -100,7 +72,6 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
         query={users}
         onSearch={setSearchText}
       />
-      {team && <DeleteTeamButton team={team} />}
     </FormScreen>
   );
 }

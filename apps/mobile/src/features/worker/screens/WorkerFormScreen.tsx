@@ -6,7 +6,7 @@ import { useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { attachmentSchema, PhotosField, useEnqueueAttachments } from '../../../shared/files';
 import { useQueue } from '../../../shared/offline';
-import { FormScreen, TextField, useZodForm } from '../../../shared/ui';
+import { FormScreen, omitUnchangedFields, TextField, useZodForm } from '../../../shared/ui';
 import { TradeField } from '../../qualification-type/components/TradeField';
 import { SubcontractorLoader } from '../../subcontractor/components/SubcontractorLoader';
 import { WorkerLoader } from '../components/WorkerLoader';
@@ -35,17 +35,13 @@ function WorkerForm({ subcontractor, worker }: WorkerFormProps): ReactNode {
     trade: (worker ?? subcontractor).trade ?? '',
     photos: worker?.photo ? [worker.photo] : [],
   });
-  const { dirtyFields } = form.formState;
 
-  function saveFields({ name, trade, photos }: FormValues): Promise<Worker> {
+  function saveFields(values: FormValues): Promise<Worker> {
+    const { name, trade } = values;
     if (!worker) return creation.mutateAsync({ subcontractorId, name, trade });
-    return update.mutateAsync({
-      id: worker.id,
-      subcontractorId,
-      ...(dirtyFields.name && { name }),
-      ...(dirtyFields.trade && { trade }),
-      ...(dirtyFields.photos && photos.length === 0 && { photoKey: null }),
-    });
+    const { photos, ...patch } = omitUnchangedFields(values, form.formState.defaultValues);
+    const photoKey = photos?.length === 0 ? null : undefined;
+    return update.mutateAsync({ ...patch, id: worker.id, subcontractorId, photoKey });
   }
 
   async function saveWorker(values: FormValues): Promise<void> {

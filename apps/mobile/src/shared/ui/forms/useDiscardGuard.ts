@@ -13,11 +13,11 @@ export function useAskToDiscard(): () => Promise<boolean> {
     });
 }
 
-/** Asks before leaving a screen with unsaved input, unless it is the save that leaves. */
-export function useDiscardGuard(isDirty: boolean, isSaving?: () => boolean): void {
+/** Asks before leaving a screen with unsaved input, unless `canLeave` returns true. */
+export function useDiscardGuard(isDirty: boolean, canLeave?: () => boolean): void {
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaving?.() || (await askToDiscard())) navigation.dispatch(data.action);
+    if (canLeave?.() || (await askToDiscard())) navigation.dispatch(data.action);
   });
 }
