@@ -11,7 +11,7 @@ import { BottomBar, Sidebar } from './TabBar';
 import type { TabName } from './tabs';
 import { useAppNavigation } from './useAppNavigation';
 import { useLinkedOrganization } from './useLinkedOrganization';
-import { useResetOnSignOut } from './useResetOnSignOut';
+import { useResetOnUserChange } from './useResetOnUserChange';
 
 interface ShellProps {
   state: NavigationState<RootRoutes>;
@@ -26,7 +26,7 @@ export function Shell({ state, children }: ShellProps): ReactNode {
   const top = state.routes[state.index];
   const screen = useScreens().get(top?.name ?? 'Tabs');
   useLinkedOrganization(state);
-  useResetOnSignOut();
+  useResetOnUserChange();
   if (status === 'loading') return null;
 
   const isReady = status === 'ready';

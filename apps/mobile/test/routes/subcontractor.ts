@@ -146,5 +146,5 @@ export function addSubcontractorRoutes(server: MemoryServer, portal: Portal) {
     Object.assign(requireRow(records.find(({ id }) => id === params.id)), body),
   );
 
-  return { addSubcontractor, addRecord };
+  return { type, addSubcontractor, addRecord };
 }

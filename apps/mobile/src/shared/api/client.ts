@@ -8,6 +8,12 @@ export const TIMEOUT_MS = 15_000;
 /** The system reports an upload as complete while its last bytes still wait in a buffer. */
 const LAST_BYTES_TIMEOUT_MS = 120_000;
 
+const DOWNLOAD_CANCELLED = {
+  statusCode: 499,
+  code: 'cancelled',
+  message: 'The download was cancelled.',
+};
+
 /** Query parameters. Null, undefined and empty values are omitted. */
 export type Params = Record<string, string | number | boolean | null | undefined>;
 
@@ -29,6 +35,8 @@ export interface ApiOptions {
   token?: string | null;
   orgId?: string | null;
   signal?: AbortSignal;
+  /** Aborts every download, in addition to its own signal. */
+  downloadSignal?: AbortSignal;
   /** Generates idempotency keys. A retry overrides it to reuse the earlier keys. */
   newId?(): string;
   onUnauthorized?(): void;
@@ -67,14 +75,14 @@ export function createApi(options: ApiOptions): Api {
 
   /** Aborts the request after TIMEOUT_MS, unless `resetTimeout` restarts the timer. */
   async function sendWithTimeout<Body>(
-    callerSignal: AbortSignal | undefined,
+    signals: readonly (AbortSignal | undefined)[],
     start: (signal: AbortSignal, resetTimeout: (ms: number) => void) => Promise<HttpResponse>,
   ): Promise<Body> {
-    if (callerSignal?.aborted) throw new ApiError();
+    if (signals.some((signal) => signal?.aborted)) throw new ApiError();
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     let timer = setTimeout(abort, TIMEOUT_MS);
-    callerSignal?.addEventListener('abort', abort);
+    for (const signal of signals) signal?.addEventListener('abort', abort);
     try {
       const response = await start(controller.signal, (ms) => {
         clearTimeout(timer);
@@ -87,7 +95,7 @@ export function createApi(options: ApiOptions): Api {
       throw error;
     } finally {
       clearTimeout(timer);
-      callerSignal?.removeEventListener('abort', abort);
+      for (const signal of signals) signal?.removeEventListener('abort', abort);
     }
   }
 
@@ -98,7 +106,7 @@ export function createApi(options: ApiOptions): Api {
   ): Promise<Body> {
     const headers = buildHeaders(method);
     if (body !== undefined) headers['content-type'] = 'application/json';
-    return sendWithTimeout(options.signal, (signal) =>
+    return sendWithTimeout([options.signal], (signal) =>
       device.http({ method, url: buildUrl(route), headers, body: JSON.stringify(body), signal }),
     );
   }
@@ -109,7 +117,8 @@ export function createApi(options: ApiOptions): Api {
     { path, signal: callerSignal = options.signal, onProgress }: TransferOptions,
     start: (transfer: Transfer) => Promise<HttpResponse>,
   ): Promise<Body> {
-    return sendWithTimeout(callerSignal, (signal, resetTimeout) =>
+    const signals = method === 'GET' ? [callerSignal, options.downloadSignal] : [callerSignal];
+    return sendWithTimeout(signals, (signal, resetTimeout) =>
       start({
         url: buildUrl(route),
         headers: buildHeaders(method),
@@ -123,6 +132,16 @@ export function createApi(options: ApiOptions): Api {
     );
   }
 
+  const downloadFile: Api['download'] = async (route, { params, ...rest }) => {
+    try {
+      await transferFile('GET', appendQuery(route, params), rest, (request) =>
+        device.files.download(request),
+      );
+    } catch (error) {
+      throw options.downloadSignal?.aborted ? new ApiError(DOWNLOAD_CANCELLED) : error;
+    }
+  };
+
   return {
     get: (route, params) => sendJson('GET', appendQuery(route, params)),
     post: (route, body) => sendJson('POST', route, body),
@@ -133,10 +152,7 @@ export function createApi(options: ApiOptions): Api {
       transferFile('POST', route, rest, (request) =>
         device.files.upload({ ...request, mimeType, fields }),
       ),
-    download: (route, { params, ...rest }) =>
-      transferFile('GET', appendQuery(route, params), rest, (request) =>
-        device.files.download(request),
-      ),
+    download: downloadFile,
     newId,
     withOptions: (overrides) => createApi({ ...options, ...overrides }),
   };

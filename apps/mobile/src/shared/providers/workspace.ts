@@ -31,7 +31,9 @@ export interface Workspace extends Realtime {
 export function openWorkspace(options: WorkspaceOptions): Workspace {
   const { device, session, client, prefetchers, dataDirectory } = options;
   const { serverUrl, token, me } = session.state.getState();
-  const api = session.getApi();
+  // A download that outlived the workspace would write its file into a wiped directory.
+  const downloadController = new AbortController();
+  const api = session.getApi().withOptions({ downloadSignal: downloadController.signal });
   const scopeId = device.newId();
   const eventCounts = createStore<EventCounts>(() => ({ connect: 0, accessCheck: 0 }));
   const emitEvent = (name: keyof EventCounts): void =>
@@ -110,6 +112,7 @@ export function openWorkspace(options: WorkspaceOptions): Workspace {
     close() {
       unsubscribe();
       socket.close();
+      downloadController.abort();
       prefetchScheduler.stop();
       cache.close();
     },

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  buildMe,
   createMemoryDevice,
   MemoryServer,
   paginateRows,
@@ -77,6 +78,34 @@ describe('sign-in by code', () => {
     await submitCode();
 
     expect(screen.getByRole('heading', { name: portal.name })).toBeOnTheScreen();
+  });
+});
+
+describe('sign-in after an expired session', () => {
+  async function expireSessionOnTaskForm() {
+    const server = createServer();
+    server.addPortal();
+    await renderApp(server, { path: 'task-form?title=Quoted%20message' });
+    await act(async () => server.emit('session:ended', {}));
+    return server;
+  }
+
+  test('returns the same user to the open screen', async () => {
+    await expireSessionOnTaskForm();
+    await requestCode();
+    await submitCode();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Quoted message');
+  });
+
+  test('starts another user on the Portals tab', async () => {
+    const server = await expireSessionOnTaskForm();
+    const token = server.createSession(buildMe({ email: 'site.supervisor@northline.example' }));
+    server.addRoute('POST /auth/verify', () => ({ token }), { isPublic: true });
+    await requestCode();
+    await submitCode();
+
+    expect(screen.getByRole('heading', { name: 'Portals' })).toBeOnTheScreen();
   });
 });
 

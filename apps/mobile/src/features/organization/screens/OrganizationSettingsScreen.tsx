@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWrite } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useOrganization } from '../../../shared/session';
-import { FormScreen, useToast, useZodForm } from '../../../shared/ui';
+import { FormScreen, omitUnchangedFields, useToast, useZodForm } from '../../../shared/ui';
 import { OrganizationFields } from '../components/OrganizationFields';
 import { updateOrganization } from '../services/organization-api';
 import { organizationFormSchema } from '../services/organization-form';
@@ -20,7 +20,8 @@ export function OrganizationSettingsScreen({
       form={form}
       submitLabel="Save"
       onSubmit={async (values) => {
-        await update.mutateAsync({ ...values, orgId: id });
+        const patch = omitUnchangedFields(values, form.formState.defaultValues);
+        await update.mutateAsync({ ...patch, orgId: id });
         toast.show('Settings saved');
         navigation.goBack();
       }}

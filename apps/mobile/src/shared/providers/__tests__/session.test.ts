@@ -10,8 +10,8 @@ import {
   type MemoryDevice,
 } from '../../../../test';
 import { NoteServer, addNoteWrite, buildNote } from '../../../../test/notes';
-import { usePortals } from '../../api';
-import { useDraft, useQueue, useUnsentEntries } from '../../offline';
+import { useApi, usePortals } from '../../api';
+import { useDataDirectory, useDraft, useQueue, useUnsentEntries } from '../../offline';
 import { createSession, useSession, useToday } from '../../session';
 import { dumpDisk, renderDataHook } from './render-data-hook';
 
@@ -20,6 +20,8 @@ function useDataLayer() {
   const portals = usePortals().data;
   return {
     ...useSession(),
+    api: useApi(),
+    dataDirectory: useDataDirectory(),
     queue: useQueue(),
     unsent: useUnsentEntries(),
     portals,
@@ -154,6 +156,21 @@ describe('sign-out', () => {
     await queueWorkOffline();
     await runAction(({ signOut }) => signOut());
 
+    expect(dumpDisk(device)).toBe(SERVER_URL_ONLY);
+  });
+
+  test('cancels a running download, which then leaves no file', async () => {
+    server.addRoute('GET /exports/tasks', () => 'Task export');
+    const resumeRequests = server.stallRequests('GET /exports/tasks');
+    const { api, dataDirectory } = app.result.current;
+    const download = api
+      .download('/exports/tasks', { path: `${dataDirectory}/cache/export` })
+      .catch((error: unknown) => error);
+
+    await runAction(({ signOut }) => signOut());
+    await runAction(resumeRequests);
+
+    expect(await download).toMatchObject({ code: 'cancelled' });
     expect(dumpDisk(device)).toBe(SERVER_URL_ONLY);
   });
 
