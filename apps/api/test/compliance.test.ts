@@ -61,6 +61,18 @@ describe('the stored status', () => {
     expect(await getStatus()).toBe('missing');
   });
 
+  it('follows an earlier expiry date that a reviewer gives a record with no issue date', async () => {
+    const { admin, apex, type, getStatus } = await createScenario();
+    const { id } = await addQualification(admin, apex, type, {
+      state: 'pending',
+      issuedOn: '2027-01-07',
+    });
+    // As an import stores it: `starts_on` is the day of entry.
+    await server.runQuery('UPDATE qualifications SET issued_on = null WHERE id = $1', [id]);
+    await admin.patch(`/qualifications/${id}`, { state: 'approved', expiresOn: '2026-12-31' });
+    expect(await getStatus()).toBe('expired');
+  });
+
   it('follows a type that is narrowed to another portal', async () => {
     const { admin, type, getStatus } = await createScenario();
     const depot = await createPortal(admin);
@@ -126,6 +138,13 @@ describe('types and trades', () => {
     expect(await getStatus()).toBe('missing');
     await admin.post('/trades', { name: 'scaffolding' });
     expect(await getStatus()).toBe('compliant');
+  });
+
+  it('apply when a company changes its trade', async () => {
+    const { admin, route } = await createElectricalScenario();
+    await admin.post('/trades', { name: 'Roofing' });
+    const { complianceStatus } = await admin.patch(route, { trade: 'Roofing' });
+    expect(complianceStatus).toBe('compliant');
   });
 
   it('rename the trade of its companies too', async () => {
@@ -320,6 +339,40 @@ describe('expiry warnings', () => {
     await addRecord('2027-01-17');
     await admin.patch(`/qualifications/${renewal.id}`, { state: 'revoked', reason: 'Forged' });
     expect(await countWarningsAt(admin, '2027-01-08T06:00:00Z')).toBe(1);
+  });
+
+  it.each([
+    ['2026-01-17', '2027-01-17', 1],
+    ['2028-01-17', '2026-01-17', 0],
+  ])(
+    'for an expiry date corrected from %s to %s number %i',
+    async (typedDate, expiresOn, expectedCount) => {
+      const { admin, apex, type } = await createScenario();
+      const { id } = await addQualification(admin, apex, type, {
+        state: 'pending',
+        expiresOn: typedDate,
+      });
+      await admin.patch(`/qualifications/${id}`, { state: 'approved', expiresOn });
+      expect(await listWarnings(admin)).toHaveLength(expectedCount);
+    },
+  );
+
+  it("reach a manager of two of the company's portals once", async () => {
+    const { admin, portal, apex, addRecord } = await createScenario();
+    const depot = await createPortal(admin);
+    await addSubcontractor(admin, depot, { companyId: apex.companyId });
+    const manager = await addMember(server, admin, portal, { role: 'manager' });
+    await admin.post(`/portals/${depot.id}/invites`, { email: manager.email, role: 'manager' });
+    await addRecord('2027-01-17');
+    expect(await listWarnings(manager)).toHaveLength(1);
+  });
+
+  it('are not repeated once they have been read and purged', async () => {
+    const { admin, addRecord } = await createScenario();
+    await addRecord('2027-01-07');
+    await admin.post('/notifications/read-all');
+    await countWarningsAt(admin, '2027-06-01T06:00:00Z');
+    expect(await countWarningsAt(admin, '2027-06-02T06:00:00Z')).toBe(0);
   });
 
   it('skip a record that was entered after it expired', async () => {

@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { getExpiryError, type Qualification, type UpdateQualification } from '@toeboard/contracts';
-import { can, canChangeQualificationState, formatRecordLabel } from '@toeboard/shared';
+import {
+  can,
+  canChangeQualificationState,
+  dateIn,
+  formatRecordLabel,
+  getCoverStart,
+} from '@toeboard/shared';
 import { desc, eq } from 'drizzle-orm';
 import { matchReadableThroughSubcontractor } from '../access/qualification.access';
 import type { UserChange } from '../change/change';
@@ -53,6 +59,19 @@ function buildDecision(
   };
 }
 
+/** Returns the columns that `record` would have if it had been entered with its corrected dates. */
+function deriveDateColumns(
+  record: QualificationRow,
+  timeZone: string,
+): Pick<QualificationRow, 'startsOn' | 'warnedThreshold'> {
+  const enteredOn = dateIn(timeZone, record.createdAt);
+  const wasEnteredExpired = record.expiresOn !== null && record.expiresOn < enteredOn;
+  return {
+    startsOn: getCoverStart(record, enteredOn),
+    warnedThreshold: wasEnteredExpired ? 0 : null,
+  };
+}
+
 @Injectable()
 export class ReviewService {
   constructor(
@@ -79,6 +98,10 @@ export class ReviewService {
     const needsExpiry = target.expires && patch.state !== 'rejected' && patch.state !== 'revoked';
     const expiryError = getExpiryError({ ...before, ...patch }, { expires: needsExpiry });
     if (expiryError) throw new InvalidFieldError('expiresOn', expiryError);
+
+    if (patch.issuedOn !== undefined || patch.expiresOn !== undefined) {
+      Object.assign(patch, deriveDateColumns({ ...before, ...patch }, grant.timeZone));
+    }
 
     const label = formatRecordLabel(target);
     const after = await updateQualification(change, grant, { before, patch, label });
@@ -127,7 +150,6 @@ export class ReviewService {
     const number = input.number === '' ? null : input.number;
     const correction = pickChangedFields(target.record, {
       issuedOn,
-      startsOn: issuedOn,
       expiresOn,
       number,
       evidenceDocId,
