@@ -264,3 +264,41 @@ describe('a change that creates 500 notifications for one user', () => {
     expect(await getUnreadCount(recipient.user)).toBe(MAX_UNREAD_COUNT);
   });
 });
+
+describe('retention', () => {
+  const MINUTES_PER_DAY = 24 * 60;
+
+  test.each([
+    [89, 1],
+    [90, 0],
+  ])('%i days after a notification was read, the feed has %i', async (dayCount, expectedCount) => {
+    const { user, mentionUser } = await setUpRecipient();
+    await mentionUser();
+    server.clock.advanceTime({ days: 10 });
+    await user.post('/notifications/read-all');
+
+    await runJobsAfter(dayCount * MINUTES_PER_DAY);
+
+    expect(await user.listAll('/notifications')).toHaveLength(expectedCount);
+  });
+
+  test('an unread notification is kept', async () => {
+    const { user, mentionUser } = await setUpRecipient();
+    await mentionUser();
+
+    await runJobsAfter(1000 * MINUTES_PER_DAY);
+
+    expect(await getUnreadCount(user)).toBe(1);
+  });
+
+  test('editing a comment does not repeat a purged mention', async () => {
+    const { user, mentionUser } = await setUpRecipient();
+    const { id } = await mentionUser();
+    await user.post('/notifications/read-all');
+    await runJobsAfter(90 * MINUTES_PER_DAY);
+
+    await admin.patch(`/comments/${id}`, { body: 'Check page 4', mentions: [user.id] });
+
+    expect(await user.listAll('/notifications')).toEqual([]);
+  });
+});

@@ -204,8 +204,12 @@ export class CommentService {
       before: previous && { targetType, targetId, editedAt: previous.editedAt },
       after: { targetType, targetId, editedAt: comment.editedAt },
     });
+    // `deduplicationKey` is not enough: the earlier notification may have been purged.
+    const addedUserIds = comment.mentions.filter(
+      (id) => !previous?.mentionedUsers.some(({ userId }) => userId === id),
+    );
     await this.notifications.createNotifications(change, change.grant, [
-      buildNotification(target, comment),
+      { ...buildNotification(target, comment), userIds: addedUserIds },
     ]);
     const userIds = await findViewerIds(change.tx, portalId, { row });
     change.publishChanged({ portalId, userIds }, 'comment', comment.id);

@@ -6,6 +6,7 @@ import { FeedService } from './feed.service';
 import { NotificationSettingsService } from './notification-settings.service';
 import { NotificationTargets } from './notification-targets';
 import { NotificationService } from './notification.service';
+import { NotificationPurgeJob } from './purge.job';
 import { PushService } from './push.service';
 
 @Module({
@@ -13,6 +14,7 @@ import { PushService } from './push.service';
   providers: [
     DigestMailJob,
     FeedService,
+    NotificationPurgeJob,
     NotificationService,
     NotificationSettingsService,
     NotificationTargets,

@@ -35,7 +35,7 @@ export const notifications = pgTable(
     targetId: uuid().notNull(),
     focus: jsonb().$type<NotificationFocus>().notNull().default({}),
     text: text().notNull(),
-    /** A user receives at most one notification with a given key. */
+    /** A user holds at most one notification with a given key. The purge frees the key. */
     deduplicationKey: text(),
     createdAt: instant().notNull(),
     readAt: instant(),
@@ -50,6 +50,9 @@ export const notifications = pgTable(
     index('notifications_digest_index')
       .on(table.createdAt)
       .where(sql`${table.readAt} is null and ${table.digestId} is null`),
+    index('notifications_purge_index')
+      .on(table.readAt)
+      .where(sql`${table.readAt} is not null`),
     index().on(table.targetId),
     uniqueIndex('notifications_deduplication_unique')
       .on(table.userId, table.deduplicationKey)

@@ -1,0 +1,1 @@
+CREATE INDEX "notifications_purge_index" ON "notifications" USING btree ("read_at") WHERE "notifications"."read_at" is not null;
