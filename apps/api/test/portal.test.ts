@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createAdmin, createPortal, createProject, generateEmail, signIn } from './support';
+import {
+  addCompanyWithContact,
+  createAdmin,
+  createPortal,
+  createProject,
+  generateEmail,
+  signIn,
+} from './support';
 import { setUpServer } from './support/source-server';
 import { connectSocket } from './support/test-socket';
 
@@ -79,6 +86,16 @@ describe('an archived portal', () => {
     );
   });
 
+  it('still lists its members for an admin', async () => {
+    const { admin, portal } = await createArchivedProject();
+    expect(await admin.listAll(`/portals/${portal.id}/members`)).toMatchObject([
+      { displayName: 'Client Representative', role: 'client' },
+      { displayName: 'Project Manager', role: 'manager' },
+      { displayName: 'Safety Lead', role: 'manager', isAdmin: true },
+      { displayName: 'Site Supervisor', role: 'member' },
+    ]);
+  });
+
   it('returns to its members when restored', async () => {
     const { admin, member, portal } = await createArchivedProject();
     await admin.patch(`/portals/${portal.id}`, { archived: false });
@@ -121,6 +138,13 @@ describe('invites', () => {
     expect(await countOrganizations(email)).toBe(1);
   });
 
+  it('are limited to five an hour for one address', async () => {
+    const { admin, invite } = await createInvite();
+    const route = `/invites/${invite.id}/resend`;
+    for (let sentCount = 1; sentCount < 5; sentCount++) await admin.post(route);
+    expect(await admin.getStatus('POST', route)).toBe(429);
+  });
+
   it('grant nothing once revoked', async () => {
     const { admin, invite, email } = await createInvite();
     await admin.delete(`/invites/${invite.id}`);
@@ -143,7 +167,39 @@ describe('invites', () => {
   });
 });
 
+describe('the member list', async () => {
+  const { manager, member, client, portal } = await createProject(server);
+  const { contact } = await addCompanyWithContact(server, manager, portal);
+  await addCompanyWithContact(server, manager, portal, 'Delta Cranes');
+  const route = `/portals/${portal.id}/members`;
+  const staffNames = ['Project Manager', 'Safety Lead', 'Site Supervisor'];
+
+  describe.each([
+    ['member', member, ['Apex Scaffold Office', 'Client Representative', 'Delta Cranes Office']],
+    ['client', client, ['Client Representative']],
+    ['contact', contact, ['Apex Scaffold Office']],
+  ])('of a %s', (_, user, guestNames) => {
+    const expectedNames = [...guestNames, ...staffNames];
+
+    it('has the staff, and the guests whom they may see', async () => {
+      const members = await user.listAll(route);
+      expect(members.map(({ displayName }) => displayName)).toEqual(expectedNames);
+    });
+
+    it('agrees with the count', async () => {
+      expect(await user.get(`${route}/count`)).toEqual({ memberCount: expectedNames.length });
+    });
+  });
+});
+
 describe('members', () => {
+  it('are listed as managers once they are admins', async () => {
+    const { admin, client, portal } = await createProject(server);
+    await admin.patch(`/users/${client.id}`, { orgRole: 'admin' });
+    const members = await admin.listAll(`/portals/${portal.id}/members?q=client`);
+    expect(members).toMatchObject([{ userId: client.id, role: 'manager' }]);
+  });
+
   it('show no e-mail addresses to a client', async () => {
     const { client, portal } = await createProject(server);
     const members = await client.listAll(`/portals/${portal.id}/members`);

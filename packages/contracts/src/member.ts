@@ -16,6 +16,9 @@ export const portalMemberSchema = z.object({
 });
 export type PortalMember = z.infer<typeof portalMemberSchema>;
 
+export const memberCountSchema = z.object({ memberCount: z.number().int() });
+export type MemberCount = z.infer<typeof memberCountSchema>;
+
 export const updateMemberSchema = z
   .object({ role: portalRoleSchema, subcontractorId: idSchema.nullish() })
   .refine(({ role, subcontractorId }) => role !== 'subcontractor' || subcontractorId, {

@@ -1,7 +1,7 @@
 import { STAFF } from '@toeboard/shared';
 import { eq, inArray, type SQL } from 'drizzle-orm';
-import { effectiveRoles, invites } from '../database/schema';
-import { matchAny, SQL_TRUE } from '../database/sql';
+import { effectiveRoles, invites, portalMembers, users } from '../database/schema';
+import { matchAll, matchAny, matchExisting, SQL_TRUE } from '../database/sql';
 import type { Grant } from './grant';
 import type { GrantOperand } from './grant-query';
 import { STAFF_SEE_ALL } from './role-conditions';
@@ -15,6 +15,29 @@ export function matchVisibleMembers(grant: GrantOperand): SQL {
     subcontractor: ({ subcontractorId }) =>
       matchAny(isStaffMember, eq(effectiveRoles.subcontractorId, subcontractorId)),
   });
+}
+
+/** The `users` who have access to `portalId` and whom `grant` may see. `filter` may use `effectiveRoles`. */
+export function matchActiveMembers(grant: Grant, portalId: string, filter?: SQL): SQL {
+  return matchExisting(
+    effectiveRoles,
+    eq(effectiveRoles.userId, users.id),
+    matchVisibleMembers(grant.restrictToPortal(portalId)),
+    filter,
+  );
+}
+
+/** The `users` on a portal's member list. Only admins open an archived portal, and they see who would return to it. */
+export function matchListedMembers(grant: Grant, portalId: string): SQL {
+  const isActive = matchActiveMembers(grant, portalId);
+  if (!grant.requirePortal(portalId).archived) return isActive;
+
+  const hasMembership = matchExisting(
+    portalMembers,
+    eq(portalMembers.portalId, portalId),
+    eq(portalMembers.userId, users.id),
+  );
+  return matchAll(eq(users.orgId, grant.orgId), matchAny(isActive, hasMembership));
 }
 
 export function matchVisibleInvites(grant: Grant): SQL {

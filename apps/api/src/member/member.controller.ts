@@ -1,5 +1,5 @@
 import { Body, Controller, Delete, Get, Patch, Query } from '@nestjs/common';
-import type { Page, PortalMember } from '@toeboard/contracts';
+import type { MemberCount, Page, PortalMember } from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
@@ -13,6 +13,7 @@ import {
 } from '../http/route.decorators';
 import {
   HandOverQueryDto,
+  MemberCountDto,
   PortalMemberDto,
   PortalMemberPageDto,
   UpdateMemberDto,
@@ -32,6 +33,12 @@ export class MemberController {
     @Query() query: SearchPageQueryDto,
   ): Promise<Page<PortalMember>> {
     return this.memberService.listMembers(grant, portalId, query);
+  }
+
+  @Get('count')
+  @Returns(MemberCountDto)
+  countMembers(@CurrentGrant() grant: Grant, @IdParam() portalId: string): Promise<MemberCount> {
+    return this.memberService.countMembers(grant, portalId);
   }
 
   @Patch(':userId')

@@ -1,21 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import type {
   HandOverQuery,
+  MemberCount,
   Page,
   PortalMember,
+  PortalRole,
   SearchPageQuery,
   UpdateMember,
 } from '@toeboard/contracts';
 import { isStaff } from '@toeboard/shared';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
-import { matchVisibleMembers } from '../access/member.access';
+import { matchActiveMembers, matchListedMembers } from '../access/member.access';
 import type { UserChange } from '../change/change';
 import { ConflictError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
-import { companies, effectiveRoles, portalMembers, users } from '../database/schema';
+import { companies, portalMembers, subcontractors, users } from '../database/schema';
 import { matchAll, matchSearch } from '../database/sql';
 import { MembershipService } from './membership.service';
 
@@ -45,25 +47,33 @@ export class MemberService {
     { filter, executor = this.database.orm }: { filter?: SQL; executor?: Executor } = {},
   ): Promise<Page<PortalMember>> {
     const portal = grant.requirePortal(portalId);
+    // An admin is a manager, whatever membership they had before their promotion.
+    const isOwnMembership = and(
+      eq(portalMembers.portalId, portalId),
+      eq(portalMembers.userId, users.id),
+      eq(users.orgRole, 'member'),
+    );
     const rows = await executor
       .select({
         userId: users.id,
-        role: effectiveRoles.role,
-        subcontractorId: effectiveRoles.subcontractorId,
+        role: sql<PortalRole>`coalesce(${portalMembers.role}, 'manager')`,
+        subcontractorId: portalMembers.subcontractorId,
         companyName: companies.name,
         displayName: users.displayName,
         searchName: users.searchName,
         email: users.email,
         orgRole: users.orgRole,
       })
-      .from(effectiveRoles)
-      .innerJoin(users, eq(users.id, effectiveRoles.userId))
-      .leftJoin(companies, eq(companies.id, effectiveRoles.companyId))
+      .from(users)
+      .leftJoin(portalMembers, isOwnMembership)
+      .leftJoin(subcontractors, eq(subcontractors.id, portalMembers.subcontractorId))
+      .leftJoin(companies, eq(companies.id, subcontractors.companyId))
       .where(
         and(
-          matchVisibleMembers(grant.restrictToPortal(portalId)),
+          filter
+            ? matchActiveMembers(grant, portalId, filter)
+            : matchListedMembers(grant, portalId),
           matchSearch(users.searchName, query.q),
-          filter,
           MEMBER_ORDER.matchAfterCursor(query),
         ),
       )
@@ -77,6 +87,11 @@ export class MemberService {
       email: isStaff(portal.role) ? row.email : null,
       isAdmin: orgRole === 'admin',
     }));
+  }
+
+  async countMembers(grant: Grant, portalId: string): Promise<MemberCount> {
+    const memberCount = await this.database.orm.$count(users, matchListedMembers(grant, portalId));
+    return { memberCount };
   }
 
   async updateMember(

@@ -2,6 +2,7 @@ import {
   createInviteSchema,
   handOverQuerySchema,
   inviteSchema,
+  memberCountSchema,
   pageSchema,
   portalMemberSchema,
   updateMemberSchema,
@@ -10,6 +11,7 @@ import { createZodDto } from 'nestjs-zod';
 
 export class PortalMemberDto extends createZodDto(portalMemberSchema) {}
 export class PortalMemberPageDto extends createZodDto(pageSchema(portalMemberSchema)) {}
+export class MemberCountDto extends createZodDto(memberCountSchema) {}
 export class UpdateMemberDto extends createZodDto(updateMemberSchema) {}
 export class HandOverQueryDto extends createZodDto(handOverQuerySchema) {}
 export class InviteDto extends createZodDto(inviteSchema) {}

@@ -22,7 +22,7 @@ function createInvite({ users, portal }: Fixture) {
 }
 
 export const PORTAL_ROWS = applyScope('portal', [
-  ...repeatRow(['GET /portals/:id', 'GET /portals/:id/members'], {
+  ...repeatRow(['GET /portals/:id', 'GET /portals/:id/members', 'GET /portals/:id/members/count'], {
     allowed: PORTAL_USERS,
     buildRequest: targetPortal,
   }),

@@ -35,6 +35,15 @@ describe('portal list', () => {
   });
 });
 
+test("Portal home shows the server's member count", async () => {
+  const server = new MemoryServer();
+  const portal = server.addPortal();
+  server.addRoute('GET /portals/:id/members/count', () => ({ memberCount: 2400 }));
+  await renderApp(server, { path: `portals/${portal.id}` });
+
+  expect(screen.getByText('Client/Project · 2,400 members')).toBeOnTheScreen();
+});
+
 describe('portal builder', () => {
   const path = 'portal-builder';
 

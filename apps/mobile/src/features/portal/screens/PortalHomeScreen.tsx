@@ -1,7 +1,7 @@
 import type { Portal } from '@toeboard/contracts';
-import { counted, MODULE_LABELS, PORTAL_TYPE_LABELS } from '@toeboard/shared';
+import { counted, joinDetails, MODULE_LABELS, PORTAL_TYPE_LABELS } from '@toeboard/shared';
 import { use, type ReactNode } from 'react';
-import { usePortal } from '../../../shared/api';
+import { usePortal, useRead } from '../../../shared/api';
 import { FeaturesContext, type ScreenProps } from '../../../shared/feature';
 import {
   CrashBoundary,
@@ -14,7 +14,7 @@ import {
 } from '../../../shared/ui';
 import { PortalMenu } from '../components/PortalMenu';
 import { useArchiveActions } from '../hooks/useArchiveActions';
-import { useMembers } from '../hooks/useMembers';
+import { defineMemberCount } from '../services/portal-reads';
 
 function PortalHome({
   portal,
@@ -22,7 +22,7 @@ function PortalHome({
   navigation,
 }: ScreenProps<'PortalHome'> & { portal: Portal }): ReactNode {
   const features = use(FeaturesContext);
-  const members = useMembers(portal.archived ? undefined : portal.id).data;
+  const memberCount = useRead(defineMemberCount(portal.id)).data?.memberCount;
   const { restorePortal } = useArchiveActions(portal);
   const typeLabel = PORTAL_TYPE_LABELS[portal.typeLabel];
   // The `tab` parameter can name a module that has since been disabled.
@@ -32,7 +32,7 @@ function PortalHome({
   return (
     <Screen
       title={portal.name}
-      subtitle={members ? `${typeLabel} · ${counted(members.length, 'member')}` : typeLabel}
+      subtitle={joinDetails([typeLabel, memberCount && counted(memberCount, 'member')])}
       actions={
         <>
           <IconButton

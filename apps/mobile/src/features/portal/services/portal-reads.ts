@@ -1,5 +1,5 @@
-import type { Invite, Portal, PortalMember } from '@toeboard/contracts';
-import { definePagedList, defineFullList, type Read } from '../../../shared/api';
+import type { Invite, MemberCount, Portal, PortalMember } from '@toeboard/contracts';
+import { definePagedList, defineFullList, defineRead, type Read } from '../../../shared/api';
 
 export const archivedPortalList = definePagedList<Portal>('portal', '/portals', {
   params: { archived: true },
@@ -7,6 +7,15 @@ export const archivedPortalList = definePagedList<Portal>('portal', '/portals', 
 
 export function defineMemberList(portalId: string): Read<PortalMember[]> {
   return defineFullList(['member', 'user'], `/portals/${portalId}/members`);
+}
+
+export function defineMemberCount(portalId: string): Read<MemberCount> {
+  return defineRead(['member', 'user'], `/portals/${portalId}/members/count`, {
+    async fallback(cache) {
+      const members = await cache.get(defineMemberList(portalId));
+      return members && { memberCount: members.length };
+    },
+  });
 }
 
 export function defineInviteList(portalId: string): Read<Invite[]> {
