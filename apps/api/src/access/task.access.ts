@@ -54,9 +54,14 @@ export function matchVisibleTasks(viewer: Viewer): SQL {
   });
 }
 
+/** `kind` is a literal: as a parameter, its unknown selectivity makes PostgreSQL plan every call anew. */
+export function matchScopeKind(kind: TaskScopeKind): SQL {
+  return eq(taskScopes.kind, kind).inlineParams();
+}
+
 /** Matches the scopes that together contain each task of `matchVisibleTasks` exactly once. */
 export function matchVisibleTaskScopes(viewer: Viewer): SQL {
-  const matchKind = (role: PortalRole): SQL => eq(taskScopes.kind, TASK_SCOPE_KINDS[role]);
+  const matchKind = (role: PortalRole): SQL => matchScopeKind(TASK_SCOPE_KINDS[role]);
   return viewer.matchRoles(taskScopes.portalId, 'tasks', {
     manager: matchKind('manager'),
     member: matchKind('member'),

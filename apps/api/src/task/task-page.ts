@@ -4,6 +4,7 @@ import type { GrantOperand, GrantTemplate } from '../access/grant-query';
 import { EVERYONE_SEES_ALL } from '../access/role-conditions';
 import {
   matchOwnTeams,
+  matchScopeKind,
   matchVisibleTasks,
   matchVisibleTaskScopes,
   TASK_SCOPE_KINDS,
@@ -63,12 +64,22 @@ function selectScopes(grant: GrantTemplate, query: TaskQueryTemplate): ScopeSele
   return { kinds: [...kinds], condition: matchVisibleTaskScopes(grant) };
 }
 
-/** Matches the tasks of the current `taskScopes` row, by the leading columns of that kind's index. */
+/**
+ * `matchVisibleTasks`, hidden from the planner. The rule mostly repeats the scope, so the planner would
+ * count its selectivity twice and abandon the ordered scan.
+ */
+function filterVisibleTasks(grant: GrantTemplate): SQL {
+  return sql`coalesce(${matchVisibleTasks(grant)}, false)`;
+}
+
+/** Matches the visible tasks of the current `taskScopes` row, by the leading columns of that kind's index. */
 function matchScopeTasks(grant: GrantTemplate, kind: TaskScopeKind): SQL {
+  const isVisible = filterVisibleTasks(grant);
   const conditions: Record<TaskScopeKind, SQL> = {
+    // Only staff read a portal's scope, and they see all of it.
     portal: eq(tasks.orgId, grant.orgId),
-    assignee: eq(tasks.assigneeId, taskScopes.scopeId),
-    subcontractor: eq(tasks.subcontractorId, taskScopes.scopeId),
+    assignee: matchAll(eq(tasks.assigneeId, taskScopes.scopeId), isVisible),
+    subcontractor: matchAll(eq(tasks.subcontractorId, taskScopes.scopeId), isVisible),
   };
   return matchAll(conditions[kind], eq(tasks.portalId, taskScopes.portalId));
 }
@@ -77,12 +88,9 @@ export function matchOverdueTasks({ today }: GrantOperand): SQL {
   return lt(tasks.sortKey, buildDueSortKey(sql`${today}::date`));
 }
 
-/** Matches the visible tasks that `query` selects after its cursor, within one of its scopes. */
+/** Matches the tasks that `query` selects after its cursor, within one of its scopes. */
 function matchTaskQuery(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
   return matchAll(
-    // The rule mostly repeats the scope. COALESCE hides it from the planner, which would otherwise
-    // count its selectivity twice and abandon the ordered scan.
-    sql`coalesce(${matchVisibleTasks(grant)}, false)`,
     // An assignee scope implies this filter, and a subcontractor scope does not.
     query.subcontractorId ? matchAssigneeFilter(grant, query, tasks.assigneeId) : undefined,
     query.filter === 'overdue' ? matchOverdueTasks(grant) : undefined,
@@ -93,13 +101,14 @@ function matchTaskQuery(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
 }
 
 /**
- * Matches the first `rowLimit` tasks of `query`. No index orders tasks across portals or teams, so
+ * Selects the ids of the first `rowLimit` tasks. No index orders tasks across portals or teams, so
  * it reads one page from each scope and merges them: the cost does not grow with the task count.
  */
-export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
-  const { kinds, condition } = selectScopes(grant, query);
-  if (kinds.length === 0) return SQL_FALSE;
-
+function selectPageIds(
+  grant: GrantTemplate,
+  query: TaskQueryTemplate,
+  { kinds, condition }: ScopeSelection,
+): SQL {
   // Statistics describe the average scope, for which sorting every row looks cheap. A limit that the
   // planner cannot evaluate makes it prefer the ordered scan. A search needs the real limit, to
   // choose between that scan and the trigram index.
@@ -107,9 +116,12 @@ export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): S
   const orderAndLimit = sql`order by ${sql.join(TASK_ORDER.orderBy, sql`, `)} limit ${limit}`;
   // Per-portal pages would repeat the same scan of the trigram index for every portal.
   if (query.q && !query.isSinglePortal && kinds.includes('portal')) {
-    return sql`${tasks.id} = any(array(
-      select ${tasks.id} from ${tasks}
-      where ${tasks.orgId} = ${grant.orgId} and ${matchTaskQuery(grant, query)} ${orderAndLimit}))`;
+    const isMatch = matchAll(
+      eq(tasks.orgId, grant.orgId),
+      filterVisibleTasks(grant),
+      matchTaskQuery(grant, query),
+    );
+    return sql`select ${tasks.id} from ${tasks} where ${isMatch} ${orderAndLimit}`;
   }
   const scopePages = kinds.map(
     (kind) => sql`
@@ -117,8 +129,15 @@ export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): S
         select ${tasks.id}, ${tasks.sortKey}, ${tasks.createdAt} from ${tasks}
         where ${matchScopeTasks(grant, kind)} and ${matchTaskQuery(grant, query)} ${orderAndLimit}
       ) page
-      where ${taskScopes.kind} = ${kind} and ${condition}`,
+      where ${matchScopeKind(kind)} and ${condition}`,
   );
-  return sql`${tasks.id} = any(array(
-    select id from (${sql.join(scopePages, sql` union all `)}) as ${tasks} ${orderAndLimit}))`;
+  return sql`select id from (${sql.join(scopePages, sql` union all `)}) as ${tasks} ${orderAndLimit}`;
+}
+
+/** Matches one page of the visible tasks that `query` selects. */
+export function matchTaskPage(grant: GrantTemplate, query: TaskQueryTemplate): SQL {
+  const scopes = selectScopes(grant, query);
+  if (scopes.kinds.length === 0) return SQL_FALSE;
+  const isOnPage = sql`${tasks.id} = any(array(${selectPageIds(grant, query, scopes)}))`;
+  return matchAll(isOnPage, filterVisibleTasks(grant));
 }
