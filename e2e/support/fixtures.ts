@@ -7,14 +7,15 @@ import {
   type Route,
 } from '@playwright/test';
 import { createServer, parseSettings } from '@toeboard/api';
-import { startTestServer, type TestServer } from '@toeboard/api/testing';
+import { START_TIME, startTestServer, type TestServer } from '@toeboard/api/testing';
 import { API_PREFIX } from '@toeboard/contracts';
+import { shiftBrowserDate } from './browser-date';
 import { createBrowserSession, waitForSocketConnection } from './session';
 
 interface OpenAppOptions extends BrowserContextOptions {
   /** The deep link to open. */
   path?: string;
-  /** The time that the browser's clock starts from. Defaults to the real time. */
+  /** Starts `page.clock` at this time, for a test that moves it. Otherwise the page has the server's time. */
   startTime?: Date | string;
   /** Intercepts every API request, from the first page load on. */
   handleApiRequest?(route: Route): unknown;
@@ -28,11 +29,18 @@ interface TestFixtures {
   openApp(user: { email: string } | null, options?: OpenAppOptions): Promise<Page>;
 }
 
-export const test = base.extend<TestFixtures, { server: TestServer }>({
+export interface WorkerOptions {
+  /** The time that the server's clock starts from. */
+  serverStartTime: string;
+}
+
+export const test = base.extend<TestFixtures, WorkerOptions & { server: TestServer }>({
+  serverStartTime: [START_TIME, { scope: 'worker', option: true }],
+
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
+    async ({ serverStartTime }, provide) => {
       const server = await startTestServer({
+        startTime: serverStartTime,
         createApp: (environment, clock) => createServer(parseSettings(environment), clock),
       });
       await provide(server);
@@ -56,6 +64,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
       if (startTime) await context.clock.setSystemTime(startTime);
+      else await shiftBrowserDate(context, server.clock.now());
       if (handleApiRequest) await context.route(`**${API_PREFIX}/**`, handleApiRequest);
       const page = await context.newPage();
       // The app opens no socket without an organization.

@@ -9,9 +9,9 @@ import {
   createQualificationType,
 } from '@toeboard/api/testing';
 import type { Worker } from '@toeboard/contracts';
-import { addDays, dateIn, formatCardCode, formatDate } from '@toeboard/shared';
+import { addDays, formatCardCode, formatDate } from '@toeboard/shared';
 import QRCode from 'qrcode';
-import { expect, test } from '../support';
+import { expect, getRelativeDate, test } from '../support';
 
 /** Replaces the camera with a video of the worker's QR code. */
 async function showCardToCamera(page: Page, { cardId }: Worker) {
@@ -35,7 +35,7 @@ test("gate check: offline, past a worker's expiry date, is Not cleared with the 
   openApp,
 }) => {
   const { admin, portal, manager, member } = await createProject(server);
-  const lastDay = addDays(dateIn('UTC', new Date()), 1);
+  const lastDay = getRelativeDate(1);
   const type = await createQualificationType(admin, { name: 'Confined Space', heldBy: 'worker' });
   const company = await addSubcontractor(manager, portal, { companyName: 'Delta Cranes' });
   const rigger = await addWorker(manager, company, { name: 'Lead Rigger' });

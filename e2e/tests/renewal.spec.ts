@@ -14,7 +14,6 @@ test('renewal: a reminder leads to a signed-out upload, and its approval clears 
   server,
   openApp,
 }) => {
-  // The scenario starts two days ago, so that it ends on the browser's own date.
   // Both times are after 06:00, when the daily run is due.
   server.clock.setTime(`${getRelativeDate(-2)}T09:00:00Z`);
   const admin = await createAdmin(server);

@@ -4,6 +4,9 @@ import { addDays, dateIn } from '@toeboard/shared';
 
 export const DEMO_TIME_ZONE: string = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+/** Read once, so that the demo's dates agree if it is seeded across midnight. */
+const today = dateIn(DEMO_TIME_ZONE, new Date());
+
 export interface DemoServer extends ServerEndpoint {
   clock: TestClock;
 }
@@ -20,7 +23,7 @@ export interface Demo {
 
 /** Returns the date `dayOffset` days from the real today. */
 export function getRelativeDate(dayOffset: number): CalendarDate {
-  return addDays(dateIn(DEMO_TIME_ZONE, new Date()), dayOffset);
+  return addDays(today, dayOffset);
 }
 
 /** Sets the server's clock to that long before the real time, so that the next writes are backdated. */

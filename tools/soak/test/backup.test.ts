@@ -43,7 +43,7 @@ await original.waitForJobs();
 const backupDirectory = await mkdtemp(path.join(tmpdir(), 'toeboard-backup-'));
 afterAll(() => rm(backupDirectory, { recursive: true }));
 await createBackup(original.environment, backupDirectory);
-const restored = await startBundledServer(backupDirectory);
+const restored = await startBundledServer({ backupDirectory });
 afterAll(restored.stop);
 const restoredRows = await readAllRows(restored);
 const restoredManager = new ApiClient(restored.url, manager.token, manager.orgId);

@@ -27,8 +27,10 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the data in %s', (archiveName) =
   let server: TestServer;
 
   beforeAll(async () => {
-    server = await startBundledServer(fixtureDirectory);
-    server.clock.setTime(manifest.createdAt);
+    server = await startBundledServer({
+      backupDirectory: fixtureDirectory,
+      startTime: manifest.createdAt,
+    });
     return server.stop;
   });
 

@@ -1,10 +1,8 @@
 import { afterAll, afterEach, inject } from 'vitest';
 import { createServer, parseSettings } from '../../src/server';
 import { contractCheck } from './contract-check';
+import { START_TIME } from './test-clock';
 import { startTestServer } from './test-server';
-
-/** Fixed, so that no result depends on the date or the time of day of the run. */
-export const START_TIME = '2027-01-07T09:00:00Z';
 
 /** Starts a server from source for the current test file. Call it with top-level `await`. */
 export async function setUpServer(environment?: Record<string, string>) {

@@ -1,3 +1,6 @@
+/** Fixed, so that no result depends on the date or the time of day of the run. */
+export const START_TIME = '2027-01-07T09:00:00Z';
+
 /** A clock that runs at real speed from a settable time. Its minutes elapse only on request. */
 export class TestClock {
   private readonly initialOffsetMs: number;

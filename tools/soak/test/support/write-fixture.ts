@@ -41,7 +41,8 @@ async function listIdsByRoute(admin: TestUser, portalId: string) {
 async function writeFixture(): Promise<void> {
   const archivePath = path.join(FIXTURES_DIRECTORY, `${version}.tar.gz`);
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'toeboard-fixture-'));
-  const server = await startBundledServer();
+  // The demo's dates are relative to the real date.
+  const server = await startBundledServer({ startTime: new Date().toISOString() });
   try {
     const { users, portals } = await seedDemo(server);
     const manifest: FixtureManifest = {
