@@ -1,4 +1,4 @@
-import { findFreePort, waitUntil } from '@toeboard/api/testing';
+import { reservePort, waitUntil } from '@toeboard/api/testing';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -26,7 +26,7 @@ export class ApiProcess {
 
   /** Resolves when `/health/ready` answers, and rejects if the process exits first. */
   async start(): Promise<void> {
-    this.port ||= await findFreePort();
+    this.port ||= await reservePort();
     // Inherits no environment, so that the caller's own settings cannot reach the process.
     const env = { ...this.environment, NODE_ENV: 'production', PORT: String(this.port) } as const;
     const child = spawn(process.execPath, [BUNDLE_PATH], { env });

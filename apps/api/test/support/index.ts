@@ -9,6 +9,7 @@ export * from './file-factories';
 export * from './import-factories';
 export * from './inspection-factories';
 export * from './mail-inbox';
+export * from './ports';
 export * from './renewal-factories';
 export * from './sample-files';
 export * from './task-factories';

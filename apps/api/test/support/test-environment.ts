@@ -1,33 +1,23 @@
-import getPort from 'get-port';
-import { randomInt } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 import { createScratchDatabase } from './databases';
 import { MailInbox } from './mail-inbox';
-
-/** Yields random ports below the ephemeral range, where outgoing connections cannot take them first. */
-function* generatePorts(): Generator<number> {
-  while (true) yield randomInt(10_000, 32_000);
-}
-
-export function findFreePort(): Promise<number> {
-  return getPort({ port: generatePorts() });
-}
+import { reservePort } from './ports';
 
 /** Creates a scratch database, a files directory and an inbox, and the settings that name them. */
 export async function createTestEnvironment(templateDatabase?: string) {
   const database = await createScratchDatabase(templateDatabase);
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'toeboard-files-'));
   const inbox = new MailInbox();
-  const port = await findFreePort();
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: database.url,
     PUBLIC_URL: url,
     APP_SECRET: 'test-secret-of-at-least-32-characters',
-    SMTP_URL: await inbox.start(await findFreePort()),
+    SMTP_URL: await inbox.start(await reservePort()),
     MAIL_FROM: 'Toeboard <no-reply@toeboard.example>',
     FILES_DIR: filesDirectory,
     PORT: String(port),
