@@ -38,6 +38,11 @@ export function formatDate(date: CalendarDate, pattern: string = 'dd MMM yyyy'):
   return formatInTimeZone(new Date(date), '+00:00', pattern);
 }
 
+/** `17 Jan` in the year of `today`, and `17 Jan 2026` in any other. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'dd MMM') : formatDate(date);
+}
+
 /** `Today`, `Yesterday` or `17 Jan 2027`. */
 export function formatDayHeading(date: CalendarDate, today: CalendarDate): string {
   if (date === today) return 'Today';

@@ -1,8 +1,8 @@
 import { notificationSchema } from '@toeboard/contracts';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { parseJson } from '../shared/api/api-error';
 import type { NotificationTray } from '../shared/device';
+import { parseJson } from '../shared/parse-json';
 
 const CHANNEL_ID = 'updates';
 

@@ -12,8 +12,10 @@ import { organizationPaths, type OrganizationRoutes } from './organization';
 import { portalPaths, type PortalRoutes } from './portal';
 import { profilePaths, type ProfileRoutes } from './profile';
 import { qualificationPaths, type QualificationRoutes } from './qualification';
+import { qualificationTypePaths, type QualificationTypeRoutes } from './qualification-type';
 import { renewalPaths, type RenewalRoutes } from './renewal';
 import { reportPaths, type ReportRoutes } from './report';
+import { reviewPaths, type ReviewRoutes } from './review';
 import { searchPaths, type SearchRoutes } from './search';
 import { subcontractorPaths, type SubcontractorRoutes } from './subcontractor';
 import { syncPaths, type SyncRoutes } from './sync';
@@ -43,8 +45,10 @@ export type ScreenRoutes = ActivityRoutes &
   PortalRoutes &
   ProfileRoutes &
   QualificationRoutes &
+  QualificationTypeRoutes &
   RenewalRoutes &
   ReportRoutes &
+  ReviewRoutes &
   SearchRoutes &
   SubcontractorRoutes &
   SyncRoutes &
@@ -78,8 +82,10 @@ export const screenPaths: Record<keyof ScreenRoutes, string> = {
   ...portalPaths,
   ...profilePaths,
   ...qualificationPaths,
+  ...qualificationTypePaths,
   ...renewalPaths,
   ...reportPaths,
+  ...reviewPaths,
   ...searchPaths,
   ...subcontractorPaths,
   ...syncPaths,

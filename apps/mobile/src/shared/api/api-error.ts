@@ -1,5 +1,6 @@
 import { errorBodySchema, type ErrorBody, type FieldProblem } from '@toeboard/contracts';
 import type { HttpResponse } from '../device/transport';
+import { parseJson } from '../parse-json';
 
 /** A failed request. `message` is written for users. */
 export class ApiError extends Error {
@@ -45,13 +46,4 @@ export function parseResponse<Body>({ status, body }: HttpResponse): Body {
   throw new ApiError(
     errorBodySchema.safeParse(json).data ?? (status === 413 ? TOO_LARGE : undefined),
   );
-}
-
-/** Returns undefined when `text` is undefined or invalid JSON. */
-export function parseJson<Value>(text: string | undefined): Value | undefined {
-  try {
-    return text === undefined ? undefined : (JSON.parse(text) as Value);
-  } catch {
-    return undefined;
-  }
 }

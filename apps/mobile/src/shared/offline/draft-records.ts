@@ -1,5 +1,6 @@
-import { parseJson } from '../api/api-error';
 import type { KeyValueStore } from '../device/storage';
+import { listKeySuffixes } from '../device/store-helpers';
+import { parseJson } from '../parse-json';
 import { createDeviceFullError } from './queue/queue';
 
 /**
@@ -24,19 +25,18 @@ export function createDraftRecordStore(
   // A record whose JSON is unchanged keeps its object identity, and so do its unchanged parts.
   const parsedByKey = new Map<string, { json: string | undefined; value: unknown }>();
 
-  function readKey(key: string): unknown {
+  function getRecord(id: string): unknown {
+    const key = keyPrefix + id;
     const json = storage.get(key);
     if (parsedByKey.get(key)?.json !== json) parsedByKey.set(key, { json, value: parseJson(json) });
     return parsedByKey.get(key)?.value;
   }
 
   return {
-    getRecord: (id) => readKey(keyPrefix + id),
+    getRecord,
     listRecords: () =>
-      storage
-        .keys()
-        .filter((key) => key.startsWith(keyPrefix))
-        .map(readKey)
+      listKeySuffixes(storage, keyPrefix)
+        .map(getRecord)
         .filter((value) => value !== undefined),
     saveRecord(id, value) {
       const json = JSON.stringify(value);

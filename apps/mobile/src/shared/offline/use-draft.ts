@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
-import { parseJson } from '../api/api-error';
 import { useDevice } from '../device';
-import { trySetValue } from '../session/storage';
+import { trySetValue } from '../device/store-helpers';
+import { parseJson } from '../parse-json';
 import { useOfflineScope } from './context';
 
 /**

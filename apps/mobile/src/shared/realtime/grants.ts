@@ -1,7 +1,7 @@
 import type { Portal } from '@toeboard/contracts';
-import { parseJson } from '../api/api-error';
 import type { KeyValueStore } from '../device/storage';
-import { trySetValue } from '../session/storage';
+import { trySetValue } from '../device/store-helpers';
+import { parseJson } from '../parse-json';
 
 /**
  * Stores the grants that `portals` implies, and reports whether a previously stored grant is

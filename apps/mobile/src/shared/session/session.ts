@@ -1,13 +1,13 @@
 import type { Me } from '@toeboard/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseJson } from '../api/api-error';
 import { createApi, type Api } from '../api/client';
 import type { Device } from '../device/device';
+import { trySetValue } from '../device/store-helpers';
+import { parseJson } from '../parse-json';
 import {
   STORAGE_VERSION,
   ensureUserDirectory,
   getDataDirectory,
-  trySetValue,
   unlinkUserDirectory,
   wipeDirectory,
 } from './storage';

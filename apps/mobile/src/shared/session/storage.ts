@@ -1,5 +1,6 @@
 import type { Device } from '../device/device';
 import type { KeyValueStore } from '../device/storage';
+import { listKeySuffixes, trySetValue } from '../device/store-helpers';
 
 /** Prefix of every key and file path. A release that increments it must migrate the queue. */
 export const STORAGE_VERSION = 'v1';
@@ -36,15 +37,6 @@ export function getDataDirectory(userDirectory: string, orgId?: string): string 
   return orgId ? `${userDirectory}/data/${orgId}` : `${userDirectory}/data`;
 }
 
-/** Stores a value that the app can run without, and ignores a full store. */
-export function trySetValue(store: KeyValueStore, key: string, value: string): void {
-  try {
-    store.set(key, value);
-  } catch {
-    // The next queued write reports the full store to the user.
-  }
-}
-
 /** Deletes every store key, cache key and file under `directory`. */
 export async function wipeDirectory(
   { store, cache, files }: DeviceStorage,
@@ -60,9 +52,6 @@ export async function wipeDirectory(
 
 /** Completes the wipes that failed or were interrupted by the process ending. */
 export async function resumePendingWipes(device: DeviceStorage): Promise<void> {
-  const directories = device.store
-    .keys()
-    .filter((key) => key.startsWith(PENDING_WIPE_PREFIX))
-    .map((key) => key.slice(PENDING_WIPE_PREFIX.length));
+  const directories = listKeySuffixes(device.store, PENDING_WIPE_PREFIX);
   await Promise.allSettled(directories.map((directory) => wipeDirectory(device, directory)));
 }

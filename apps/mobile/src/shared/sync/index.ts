@@ -1,4 +1,3 @@
-export { formatChangeCount } from './format-change-count';
 export { SyncBadge, SyncStatus } from './SyncStatus';
 export { useSignOut } from './useSignOut';
 export { useUnsentChanges } from './useUnsentChanges';

@@ -1,8 +1,8 @@
+import { counted } from '@toeboard/shared';
 import type { QueueEntry } from '../offline';
 import { useOfflineScope } from '../offline/context';
 import { findDependants } from '../offline/queue/dependencies';
 import { useConfirm } from '../ui';
-import { formatChangeCount } from './format-change-count';
 
 /** Returns a function that discards an entry after a confirmation that counts its dependants. */
 export function useConfirmDiscard(): (entry: QueueEntry) => Promise<void> {
@@ -13,7 +13,7 @@ export function useConfirmDiscard(): (entry: QueueEntry) => Promise<void> {
     const dependantCount = findDependants([id], queue.state.getState().entries).length;
     const consequence =
       dependantCount > 0
-        ? `It will not be sent, nor will ${formatChangeCount(dependantCount)} waiting for it.`
+        ? `It will not be sent, nor will ${counted(dependantCount, 'change')} waiting for it.`
         : 'It will not be sent.';
     const isConfirmed = await confirm({
       title: 'Discard this change?',

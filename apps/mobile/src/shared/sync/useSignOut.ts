@@ -2,7 +2,6 @@ import { counted } from '@toeboard/shared';
 import { useDraftRecords } from '../offline';
 import { useSession } from '../session';
 import { useConfirm } from '../ui';
-import { formatChangeCount } from './format-change-count';
 import { useUnsentChanges } from './useUnsentChanges';
 
 /** Returns a function that signs out, after a confirmation if that would delete unsent work. */
@@ -14,7 +13,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     const losses = [
-      totalCount > 0 && `${formatChangeCount(totalCount)} not yet sent`,
+      totalCount > 0 && `${counted(totalCount, 'change')} not yet sent`,
       draftCount > 0 && counted(draftCount, 'unfinished inspection'),
     ].filter(Boolean);
     if (losses.length > 0) {

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useMemo, useState, type ReactNode } from
 import { Appearance as SystemAppearance, Platform, useColorScheme } from 'react-native';
 import { z } from 'zod';
 import { useDevice } from '../device';
+import { trySetValue } from '../device/store-helpers';
 import { ThemeContext, themes } from './theme';
 
 const STORE_KEY = 'appearance';
@@ -31,7 +32,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       appearance,
       (next) => {
         setAppearance(next);
-        store.set(STORE_KEY, next);
+        trySetValue(store, STORE_KEY, next);
       },
     ],
     [appearance, store],

@@ -5,8 +5,8 @@ import { AppState } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 import { ApiError, useApi, useCache } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
+import { listKeySuffixes, trySetValue } from '../../../shared/device/store-helpers';
 import { useDataDirectory } from '../../../shared/offline';
-import { trySetValue } from '../../../shared/session/storage';
 import { applyReadPosition } from '../services/channel-summary';
 import { channelList } from '../services/chat-reads';
 
@@ -25,8 +25,8 @@ export function useFlushReadMarkers(): () => Promise<void> {
   const keyPrefix = useMarkerKeyPrefix();
 
   return async () => {
-    for (const key of store.keys().filter((candidate) => candidate.startsWith(keyPrefix))) {
-      const channelId = key.slice(keyPrefix.length);
+    for (const channelId of listKeySuffixes(store, keyPrefix)) {
+      const key = keyPrefix + channelId;
       const position = store.get(key);
       if (!position) continue;
       try {

@@ -2,44 +2,20 @@ import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals, useRead } from '../../../shared/api';
-import {
-  AddButton,
-  IconButton,
-  QueryList,
-  Screen,
-  useActionSheet,
-  useDialog,
-} from '../../../shared/ui';
+import { AddButton, IconButton, QueryList, Screen, useDialog } from '../../../shared/ui';
+import { usePortalChoice } from '../../portal/hooks/usePortalChoice';
 import { ChannelRow } from '../components/ChannelRow';
 import { ChannelSheet } from '../components/ChannelSheet';
 import { channelList } from '../services/chat-reads';
 
 function NewChannelButton(): ReactNode {
   const openDialog = useDialog();
-  const showActionSheet = useActionSheet();
-  const managedPortals = (usePortals().data ?? []).filter(
-    (portal) => portal.modules.includes('chat') && can(portal, 'channel.manage'),
-  );
-  const [firstPortal] = managedPortals;
-  if (!firstPortal) return null;
-
-  function openForm(portalId: string): Promise<void> {
-    return openDialog((sheet) => <ChannelSheet {...sheet} portalId={portalId} />);
-  }
-
-  function choosePortal(): Promise<void> {
-    return showActionSheet({
-      title: 'New channel in…',
-      actions: managedPortals.map(({ id, name }) => ({ label: name, onPress: () => openForm(id) })),
-    });
-  }
-
-  return (
-    <AddButton
-      label="New channel"
-      onPress={() => void (managedPortals.length > 1 ? choosePortal() : openForm(firstPortal.id))}
-    />
-  );
+  const choosePortal = usePortalChoice({
+    title: 'New channel in…',
+    isEligible: (portal) => portal.modules.includes('chat') && can(portal, 'channel.manage'),
+    onChoose: (portalId) => openDialog((sheet) => <ChannelSheet {...sheet} portalId={portalId} />),
+  });
+  return choosePortal && <AddButton label="New channel" onPress={choosePortal} />;
 }
 
 export function ChatTab(): ReactNode {

@@ -1,6 +1,7 @@
 import type { ChannelSummary } from '@toeboard/contracts';
 import type { ReadCache } from '../../../shared/api';
 import type { KeyValueStore } from '../../../shared/device';
+import { listKeySuffixes } from '../../../shared/device/store-helpers';
 import { defineMessageLog } from './chat-reads';
 import { listAttachmentKeys, truncateLog, type MessageLog } from './message-log';
 
@@ -72,11 +73,9 @@ export class LogSynchronizer {
   private async evictUnlistedChannels(channels: readonly ChannelSummary[]): Promise<void> {
     const { cache, store, removeFile } = this.options;
     const listedIds = new Set(channels.map(({ id }) => id));
-    const unlistedIds = store
-      .keys()
-      .filter((key) => key.startsWith(this.channelKeyPrefix))
-      .map((key) => key.slice(this.channelKeyPrefix.length))
-      .filter((id) => !listedIds.has(id));
+    const unlistedIds = listKeySuffixes(store, this.channelKeyPrefix).filter(
+      (id) => !listedIds.has(id),
+    );
 
     for (const id of unlistedIds) {
       const log = await cache.peek(defineMessageLog(id));

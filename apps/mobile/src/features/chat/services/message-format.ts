@@ -2,10 +2,11 @@ import { LIMITS, type CalendarDate, type Message } from '@toeboard/contracts';
 import {
   collapseWhitespace,
   dateIn,
-  formatDate,
   formatInstant,
+  formatShortDate,
   searchKey,
   splitMentions,
+  truncateText,
 } from '@toeboard/shared';
 import { getFileKind } from '../../../shared/files';
 
@@ -45,17 +46,15 @@ function stripLeadingMentions({ body, mentionedUsers }: MessageText): string {
   return remainder.join('').replace(/^[\s,:]+/, '');
 }
 
-/** The first line after any leading mentions, shortened without splitting a surrogate pair. */
+/** The first line after any leading mentions, shortened to a title's length. */
 export function formatTaskTitle(message: MessageText): string {
   const [firstLine = ''] = stripLeadingMentions(message).split('\n');
-  if (firstLine.length <= LIMITS.titleLength) return firstLine;
-  return `${firstLine.slice(0, LIMITS.titleLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return truncateText(firstLine, LIMITS.titleLength);
 }
 
 /** `07:42` today, `17 Jan` this year, and otherwise the full date. */
 export function formatSentAt(timeZone: string, instant: string, today: CalendarDate): string {
   const date = dateIn(timeZone, instant);
   if (date === today) return formatInstant(timeZone, instant, 'HH:mm');
-  const isThisYear = formatDate(date, 'yyyy') === formatDate(today, 'yyyy');
-  return isThisYear ? formatDate(date, 'dd MMM') : formatDate(date);
+  return formatShortDate(date, today);
 }

@@ -1,4 +1,5 @@
 import { documentFieldsSchema, getAudienceError, LIMITS } from '@toeboard/contracts';
+import { truncateText } from '@toeboard/shared';
 import { z } from 'zod';
 
 function splitTags(text: string): string[] {
@@ -22,5 +23,5 @@ export type DocumentFormOutput = z.output<typeof documentFormSchema>;
 /** `Lift_plan rev-C.pdf` becomes `Lift plan rev-C`. */
 export function suggestTitle(fileName: string): string {
   const baseName = fileName.replace(/\.\w+$/, '');
-  return baseName.replaceAll('_', ' ').trim().slice(0, LIMITS.titleLength);
+  return truncateText(baseName.replaceAll('_', ' ').trim(), LIMITS.titleLength);
 }

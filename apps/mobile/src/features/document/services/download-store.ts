@@ -2,6 +2,7 @@ import type { DocumentVersion } from '@toeboard/contracts';
 import { sumBy } from '@toeboard/shared';
 import { ApiError, type Api } from '../../../shared/api';
 import type { Device } from '../../../shared/device';
+import { listKeySuffixes } from '../../../shared/device/store-helpers';
 import type { DownloadOptions, FileStore } from '../../../shared/files';
 import type { DocumentWithFile } from './document-reads';
 
@@ -46,10 +47,8 @@ export function createDownloadStore(options: DownloadStoreOptions): DownloadStor
   const keyPrefix = `${directory}/downloads/`;
 
   function readJson(documentId?: string): string {
-    const keys = documentId
-      ? [keyPrefix + documentId]
-      : device.store.keys().filter((key) => key.startsWith(keyPrefix));
-    return `[${keys.flatMap((key) => device.store.get(key) ?? []).join(',')}]`;
+    const ids = documentId ? [documentId] : listKeySuffixes(device.store, keyPrefix);
+    return `[${ids.flatMap((id) => device.store.get(keyPrefix + id) ?? []).join(',')}]`;
   }
 
   function readDownloads(documentId?: string): Download[] {

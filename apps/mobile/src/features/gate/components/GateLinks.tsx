@@ -2,30 +2,19 @@ import type { Portal } from '@toeboard/contracts';
 import { isStaff } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePortals } from '../../../shared/api';
-import { IconButton, Row, useActionSheet } from '../../../shared/ui';
+import { IconButton, Row } from '../../../shared/ui';
+import { usePortalChoice } from '../../portal/hooks/usePortalChoice';
 import { canCheckGate } from '../services/gate-api';
 
 /** Opens the gate from the home tab. It asks for the portal if there are several. */
 export function GateButton(): ReactNode {
   const navigation = useAppNavigation();
-  const showActions = useActionSheet();
-  const actions = (usePortals().data ?? []).filter(canCheckGate).map(({ id, name }) => ({
-    label: name,
-    onPress: (): void => navigation.navigate('GateCheck', { portalId: id }),
-  }));
-  const [firstAction] = actions;
-  if (!firstAction) return null;
-
-  const choosePortal = (): Promise<void> =>
-    showActions({ title: 'Which gate are you at?', actions });
-  return (
-    <IconButton
-      icon="maximize"
-      label="Gate check"
-      onPress={actions.length === 1 ? firstAction.onPress : choosePortal}
-    />
-  );
+  const choosePortal = usePortalChoice({
+    title: 'Which gate are you at?',
+    isEligible: canCheckGate,
+    onChoose: (portalId) => navigation.navigate('GateCheck', { portalId }),
+  });
+  return choosePortal && <IconButton icon="maximize" label="Gate check" onPress={choosePortal} />;
 }
 
 export function GateMenuRows({ portal, close }: { portal: Portal; close(): void }): ReactNode {

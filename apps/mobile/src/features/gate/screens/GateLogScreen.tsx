@@ -1,19 +1,12 @@
-import { gateOutcomeSchema, type GateCheck, type GateOutcome } from '@toeboard/contracts';
-import {
-  dateIn,
-  formatDayHeading,
-  GATE_OUTCOME_LABELS,
-  getCheckSearchText,
-  searchKey,
-} from '@toeboard/shared';
+import { gateOutcomeSchema, type GateOutcome } from '@toeboard/contracts';
+import { dateIn, formatDayHeading, GATE_OUTCOME_LABELS } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
-import { usePagedList, usePortal } from '../../../shared/api';
+import { usePortal } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import { useQueuedEntries, type QueueEntry } from '../../../shared/offline';
 import { useOrganization, useToday } from '../../../shared/session';
 import { Chip, FilterBar, QueryList, Screen } from '../../../shared/ui';
 import { GateLogRow } from '../components/GateLogRow';
-import { defineGateLog, recordCheckWrite } from '../services/gate-api';
+import { useGateLog } from '../hooks/useGateLog';
 
 const NO_MATCHES = { title: 'No checks match', message: 'Try another name or result.' };
 const NO_CHECKS = {
@@ -28,19 +21,7 @@ export function GateLogScreen({ route }: ScreenProps<'GateLog'>): ReactNode {
   const portal = usePortal(portalId).data;
   const [q, setQ] = useState('');
   const [outcome, setOutcome] = useState<GateOutcome>();
-  const log = usePagedList(defineGateLog(portalId, { q, outcome }), { keepPrevious: true });
-
-  const queuedEntries = useQueuedEntries(recordCheckWrite, log).filter(
-    ({ input }) =>
-      input.portalId === portalId &&
-      (!outcome || input.outcome === outcome) &&
-      (!q || getCheckSearchText(input).includes(searchKey(q))) &&
-      !log.items.some(({ id }) => id === input.id),
-  );
-  const rows: { check: GateCheck; entry?: QueueEntry }[] = [
-    ...queuedEntries.map((entry) => ({ check: entry.input, entry })).reverse(),
-    ...log.items.map((check) => ({ check })),
-  ];
+  const { log, rows } = useGateLog(portalId, { q, outcome });
 
   return (
     <Screen title="Gate log" subtitle={portal?.name}>

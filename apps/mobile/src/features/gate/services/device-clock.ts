@@ -1,7 +1,7 @@
 import { CLOCK_TOLERANCE_MS } from '@toeboard/shared';
-import { parseJson } from '../../../shared/api/api-error';
 import type { KeyValueStore } from '../../../shared/device';
-import { trySetValue } from '../../../shared/session/storage';
+import { trySetValue } from '../../../shared/device/store-helpers';
+import { parseJson } from '../../../shared/parse-json';
 
 const STORAGE_KEY = 'clock';
 

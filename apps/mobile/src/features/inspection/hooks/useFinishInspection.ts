@@ -3,11 +3,8 @@ import { useDraftRecordStore, useQueue } from '../../../shared/offline';
 import { useMe } from '../../../shared/session';
 import { useConfirm } from '../../../shared/ui';
 import { createTaskWrite } from '../../task/services/task-writes';
-import {
-  finishInspectionWrite,
-  listActionsToRaise,
-  type InspectionDraft,
-} from '../services/inspection-draft';
+import { listActionsToRaise, type InspectionDraft } from '../services/inspection-draft';
+import { finishInspectionWrite } from '../services/inspection-writes';
 
 function describeOutcome(draft: InspectionDraft): string {
   const score = scoreChecklist(draft);

@@ -2,12 +2,12 @@ import type { Inspection, InspectionDetail } from '@toeboard/contracts';
 import { usePagedList, useRead, type PagedResult, type ReadResult } from '../../../shared/api';
 import { useDraftRecords, useQueuedEntries, type QueueEntry } from '../../../shared/offline';
 import {
-  finishInspectionWrite,
   toInspection,
   type FinishedDraft,
   type InspectionDraft,
 } from '../services/inspection-draft';
 import { defineInspectionPages, defineInspectionRead } from '../services/inspection-reads';
+import { finishInspectionWrite } from '../services/inspection-writes';
 
 export interface LocalInspection extends Inspection {
   /** Set while the inspection exists only in the queue. */

@@ -1,6 +1,5 @@
 import type { Answer, Answers, InspectionDetail, Task, Template } from '@toeboard/contracts';
-import { findItemsWithResult, listItems, scoreChecklist } from '@toeboard/shared';
-import { defineQueuedWrite } from '../../../shared/offline';
+import { findItemsWithResult, joinDetails, listItems, scoreChecklist } from '@toeboard/shared';
 import { addFindingPhotos } from '../../task/services/task-writes';
 
 export const EMPTY_ANSWER: Answer = { value: null, note: '', photos: [] };
@@ -58,6 +57,15 @@ export function listPhotoKeys(answers: Answers): string[] {
   return Object.values(answers).flatMap(({ photos }) => photos.map(({ fileKey }) => fileKey));
 }
 
+export function omitPhotos(answers: Answers, fileKeys: readonly string[]): Answers {
+  return Object.fromEntries(
+    Object.entries(answers).map(([key, answer]) => {
+      const photos = answer.photos.filter(({ fileKey }) => !fileKeys.includes(fileKey));
+      return [key, { ...answer, photos }];
+    }),
+  );
+}
+
 /** Returns the actions of the items that fail, each with its item's current photos. */
 export function listActionsToRaise(draft: InspectionDraft): Task[] {
   return findItemsWithResult(draft, 'fail').flatMap(({ key }) => {
@@ -76,26 +84,6 @@ export function toInspection({ actions: _, ...finished }: FinishedDraft): Inspec
   };
 }
 
-export const finishInspectionWrite = defineQueuedWrite(
-  'inspection.finish',
-  (finished: FinishedDraft) => {
-    const { id, templateId, templateVersion, location, subcontractorId, finishedAt } = finished;
-    const answers = Object.fromEntries(
-      Object.entries(finished.answers).map(([key, { photos, ...answer }]) => [
-        key,
-        { ...answer, photoKeys: photos.map(({ fileKey }) => fileKey) },
-      ]),
-    );
-    return {
-      label: `Inspection "${finished.templateName}" at ${location}`,
-      method: 'post',
-      route: `/portals/${finished.portalId}/inspections`,
-      body: { id, templateId, templateVersion, location, subcontractorId, finishedAt, answers },
-      invalidates: ['inspection'],
-    };
-  },
-);
-
 export function describeSubject({ location, companyName }: DraftDetails): string {
-  return companyName ? `${location} · ${companyName}` : location;
+  return joinDetails([location, companyName]);
 }

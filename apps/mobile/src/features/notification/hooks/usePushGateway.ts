@@ -2,9 +2,10 @@ import type { Notification } from '@toeboard/contracts';
 import { useEffect, useEffectEvent } from 'react';
 import { useCache } from '../../../shared/api';
 import { useDevice, type Device, type PushGateway } from '../../../shared/device';
+import { trySetValue } from '../../../shared/device/store-helpers';
 import { useOnConnect } from '../../../shared/realtime';
 import { useMe } from '../../../shared/session';
-import { STORAGE_VERSION, trySetValue } from '../../../shared/session/storage';
+import { STORAGE_VERSION } from '../../../shared/session/storage';
 import { ignoreDeliveryError } from '../services/socket-push-gateway';
 import { useOpenNotification } from './useOpenNotification';
 

@@ -1,8 +1,8 @@
 import { MAX_PENDING_PUSHES, type Notification, type Page } from '@toeboard/contracts';
-import { parseJson } from '../../../shared/api/api-error';
 import type { Api } from '../../../shared/api';
 import type { Device } from '../../../shared/device';
-import { trySetValue } from '../../../shared/session/storage';
+import { trySetValue } from '../../../shared/device/store-helpers';
+import { parseJson } from '../../../shared/parse-json';
 import { KIND_APPEARANCE } from './notification-kinds';
 import { EMPTY_PUSH_HISTORY, recordPushes, selectUnpushed, type PushHistory } from './push-history';
 

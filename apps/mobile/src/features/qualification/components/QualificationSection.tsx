@@ -1,4 +1,4 @@
-import type { Portal, Qualification } from '@toeboard/contracts';
+import type { Portal } from '@toeboard/contracts';
 import { can, counted, type Evaluation } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -10,7 +10,7 @@ import { Badge, QueryView, Row, RowGroup, Section } from '../../../shared/ui';
 import { STATUS_BADGES } from '../../compliance/components/ComplianceBadge';
 import { defineQualificationList, type RecordHolder } from '../services/qualification-reads';
 import { addQualificationWrite } from '../services/qualification-writes';
-import { groupRecords } from '../services/record-groups';
+import { findUnsubmittedRequirements, groupRecords } from '../services/record-groups';
 import { RecordBadge, RecordRow } from './RecordRow';
 import { RecordSheet } from './RecordSheet';
 
@@ -21,16 +21,6 @@ interface QualificationSectionProps {
   /** The record whose sheet is open. It is a route parameter, so that a notification can set it. */
   openRecordId: string | undefined;
   onOpenRecord(id: string | undefined): void;
-}
-
-function hasActiveRecord(
-  records: readonly Pick<Qualification, 'typeId' | 'state'>[],
-  typeId: string,
-): boolean {
-  return records.some(
-    (record) =>
-      record.typeId === typeId && (record.state === 'pending' || record.state === 'approved'),
-  );
 }
 
 /** A holder's missing requirements, unsent records and stored records. */
@@ -53,9 +43,7 @@ export function QualificationSection({
       !records.some(({ id }) => id === input.id),
   );
   const knownRecords = [...records, ...queuedEntries.map(({ input }) => input)];
-  const missingTypes = evaluation.results.filter(
-    ({ status, typeId }) => status === 'missing' && !hasActiveRecord(knownRecords, typeId),
-  );
+  const missingTypes = findUnsubmittedRequirements(evaluation, knownRecords);
   const openRecord = [...current, ...history].find(({ id }) => id === openRecordId);
   const canAdd = can(portal, 'qualification.add');
 

@@ -1,5 +1,5 @@
 import { buildQualificationSchema, LIMITS, type QualificationType } from '@toeboard/contracts';
-import { can, formatRecordLabel, joinDetails } from '@toeboard/shared';
+import { can, formatRecordLabel, joinDetails, truncateText } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -73,7 +73,7 @@ function QualificationForm({
     ...values
   }: z.output<typeof schema>): Promise<void> {
     const names = { typeName: type?.name ?? '', companyName, workerName };
-    const title = formatRecordLabel(names).slice(0, LIMITS.titleLength);
+    const title = truncateText(formatRecordLabel(names), LIMITS.titleLength);
     const evidenceDocId =
       evidence &&
       (await enqueueDocument(

@@ -1,5 +1,10 @@
 import type { CalendarDate, Qualification } from '@toeboard/contracts';
-import { getRecordStatus, type RecordStatus } from '@toeboard/shared';
+import {
+  getRecordStatus,
+  type Evaluation,
+  type RecordStatus,
+  type RequirementResult,
+} from '@toeboard/shared';
 
 export type RecordWithStatus = Qualification & { status: RecordStatus };
 
@@ -39,4 +44,17 @@ export function groupRecords(
     );
   const history = sorted.filter((record) => sorted.some((other) => isSupersededBy(record, other)));
   return { current: sorted.filter((record) => !history.includes(record)), history };
+}
+
+/** Returns the missing requirements that have no pending or approved record among `records`. */
+export function findUnsubmittedRequirements(
+  { results }: Evaluation,
+  records: readonly Pick<Qualification, 'typeId' | 'state'>[],
+): RequirementResult[] {
+  const submittedTypeIds = records
+    .filter(({ state }) => state === 'pending' || state === 'approved')
+    .map(({ typeId }) => typeId);
+  return results.filter(
+    ({ status, typeId }) => status === 'missing' && !submittedTypeIds.includes(typeId),
+  );
 }

@@ -1,10 +1,11 @@
 import { NavigationRouteContext } from '@react-navigation/native';
+import { counted } from '@toeboard/shared';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsRetrying } from '../../../shared/offline';
 import { useSession } from '../../../shared/session';
-import { formatChangeCount, useUnsentChanges } from '../../../shared/sync';
+import { useUnsentChanges } from '../../../shared/sync';
 import { makeStyles, useIsWide, useTheme, type Tone } from '../../../shared/theme';
 import { Icon, Sheet, Tappable, Text, useDialog, type IconName } from '../../../shared/ui';
 import { UnsentList } from './UnsentList';
@@ -89,7 +90,7 @@ export function SyncBanner(): ReactNode {
         <BannerRow
           tone="danger"
           icon="alert-circle"
-          message={`${formatChangeCount(failed.length)} couldn't be sent`}
+          message={`${counted(failed.length, 'change')} couldn't be sent`}
           onPress={openUnsentWork}
         />
       )}

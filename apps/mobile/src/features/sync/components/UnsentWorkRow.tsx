@@ -1,6 +1,7 @@
+import { counted } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { formatChangeCount, useUnsentChanges } from '../../../shared/sync';
+import { useUnsentChanges } from '../../../shared/sync';
 import { Row } from '../../../shared/ui';
 
 export function UnsentWorkRow(): ReactNode {
@@ -11,7 +12,7 @@ export function UnsentWorkRow(): ReactNode {
       chevron
       icon="upload-cloud"
       title="Unsent work"
-      subtitle={totalCount > 0 ? formatChangeCount(totalCount) : 'Nothing waiting'}
+      subtitle={totalCount > 0 ? counted(totalCount, 'change') : 'Nothing waiting'}
       onPress={() => navigation.navigate('UnsentWork')}
     />
   );

@@ -1,6 +1,6 @@
 import type { CalendarDate, Portal, Task } from '@toeboard/contracts';
 import {
-  formatDate,
+  formatShortDate,
   getTaskPermissions,
   getTaskStatusLabel,
   isAwaitingVerification,
@@ -73,11 +73,6 @@ function StatusIcon({ task }: { task: Task }): ReactNode {
   );
 }
 
-function formatDueDate(dueOn: CalendarDate, today: CalendarDate): string {
-  const isCurrentYear = dueOn.slice(0, 4) === today.slice(0, 4);
-  return formatDate(dueOn, isCurrentYear ? 'dd MMM' : undefined);
-}
-
 function describeState(task: Task): string {
   const statusLabel = getTaskStatusLabel(task);
   if (task.priority !== 'high' || !isTaskOpen(task)) return statusLabel;
@@ -113,7 +108,7 @@ export const TaskRow = memo(function TaskRow({
         <>
           {task.dueOn && (
             <Text variant="mono" color={getDueColor(task, today)}>
-              {formatDueDate(task.dueOn, today)}
+              {formatShortDate(task.dueOn, today)}
             </Text>
           )}
           {unsentEntry ? (

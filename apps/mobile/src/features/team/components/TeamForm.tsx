@@ -1,9 +1,9 @@
 import { createTeamSchema, type CreateTeam, type Team } from '@toeboard/contracts';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePagedList, useWrite } from '../../../shared/api';
+import { useWrite } from '../../../shared/api';
 import { FormScreen, PickerField, TextField, useZodForm } from '../../../shared/ui';
-import { defineUserList } from '../../organization/services/organization-api';
+import { useUserPickerSource } from '../../organization/hooks/useUserPickerSource';
 import { createTeam, deleteTeam, updateTeam } from '../services/team-api';
 
 export function TeamForm({ team }: { team?: Team }): ReactNode {
@@ -13,8 +13,7 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
     memberIds: team?.memberIds ?? [],
   });
   const { dirtyFields } = form.formState;
-  const [searchText, setSearchText] = useState('');
-  const users = usePagedList(defineUserList(searchText), { keepPrevious: true });
+  const users = useUserPickerSource();
   const creation = useWrite(createTeam, ['team']);
   const update = useWrite(updateTeam, ['team']);
   const deletion = useWrite(deleteTeam, ['team']);
@@ -54,23 +53,17 @@ export function TeamForm({ team }: { team?: Team }): ReactNode {
     >
       <TextField control={form.control} name="name" label="Name" placeholder="Night shift" />
       <PickerField
+        {...users}
         multiple
         control={form.control}
         name="memberIds"
         label="Members"
         hint="Members get the team's tasks in the portals they belong to."
-        avatars="people"
-        options={users.items.map(({ id, displayName, email }) => ({
-          value: id,
-          label: displayName,
-          detail: email,
-        }))}
+
         initialOptions={team?.members.map(({ id, displayName }) => ({
           value: id,
           label: displayName,
         }))}
-        query={users}
-        onSearch={setSearchText}
       />
     </FormScreen>
   );

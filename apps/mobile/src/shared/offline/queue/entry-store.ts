@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseJson } from '../../api/api-error';
 import type { KeyValueStore } from '../../device/storage';
+import { listKeySuffixes } from '../../device/store-helpers';
+import { parseJson } from '../../parse-json';
 import type { Lane, QueueEntry } from './entry';
 
 export interface QueueState {
@@ -50,10 +51,7 @@ export function createEntryStore(storage: KeyValueStore, queueDirectory: string)
   }
 
   function reloadAll(): readonly QueueEntry[] {
-    const storedIds = storage
-      .keys()
-      .filter((key) => key.startsWith(keyPrefix))
-      .map((key) => key.slice(keyPrefix.length));
+    const storedIds = listKeySuffixes(storage, keyPrefix);
     reloadEntries(new Set([...loadedById.keys(), ...storedIds]));
     return state.getState().entries;
   }

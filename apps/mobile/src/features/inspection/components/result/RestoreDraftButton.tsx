@@ -1,4 +1,3 @@
-import type { Answers } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import {
   useDraftRecordStore,
@@ -8,17 +7,11 @@ import {
   type QueueEntry,
 } from '../../../../shared/offline';
 import { Button, useToast } from '../../../../shared/ui';
-import type { FinishedDraft, InspectionDraft } from '../../services/inspection-draft';
-
-function omitPhotos(answers: Answers, uploads: readonly QueueEntry[]): Answers {
-  const omittedKeys = uploads.map(({ file }) => file?.fileKey);
-  return Object.fromEntries(
-    Object.entries(answers).map(([key, answer]) => {
-      const photos = answer.photos.filter(({ fileKey }) => !omittedKeys.includes(fileKey));
-      return [key, { ...answer, photos }];
-    }),
-  );
-}
+import {
+  omitPhotos,
+  type FinishedDraft,
+  type InspectionDraft,
+} from '../../services/inspection-draft';
 
 /** Turns a rejected inspection back into a draft, without the photos that were rejected. */
 export function RestoreDraftButton({ entry }: { entry: QueueEntry<FinishedDraft> }): ReactNode {
@@ -32,8 +25,9 @@ export function RestoreDraftButton({ entry }: { entry: QueueEntry<FinishedDraft>
 
   function restoreDraft(): void {
     const { input } = entry;
+    const rejectedKeys = uploads.flatMap(({ file }) => file?.fileKey ?? []);
     try {
-      store.saveRecord(input.id, { ...input, answers: omitPhotos(input.answers, uploads) });
+      store.saveRecord(input.id, { ...input, answers: omitPhotos(input.answers, rejectedKeys) });
       queue.discard(entry.id);
     } catch (error) {
       toast.error(error);
