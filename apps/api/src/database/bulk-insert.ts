@@ -1,11 +1,11 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { selectInputRows } from './input-rows';
 
 /**
- * Builds an INSERT that binds `rows` as one JSON parameter, so it has no parameter limit and costs
- * little per row. `rows` must not be empty. A column that no row sets gets its default; one that only
- * some rows set is null in the others. `ON CONFLICT` and `RETURNING` may be appended.
+ * Builds an INSERT of any number of `rows`, which must not be empty. A column that no row sets gets its
+ * default; one that only some rows set is null in the others.
  */
 export function buildBulkInsert<Table extends PgTable>(
   table: Table,
@@ -15,8 +15,5 @@ export function buildBulkInsert<Table extends PgTable>(
     rows.some((row: Record<string, unknown>) => row[key] !== undefined),
   );
   const columnNames = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
-  const recordFields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
-  return sql`
-    insert into ${table} (${sql.raw(columnNames)})
-    select * from json_to_recordset(${JSON.stringify(rows)}::json) as input(${sql.raw(recordFields)})`;
+  return sql`insert into ${table} (${sql.raw(columnNames)}) ${selectInputRows(columns, rows)}`;
 }

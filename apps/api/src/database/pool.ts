@@ -29,6 +29,8 @@ export function createPool(connectionString: string, size: number): Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Lets a transaction send a statement while its previous one is still running.
+    pipeline: true,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     maxLifetimeSeconds: MAX_LIFETIME_SECONDS,
     options: SESSION_OPTIONS.join(' '),

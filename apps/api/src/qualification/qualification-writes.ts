@@ -1,9 +1,9 @@
 import type { CalendarDate, QualificationState } from '@toeboard/contracts';
 import { getCoverStart, getWarningThreshold } from '@toeboard/shared';
 import { eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Actor, Change } from '../change/change';
 import { buildBulkInsert } from '../database/bulk-insert';
+import { createRowId } from '../database/row-id';
 import { qualifications, type QualificationRow } from '../database/schema';
 
 // These functions write and audit records. The caller checks access and input, holds the
@@ -82,7 +82,7 @@ function buildRow(
   const isReviewed = state !== 'pending';
   const isAlreadyExpired = expiresOn !== null && expiresOn < today;
   return {
-    id: input.id ?? randomUUID(),
+    id: input.id ?? createRowId(),
     orgId: actor.orgId,
     companyId,
     workerId: input.workerId ?? null,

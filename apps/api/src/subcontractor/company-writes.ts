@@ -1,9 +1,9 @@
 import { nameKey, searchKey } from '@toeboard/shared';
 import { and, eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Actor, Change } from '../change/change';
 import { buildBulkInsert } from '../database/bulk-insert';
 import { buildBulkUpdate } from '../database/bulk-update';
+import { createRowId } from '../database/row-id';
 import { companies, subcontractors, type CompanyRow } from '../database/schema';
 import { matchIds } from '../database/sql';
 import { revokeRenewalLinks } from '../renewal/link-revocation';
@@ -54,7 +54,7 @@ export async function insertCompanies(
   inputs: readonly CompanyFields[],
 ): Promise<CompanyRow[]> {
   if (inputs.length === 0) return [];
-  const rows = inputs.map((fields) => buildRow(randomUUID(), actor.orgId, fields));
+  const rows = inputs.map((fields) => buildRow(createRowId(), actor.orgId, fields));
   await change.tx.execute(buildBulkInsert(companies, rows));
   for (const row of rows) recordAudit(change, actor, row, { after: pickFields(row) });
   return rows;

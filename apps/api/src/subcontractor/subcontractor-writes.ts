@@ -1,10 +1,10 @@
 import type { CustomValues } from '@toeboard/contracts';
 import { eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Actor, Change } from '../change/change';
 import type { DerivedColumns } from '../compliance/recalculation';
 import { buildBulkInsert } from '../database/bulk-insert';
 import { buildBulkUpdate } from '../database/bulk-update';
+import { createRowId } from '../database/row-id';
 import { subcontractors, type CompanyRow, type SubcontractorRow } from '../database/schema';
 import type { SubcontractorWithCompany } from './subcontractor-queries';
 
@@ -54,7 +54,7 @@ export async function insertSubcontractors(
   inputs: readonly NewSubcontractor[],
 ): Promise<string[]> {
   if (inputs.length === 0) return [];
-  const rows = inputs.map(({ id = randomUUID(), portalId, company, customValues, derived }) => {
+  const rows = inputs.map(({ id = createRowId(), portalId, company, customValues, derived }) => {
     const after = { companyId: company.id, customValues, suspension: null };
     recordAudit(change, actor, { id, portalId, company }, { after });
     return {

@@ -44,7 +44,8 @@ export const companies = pgTable(
   },
   (table) => [
     unique('companies_name_unique').on(table.orgId, table.nameKey),
-    unique('companies_org_unique').on(table.orgId, table.id),
+    // `id` leads, so that the planner never picks this index to look up a name.
+    unique('companies_org_unique').on(table.id, table.orgId),
     // Every search scans the pending list, so it is kept far below the default 4 MB.
     index('companies_search_index')
       .using('gin', table.searchName.op('gin_trgm_ops'))
@@ -78,8 +79,7 @@ export const subcontractors = pgTable(
     nextChangeOn: date(),
   },
   (table) => [
-    unique('subcontractors_company_unique').on(table.portalId, table.companyId),
-    index().on(table.companyId),
+    unique('subcontractors_company_unique').on(table.companyId, table.portalId),
     index('subcontractors_list_index').on(
       table.portalId,
       table.complianceStatus,

@@ -14,6 +14,7 @@ import { ChangeService } from '../../change/change.service';
 import { Clock } from '../../common/clock';
 import { unwrapQueryError } from '../../common/error-body';
 import { ApiError, ConflictError, ForbiddenError } from '../../common/errors';
+import { forEachConcurrently } from '../../common/for-each-concurrently';
 import { lockCompliance } from '../../compliance/compliance-lock';
 import { Database, type Executor } from '../../database/database';
 import { imports, type ImportRow } from '../../database/schema';
@@ -39,6 +40,8 @@ export const COMMIT_JOB = defineJob<{ importId: string; userId: string }>('impor
 const HEARTBEAT_TIMEOUT_MINUTES = 10;
 /** From this size, the parsing thread's heap costs more than starting a new thread does. */
 const LARGE_SHEET_ROW_COUNT = 10_000;
+/** Batches share no company, so Node can prepare one while PostgreSQL writes another. */
+const CONCURRENT_BATCH_COUNT = 3;
 const RETENTION_DAYS = 7;
 const INTERRUPTED_MESSAGE = 'The import was interrupted. Try again.';
 
@@ -104,16 +107,17 @@ export class CommitJob implements OnModuleInit {
     const summary = createSummary(sheet);
     const sharedChanges: SharedChange[] = [];
     let batchCount = 0;
-    for await (const plans of planBatches(change.tx, context, sheet)) {
-      await writePlans(change, row, plans);
+    const batches = planBatches(change.tx, context, sheet);
+    await forEachConcurrently(batches, CONCURRENT_BATCH_COUNT, async (plans) => {
       addToSummary(summary, plans);
       sharedChanges.push(...findSharedChanges(plans));
+      await writePlans(change, row, plans);
       batchCount += 1;
       // Outside the transaction, so that it is visible before the commit.
       await this.updateRunning(this.database.orm, isThisImport, {
         progress: batchCount / sheet.batches.length,
       });
-    }
+    });
 
     requireConfirmedEffects(summary, row.mapping);
     const { problems: _, ...after } = summary;

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import {
   companies,
@@ -27,22 +27,35 @@ export async function loadStoredCompanies(
   { orgId, portalId }: { orgId: string; portalId: string },
   nameKeys: readonly string[],
 ): Promise<Map<string, StoredCompany>> {
-  const rows = await executor
-    .select({ company: companies, subcontractor: subcontractors })
+  // One lookup per key. With `= any(nameKeys)`, the planner scans an organization that it believes is small.
+  const matchingIds = sql`array(
+    select (
+      select ${companies.id} from ${companies}
+      where ${companies.orgId} = ${orgId} and ${companies.nameKey} = input_key
+    ) from unnest(${sql.param(nameKeys)}::text[]) as input_key)`;
+  const companyRows = await executor
+    .select()
     .from(companies)
-    .leftJoin(
-      subcontractors,
-      and(eq(subcontractors.portalId, portalId), eq(subcontractors.companyId, companies.id)),
-    )
-    .where(
-      and(eq(companies.orgId, orgId), sql`${companies.nameKey} = any(${sql.param(nameKeys)})`),
-    );
-  if (rows.length === 0) return new Map();
+    .where(sql`${companies.id} = any(${matchingIds})`);
+  if (companyRows.length === 0) return new Map();
 
   const storedById = new Map<string, StoredCompany>(
-    rows.map((row) => [row.company.id, { ...row, workers: [], records: [] }]),
+    companyRows.map((company) => [
+      company.id,
+      { company, subcontractor: null, workers: [], records: [] },
+    ]),
   );
   const companyIds = [...storedById.keys()];
+  // Filtered here, because for a portal that is newer than its statistics the planner scans all its rows.
+  const subcontractorRows = await executor
+    .select()
+    .from(subcontractors)
+    .where(matchIds(subcontractors.companyId, companyIds));
+  for (const subcontractor of subcontractorRows) {
+    const stored = storedById.get(subcontractor.companyId);
+    if (stored && subcontractor.portalId === portalId) stored.subcontractor = subcontractor;
+  }
+
   const workerRows = await executor
     .select({
       id: workers.id,
