@@ -7,7 +7,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { detectLayout, getSheet } from '../src/import/layout/layout';
+import { detectLayout, getSheet, selectDefaultSheet } from '../src/import/layout/layout';
 import { buildTable } from '../src/import/layout/table';
 import { parseDate, parseNumber } from '../src/import/parsing/cell-values';
 import { resolveMapping } from '../src/import/parsing/mapping';
@@ -38,19 +38,28 @@ async function parseFile(
     hasDecimalPoint: true,
   };
   const sheets = await readWorkbook(Buffer.from(content), 'register.csv');
-  const { columns } = detectLayout(sheets, { sheetIndex: 0 }, context);
+  const { columns, sheetIndex, sheetNames } = detectLayout(
+    sheets,
+    selectDefaultSheet(sheets),
+    context,
+  );
   const mapping = resolveMapping(columns, { columns, ...input }, context);
   const parsed = new TableParser(
-    buildTable(getSheet(sheets, 0).rows),
+    buildTable(getSheet(sheets, sheetIndex).rows),
     mapping,
     context,
   ).parseTable();
   return {
+    sheetNames,
     fields: columns.map(({ field }) => field),
     names: parsed.companies.map(({ name }) => name),
     records: parsed.companies.flatMap(({ records }) => records),
     problems: parsed.problems,
   };
+}
+
+function parseFixture(name: string) {
+  return parseFile(readFileSync(path.join(__dirname, 'import/fixtures', name)));
 }
 
 describe('the same data', () => {
@@ -111,6 +120,11 @@ describe('a date', () => {
     expect(parseDate(text, 'dmy')).toHaveProperty('error');
   });
 
+  it('is not shifted by the zone of a workbook’s ISO date cell', async () => {
+    const { records } = await parseFixture('iso-dates.xlsx');
+    expect(records).toMatchObject([{ expiresOn: '2028-01-01' }]);
+  });
+
   const MIXED_ORDERS = 'Company,Bond\nApex,25/11/2028\nDelta,11/25/2028';
 
   it('needs a chosen order if the file mixes both', async () => {
@@ -146,18 +160,27 @@ describe('the column guess', () => {
     ['GeneralLiabilityExpiryDate', 'General liability'],
     ['Permit to Work valid until (dd/mm/yyyy)', 'Permit to Work'],
     ['Umbrella', 'Umbrella'],
+    ['Safety audit expiry', 'Safety audit'],
   ])('files the column %s under %s', async (header, typeName) => {
     const typeNames = ['General liability', 'Bond'];
     const { records } = await parseFile(`Company,${header}\nApex,2028-07-01`, { typeNames });
     expect(records).toMatchObject([{ typeName }]);
   });
 
-  it.each(['Last updated', 'Date added', 'Reviewed on', 'Contract end', 'Renewal sent'])(
-    'does not take %s for an expiry date',
-    async (header) => {
-      expect((await parseFile(`Company,${header}\nApex,2028-07-01`)).records).toEqual([]);
-    },
-  );
+  it.each([
+    'Last updated',
+    'Date added',
+    'Reviewed on',
+    'Contract end',
+    'Renewal sent',
+    'Next audit',
+    'Review due',
+    'Training booked',
+    'Inducted',
+    'Previous expiry',
+  ])('does not take %s for an expiry date', async (header) => {
+    expect((await parseFile(`Company,${header}\nApex,2028-07-01`)).records).toEqual([]);
+  });
 
   it('joins a header of two rows', async () => {
     const { records } = await parseFile(
@@ -258,6 +281,7 @@ describe('a standing', () => {
   it.each([
     ['Notes', 'Licence suspended in May'],
     ['Suspended?', 'Yes'],
+    ['Active?', 'No'],
   ])('is reported if it is only in the ignored column %s', async (column, text) => {
     const { problems } = await parseFile(`Company,Bond,${column}\nApex,2028-01-01,${text}`);
     expect(problems).toMatchObject([{ row: 2, column }]);
@@ -265,14 +289,35 @@ describe('a standing', () => {
 });
 
 describe('a workbook saved by LibreOffice', () => {
-  const parseFixture = (name: string) =>
-    parseFile(readFileSync(path.join(__dirname, 'import/fixtures', name)));
-
   it('gives the dates that formulas calculate under merged headings', async () => {
     const { records } = await parseFixture('merged-headings.xlsx');
     expect(records).toMatchObject([
       { typeName: 'Public liability', issuedOn: '2026-06-01', expiresOn: '2028-05-31' },
       { typeName: 'Licence', issuedOn: '2026-01-01', expiresOn: '2028-01-01' },
+    ]);
+  });
+
+  it('gives the dates of the 1904 date system', async () => {
+    const { records } = await parseFixture('epoch-1904.xlsx');
+    expect(records).toMatchObject([{ expiresOn: '2028-09-30' }]);
+  });
+
+  it('gives no record for a date that is struck through', async () => {
+    const { records, problems } = await parseFixture('struck-cells.xlsx');
+    expect(records).toMatchObject([{ row: 2, typeName: 'Licence' }]);
+    expect(problems[0]).toEqual({
+      row: 2,
+      column: 'Bond',
+      message: expect.stringContaining('struck through'),
+    });
+  });
+
+  it('gives no company for a name that is struck through in whole or in part', async () => {
+    const { names, problems } = await parseFixture('struck-cells.xlsx');
+    expect(names).toEqual(['Apex']);
+    expect(problems.filter(({ column }) => column === 'Company')).toMatchObject([
+      { row: 3 },
+      { row: 4 },
     ]);
   });
 
@@ -287,17 +332,101 @@ describe('a workbook saved by LibreOffice', () => {
   });
 });
 
+describe('a workbook with a hidden sheet, a chart sheet and hidden rows', () => {
+  it('lists its worksheets, and labels the hidden one', async () => {
+    const { sheetNames } = await parseFixture('hidden-content.xlsx');
+    expect(sheetNames).toEqual(['Former (hidden)', 'Current']);
+  });
+
+  it('gives every row of the visible sheet', async () => {
+    const { names } = await parseFixture('hidden-content.xlsx');
+    expect(names).toEqual(['Apex', 'Delta', 'Granite']);
+  });
+
+  it('has its hidden rows reported once', async () => {
+    const { problems } = await parseFixture('hidden-content.xlsx');
+    expect(problems).toMatchObject([
+      { row: 3, message: expect.stringContaining('2 hidden rows are imported (3, 4)') },
+    ]);
+  });
+});
+
+describe('a row with only its company cell filled', () => {
+  const parseWithRow = (text: string) =>
+    parseFile(`Company,Trade,Bond\nApex,Lifting,2028-07-01\n${text},,\nDelta,Rope work,2028-07-01`);
+
+  it.each([
+    'ROOFING',
+    'Rope work',
+    'Other suppliers',
+    'Phase 2',
+    'North site:',
+    '* Ask the office',
+  ])('is skipped and reported if it reads %s', async (text) => {
+    expect(await parseWithRow(text)).toMatchObject({
+      names: ['Apex', 'Delta'],
+      problems: [{ row: 3 }],
+    });
+  });
+
+  it('excludes the rows up to the next heading if it says that they are not current', async () => {
+    const { names } = await parseFile(
+      'Company,Bond\nFormer subcontractors\nApex,2028-07-01\nROOFING\nDelta,2028-07-01',
+    );
+    expect(names).toEqual(['Delta']);
+  });
+
+  it('is a company if its name has a legal form', async () => {
+    expect(await parseWithRow('ROOFING LTD')).toMatchObject({
+      names: ['Apex', 'ROOFING LTD', 'Delta'],
+      problems: [],
+    });
+  });
+
+  it('is a company, and is reported, if nothing settles it', async () => {
+    expect(await parseWithRow('Fenwick Roofing')).toMatchObject({
+      names: ['Apex', 'Fenwick Roofing', 'Delta'],
+      problems: [{ row: 3, message: expect.stringContaining('imported as a company') }],
+    });
+  });
+});
+
+describe('a second table on a sheet', () => {
+  const parseWithSecondHeader = (header: string) =>
+    parseFile(`Company,Bond\nApex,2028-07-01\n\n${header}\nDelta,2028-07-01`);
+
+  it('is imported if it has the same headings', async () => {
+    expect((await parseWithSecondHeader('Company,Bond')).names).toEqual(['Apex', 'Delta']);
+  });
+
+  it('is skipped and reported if its headings differ', async () => {
+    expect(await parseWithSecondHeader('Company,Date left')).toMatchObject({
+      names: ['Apex'],
+      problems: [{ row: 4 }, { row: 5 }],
+    });
+  });
+});
+
 describe('a row', () => {
   const TABLE = 'Company,Bond from,Bond to,Status\nApex,,2028-07-01,Active';
 
   it.each([
     ['is a total', 'Total,,1,'],
+    ['is a labelled count', 'Total expired,,1,'],
+    ['has a formula error for a name', '#REF!,,2028-07-01,Active'],
+    ['is a sign-off', 'Checked by,,2027-01-04,'],
+    ['refers to the company above', 'Ditto,,2029-07-01,Active'],
     ['is a footnote', '\nAsk the office for changes'],
     ['repeats the header', 'Company,Bond from,Bond to,Status'],
     ['has no company name', '***,,2028-07-01,Active'],
     ['has an unquoted separator', 'Delta, LLC,,2028-07-01,Active'],
   ])('is skipped and reported if it %s', async (_, row) => {
     expect(await parseFile(`${TABLE}\n${row}`)).toMatchObject({ names: ['Apex'], problems: [{}] });
+  });
+
+  it('is a company if its name only starts with Total', async () => {
+    const { names } = await parseFile(`${TABLE}\nTotal Access,,2028-07-01,Active`);
+    expect(names).toEqual(['Apex', 'Total Access']);
   });
 
   it.each([

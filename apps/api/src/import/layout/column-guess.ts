@@ -7,6 +7,7 @@ import {
   classifyHeader,
   extractTypeName,
   getTypeKey,
+  hasExpiryOrCredentialWord,
   isCredentialKind,
   isRowStandingHeader,
   splitWords,
@@ -14,12 +15,21 @@ import {
 import type { Table } from './table';
 import { assignWorkerColumns } from './worker-guess';
 
-/** Marks a column of dates that are not expiry dates, such as `Last updated`. */
+/** Marks the date of an event, such as `Last updated`. */
 const EVENT_WORD =
-  /\b(?:date|on$|at$|created|added|updated|modified|reviewed|approved|submitted|received|checked|last|since|dob|birth|timestamp|column)\b/;
-/** Marks a period that is not a qualification's: `Contract end`, `Days to expiry`, `Renewal sent`. */
+  /\b(?:date|on$|at$|created|added|updated|modified|reviewed|approved|submitted|received|checked|verified|contacted|inducted|onboarded|joined|hired|signed|trained|attended|last|since|dob|birth|born|timestamp|column|start|finish|left|leaving|paid|seen|(?:on|off) site)\b/u;
+/** Marks a planned activity: `Next audit`, `Review due`. `Audit expiry` is still an expiry date. */
+const SCHEDULE_WORD =
+  /\b(?:next(?! due)|audits?|reviews?|inspections?|visits?|meetings?|appraisal|follow up|call|payment|invoice|booked|planned|scheduled|target|deadline|completion|handover|mobili[sz]ation)\b/;
+/** Marks a period that is not a current qualification's: `Contract end`, `Old expiry`, `Renewal sent`. */
 const UNRELATED_PERIOD_WORD =
-  /\b(?:contract|project|job|days|months|sent|requested|reminder|chased)\b/;
+  /\b(?:contract|project|job|employment|days|months|sent|requested|reminder|chased|previous|prev|old)\b/;
+
+/** Whether the `words` of a header describe another date than one of a qualification. */
+function isUnrelatedDate(words: string): boolean {
+  if (UNRELATED_PERIOD_WORD.test(words)) return true;
+  return SCHEDULE_WORD.test(words) && !hasExpiryOrCredentialWord(words);
+}
 
 /** Guesses a column's field from its own header and content. */
 function guessField(profile: ColumnProfile, { types }: ImportContext): ImportField | null {
@@ -30,10 +40,12 @@ function guessField(profile: ColumnProfile, { types }: ImportContext): ImportFie
   if (profile.isMostlyYesNo) return null;
 
   if (field === 'expiresOn' || field === 'issuedOn') {
-    return namedType || !UNRELATED_PERIOD_WORD.test(words) ? field : null;
+    return namedType || !isUnrelatedDate(words) ? field : null;
   }
   if (field === 'number') return field;
-  if (isMostlyDates) return namedType || !EVENT_WORD.test(words) ? 'expiresOn' : null;
+  if (isMostlyDates) {
+    return namedType || !(EVENT_WORD.test(words) || isUnrelatedDate(words)) ? 'expiresOn' : null;
+  }
   if (field === 'standing') return profile.hasStandings ? field : null;
   if (field === 'companyName') return profile.isMostlyNumbers ? null : field;
   return field ?? (namedType ? 'expiresOn' : null);

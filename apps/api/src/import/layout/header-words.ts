@@ -61,6 +61,9 @@ const ROLE_WORD = `(?:${EXPIRY}|${END}|${ISSUE}|${NUMBER}|${STANDING}|date|dte|d
 const TRAILING_ROLE_WORDS = new RegExp(`(?:(?:^|[\\s(:,.–-]+)${ROLE_WORD})+[\\s):.*]*$`, 'i');
 const LEADING_ROLE_WORDS = new RegExp(`^(?:${EXPIRY}|issued?)(?: date| of| for)*[\\s:–-]+`, 'i');
 const CREDENTIAL_WORD = buildPattern(CREDENTIAL);
+const EXPIRY_OR_CREDENTIAL_WORD = new RegExp(
+  `\\b${EXPIRY}\\b|\\b(?:${CREDENTIAL}|${NAMED_CREDENTIAL})$`,
+);
 const ROW_STANDING_HEADER = buildPattern(
   `(?:(?:${COMPANY}|${WORKER}|${CREDENTIAL}|${NAMED_CREDENTIAL}|approval|overall|current|registration) )*${STANDING}`,
 );
@@ -111,6 +114,11 @@ export function extractTypeName(header: string): string {
 /** Whether `header` can name the standing of a whole row: `Vendor status`, but not `Payment status`. */
 export function isRowStandingHeader(header: string): boolean {
   return ROW_STANDING_HEADER.test(splitWords(header).join(' '));
+}
+
+/** Whether a header's `words` say expiry, or end with a kind of certificate: `Audit certificate`. */
+export function hasExpiryOrCredentialWord(words: string): boolean {
+  return EXPIRY_OR_CREDENTIAL_WORD.test(words);
 }
 
 /** Whether `typeName` is a single word for a kind of certificate, such as `Licence`. */

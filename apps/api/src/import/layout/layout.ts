@@ -13,13 +13,16 @@ export function getSheet(sheets: readonly Sheet[], sheetIndex: number): Sheet {
   return sheet;
 }
 
-/** Selects the first sheet that lists companies, which skips a cover or instructions sheet. */
+function listsCompanies(sheet: Sheet): boolean {
+  const { headers, rows } = buildTable(sheet.rows);
+  return rows.length > 0 && headers.some((text) => classifyHeader(text).field === 'companyName');
+}
+
+/** Selects the first visible sheet that lists companies, which skips a cover or instructions sheet. */
 export function selectDefaultSheet(sheets: readonly Sheet[]): SheetSelection {
-  const sheetIndex = sheets.findIndex((sheet) => {
-    const { headers, rows } = buildTable(sheet.rows);
-    return rows.length > 0 && headers.some((text) => classifyHeader(text).field === 'companyName');
-  });
-  return { sheetIndex: Math.max(sheetIndex, 0) };
+  const visibleSheets = sheets.filter(({ isHidden }) => !isHidden);
+  const sheet = visibleSheets.find(listsCompanies) ?? visibleSheets[0];
+  return { sheetIndex: sheet ? sheets.indexOf(sheet) : 0 };
 }
 
 export function detectLayout(
@@ -35,7 +38,7 @@ export function detectLayout(
   const columns = guessColumns(table, context);
   const { dependsOnOrder, detectedOrder } = analyzeDateOrder(columns, context.customFields);
   return {
-    sheetNames: sheets.map(({ name }) => name),
+    sheetNames: sheets.map(({ name, isHidden }) => (isHidden ? `${name} (hidden)` : name)),
     sheetIndex,
     headerRow: table.headerRow,
     rowCount: table.rows.length,

@@ -1,5 +1,6 @@
 import type { ImportField } from '@toeboard/contracts';
 import { collapseWhitespace, isRecordField } from '@toeboard/shared';
+import { toColumnLetters } from '../../common/column-letters';
 import { getColumnCount, type SheetRow } from '../reading/sheet';
 import { findHeaderRow } from './header-row';
 import { classifyHeader, extractTypeName, MAX_HEADER_LENGTH } from './header-words';
@@ -77,11 +78,6 @@ function qualifyRepeatedHeaders(headers: string[], lowerCells: string[]): string
   });
 }
 
-function formatColumnLetters(index: number): string {
-  const prefix = index < 26 ? '' : formatColumnLetters(Math.floor(index / 26) - 1);
-  return prefix + String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-}
-
 function detectHeaderRowNumber(rows: readonly SheetRow[]): number {
   const header = findHeaderRow(rows);
   if (!header) return 0;
@@ -107,8 +103,7 @@ export function buildTable(
   );
   const headers = qualifyRepeatedHeaders(mergedCells, lowerCells).map(
     (text, index) =>
-      collapseWhitespace(text).slice(0, MAX_HEADER_LENGTH) ||
-      `Column ${formatColumnLetters(index)}`,
+      collapseWhitespace(text).slice(0, MAX_HEADER_LENGTH) || `Column ${toColumnLetters(index)}`,
   );
   return { headerRow, headers, maxCellCount: header?.cells.length ?? columnCount, rows };
 }

@@ -1,6 +1,16 @@
 import { MAX_IMPORT_LIST_LENGTH, type ImportProblem } from '@toeboard/contracts';
-import type { SheetRow } from '../reading/sheet';
+import { isCellStruck, type SheetRow } from '../reading/sheet';
 import { abbreviateText, isBlank, type CellParser } from './cell-values';
+
+const FORMULA_ERROR = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|ERROR!)$/;
+
+/** Returns the error of a cell that is invalid for every field. */
+function findCellError(row: SheetRow, index: number): { error: string } | undefined {
+  if (isCellStruck(row, index)) return { error: 'is struck through, so it is not imported.' };
+  if (FORMULA_ERROR.test(row.cells[index] ?? ''))
+    return { error: 'is a formula error. Correct it in the file.' };
+  return undefined;
+}
 
 /** Parses the cells of one table, and collects their problems. An undefined index is an unmapped field. */
 export class CellReader {
@@ -17,7 +27,7 @@ export class CellReader {
     return index !== undefined && !isBlank(row.cells[index] ?? '');
   }
 
-  /** Returns undefined for a blank cell, and for an invalid one, which it reports. */
+  /** Returns undefined for a blank cell, and for an invalid or struck one, which it reports. */
   readCell<Value>(
     row: SheetRow,
     index: number | undefined,
@@ -25,7 +35,7 @@ export class CellReader {
   ): Value | undefined {
     if (!this.hasValue(row, index)) return undefined;
     const text = row.cells[index] ?? '';
-    const result = parse(text);
+    const result = findCellError(row, index) ?? parse(text);
     if ('value' in result) return result.value;
     this.reportProblem(row, index, `“${abbreviateText(text)}” ${result.error}`);
     return undefined;

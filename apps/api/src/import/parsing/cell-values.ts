@@ -107,9 +107,13 @@ export function isYes(text: string): boolean {
   return /^(?:yes|y|true|1|✓|✔)$/i.test(text);
 }
 
+export function isNo(text: string): boolean {
+  return /^(?:no|n|false|0)$/i.test(text);
+}
+
 function parseYesNo(text: string): ParseResult<boolean> {
   if (isYes(text)) return { value: true };
-  if (/^(?:no|n|false|0)$/i.test(text)) return { value: false };
+  if (isNo(text)) return { value: false };
   return { error: 'is neither Yes nor No.' };
 }
 

@@ -15,6 +15,7 @@ import type { CellReader } from './cell-reader';
 import {
   abbreviateText,
   createTextParser,
+  isNo,
   isYes,
   memoizeParser,
   parseDate,
@@ -29,7 +30,9 @@ const MAX_NEW_TYPES = 200;
 /** Of two standings for one record, the one that is later in this list applies. */
 const STATE_PRECEDENCE: QualificationState[] = ['approved', 'pending', 'rejected', 'revoked'];
 /** Excludes the `No (suspended)` of exports, which describes a portal's decision and not a record. */
-const REVOCATION_WORD = /(?<!^No \()\b(?:suspended|revoked|cancell?ed|debarred)\b/i;
+const REVOCATION_WORD =
+  /(?<!^No \()\b(?:suspended|revoked|cancell?ed|(?:de)?barred|blacklisted|terminated|do not use)\b/i;
+const APPROVAL_HEADER = /^(?:is |still )?(?:active|approved|current|valid|verified)\W*$/i;
 
 export type ParsedType = Pick<QualificationType, 'id' | 'name' | 'expires' | 'heldBy'>;
 
@@ -51,6 +54,12 @@ interface Candidate {
 }
 
 const parseNumberCell = createTextParser(createQualificationSchema.shape.number);
+
+/** True for a note such as `Suspended in May`, `Yes` under `Suspended?`, and `No` under `Active?`. */
+function contradictsApproval(header: string, text: string): boolean {
+  if (isNo(text)) return APPROVAL_HEADER.test(header);
+  return REVOCATION_WORD.test(isYes(text) ? header : text);
+}
 
 /** Reads qualifications from rows. A record with any invalid cell is reported and omitted. */
 export class RecordParser {
@@ -167,12 +176,11 @@ export class RecordParser {
     return candidates;
   }
 
-  /** Reports an ignored cell that contradicts an approval: a note, or `Yes` under `Suspended?`. */
   private reportIgnoredRevocations(row: SheetRow): void {
     const { reader, mapping } = this;
     for (const index of mapping.ignoredIndexes) {
       const text = row.cells[index] ?? '';
-      if (!REVOCATION_WORD.test(isYes(text) ? reader.getHeader(index) : text)) continue;
+      if (!contradictsApproval(reader.getHeader(index), text)) continue;
       const message = `“${abbreviateText(text)}” is not imported, so this row’s records still count. If they should not, give the row the standing Suspended.`;
       reader.reportProblem(row, index, message);
     }

@@ -5,10 +5,10 @@ import {
   type CustomValues,
   type ImportSummary,
 } from '@toeboard/contracts';
-import { nameKey } from '@toeboard/shared';
+import { counted, nameKey } from '@toeboard/shared';
 import type { ImportContext } from '../import-context';
 import type { Table } from '../layout/table';
-import type { SheetRow } from '../reading/sheet';
+import { isCellStruck, type SheetRow } from '../reading/sheet';
 import { CellReader } from './cell-reader';
 import {
   abbreviateText,
@@ -19,7 +19,7 @@ import {
 } from './cell-values';
 import type { ResolvedMapping } from './mapping';
 import { RecordParser, type ParsedRecord, type ParsedType } from './record-parser';
-import { createRowValidator } from './row-validation';
+import { RowValidator } from './row-validation';
 
 export interface ParsedWorker {
   /** The first cell that names the worker. */
@@ -62,6 +62,15 @@ const DETAIL_PARSERS: Record<DetailField, CellParser<string | null | undefined>>
   phone: createTextParser(shape.phone),
 };
 
+const MAX_LISTED_ROWS = 10;
+
+/** One message for all of `rows`, because a filter that was left on can hide most of a sheet. */
+function describeHiddenRows(rows: readonly SheetRow[]): string {
+  const rowNumbers = rows.slice(0, MAX_LISTED_ROWS).map(({ rowNumber }) => rowNumber);
+  const list = rowNumbers.join(', ') + (rows.length > MAX_LISTED_ROWS ? '…' : '');
+  return `${counted(rows.length, 'hidden row is', 'hidden rows are')} imported (${list}). Delete from the file any that should not count.`;
+}
+
 /** Merges the rows of one table into companies. */
 export class TableParser {
   private readonly companiesByKey = new Map<string, ParsedCompany>();
@@ -89,15 +98,19 @@ export class TableParser {
   parseTable(): ParsedTable {
     const { reader, table } = this;
     const nameIndex = this.mapping.indexes.companyName;
-    const getRowError = createRowValidator(table, nameIndex);
+    const validator = new RowValidator(table, this.mapping.indexes);
+    const hiddenRows: SheetRow[] = [];
     let rowsSkipped = 0;
     for (const row of table.rows) {
-      const rowError = getRowError(row);
-      if (rowError) reader.reportProblem(row, nameIndex, rowError);
-      const name = rowError ? undefined : reader.readCell(row, nameIndex, parseName);
+      const problem = validator.findProblem(row);
+      if (problem) reader.reportProblem(row, nameIndex, problem.message);
+      const name = problem?.isSkipped ? undefined : reader.readCell(row, nameIndex, parseName);
       if (name) this.parseRow(row, name);
       else rowsSkipped += 1;
+      if (name && row.isHidden) hiddenRows.push(row);
     }
+    if (hiddenRows[0])
+      reader.reportProblem(hiddenRows[0], nameIndex, describeHiddenRows(hiddenRows));
     return {
       companies: [...this.companiesByKey.values()],
       newTypes: this.recordParser.newTypes,
@@ -118,7 +131,8 @@ export class TableParser {
     }
     for (const { index, field, parse } of this.customColumns) {
       // An option such as "None" would otherwise count as a blank.
-      const value = findOption(field, row.cells[index] ?? '') ?? reader.readCell(row, index, parse);
+      const option = isCellStruck(row, index) ? null : findOption(field, row.cells[index] ?? '');
+      const value = option ?? reader.readCell(row, index, parse);
       this.mergeValue(company.customValues, field.key, value, { row, index });
     }
 

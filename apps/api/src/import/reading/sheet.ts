@@ -7,6 +7,9 @@ export interface SheetRow {
   rowNumber: number;
   /** Trimmed text. A typed date is `YYYY-MM-DD`. */
   cells: string[];
+  /** The indexes of the cells that have strikethrough. XLSX only, as is `isHidden`. */
+  struckIndexes?: number[];
+  isHidden?: boolean;
 }
 
 export interface Sheet {
@@ -15,6 +18,11 @@ export interface Sheet {
   rows: SheetRow[];
   /** Whether the format implies that numbers have a decimal point, and not a decimal comma. */
   hasDecimalPoint: boolean;
+  isHidden?: boolean;
+}
+
+export function isCellStruck({ struckIndexes }: SheetRow, index: number): boolean {
+  return struckIndexes?.includes(index) ?? false;
 }
 
 export function countFilledCells({ cells }: SheetRow): number {

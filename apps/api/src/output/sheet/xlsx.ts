@@ -1,6 +1,7 @@
 import { daysBetween } from '@toeboard/shared';
 import escapeXml from 'escape-html';
 import { Readable } from 'node:stream';
+import { toColumnLetters } from '../../common/column-letters';
 import { createZipStream } from '../zip';
 import { formatBoolean, type CellValue, type Sheet } from './sheet';
 import {
@@ -20,12 +21,6 @@ const MIN_SERIAL_DATE = '1900-03-01';
 const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 /** SpreadsheetML reads `_x0041_` as `A`, unless its first underscore is itself escaped. */
 const ESCAPE_SEQUENCE_START = /_(?=x[\da-fA-F]{4}_)/g;
-
-/** Converts a zero-based `index` to `A`…`Z`, `AA`… */
-function getColumnName(index: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-  return index < 26 ? letter : getColumnName(Math.floor(index / 26) - 1) + letter;
-}
 
 function escapeText(text: string): string {
   return escapeXml(
@@ -53,7 +48,7 @@ function renderWorksheetStart<Row>({ columns }: Sheet<Row>): string {
       `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
   const headerCells = columns.map(({ header }, index) =>
-    renderCell(`${getColumnName(index)}1`, header, 'header'),
+    renderCell(`${toColumnLetters(index)}1`, header, 'header'),
   );
   return `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">
     <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
@@ -65,7 +60,7 @@ function renderWorksheetStart<Row>({ columns }: Sheet<Row>): string {
 }
 
 async function* generateWorksheet<Row>(sheet: Sheet<Row>): AsyncGenerator<string> {
-  const columnNames = sheet.columns.map((_, index) => getColumnName(index));
+  const columnNames = sheet.columns.map((_, index) => toColumnLetters(index));
   yield renderWorksheetStart(sheet);
 
   let rowNumber = 1;
