@@ -8,7 +8,7 @@ export const MAX_IMPORT_LIST_LENGTH = 1000;
 
 const countSchema = z.number().int();
 
-export const importFieldSchema = z.enum([
+const importFieldSchema = z.enum([
   'companyName',
   'trade',
   'contactEmail',

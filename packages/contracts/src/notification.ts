@@ -5,7 +5,7 @@ import { pageQuerySchema } from './page';
 export const notificationKindSchema = z.enum(['mention', 'assignment', 'status', 'expiry']);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-export const notificationTargetSchema = z.enum([
+const notificationTargetSchema = z.enum([
   'portal',
   'subcontractor',
   'task',
