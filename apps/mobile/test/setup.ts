@@ -6,6 +6,9 @@ configure({ asyncUtilTimeout: 3000 });
 // With Jest's limit of 100, each warning prints a screenful of React's internal frames.
 Error.stackTraceLimit = 10;
 
+// The preset's `jest.fn` would record every call by React's scheduler.
+performance.now = Date.now;
+
 // After Testing Library has loaded: React's scheduler must capture the real `setImmediate`.
 jest.useFakeTimers({ now: new Date('2027-01-07T09:00:00Z') });
 beforeEach(() => jest.clearAllTimers());
