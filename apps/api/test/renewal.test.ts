@@ -319,6 +319,14 @@ describe('a rejection', () => {
     expect((await submitRecords(getLinkRoute(mail))).status).toBe(204);
   });
 
+  it('states its reason once', async () => {
+    const company = await addCompany();
+    await addQualification(member, company, insurance, { state: 'pending' });
+    await rejectLatestRecord(company);
+    const { text } = await server.inbox.waitForMail(company.email, /^Document rejected/);
+    expect(text.match(/Page 2 is missing/g)).toHaveLength(1);
+  });
+
   it('is mailed without a link when the company owes nothing', async () => {
     const company = await addCompany();
     await addQualification(admin, company, heights);

@@ -11,7 +11,9 @@ const STYLES = {
     'padding:16px 24px;background:#0B0B0C;border-bottom:4px solid #FFC800;color:#F2F2F0;font-size:18px;font-weight:700',
   content: 'padding:24px;overflow-wrap:anywhere',
   heading: 'margin:0 0 16px;font-size:22px;line-height:1.3',
-  code: 'padding:16px;background:#EEEEEB;border-radius:12px;text-align:center;font:700 32px Menlo,Consolas,monospace;letter-spacing:6px',
+  code: 'margin:16px 0;padding:16px;background:#EEEEEB;border-radius:12px;text-align:center;font:700 32px Menlo,Consolas,monospace;letter-spacing:6px',
+  list: 'margin:16px 0;padding-left:20px',
+  listItem: 'margin-bottom:8px',
   button:
     'display:inline-block;padding:14px 24px;background:#FFC800;border-radius:12px;color:#0B0B0C;font-weight:600;text-decoration:none',
   footnote: 'margin:16px 0 0;color:#5C5C63;font-size:14px',
@@ -40,7 +42,8 @@ export function renderHtml(mail: Mail): string {
     renderElement('h1', mail.heading, STYLES.heading),
     ...mail.paragraphs.map((paragraph) => renderElement('p', paragraph)),
     renderElement('p', mail.code, STYLES.code),
-    listItems && `<ul>${listItems.map((item) => renderElement('li', item)).join('')}</ul>`,
+    listItems &&
+      `<ul style="${STYLES.list}">${listItems.map((item) => renderElement('li', item, STYLES.listItem)).join('')}</ul>`,
     action &&
       `<p><a href="${escapeHtml(action.url)}" style="${STYLES.button}">${escapeHtml(action.label)}</a></p>`,
     renderElement('p', mail.footnote, STYLES.footnote),

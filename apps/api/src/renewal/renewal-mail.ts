@@ -17,10 +17,15 @@ const SUBJECTS: Record<RenewalRequest['kind'], string> = {
   rejection: 'Document rejected',
 };
 
-function formatItemList(items: readonly RenewalItem[]): string[] {
-  const lines = items
-    .slice(0, MAX_LISTED_ITEMS)
-    .map((item) => `${formatItemLabel(item)} – ${formatItemReason(item)}`);
+/** Omits a rejection reason that `rejectionText` already states. */
+function formatItem(item: RenewalItem, rejectionText: string | null): string {
+  const isStated =
+    item.status === 'rejected' && rejectionText?.endsWith(`: ${item.rejectionReason}`);
+  return `${formatItemLabel(item)} – ${isStated ? 'Rejected' : formatItemReason(item)}`;
+}
+
+function formatItemList(items: readonly RenewalItem[], rejectionText: string | null): string[] {
+  const lines = items.slice(0, MAX_LISTED_ITEMS).map((item) => formatItem(item, rejectionText));
   const omittedCount = items.length - lines.length;
   return omittedCount > 0 ? [...lines, `And ${counted(omittedCount, 'more item')}`] : lines;
 }
@@ -46,7 +51,7 @@ export function buildRenewalMail(link: LoadedLink, url: string): Mail | null {
       ...mail.paragraphs,
       `Please send a photo or PDF of the following for ${companyName}. You need no account.`,
     ],
-    listItems: formatItemList(items),
+    listItems: formatItemList(items, rejectionText),
     action: { label: 'Upload documents', url },
     footnote: `The link works for ${LINK_LIFETIME_DAYS} days. Anyone who has it can upload these items, so share it only within your company.`,
   };
