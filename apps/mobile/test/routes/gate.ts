@@ -6,6 +6,7 @@ import { paginateRows } from '../server/responses';
 /** Serves a roster with one cleared worker, and an empty log. */
 export function addGateRoutes(server: MemoryServer, portal: Portal) {
   const cardId = generateId();
+  const subcontractorId = generateId();
   const worker: RosterWorker = {
     id: generateId(),
     name: 'Lead Rigger',
@@ -20,7 +21,7 @@ export function addGateRoutes(server: MemoryServer, portal: Portal) {
     types: [{ typeId: generateId(), name: 'Site induction', warnDays: 30 }],
     companies: [
       {
-        subcontractorId: generateId(),
+        subcontractorId,
         name: 'Delta Cranes',
         requirements: [],
         suspension: null,
@@ -47,5 +48,5 @@ export function addGateRoutes(server: MemoryServer, portal: Portal) {
     server.emit('changed', { resource: 'worker' });
   }
 
-  return { path: `portals/${portal.id}/gate`, worker, cardId, withdrawCard };
+  return { path: `portals/${portal.id}/gate`, subcontractorId, worker, cardId, withdrawCard };
 }

@@ -3,6 +3,7 @@ import { WorkerSection } from './components/WorkerSection';
 import { WorkerDetailScreen } from './screens/WorkerDetailScreen';
 import { WorkerFormScreen } from './screens/WorkerFormScreen';
 import { WorkersScreen } from './screens/WorkersScreen';
+import { defineCompanyWorkers } from './services/worker-reads';
 
 export const workerFeature: Feature = {
   screens: {
@@ -11,4 +12,11 @@ export const workerFeature: Feature = {
     WorkerForm: { component: WorkerFormScreen },
   },
   slots: { subcontractorSections: WorkerSection },
+  /** Only a contact's portals have a `subcontractorId`. Staff get workers from the gate roster. */
+  async prefetch({ portals, prefetchRead }) {
+    for (const { subcontractorId, modules } of portals) {
+      if (subcontractorId && modules.includes('subcontractors'))
+        await prefetchRead(defineCompanyWorkers(subcontractorId));
+    }
+  },
 };

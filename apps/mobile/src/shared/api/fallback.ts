@@ -1,7 +1,7 @@
-import { portalList, type CacheReader, type Read, type ReadDefinition } from './reads';
+import { portalList, type CacheReader, type ReadDefinition } from './reads';
 import type { QueryData, Snapshot } from './snapshot';
 
-type LoadSnapshot = <Data>(read: Read<Data>) => Promise<Snapshot<Data> | undefined>;
+type LoadSnapshot = <Data>(read: ReadDefinition<Data>) => Promise<Snapshot<Data> | undefined>;
 
 /** Runs `read.fallback`. The result takes the `fetchedAt` of the oldest snapshot that it used. */
 export async function computeFallback(

@@ -233,7 +233,9 @@ export class ReadCache {
     this.options.onInaccessible?.(query.queryKey[1].resources);
   }
 
-  private async loadSnapshot<Data>(read: Read<Data>): Promise<Snapshot<Data> | undefined> {
+  private async loadSnapshot<Data>(
+    read: ReadDefinition<Data>,
+  ): Promise<Snapshot<Data> | undefined> {
     return (await this.hydrateQuery(read)) as Snapshot<Data> | undefined;
   }
 

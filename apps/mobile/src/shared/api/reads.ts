@@ -8,7 +8,7 @@ type Resources = Resource | readonly [Resource, ...Resource[]];
 
 /** Reads cached data without sending a request. */
 export interface CacheReader {
-  get<Data>(read: Read<Data>): Promise<Data | undefined>;
+  get<Data>(read: ReadDefinition<Data>): Promise<Data | undefined>;
   /** Concatenates one cached list per portal of the user. */
   getAcrossPortals<Item>(defineList: (portalId: string) => Read<Item[]>): Promise<Item[]>;
 }

@@ -6,10 +6,10 @@ import type {
   RosterResponse,
 } from '@toeboard/contracts';
 import { can, GATE_OUTCOME_LABELS } from '@toeboard/shared';
-import { definePagedList, defineRead, type PagedList, type Read } from '../../../shared/api';
+import { definePagedList, type PagedList, type Read } from '../../../shared/api';
 import type { KeyValueStore } from '../../../shared/device';
 import { defineQueuedWrite } from '../../../shared/offline';
-import { WORKER_RESOURCES } from '../../worker/services/worker-reads';
+import { defineCachedRoster } from '../../worker/services/worker-reads';
 import { readClock } from './device-clock';
 
 export const UNKNOWN_CARD = 'Unknown card';
@@ -26,8 +26,11 @@ export function canCheckGate(portal: Portal): boolean {
 
 /** An unchanged roster is not downloaded again: only its `generatedAt` advances. */
 export function defineRosterRead(portalId: string, store: KeyValueStore): Read<RosterCopy> {
-  const route = `/portals/${portalId}/gate-roster`;
-  return defineRead<RosterCopy>(WORKER_RESOURCES, route, {
+  const { resources, route, shape } = defineCachedRoster(portalId);
+  return {
+    resources,
+    route,
+    shape,
     async load(api, getPrevious) {
       const previous = await getPrevious();
       const { rollbackCount } = readClock(store);
@@ -36,7 +39,7 @@ export function defineRosterRead(portalId: string, store: KeyValueStore): Read<R
       if (!roster) throw new Error(`GET ${route} returned a new version without a roster`);
       return { ...response, roster, rollbackCount };
     },
-  });
+  };
 }
 
 export function defineGateLog(

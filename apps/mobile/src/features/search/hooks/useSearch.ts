@@ -1,6 +1,5 @@
 import { searchKindSchema, type SearchKind } from '@toeboard/contracts';
 import { usePagedList, type PagedResult } from '../../../shared/api';
-import { useDevice } from '../../../shared/device';
 import { useMe, useToday } from '../../../shared/session';
 import { hasFile } from '../../document/services/document-reads';
 import { useTaskOverlay } from '../../task/hooks/useTasks';
@@ -26,8 +25,7 @@ export function useSearch(filter: SearchFilter): {
 } {
   const userId = useMe().id;
   const today = useToday();
-  const { store } = useDevice();
-  const query = usePagedList(defineSearch(filter, { userId, today, store }), {
+  const query = usePagedList(defineSearch(filter, { userId, today }), {
     keepPrevious: true,
   });
 

@@ -1,20 +1,21 @@
 // Searches the device's copies, through each feature's own offline fallback.
 import type { CalendarDate, Portal, Roster, SearchKind } from '@toeboard/contracts';
-import { getRosterRequirements, searchKey } from '@toeboard/shared';
 import { portalList, type CacheReader, type PagedList } from '../../../shared/api';
-import type { KeyValueStore } from '../../../shared/device';
 import { defineMessageSearch } from '../../chat/services/chat-reads';
 import { defineDocumentPages } from '../../document/services/document-reads';
-import { defineRosterRead } from '../../gate/services/gate-api';
 import { defineSubcontractorList } from '../../subcontractor/services/subcontractor-reads';
 import { defineTaskPages } from '../../task/services/task-reads';
-import { defineWorkerList } from '../../worker/services/worker-reads';
-import type { FoundWorker, SearchItem } from './search-item';
+import { convertRosterWorkers, type LocalWorker } from '../../worker/services/roster-workers';
+import {
+  defineCachedRoster,
+  defineWorkerList,
+  filterWorkers,
+} from '../../worker/services/worker-reads';
+import type { SearchItem } from './search-item';
 
 export interface SearchContext {
   userId: string;
   today: CalendarDate;
-  store: KeyValueStore;
 }
 
 async function runFallback<Item>(cache: CacheReader, list: PagedList<Item>): Promise<Item[]> {
@@ -29,20 +30,9 @@ async function searchEachPortal<Item>(
   return (await Promise.all(portals.map(searchPortal))).flat();
 }
 
-function searchRoster(roster: Roster, portalId: string, q: string): FoundWorker[] {
-  const searchText = searchKey(q);
-  return roster.companies.flatMap(({ subcontractorId, name: companyName, workers }) =>
-    workers
-      .filter(({ name, removedAt }) => !removedAt && searchKey(name).includes(searchText))
-      .map((worker) => ({
-        ...worker,
-        portalId,
-        subcontractorId,
-        companyName,
-        photo: worker.photoKey ? { fileKey: worker.photoKey } : null,
-        requirements: getRosterRequirements(worker, roster.types),
-      })),
-  );
+function searchRoster({ types, companies }: Roster, portalId: string, q: string): LocalWorker[] {
+  const workers = companies.flatMap((company) => convertRosterWorkers(portalId, types, company));
+  return filterWorkers(workers, { q, removed: false });
 }
 
 /** Staff hold every worker in the gate roster. A contact holds their own company's list. */
@@ -50,12 +40,11 @@ async function searchWorkers(
   cache: CacheReader,
   portal: Portal,
   q: string,
-  store: KeyValueStore,
-): Promise<FoundWorker[]> {
+): Promise<LocalWorker[]> {
   if (portal.subcontractorId) {
     return runFallback(cache, defineWorkerList(portal.subcontractorId, { q, removed: false }));
   }
-  const copy = await cache.get(defineRosterRead(portal.id, store));
+  const copy = await cache.get(defineCachedRoster(portal.id));
   return copy ? searchRoster(copy.roster, portal.id, q) : [];
 }
 
@@ -63,7 +52,7 @@ export async function searchOffline(
   cache: CacheReader,
   kind: SearchKind,
   q: string,
-  { userId, today, store }: SearchContext,
+  { userId, today }: SearchContext,
 ): Promise<SearchItem[]> {
   switch (kind) {
     case 'subcontractor': {
@@ -73,9 +62,7 @@ export async function searchOffline(
       return records.map((record) => ({ kind, record }));
     }
     case 'worker': {
-      const records = await searchEachPortal(cache, (portal) =>
-        searchWorkers(cache, portal, q, store),
-      );
+      const records = await searchEachPortal(cache, (portal) => searchWorkers(cache, portal, q));
       return records.map((record) => ({ kind, record }));
     }
     case 'document': {

@@ -1,8 +1,6 @@
 import type { SearchResult } from '@toeboard/contracts';
-import type { WorkerSummary } from '../../worker/components/WorkerRow';
+import type { LocalWorker } from '../../worker/services/roster-workers';
 
-/** A `SearchResult`, except that a worker from the gate roster has only the fields that its row shows. */
+/** A `SearchResult`, except that a worker may come from the gate roster. */
 export type SearchItem =
-  Exclude<SearchResult, { kind: 'worker' }> | { kind: 'worker'; record: FoundWorker };
-
-export type FoundWorker = WorkerSummary & { portalId: string; companyName: string };
+  Exclude<SearchResult, { kind: 'worker' }> | { kind: 'worker'; record: LocalWorker };

@@ -104,7 +104,7 @@ export function CardSection(props: WorkerProps): ReactNode {
   const queuedPhoto = useQueuedEntries(setPhotoWrite, useRead(defineWorkerRead(props.worker)))
     .filter(({ input }) => input.id === id)
     .at(-1);
-  const changedOn = formatInstant(timeZone, cardChangedAt, 'dd MMM yyyy');
+  const changedOn = cardChangedAt && formatInstant(timeZone, cardChangedAt, 'dd MMM yyyy');
 
   return (
     <Section title="Gate card">
@@ -117,10 +117,12 @@ export function CardSection(props: WorkerProps): ReactNode {
             ) : (
               <Badge outlined tone="danger" icon="slash" label="No card" />
             )}
-            <Text
-              variant="detail"
-              color="muted"
-            >{`${cardId ? 'Issued' : 'Withdrawn'} on ${changedOn}`}</Text>
+            {changedOn && (
+              <Text
+                variant="detail"
+                color="muted"
+              >{`${cardId ? 'Issued' : 'Withdrawn'} on ${changedOn}`}</Text>
+            )}
           </Stack>
         </Stack>
         <SyncStatus entry={queuedPhoto} />

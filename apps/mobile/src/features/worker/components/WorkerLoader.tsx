@@ -1,4 +1,3 @@
-import type { Worker } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { useRead } from '../../../shared/api';
 import { QueryScreen } from '../../../shared/ui';
@@ -6,10 +5,11 @@ import {
   SubcontractorLoader,
   type SubcontractorProps,
 } from '../../subcontractor/components/SubcontractorLoader';
+import type { LocalWorker } from '../services/roster-workers';
 import { defineWorkerRead } from '../services/worker-reads';
 
 export interface WorkerProps extends SubcontractorProps {
-  worker: Worker;
+  worker: LocalWorker;
 }
 
 interface WorkerLoaderProps {

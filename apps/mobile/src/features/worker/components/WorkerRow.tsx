@@ -1,19 +1,14 @@
-import type { Worker } from '@toeboard/contracts';
 import { formatBadgeReason } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Badge, Row } from '../../../shared/ui';
 import { ComplianceBadge } from '../../compliance/components/ComplianceBadge';
 import { useEvaluation } from '../../compliance/hooks/useEvaluation';
+import type { LocalWorker } from '../services/roster-workers';
 import { WorkerPhoto } from './WorkerPhoto';
 
-export type WorkerSummary = Pick<
-  Worker,
-  'id' | 'subcontractorId' | 'name' | 'trade' | 'removedAt' | 'requirements'
-> & { photo: { fileKey: string } | null };
-
 interface WorkerRowProps {
-  worker: WorkerSummary;
+  worker: LocalWorker;
   /** Rendered below the subtitle. */
   children?: ReactNode;
 }

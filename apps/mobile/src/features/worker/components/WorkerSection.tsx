@@ -1,4 +1,4 @@
-import type { CalendarDate, Portal, Worker } from '@toeboard/contracts';
+import type { CalendarDate, Portal } from '@toeboard/contracts';
 import { can, compareStatuses, evaluateCompliance, formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -6,12 +6,13 @@ import { useRead } from '../../../shared/api';
 import { useToday } from '../../../shared/session';
 import { Row, RowGroup, Section } from '../../../shared/ui';
 import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
+import type { LocalWorker } from '../services/roster-workers';
 import { defineCompanyWorkers } from '../services/worker-reads';
 import { WorkerRow } from './WorkerRow';
 
 const PREVIEW_COUNT = 4;
 
-function sortWorstFirst(workers: readonly Worker[], today: CalendarDate): Worker[] {
+function sortWorstFirst(workers: readonly LocalWorker[], today: CalendarDate): LocalWorker[] {
   return workers
     .map((worker) => ({ worker, status: evaluateCompliance(worker, today).status }))
     .sort((a, b) => compareStatuses(a.status, b.status))

@@ -3,13 +3,13 @@ import {
   MAX_CARDS_PER_FILE,
   type CardSheetQuery,
   type Subcontractor,
-  type Worker,
 } from '@toeboard/contracts';
 import { useShareFile } from '../../../shared/files';
 import { useActionSheet } from '../../../shared/ui';
+import type { LocalWorker } from '../services/roster-workers';
 
 interface CardPrinter {
-  printWorkerCard(worker: Worker): void;
+  printWorkerCard(worker: LocalWorker): void;
   printCompanyCards(): void;
   isPrinting: boolean;
 }

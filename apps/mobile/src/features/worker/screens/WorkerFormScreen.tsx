@@ -10,6 +10,7 @@ import { FormScreen, omitUnchangedFields, TextField, useZodForm } from '../../..
 import { TradeField } from '../../qualification-type/components/TradeField';
 import { SubcontractorLoader } from '../../subcontractor/components/SubcontractorLoader';
 import { WorkerLoader } from '../components/WorkerLoader';
+import type { LocalWorker } from '../services/roster-workers';
 import { WORKER_RESOURCES } from '../services/worker-reads';
 import { createWorker, setPhotoWrite, updateWorker } from '../services/worker-writes';
 
@@ -20,7 +21,7 @@ type FormValues = z.infer<typeof formSchema>;
 
 interface WorkerFormProps {
   subcontractor: Subcontractor;
-  worker?: Worker;
+  worker?: LocalWorker;
 }
 
 function WorkerForm({ subcontractor, worker }: WorkerFormProps): ReactNode {

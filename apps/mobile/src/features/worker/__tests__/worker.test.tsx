@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { formatCardNumber } from '@toeboard/shared';
+import { MemoryServer, pressButton, renderApp } from '../../../../test';
+import { addGateRoutes } from '../../../../test/routes/gate';
+import { addSubcontractorRoutes } from '../../../../test/routes/subcontractor';
+
+async function openCompanyOffline() {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const portal = server.addPortal({ role: 'member', modules: ['subcontractors'] });
+  const { subcontractorId, cardId } = addGateRoutes(server, portal);
+  addSubcontractorRoutes(server, portal).addSubcontractor({ id: subcontractorId, workerCount: 1 });
+  const app = await renderApp(server);
+  await app.setOnline(false);
+  await app.restart(`subcontractors/${subcontractorId}`);
+  return { cardId };
+}
+
+describe('offline, a company that was never opened', () => {
+  test('previews its workers', async () => {
+    await openCompanyOffline();
+    expect(screen.getByRole('button', { name: /Lead Rigger/ })).toHaveTextContent(/Compliant/);
+  });
+
+  test('lists its workers', async () => {
+    await openCompanyOffline();
+    await pressButton(/All workers and cards/);
+    expect(screen.getByRole('button', { name: /Lead Rigger/ })).toBeOnTheScreen();
+  });
+
+  test("shows a worker's card", async () => {
+    const { cardId } = await openCompanyOffline();
+    await pressButton(/Lead Rigger/);
+    expect(screen.getByText(formatCardNumber(cardId))).toBeOnTheScreen();
+  });
+});
