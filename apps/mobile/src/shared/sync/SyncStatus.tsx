@@ -39,9 +39,11 @@ function UnsentStatus({
     <Stack gap="xs">
       <Stack row wrap gap="lg" style={{ rowGap: 0 }}>
         <UnsentBadge entry={entry} />
-        {canRetry && <Button variant="link" label="Retry" onPress={() => retry(entry.id)} />}
         {(canRetry || isDiscardable) && (
-          <Button variant="plain" label="Discard" onPress={() => void confirmDiscard(entry)} />
+          <Stack row wrap gap="lg">
+            {canRetry && <Button variant="link" label="Retry" onPress={() => retry(entry.id)} />}
+            <Button variant="plain" label="Discard" onPress={() => void confirmDiscard(entry)} />
+          </Stack>
         )}
       </Stack>
       {rejection && (

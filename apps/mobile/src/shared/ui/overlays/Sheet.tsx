@@ -221,5 +221,11 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     padding: space.lg,
     paddingBottom: space.md,
   },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

@@ -1,14 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme';
 import { Button } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { useOverlayStore, type Toast } from './overlay-store';
-
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 8000;
 
 export function ToastView({
   toast,
@@ -23,14 +20,6 @@ export function ToastView({
   const { message, tone = 'success', action } = toast;
   // At the bottom it would cover a sheet's content, or be covered by the keyboard.
   const position = isOverSheet || Keyboard.isVisible() ? styles.top : styles.bottom;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs =
-      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timer);
-  }, [store, toast]);
 
   return (
     <View style={[styles.container, position, { marginTop: top, marginBottom: bottom }]}>
