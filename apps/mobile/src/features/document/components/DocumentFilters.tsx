@@ -29,12 +29,32 @@ interface DocumentFiltersProps {
   onChange(changedValues: FilterValues): void;
 }
 
-interface CompanySheetProps extends SheetControl {
+interface FilterSheetProps extends SheetControl {
   portalId: string;
-  onPick(company: Option): void;
+  onPick(option: Option): void;
 }
 
-function CompanySheet({ portalId, ...sheet }: CompanySheetProps): ReactNode {
+function FolderSheet({ portalId, ...sheet }: FilterSheetProps): ReactNode {
+  const query = useRead(defineFolderList(portalId));
+  const folders = query.data ?? [];
+  return (
+    <PickerSheet
+      {...sheet}
+      title="Folder"
+      selected={[]}
+      query={query}
+      options={folders.map(({ name, documentCount }) => ({
+        value: name,
+        label: name,
+        detail: counted(documentCount, 'file'),
+        icon: 'folder',
+      }))}
+      emptyMessage="Folders appear here once a document is filed in one."
+    />
+  );
+}
+
+function CompanySheet({ portalId, ...sheet }: FilterSheetProps): ReactNode {
   const [q, setQ] = useState('');
   const list = defineSubcontractorList(portalId, { q }, useToday());
   const companies = usePagedList(list, { keepPrevious: true });
@@ -61,17 +81,9 @@ export function DocumentFilters({ portal, values, onChange }: DocumentFiltersPro
 
   function pickFolder(): void {
     void openDialog((sheet) => (
-      <PickerSheet
+      <FolderSheet
         {...sheet}
-        title="Folder"
-        selected={[]}
-        options={folders.map(({ name, documentCount }) => ({
-          value: name,
-          label: name,
-          detail: counted(documentCount, 'file'),
-          icon: 'folder',
-        }))}
-        emptyMessage="Folders appear here once a document is filed in one."
+        portalId={portal.id}
         onPick={({ value }) => onChange({ folder: value })}
       />
     ));

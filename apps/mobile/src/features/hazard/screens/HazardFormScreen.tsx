@@ -68,6 +68,10 @@ export function HazardFormScreen({ route, navigation }: ScreenProps<'HazardForm'
       submitLabel="Send report"
       onSubmit={sendReport}
     >
+      <Notice
+        tone="warning"
+        message="If anyone is in danger now, stop the work and raise the alarm first."
+      />
       <PhotosField control={form.control} name="photos" label="Photo" maxCount={1} />
       <SegmentedField control={form.control} name="kind" label="Kind" options={KIND_OPTIONS} />
       <TextField
@@ -76,10 +80,6 @@ export function HazardFormScreen({ route, navigation }: ScreenProps<'HazardForm'
         name="description"
         label="What did you see, and where?"
         hint="Visible to you and this portal's staff"
-      />
-      <Notice
-        tone="warning"
-        message="If anyone is in danger now, stop the work and raise the alarm first."
       />
     </FormScreen>
   );

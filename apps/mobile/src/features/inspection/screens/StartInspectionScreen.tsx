@@ -1,9 +1,11 @@
 import type { Portal, Template } from '@toeboard/contracts';
 import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortal, useRead } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useDraftRecordStore, useQueue } from '../../../shared/offline';
+import { useMe } from '../../../shared/session';
 import {
   EmptyState,
   FormScreen,
@@ -78,12 +80,23 @@ function StartForm({ portal, templates, route, navigation }: StartFormProps): Re
   );
 }
 
-function getUnavailableReason(portal: Portal, templates: readonly Template[]): string | undefined {
-  if (!portal.modules.includes('inspections') || !can(portal, 'inspection.run')) {
-    return 'Managers and members inspect, in portals that have Inspections turned on.';
-  }
-  if (templates.length > 0) return undefined;
-  return 'There is no checklist. An admin adds one in Profile, under Inspection checklists.';
+function NoTemplates(): ReactNode {
+  const navigation = useAppNavigation();
+  const isAdmin = useMe().orgRole === 'admin';
+  return (
+    <EmptyState
+      icon="clipboard"
+      title="No checklists yet"
+      message={isAdmin ? 'An inspection starts from a checklist.' : 'Ask an admin to add one.'}
+      action={
+        isAdmin && {
+          label: 'New checklist',
+          icon: 'plus',
+          onPress: () => navigation.navigate('TemplateForm'),
+        }
+      }
+    />
+  );
 }
 
 export function StartInspectionScreen(props: ScreenProps<'StartInspection'>): ReactNode {
@@ -91,11 +104,21 @@ export function StartInspectionScreen(props: ScreenProps<'StartInspection'>): Re
   const templateQuery = useRead(templateList);
 
   function renderContent(portal: Portal, templates: readonly Template[]): ReactNode {
-    const message = getUnavailableReason(portal, templates);
-    if (!message) return <StartForm {...props} portal={portal} templates={templates} />;
+    const canInspect = portal.modules.includes('inspections') && can(portal, 'inspection.run');
+    if (canInspect && templates.length > 0) {
+      return <StartForm {...props} portal={portal} templates={templates} />;
+    }
     return (
       <Screen scroll title={TITLE}>
-        <EmptyState icon="clipboard" title="You can't start an inspection" message={message} />
+        {canInspect ? (
+          <NoTemplates />
+        ) : (
+          <EmptyState
+            icon="lock"
+            title="You can't start an inspection"
+            message="Managers and members inspect, in portals that have Inspections turned on."
+          />
+        )}
       </Screen>
     );
   }

@@ -138,3 +138,19 @@ test('confirming the sign-out warning wipes unsent work', async () => {
 
   expect([...device.disk.store.values()].join()).not.toContain('Sling is frayed');
 });
+
+test('the queue keeps sending while a crashed screen is shown', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const portal = server.addPortal();
+  // A null row makes the members screen throw.
+  server.addRoute('GET /portals/:id/members', () => ({ items: [null], nextCursor: null }));
+  const removeFault = server.failRequests('POST /notes', 500);
+  await renderWithQueue(`portals/${portal.id}/members`);
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+
+  removeFault();
+  await advanceTime(30_000);
+
+  expect(server.notes).toMatchObject([{ text: 'Sling is frayed' }]);
+  consoleError.mockRestore();
+});

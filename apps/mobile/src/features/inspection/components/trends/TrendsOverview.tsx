@@ -7,13 +7,21 @@ import { useHazardList } from '../../../hazard/hooks/useHazards';
 import { defineTrendsRead } from '../../services/inspection-reads';
 import { ScoreChart } from './ScoreChart';
 
+function formatHazardCount({
+  data,
+  items,
+  hasNextPage,
+}: ReturnType<typeof useHazardList>): number | string {
+  if (!data) return '–';
+  return hasNextPage ? `${items.length}+` : items.length;
+}
+
 export function TrendsOverview({ portalId }: { portalId: string }): ReactNode {
   const navigation = useAppNavigation();
   const trends = useRead(defineTrendsRead(portalId)).data;
   const newHazards = useHazardList(portalId, 'new');
   if (!trends) return null;
 
-  const hazardCount = newHazards.items.length;
   const openActions = (): void => navigation.navigate('CorrectiveActions', { portalId });
   const openTrends = (): void => navigation.navigate('InspectionTrends', { portalId });
   return (
@@ -34,7 +42,7 @@ export function TrendsOverview({ portalId }: { portalId: string }): ReactNode {
           },
           {
             label: 'New hazards',
-            value: newHazards.hasNextPage ? `${hazardCount}+` : hazardCount,
+            value: formatHazardCount(newHazards),
             tone: 'warning',
             onPress: () => navigation.navigate('Hazards', { portalId }),
           },
