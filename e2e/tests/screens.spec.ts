@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-import { createAdmin, createPortal } from '@toeboard/api/testing';
 import { expect, expectAccessible, test } from '../support';
 import { openPath, waitForContent } from '../support/navigation';
 import { findHorizontalOverflow } from '../support/overflow';
@@ -35,30 +33,3 @@ for (const [viewport, colorScheme] of [
     }
   });
 }
-
-test.describe('a sheet opened by keyboard', () => {
-  let page: Page;
-
-  test.beforeEach(async ({ server, openApp }) => {
-    const admin = await createAdmin(server);
-    const portal = await createPortal(admin);
-    page = await openApp(admin);
-    await openPath(page, `/portals/${portal.id}`);
-    await page.getByRole('button', { name: 'Portal menu' }).press('Enter');
-    await expect(page.getByRole('dialog')).toBeVisible();
-  });
-
-  test('wraps focus from its last button to its first', async () => {
-    const buttons = page.getByRole('dialog').getByRole('button');
-    await buttons.last().press('Tab');
-    await expect(buttons.first()).toBeFocused();
-  });
-
-  test('closes on Escape and returns visible focus to its opener', async () => {
-    await page.keyboard.press('Escape');
-    const opener = page.getByRole('button', { name: 'Portal menu' });
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await expect(opener).toBeFocused();
-    await expect(opener).toHaveCSS('outline-style', 'auto');
-  });
-});

@@ -20,6 +20,7 @@ import { KeyboardAvoidingView } from './views/KeyboardAvoidingView';
 import { LongPressView } from './views/LongPressView';
 import { PdfView } from './views/PdfView';
 import { Scanner } from './views/Scanner';
+import { SceneView } from './views/SceneView';
 
 /** Call once per process. */
 export function createPhoneDevice(): Device {
@@ -37,7 +38,15 @@ export function createPhoneDevice(): Device {
     http: fetchTransport,
     openSocket: socketTransport,
     tray: createTray(),
-    views: { PdfView, ImageView, DateInput, Scanner, KeyboardAvoidingView, LongPressView },
+    views: {
+      PdfView,
+      ImageView,
+      DateInput,
+      Scanner,
+      KeyboardAvoidingView,
+      LongPressView,
+      SceneView,
+    },
     newId: randomUUID,
     runExclusive: createLocalLocks(),
   };

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { useDevice } from '../shared/device';
 import { useIsWide } from '../shared/theme';
 import { CrashBoundary, FrameContext, type Frame } from '../shared/ui';
 
@@ -11,6 +12,8 @@ interface SceneProps {
 
 /** Wraps each screen in its FrameContext and an error boundary. */
 export function Scene({ hasBack, withTabBar = false, children }: SceneProps): ReactNode {
+  const { SceneView } = useDevice().views;
+  const isFocused = useIsFocused();
   const navigation = useNavigation();
   const hasTabBar = !useIsWide() && withTabBar;
   const frame = useMemo<Frame>(
@@ -23,7 +26,9 @@ export function Scene({ hasBack, withTabBar = false, children }: SceneProps): Re
   );
   return (
     <FrameContext value={frame}>
-      <CrashBoundary fullScreen>{children}</CrashBoundary>
+      <SceneView isActive={isFocused}>
+        <CrashBoundary fullScreen>{children}</CrashBoundary>
+      </SceneView>
     </FrameContext>
   );
 }

@@ -21,6 +21,7 @@ const views: DeviceViews = {
   ImageView: (props) => createElement('View', { ...props, testID: 'image' }),
   KeyboardAvoidingView: (props) => createElement('View', props),
   LongPressView: (props) => createElement('View', props),
+  SceneView: ({ children }) => children,
   Scanner: (props) => createElement('View', { ...props, testID: 'scanner' }),
 };
 
@@ -79,6 +80,7 @@ export function createMemoryDevice(server: MemoryServer, disk = createDisk()) {
     /** The notification whose tap launches the app. */
     coldStartTap: undefined as Notification | undefined,
     sharedFiles: [] as { fileName: string }[],
+    unloadGuardCount: 0,
     tapNotification: trayTaps.emit,
   };
 
@@ -123,6 +125,10 @@ export function createMemoryDevice(server: MemoryServer, disk = createDisk()) {
     },
     views,
     newId: generateId,
+    preventUnload() {
+      system.unloadGuardCount++;
+      return () => void system.unloadGuardCount--;
+    },
     runExclusive: disk.runExclusive,
   };
 

@@ -23,6 +23,8 @@ export interface Device {
   tray: NotificationTray;
   views: DeviceViews;
   newId(): string;
+  /** Asks before a reload or close, until the result is called. A phone has no such prompt. */
+  preventUnload?(): () => void;
   /** Runs `work` while no other running copy of the app holds the lock of this name. */
   runExclusive<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@toeboard/contracts';
-import type { ComponentType, ReactNode } from 'react';
-import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { StyleProp, TextStyle, View, ViewProps, ViewStyle } from 'react-native';
 
 /** Fits a PDF page's width, or a whole image. */
 export const MIN_ZOOM: number = 1;
@@ -58,6 +58,19 @@ export interface LongPressViewProps {
   onLongPress(): void;
 }
 
+/** Wraps each screen and tab. */
+export interface SceneViewProps {
+  /** False while another screen covers it, or another tab is selected. */
+  isActive: boolean;
+  children: ReactNode;
+}
+
+/** The props of FlashList's `CellRendererComponent`. */
+export interface ListCellProps extends ViewProps {
+  index: number;
+  ref?: Ref<View>;
+}
+
 export interface DeviceViews {
   PdfView: ComponentType<PdfViewProps>;
   ImageView: ComponentType<ImageViewProps>;
@@ -65,4 +78,7 @@ export interface DeviceViews {
   Scanner: ComponentType<ScannerProps>;
   KeyboardAvoidingView: ComponentType<KeyboardAvoidingViewProps>;
   LongPressView: ComponentType<LongPressViewProps>;
+  SceneView: ComponentType<SceneViewProps>;
+  /** Defaults to FlashList's own cell. */
+  ListCell?: ComponentType<ListCellProps>;
 }

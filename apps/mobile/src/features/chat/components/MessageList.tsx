@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { Channel } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
 import {
@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
-import { Button, getErrorMessage, IconButton, Text } from '../../../shared/ui';
+import { Button, getErrorMessage, IconButton, Text, VirtualList } from '../../../shared/ui';
 import type { Timeline } from '../hooks/timeline';
 import type { HistoryState } from '../hooks/useHistoryLoader';
 import { useMessageActions } from '../hooks/useMessageActions';
@@ -101,7 +101,7 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={messages}
         keyExtractor={({ id }) => id}
@@ -117,8 +117,6 @@ export function MessageList({
         onEndReached={history.isLoading ? undefined : loadNewer}
         onEndReachedThreshold={1}
         onScroll={handleScroll}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           loadOlder && (
             <PagingButton label="Earlier messages" history={history} onPress={loadOlder} />

@@ -88,3 +88,16 @@ test('text past the length limit cannot be sent', async () => {
   expect(screen.getByText('Too long by 2 characters')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send comment' })).toBeDisabled();
 });
+
+test('an edit guards against a reload until it is saved', async () => {
+  const { app } = await openThread();
+  typeComment('Two kits are empty');
+  await pressButton('Send comment');
+  await pressButton('Edit comment');
+
+  fireEvent.changeText(screen.getByLabelText('Your comment'), 'Three kits are empty');
+  expect(app.device.system.unloadGuardCount).toBe(1);
+
+  await pressButton('Save comment');
+  expect(app.device.system.unloadGuardCount).toBe(0);
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useQueue } from '../../../shared/offline';
-import { Sheet, useAskToDiscard, type SheetControl } from '../../../shared/ui';
+import { Sheet, useGuardedClose, type SheetControl } from '../../../shared/ui';
 import { MentionComposer, type MentionDraft } from '../../mention';
 import type { ThreadComment } from '../hooks/useComments';
 import { editCommentWrite, getMentionSource, type CommentTarget } from '../services/comment-api';
@@ -13,16 +13,12 @@ interface EditCommentSheetProps extends SheetControl {
 export function EditCommentSheet({ target, comment, ...sheet }: EditCommentSheetProps): ReactNode {
   const { id, body, mentionedUsers } = comment;
   const queue = useQueue();
-  const askToDiscard = useAskToDiscard();
   const [draft, setDraft] = useState<MentionDraft>({ body, mentionedUsers });
+  const requestClose = useGuardedClose(sheet, draft.body !== body);
 
   function saveEdit(edit: MentionDraft): void {
     queue.enqueue(editCommentWrite, { ...edit, id, target });
     sheet.onClose();
-  }
-
-  async function requestClose(): Promise<void> {
-    if (draft.body === body || (await askToDiscard())) sheet.onClose();
   }
 
   return (

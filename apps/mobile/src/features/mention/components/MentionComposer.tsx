@@ -1,9 +1,10 @@
 import { LIMITS, type MentionedUser } from '@toeboard/contracts';
 import { counted, filterMentionedUsers } from '@toeboard/shared';
 import { useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
 import { Icon, IconButton, Labelled, Stack, Text, TextBox, useToast } from '../../../shared/ui';
+import { useComposerKeys } from '../hooks/useComposerKeys';
 import { useMentionInput } from '../hooks/useMentionInput';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { EMPTY_MENTION_DRAFT, type MentionDraft } from '../services/mention-draft';
@@ -55,6 +56,9 @@ export function MentionComposer(props: MentionComposerProps): ReactNode {
   const canSend = (body !== '' || hasAttachment) && !error && !isSending;
 
   async function sendDraft(): Promise<void> {
+    if (!canSend) return;
+    // A browser moves focus to the send button, which is about to be disabled.
+    if (Platform.OS === 'web') inputRef.current?.focus();
     setIsSending(true);
     try {
       await onSend({ body, mentionedUsers: filterMentionedUsers(body, draft.mentionedUsers) });
@@ -76,9 +80,19 @@ export function MentionComposer(props: MentionComposerProps): ReactNode {
     inputRef.current?.focus();
   }
 
+  const { activeUserId, onKeyPress } = useComposerKeys({
+    suggestions,
+    onSelect: completeMention,
+    onSend: sendDraft,
+  });
+
   return (
     <Stack gap="sm">
-      <SuggestionList suggestions={suggestions} onSelect={completeMention} />
+      <SuggestionList
+        suggestions={suggestions}
+        activeUserId={activeUserId}
+        onSelect={completeMention}
+      />
       {hint ? (
         <Stack row gap="sm">
           <Icon name="eye" size={14} color="muted" />
@@ -102,6 +116,7 @@ export function MentionComposer(props: MentionComposerProps): ReactNode {
               autoFocus={autoFocus}
               invalid={Boolean(error)}
               style={styles.input}
+              onKeyPress={onKeyPress}
             />
           </View>
           <View style={styles.button}>

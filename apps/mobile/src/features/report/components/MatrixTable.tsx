@@ -1,10 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Matrix, MatrixRow } from '@toeboard/contracts';
 import { SHEET_HEADERS } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { makeStyles, useIsWide } from '../../../shared/theme';
-import { Card, EmptyState, usePullToRefresh, type EmptyStateProps } from '../../../shared/ui';
+import {
+  Card,
+  EmptyState,
+  usePullToRefresh,
+  VirtualList,
+  type EmptyStateProps,
+} from '../../../shared/ui';
 import type { CellSelection } from '../services/cell-record';
 import { computeMatrixLayout } from '../services/matrix-layout';
 import { ColumnScroller } from './ColumnScroller';
@@ -57,7 +62,7 @@ export function MatrixTable({
         onViewportWidthChange={setViewportWidth}
       >
         <MatrixHeader layout={layout} nameHeader={SHEET_HEADERS[`${matrix.holder}Name`]} />
-        <FlashList
+        <VirtualList
           key={filterKey}
           testID="matrix-rows"
           data={rows}
@@ -72,7 +77,6 @@ export function MatrixTable({
           )}
           refreshControl={refreshControl}
           maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           ListEmptyComponent={<EmptyState {...empty} />}
         />

@@ -118,6 +118,14 @@ describe('the task form', () => {
     ]);
   });
 
+  test('guards against a reload once it has unsaved input', async () => {
+    const { device } = await renderApp(setUpServer().server, { path: 'task-form' });
+    expect(device.system.unloadGuardCount).toBe(0);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Replace sling');
+    await advanceTime();
+    expect(device.system.unloadGuardCount).toBe(1);
+  });
+
   test('sends only the edited field when another user changes the task meanwhile', async () => {
     const { server, addTask } = setUpServer();
     const task = addTask();

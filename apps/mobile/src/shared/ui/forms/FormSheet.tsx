@@ -3,7 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
 import { SubmitContext, SubmitCountContext, type Form } from './form';
 import { SubmitButton } from './SubmitButton';
-import { useAskToDiscard } from './useDiscardGuard';
+import { useGuardedClose } from './useDiscardGuard';
 import { useSubmit } from './useSubmit';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
@@ -27,8 +27,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   children,
   ...sheet
 }: FormSheetProps<Values, Output>): ReactNode {
-  const askToDiscard = useAskToDiscard();
   const { isDirty, submitCount } = useFormState({ control: form.control });
+  const requestClose = useGuardedClose({ visible: sheet.visible, onClose }, isDirty);
   const submission = useSubmit(form, async (values) => {
     // Ignores a second press during the closing animation.
     if (!sheet.visible) return;
@@ -39,9 +39,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   return (
     <Sheet
       {...sheet}
-      onClose={async () => {
-        if (!isDirty || (await askToDiscard())) onClose();
-      }}
+      onClose={requestClose}
       footer={
         <>
           <SubmitButton

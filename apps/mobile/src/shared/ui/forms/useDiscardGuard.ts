@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { SheetControl } from '../overlays/Sheet';
 import { useConfirm } from '../overlays/useConfirm';
+import { useUnloadGuard } from './useUnloadGuard';
 
 export function useAskToDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
@@ -17,7 +19,20 @@ export function useAskToDiscard(): () => Promise<boolean> {
 export function useDiscardGuard(isDirty: boolean, canLeave?: () => boolean): void {
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
+  useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (canLeave?.() || (await askToDiscard())) navigation.dispatch(data.action);
   });
+}
+
+/** Returns a sheet's `onClose`, wrapped so that it asks first while `isDirty`. */
+export function useGuardedClose(
+  { visible, onClose }: SheetControl,
+  isDirty: boolean,
+): () => Promise<void> {
+  const askToDiscard = useAskToDiscard();
+  useUnloadGuard(visible && isDirty);
+  return async () => {
+    if (!isDirty || (await askToDiscard())) onClose();
+  };
 }

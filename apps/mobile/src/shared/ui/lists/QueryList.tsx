@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { makeStyles } from '../../theme';
@@ -12,6 +12,7 @@ import type { QueryLike } from './query';
 import { isGone, QueryFallback } from './QueryFallback';
 import { shownData } from './QueryView';
 import { Spinner } from './Spinner';
+import { VirtualList } from './VirtualList';
 
 interface QueryListProps<Item> {
   query: QueryLike;
@@ -83,7 +84,7 @@ export function QueryList<Item>({
 
   const data = isGone(query.error) ? [] : items;
   return (
-    <FlashList
+    <VirtualList
       data={data}
       numColumns={columnCount}
       keyExtractor={keyExtractor}
@@ -92,8 +93,6 @@ export function QueryList<Item>({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       // A browser would take any scroll for a drag, and leave the search box while it is typed in.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}

@@ -1,10 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Portal } from '@toeboard/contracts';
 import { counted, findIncompleteItems } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../../shared/theme';
-import { Button, Notice, Screen, SectionHeading, Stack, useToast } from '../../../../shared/ui';
+import {
+  Button,
+  Notice,
+  Screen,
+  SectionHeading,
+  Stack,
+  useToast,
+  VirtualList,
+} from '../../../../shared/ui';
 import { useFinishInspection } from '../../hooks/useFinishInspection';
 import { buildChecklistRows } from '../../services/checklist-rows';
 import {
@@ -76,7 +83,7 @@ export function InspectionRunner({ draft, portal }: InspectionRunnerProps): Reac
           <IncompleteNotice draft={draft} onShowAll={() => setIncompleteKeys(undefined)} />
         </View>
       )}
-      <FlashList
+      <VirtualList
         // A different selection of rows starts at the top.
         key={incompleteKeys?.size}
         data={rows}
@@ -84,7 +91,6 @@ export function InspectionRunner({ draft, portal }: InspectionRunnerProps): Reac
         initialScrollIndex={incompleteKeys || resumeIndex < 1 ? undefined : resumeIndex}
         keyExtractor={({ item }) => item.key}
         getItemType={({ item }) => item.kind}
-        tabIndex={0}
         renderItem={({ item: { item, sectionTitle, isFirstInSection } }) => (
           <View style={styles.row}>
             {isFirstInSection && <SectionHeading title={sectionTitle} />}

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import { createAdmin, createPortal, createProject, createTemplate } from '@toeboard/api/testing';
+import { expect, test } from '../support';
+import { openPath } from '../support/navigation';
+
+test('Tab visits every item of a long list in order', async ({ server, openApp }) => {
+  const itemCount = 20;
+  const admin = await createAdmin(server);
+  const portal = await createPortal(admin);
+  await createTemplate(admin, itemCount, 'Quay walk');
+  const page = await openApp(admin, { path: `/portals/${portal.id}/inspections/new` });
+  await page.getByRole('radio', { name: /Quay walk/ }).press('Space');
+  await page.getByRole('textbox', { name: 'Location' }).fill('North quay');
+  await page.keyboard.press('Enter');
+
+  for (let number = 1; number < itemCount; number++) {
+    const nextControl = page.getByRole('button', {
+      name: `Note: Check ${number + 1}`,
+      exact: true,
+    });
+    await nextControl.waitFor();
+    await page.getByRole('radio', { name: `N/A: Check ${number}`, exact: true }).press('Tab');
+    await expect(nextControl).toBeFocused();
+  }
+});
+
+test.describe('a task opened by keyboard', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ server, openApp }) => {
+    const { portal, manager } = await createProject(server);
+    await manager.post(`/portals/${portal.id}/tasks`, {
+      title: 'Check spill kits',
+      assigneeUserId: manager.id,
+    });
+    page = await openApp(manager, { path: '/tasks' });
+    await page.getByRole('button', { name: /^Check spill kits/ }).press('Enter');
+  });
+
+  test('returns focus to its row after Back', async () => {
+    await page.getByRole('button', { name: 'Back' }).press('Enter');
+    await expect(page.getByRole('button', { name: /^Check spill kits/ })).toBeFocused();
+  });
+
+  test('takes a comment with a mention without leaving the text box', async () => {
+    await page.getByRole('textbox', { name: 'Comment' }).pressSequentially('Over to @S');
+    await expect(page.getByRole('button', { name: /^Mention / })).toHaveCount(2);
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await page.keyboard.press('Control+Enter');
+    await expect(page.getByText('@Site Supervisor', { exact: true })).toBeVisible();
+  });
+});
+
+test.describe('a sheet opened by keyboard', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ server, openApp }) => {
+    const admin = await createAdmin(server);
+    const portal = await createPortal(admin);
+    page = await openApp(admin);
+    await openPath(page, `/portals/${portal.id}`);
+    await page.getByRole('button', { name: 'Portal menu' }).press('Enter');
+    await expect(page.getByRole('dialog')).toBeVisible();
+  });
+
+  test('wraps focus from its last button to its first', async () => {
+    const buttons = page.getByRole('dialog').getByRole('button');
+    await buttons.last().press('Tab');
+    await expect(buttons.first()).toBeFocused();
+  });
+
+  test('closes on Escape and returns visible focus to its opener', async () => {
+    await page.keyboard.press('Escape');
+    const opener = page.getByRole('button', { name: 'Portal menu' });
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(opener).toBeFocused();
+    await expect(opener).toHaveCSS('outline-style', 'auto');
+  });
+});
