@@ -67,33 +67,38 @@ export async function recalculateCompliance(
   await publishToCompanyViewers(change, companyIds);
 }
 
-interface NewCompany {
-  company: { trade: string | null };
-  /** All of the company's own records. */
-  records: readonly QualificationRow[];
-}
+/** Takes a company's `trade` and all of its own `records`. */
+export type InitialColumnsDeriver = (
+  trade: string | null,
+  records: readonly QualificationRow[],
+) => DerivedColumns;
 
 /**
- * Derives the status of companies that are about to join their first portal, so that a bulk insert
- * writes each row once. It replaces `recalculateCompliance` for them, but publishes nothing.
+ * Returns a function that derives the status of a company before it joins its first portal, so that a
+ * bulk insert writes each row once. With `updateOnboarding` it replaces `recalculateCompliance`, but
+ * publishes nothing.
  */
-export async function deriveInitialColumns<Input extends NewCompany>(
+export async function loadInitialColumnsDeriver(
   change: Change,
   { orgId, portalId }: { orgId: string; portalId: string },
-  inputs: readonly Input[],
-): Promise<(Input & { derived: DerivedColumns })[]> {
+): Promise<InitialColumnsDeriver> {
   const { complianceDate } = await lockComplianceDate(change, orgId);
   const selectRequiredTypes = createRequiredTypeSelector(
     await loadRequirementRules(change.tx, orgId),
   );
-  const outputs = inputs.map((input) => {
-    const types = selectRequiredTypes({ heldBy: 'company', portalId, trade: input.company.trade });
-    const requirements = buildRequirements(types, input.records);
-    return { derived: deriveColumns({ suspension: null }, requirements, complianceDate), ...input };
-  });
-  if (outputs.some(({ derived }) => meetsRequirements(derived)))
-    await finishOnboarding(change, orgId);
-  return outputs;
+  return (trade, records) => {
+    const types = selectRequiredTypes({ heldBy: 'company', portalId, trade });
+    return deriveColumns({ suspension: null }, buildRequirements(types, records), complianceDate);
+  };
+}
+
+/** Ends the organization's onboarding if one of `statuses` is its first green badge. */
+export async function updateOnboarding(
+  change: Change,
+  orgId: string,
+  statuses: readonly DerivedColumns[],
+): Promise<void> {
+  if (statuses.some(meetsRequirements)) await finishOnboarding(change, orgId);
 }
 
 /** Moves the stored statuses to the organization's current date. A zone change can move it backwards. */
@@ -179,7 +184,7 @@ async function updateDerivedColumns(
     });
     if (updates.length > 0)
       await tx.execute(buildBulkUpdate(subcontractors, DERIVED_KEYS, updates));
-    if (updates.some(meetsRequirements)) await finishOnboarding(change, orgId);
+    await updateOnboarding(change, orgId, updates);
   }
 }
 

@@ -18,7 +18,7 @@ interface NewSubcontractor {
   portalId: string;
   company: CompanyRow;
   customValues: CustomValues;
-  /** From `deriveInitialColumns`. Set it on all the inputs of one call, or on none. */
+  /** From `loadInitialColumnsDeriver`. Set it on all the inputs of one call, or on none. */
   derived?: DerivedColumns;
 }
 
