@@ -1,8 +1,6 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import path from 'node:path';
-import { Tinypool } from 'tinypool';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { ApiError, TooLargeError } from '../common/errors';
-import { WORKERS_DIRECTORY } from '../paths';
+import { createWorkerPool } from '../common/worker-pool';
 import type { TaskInput, TaskName, TaskOutput, TaskResult } from './sheet.worker';
 
 /** Long enough for a user to check the columns and the preview. */
@@ -16,19 +14,11 @@ function isOutOfMemory(error: unknown): boolean {
 /** Reads and parses spreadsheets in worker threads, so that other requests stay responsive. */
 @Injectable()
 export class SheetPool implements OnApplicationShutdown {
-  private readonly logger = new Logger(SheetPool.name);
-  private readonly pool = new Tinypool({
-    filename: path.join(WORKERS_DIRECTORY, 'sheet.js'),
-    minThreads: 0,
+  private readonly pool = createWorkerPool('sheet', {
     maxThreads: 2,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
-
-  constructor() {
-    // Emitted when a thread dies outside a task. Unhandled, it would end the server.
-    this.pool.on('error', (error) => this.logger.error(error));
-  }
 
   async runTask<Name extends TaskName>(
     name: Name,

@@ -13,13 +13,13 @@ import {
 import { formatReportFileName } from '@toeboard/shared';
 import type { Grant } from '../access/grant';
 import { restrictToReportScope } from '../access/report.access';
+import { iteratePages } from '../common/iterate-pages';
 import { Database } from '../database/database';
 import type { Download } from '../http/send-download';
 import { createCsvStream } from '../output/sheet/csv';
 import type { Sheet } from '../output/sheet/sheet';
 import { createXlsxStream } from '../output/sheet/xlsx';
 import { TaskQueryService } from '../task/task-query.service';
-import { iteratePages } from './iterate-pages';
 import { loadReportScope, type ReportScope } from './report-scope';
 import { buildMatrixSheet } from './sheets/matrix-sheet';
 import { buildRegisterSheet } from './sheets/register-sheet';

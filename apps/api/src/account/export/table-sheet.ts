@@ -1,9 +1,9 @@
 import { and, getTableColumns, getTableName, type SQL } from 'drizzle-orm';
 import { getTableConfig, type PgColumn } from 'drizzle-orm/pg-core';
+import { iteratePages } from '../../common/iterate-pages';
 import type { Executor } from '../../database/database';
 import { Keyset } from '../../database/keyset';
 import type { CellValue, Sheet } from '../../output/sheet/sheet';
-import { iteratePages } from '../../report/iterate-pages';
 import type { ExportedTable } from './exported-tables';
 
 type Scalar = string | number | boolean;

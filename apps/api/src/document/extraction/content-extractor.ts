@@ -1,8 +1,6 @@
-import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import path from 'node:path';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { Tinypool } from 'tinypool';
-import { WORKERS_DIRECTORY } from '../../paths';
+import { createWorkerPool } from '../../common/worker-pool';
 import { SETTINGS, type Settings } from '../../settings/settings';
 import type { ExtractionResult, ExtractionTask } from './extraction-task';
 
@@ -15,22 +13,16 @@ const MAX_HEAP_MEGABYTES = 512;
  */
 @Injectable()
 export class ContentExtractor implements OnApplicationShutdown {
-  private readonly logger = new Logger(ContentExtractor.name);
-  private readonly pool = new Tinypool({
-    filename: path.join(WORKERS_DIRECTORY, 'extraction.js'),
+  private readonly pool = createWorkerPool('extraction', {
     runtime: 'child_process',
     execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
   /** Tasks wait here rather than in the pool, so that the wait does not count toward the timeout. */
   private readonly runExclusively = pLimit(1);
 
-  constructor(@Inject(SETTINGS) private readonly settings: Settings) {
-    // Emitted when the process dies outside a task. Unhandled, it would end the server.
-    this.pool.on('error', (error) => this.logger.error(error));
-  }
+  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   extractContent(filePath: string, mimeType: string): Promise<ExtractionResult> {
     const timeoutMs = this.settings.EXTRACTION_TIMEOUT_MS;

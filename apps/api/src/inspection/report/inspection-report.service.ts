@@ -20,6 +20,7 @@ import { Readable } from 'node:stream';
 import type { Grant } from '../../access/grant';
 import { matchVisibleInspections } from '../../access/inspection.access';
 import type { UserChange } from '../../change/change';
+import { loadAllPages } from '../../common/iterate-pages';
 import { Database, type Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import {
@@ -33,7 +34,6 @@ import { lockDocument } from '../../document/document-rows';
 import { VersionService } from '../../document/version.service';
 import type { Download } from '../../http/send-download';
 import { PdfRenderer } from '../../output/pdf/pdf-renderer';
-import { iteratePages } from '../../report/iterate-pages';
 import { FileStore } from '../../storage/file-store';
 import { FileService } from '../../storage/file.service';
 import { CorrectiveActionService } from '../../task/corrective-action.service';
@@ -147,12 +147,11 @@ export class InspectionReportService {
       .from(effectiveRoles)
       .where(and(eq(effectiveRoles.portalId, portalId), inArray(effectiveRoles.role, STAFF)));
     const staffIds = staff.map(({ userId }) => userId);
-    const pages = iteratePages((cursor) => {
+    const tasks = await loadAllPages((cursor) => {
       const query = { inspectionId, cursor, limit: LIMITS.pageRows };
       return this.actions.listActions(grant, portalId, query, executor);
     });
-    const tasks: Task[] = [];
-    for await (const page of pages) tasks.push(...page);
+
     return tasks.map((task) => ({
       ...task,
       responsibleParty: getResponsibleParty(task, staffIds),

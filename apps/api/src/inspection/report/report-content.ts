@@ -21,6 +21,7 @@ import {
   joinDetails,
 } from '@toeboard/shared';
 import type { Content } from 'pdfmake/interfaces';
+import { splitIntoBatches } from '../../common/split-into-batches';
 import {
   buildCallout,
   buildCaption,
@@ -170,14 +171,12 @@ function buildGallery(
       : 'This photo can be opened only in the app.';
     return { width: PHOTO_WIDTH, stack: [picture, buildCaption(caption)] };
   });
-  const rows: Content[] = [];
-  for (let start = 0; start < cells.length; start += PHOTOS_PER_ROW) {
-    const row = { columnGap: PHOTO_GAP, columns: cells.slice(start, start + PHOTOS_PER_ROW) };
+  return splitIntoBatches(cells, PHOTOS_PER_ROW).map((columns, rowIndex) => {
+    const row = { columnGap: PHOTO_GAP, columns };
     // The heading is part of the first row, so that a page never ends with it.
-    const stack = start === 0 ? [buildHeading(title), row] : [row];
-    rows.push({ stack, unbreakable: true, marginBottom: PHOTO_GAP });
-  }
-  return rows;
+    const stack = rowIndex === 0 ? [buildHeading(title), row] : [row];
+    return { stack, unbreakable: true, marginBottom: PHOTO_GAP };
+  });
 }
 
 export function buildReportContent(data: ReportData): Content[] {

@@ -1,7 +1,5 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import path from 'node:path';
-import { Tinypool } from 'tinypool';
-import { WORKERS_DIRECTORY } from '../../paths';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { createWorkerPool } from '../../common/worker-pool';
 import type { PdfDocument } from './pdf-document';
 
 const IDLE_TIMEOUT_MS = 30_000;
@@ -12,20 +10,12 @@ const IDLE_TIMEOUT_MS = 30_000;
  */
 @Injectable()
 export class PdfRenderer implements OnApplicationShutdown {
-  private readonly logger = new Logger(PdfRenderer.name);
-  private readonly pool = new Tinypool({
-    filename: path.join(WORKERS_DIRECTORY, 'pdf.js'),
+  private readonly pool = createWorkerPool('pdf', {
     runtime: 'child_process',
     serialization: 'advanced',
-    minThreads: 0,
     maxThreads: 2,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
-
-  constructor() {
-    // Emitted when a process dies outside a task. Unhandled, it would end the server.
-    this.pool.on('error', (error) => this.logger.error(error));
-  }
 
   async renderPdf(document: PdfDocument): Promise<Buffer> {
     const bytes: Uint8Array = await this.pool.run(document);

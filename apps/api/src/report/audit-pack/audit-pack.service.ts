@@ -5,6 +5,7 @@ import type { Grant } from '../../access/grant';
 import { canSeeAuditAppendix } from '../../access/report.access';
 import { Clock } from '../../common/clock';
 import { InvalidFieldError } from '../../common/errors';
+import { splitIntoBatches } from '../../common/split-into-batches';
 import { Database } from '../../database/database';
 import { files } from '../../database/schema';
 import { matchIds } from '../../database/sql';
@@ -19,7 +20,7 @@ import { buildMatrixSheet } from '../sheets/matrix-sheet';
 import { buildRegisterSheet } from '../sheets/register-sheet';
 import { iterateHolders } from '../snapshot/holders';
 import type { RegisterRow } from '../snapshot/register';
-import { loadSnapshot, splitIntoBatches, type Snapshot } from '../snapshot/snapshot';
+import { loadSnapshot, REPORT_BATCH_SIZE, type Snapshot } from '../snapshot/snapshot';
 import { EvidenceIndex } from './evidence-index';
 import {
   buildAppendixDocument,
@@ -122,7 +123,10 @@ export class AuditPackService {
     const content = createXlsxStream({ ...register, columns: [...register.columns, pathColumn] });
     yield { path: 'Register.xlsx', content };
 
-    for (const fileKeys of splitIntoBatches([...evidence.pathsByFileKey.keys()])) {
+    for (const fileKeys of splitIntoBatches(
+      [...evidence.pathsByFileKey.keys()],
+      REPORT_BATCH_SIZE,
+    )) {
       const rows = await this.database.orm
         .select({ fileKey: files.fileKey, storageKey: files.storageKey })
         .from(files)

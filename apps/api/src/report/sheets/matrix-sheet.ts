@@ -6,6 +6,7 @@ import {
   NOT_REQUIRED_LABEL,
   SHEET_HEADERS,
 } from '@toeboard/shared';
+import { splitIntoBatches } from '../../common/split-into-batches';
 import type { Tone } from '../../output/colors';
 import {
   toDateValue,
@@ -14,7 +15,7 @@ import {
   type SheetColumn,
 } from '../../output/sheet/sheet';
 import type { ReportScope } from '../report-scope';
-import { splitIntoBatches } from '../snapshot/snapshot';
+import { REPORT_BATCH_SIZE } from '../snapshot/snapshot';
 import { STATUS_TONES } from '../status-display';
 import { buildPortalColumns, buildStatusColumns, NAME_WIDTH } from './columns';
 
@@ -57,6 +58,6 @@ export function buildMatrixSheet(scope: ReportScope, matrix: Matrix): Sheet<Matr
       ...buildStatusColumns((row: MatrixRow) => row),
       ...typeColumns,
     ],
-    batches: splitIntoBatches(matrix.rows),
+    batches: splitIntoBatches(matrix.rows, REPORT_BATCH_SIZE),
   };
 }

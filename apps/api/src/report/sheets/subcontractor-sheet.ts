@@ -1,9 +1,9 @@
 import { LIMITS, type CustomField, type Subcontractor } from '@toeboard/contracts';
 import { SHEET_HEADERS } from '@toeboard/shared';
+import { iteratePages } from '../../common/iterate-pages';
 import type { Executor } from '../../database/database';
 import type { CellValue, Sheet, SheetColumn } from '../../output/sheet/sheet';
 import { querySubcontractors } from '../../subcontractor/subcontractor-queries';
-import { iteratePages } from '../iterate-pages';
 import type { ReportScope } from '../report-scope';
 import { buildPortalColumns, buildStatusColumns, NAME_WIDTH } from './columns';
 

@@ -8,8 +8,9 @@ import {
 } from '@toeboard/shared';
 import { canSeeHolders } from '../../access/report.access';
 import { groupBy } from '../../common/group-by';
+import { splitIntoBatches } from '../../common/split-into-batches';
 import type { SubcontractorState } from './compliance-source';
-import { splitIntoBatches, type Snapshot } from './snapshot';
+import { REPORT_BATCH_SIZE, type Snapshot } from './snapshot';
 
 interface BatchContext extends Snapshot {
   selectRequiredTypes: ReturnType<typeof createRequiredTypeSelector>;
@@ -95,7 +96,7 @@ export async function* iterateHolders(
   const selectRequiredTypes = createRequiredTypeSelector(await source.loadRules());
   const loadSubjects = holder === 'worker' ? loadWorkerSubjects : loadCompanySubjects;
   const visible = subcontractors.filter(({ portalId }) => canSeeHolders(grant, portalId, holder));
-  for (const batch of splitIntoBatches(visible)) {
+  for (const batch of splitIntoBatches(visible, REPORT_BATCH_SIZE)) {
     yield* await loadSubjects({ ...snapshot, selectRequiredTypes }, batch);
   }
 }

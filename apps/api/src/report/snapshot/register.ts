@@ -2,12 +2,13 @@ import type { Qualification } from '@toeboard/contracts';
 import { getRecordStatus, type RecordStatus } from '@toeboard/shared';
 import { and } from 'drizzle-orm';
 import { groupBy } from '../../common/group-by';
+import { loadAllPages } from '../../common/iterate-pages';
+import { splitIntoBatches } from '../../common/split-into-batches';
 import { qualifications, subcontractors } from '../../database/schema';
 import { matchIds } from '../../database/sql';
 import { NEWEST_FIRST, queryQualifications } from '../../qualification/qualification-queries';
-import { iteratePages } from '../iterate-pages';
 import type { SubcontractorState, WorkerState } from './compliance-source';
-import { splitIntoBatches, type Snapshot } from './snapshot';
+import { REPORT_BATCH_SIZE, type Snapshot } from './snapshot';
 
 const RECORDS_PER_QUERY = 5000;
 
@@ -30,11 +31,9 @@ async function loadRecords(
     matchIds(qualifications.companyId, companyIds),
   );
   const query = { condition, order: NEWEST_FIRST, limit: RECORDS_PER_QUERY };
-  const pages = iteratePages((cursor) =>
+  const records = await loadAllPages((cursor) =>
     queryQualifications(executor, grant, { ...query, cursor }),
   );
-  const records: Qualification[] = [];
-  for await (const page of pages) records.push(...page);
   return source.restoreRecords(records);
 }
 
@@ -51,7 +50,7 @@ export async function* iterateRegister(snapshot: Snapshot): AsyncGenerator<Regis
   // A company on several portals has one set of records.
   const companiesById = new Map(snapshot.subcontractors.map((state) => [state.companyId, state]));
 
-  for (const batch of splitIntoBatches([...companiesById.values()])) {
+  for (const batch of splitIntoBatches([...companiesById.values()], REPORT_BATCH_SIZE)) {
     const workers = await snapshot.source.loadWorkers(batch.map(({ companyId }) => companyId));
     const workersByCompany = groupBy(workers, ({ companyId }) => companyId);
     const recordsByHolder = groupBy(

@@ -8,7 +8,7 @@ import { CurrentSource } from './current-source';
 import { HistoricalSource } from './historical-source';
 
 /** Bounds memory, and the time for which the records of one batch of companies block the event loop. */
-const BATCH_SIZE = 100;
+export const REPORT_BATCH_SIZE = 100;
 
 /** The subcontractors that a report covers, as they were on `date`. */
 export interface Snapshot {
@@ -35,10 +35,4 @@ export async function loadSnapshot(
     .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
     .map(({ state }) => state);
   return { executor, grant, date, source, subcontractors };
-}
-
-export function* splitIntoBatches<Item>(items: readonly Item[]): Generator<Item[]> {
-  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
-    yield items.slice(offset, offset + BATCH_SIZE);
-  }
 }
