@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Portal } from '@toeboard/contracts';
 import {
   advanceTime,
+  buildPickedFile,
   MemoryServer,
   pressButton,
   renderApp,
@@ -80,6 +81,16 @@ test('a draft survives a restart', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
 });
 
+test('leaving with an unsent attachment asks first', async () => {
+  const { server, path } = setUpChannel();
+  const app = await renderApp(server, { path });
+  app.device.system.pickResult = [buildPickedFile()];
+  await pressButton('Attach a photo or file');
+  await pressButton('Take a photo');
+  await pressButton('Back');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a rejected message shows "Not sent" until Retry delivers it', async () => {
   const { server, channel, path } = setUpChannel();
   const restoreRoute = server.failRequests('SOCKET /message/send', 403);
@@ -135,4 +146,14 @@ test('widening a channel warns that its history will show', async () => {
   expect(screen.getByText('Earlier messages will show')).toBeOnTheScreen();
   await pressButton('Save and share history');
   expect(channel.fields.isClientVisible).toBe(true);
+});
+
+test('renaming a channel does not send its audience, which may have changed meanwhile', async () => {
+  const { server, path } = setUpChannel({ role: 'manager' });
+  await renderApp(server, { path });
+  await pressButton('Channel options');
+  await pressButton(/Edit channel/);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'night-lifts');
+  await pressButton('Save changes');
+  expect(server.getRequests('PATCH /channels/:id')[0]?.body).toEqual({ name: 'night-lifts' });
 });

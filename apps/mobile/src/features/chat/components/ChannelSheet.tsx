@@ -1,16 +1,17 @@
-import { createChannelSchema, type Channel } from '@toeboard/contracts';
+import { createChannelSchema, type Channel, type CreateChannel } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '../../../shared/api';
 import {
   FormSheet,
   Notice,
+  omitUnchangedFields,
   SwitchField,
   TextField,
   useZodForm,
   type SheetControl,
 } from '../../../shared/ui';
-import { saveChannel } from '../services/chat-writes';
+import { createChannel, updateChannel } from '../services/chat-writes';
 
 interface ChannelSheetProps extends SheetControl {
   portalId: string;
@@ -19,7 +20,8 @@ interface ChannelSheetProps extends SheetControl {
 }
 
 export function ChannelSheet({ portalId, channel, ...sheet }: ChannelSheetProps): ReactNode {
-  const save = useWrite(saveChannel, ['channel']);
+  const creation = useWrite(createChannel, ['channel']);
+  const update = useWrite(updateChannel, ['channel']);
   const form = useZodForm(createChannelSchema, {
     name: channel?.name ?? '',
     isClientVisible: channel?.isClientVisible ?? false,
@@ -34,6 +36,12 @@ export function ChannelSheet({ portalId, channel, ...sheet }: ChannelSheetProps)
   const isWidening = addedReaders.length > 0;
   const editLabel = isWidening ? 'Save and share history' : 'Save changes';
 
+  function saveChannel(fields: CreateChannel): Promise<Channel> {
+    if (!channel) return creation.mutateAsync({ ...fields, portalId });
+    const patch = omitUnchangedFields(fields, form.formState.defaultValues);
+    return update.mutateAsync({ ...patch, channelId: channel.id });
+  }
+
   return (
     <FormSheet
       {...sheet}
@@ -41,7 +49,7 @@ export function ChannelSheet({ portalId, channel, ...sheet }: ChannelSheetProps)
       title={channel ? 'Edit channel' : 'New channel'}
       subtitle="Staff of this portal can read every channel."
       submitLabel={channel ? editLabel : 'Create channel'}
-      onSubmit={(fields) => save.mutateAsync({ portalId, channelId: channel?.id, fields })}
+      onSubmit={saveChannel}
     >
       <TextField
         control={control}

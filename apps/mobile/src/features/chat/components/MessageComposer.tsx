@@ -7,7 +7,7 @@ import {
   type Attachment,
 } from '../../../shared/files';
 import { useDraft, useQueue } from '../../../shared/offline';
-import { IconButton } from '../../../shared/ui';
+import { IconButton, useDiscardGuard } from '../../../shared/ui';
 import { EMPTY_MENTION_DRAFT, MentionComposer, type MentionDraft } from '../../mention';
 import { canReadChannel } from '../services/channel-audience';
 import { sendMessageWrite } from '../services/chat-writes';
@@ -26,6 +26,8 @@ export function MessageComposer({ channel, parentId, onSent }: MessageComposerPr
   const enqueueAttachments = useEnqueueAttachments();
   const [draft, setDraft] = useDraft(`message/${parentId ?? channelId}`, EMPTY_MENTION_DRAFT);
   const [file, setFile] = useState<Attachment>();
+  // The text is stored as a draft, but the file is not.
+  useDiscardGuard(file !== undefined);
 
   async function pickAttachment(): Promise<void> {
     const [pickedFile] = await pickFiles({ title: 'Attach to message' });

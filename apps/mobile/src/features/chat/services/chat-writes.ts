@@ -1,4 +1,4 @@
-import type { Channel, CreateChannel, Message } from '@toeboard/contracts';
+import type { Channel, CreateChannel, Message, UpdateChannel } from '@toeboard/contracts';
 import type { Api } from '../../../shared/api';
 import { defineQueuedWrite } from '../../../shared/offline';
 
@@ -35,15 +35,16 @@ export const deleteMessageWrite = defineQueuedWrite(
   }),
 );
 
-interface ChannelSave {
-  portalId: string;
-  /** Omitted for a new channel. */
-  channelId?: string;
-  fields: CreateChannel;
+export function createChannel(
+  api: Api,
+  { portalId, ...input }: CreateChannel & { portalId: string },
+): Promise<Channel> {
+  return api.post(`/portals/${portalId}/channels`, { ...input, id: api.newId() });
 }
 
-export function saveChannel(api: Api, save: ChannelSave): Promise<Channel> {
-  const { portalId, channelId, fields } = save;
-  if (channelId) return api.patch(`/channels/${channelId}`, fields);
-  return api.post(`/portals/${portalId}/channels`, { ...fields, id: api.newId() });
+export function updateChannel(
+  api: Api,
+  { channelId, ...patch }: UpdateChannel & { channelId: string },
+): Promise<Channel> {
+  return api.patch(`/channels/${channelId}`, patch);
 }
