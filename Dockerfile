@@ -3,8 +3,8 @@ WORKDIR /app
 ENV CI=1 HUSKY=0
 COPY . .
 RUN npm ci && npm run build
-# Keeps only the server's runtime dependencies, none of which needs an install script.
-RUN rm -rf node_modules apps/*/node_modules \
+# Keeps only what the server needs at run time. None of its dependencies needs an install script.
+RUN rm -rf node_modules apps/*/node_modules apps/api/src apps/api/test \
   && npm ci --omit=dev --ignore-scripts --workspace @toeboard/api
 
 FROM node:24-slim

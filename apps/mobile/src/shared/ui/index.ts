@@ -50,7 +50,7 @@ export { ScrollBody } from './layout/ScrollBody';
 export { Section, SectionHeading } from './layout/Section';
 export { Stack } from './layout/Stack';
 export { StatRow, type Stat } from './layout/StatRow';
-export { usePullToRefresh } from './layout/usePullToRefresh';
+export { useRefreshControl } from './layout/useRefreshControl';
 export { useScrollTarget } from './layout/useScrollTarget';
 export { EmptyState, type EmptyStateProps } from './lists/EmptyState';
 export { FilterBar } from './lists/FilterBar';

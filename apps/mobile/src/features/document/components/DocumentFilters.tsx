@@ -1,9 +1,8 @@
 import type { Portal } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePagedList, useRead } from '../../../shared/api';
-import { useToday } from '../../../shared/session';
+import { useRead } from '../../../shared/api';
 import {
   Chip,
   FilterBar,
@@ -12,7 +11,7 @@ import {
   type Option,
   type SheetControl,
 } from '../../../shared/ui';
-import { defineSubcontractorList } from '../../subcontractor/services/subcontractor-reads';
+import { useSubcontractorPickerSource } from '../../subcontractor/hooks/useSubcontractorPickerSource';
 import { defineFolderList } from '../services/document-reads';
 import { FolderTiles } from './FolderTiles';
 
@@ -55,20 +54,8 @@ function FolderSheet({ portalId, ...sheet }: FilterSheetProps): ReactNode {
 }
 
 function CompanySheet({ portalId, ...sheet }: FilterSheetProps): ReactNode {
-  const [q, setQ] = useState('');
-  const list = defineSubcontractorList(portalId, { q }, useToday());
-  const companies = usePagedList(list, { keepPrevious: true });
-  return (
-    <PickerSheet
-      {...sheet}
-      title="Subcontractor"
-      avatars="companies"
-      selected={[]}
-      query={companies}
-      onSearch={setQ}
-      options={companies.items.map(({ id, companyName }) => ({ value: id, label: companyName }))}
-    />
-  );
+  const source = useSubcontractorPickerSource(portalId);
+  return <PickerSheet {...sheet} {...source} title="Subcontractor" selected={[]} />;
 }
 
 export function DocumentFilters({ portal, values, onChange }: DocumentFiltersProps): ReactNode {

@@ -6,7 +6,7 @@ import { makeStyles, useIsWide } from '../../../shared/theme';
 import {
   Card,
   EmptyState,
-  usePullToRefresh,
+  useRefreshControl,
   VirtualList,
   type EmptyStateProps,
 } from '../../../shared/ui';
@@ -44,7 +44,7 @@ export function MatrixTable({
   const styles = useStyles();
   const isWide = useIsWide();
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   const [viewportWidth, setViewportWidth] = useState(windowWidth);
 
   const columnCount = matrix.columns.length;

@@ -1,9 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { usePagedList } from '../../../shared/api';
-import { useToday } from '../../../shared/session';
 import { PickerField, type FieldProps, type Option } from '../../../shared/ui';
-import { defineSubcontractorList } from '../services/subcontractor-reads';
+import { useSubcontractorPickerSource } from '../hooks/useSubcontractorPickerSource';
 
 interface SubcontractorPickerFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -20,24 +18,14 @@ export function SubcontractorPickerField<Values extends FieldValues, Output>({
   clearable = true,
   ...field
 }: SubcontractorPickerFieldProps<Values, Output>): ReactNode {
-  const [q, setQ] = useState('');
-  const today = useToday();
-  const list = usePagedList(defineSubcontractorList(portalId, { q }, today), {
-    keepPrevious: true,
-  });
+  const source = useSubcontractorPickerSource(portalId);
   return (
     <PickerField
       {...field}
+      {...source}
       clearable={clearable}
-      avatars="companies"
+
       emptyMessage="Add the company under Subcontractors first."
-      options={list.items.map(({ id, companyName, trade }) => ({
-        value: id,
-        label: companyName,
-        detail: trade ?? undefined,
-      }))}
-      query={list}
-      onSearch={setQ}
     />
   );
 }

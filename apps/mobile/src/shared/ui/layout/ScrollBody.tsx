@@ -2,7 +2,7 @@ import { use, useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { makeStyles } from '../../theme';
 import { LayerContext, topLayer, useOverlayStore } from '../overlays/overlay-store';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 import { ScrollIntoViewContext, useScrollIntoView } from './useScrollIntoView';
 import { InitialHeightContext } from './useScrollTarget';
 
@@ -43,7 +43,7 @@ export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode 
       // Makes a page with no focusable content scrollable by keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(onRefresh)}
+      refreshControl={useRefreshControl(onRefresh)}
       onLayout={handleLayout}
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;

@@ -6,7 +6,7 @@ import { Button } from '../basics/Button';
 import { GroupSlice } from '../layout/Row';
 import { SectionHeading } from '../layout/Section';
 import { Stack } from '../layout/Stack';
-import { usePullToRefresh } from '../layout/usePullToRefresh';
+import { useRefreshControl } from '../layout/useRefreshControl';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import type { QueryLike } from './query';
 import { isGone, QueryFallback } from './QueryFallback';
@@ -51,7 +51,7 @@ export function QueryList<Item>({
   footer,
 }: QueryListProps<Item>): ReactNode {
   const styles = useStyles();
-  const refreshControl = usePullToRefresh(() => query.refetch());
+  const refreshControl = useRefreshControl(() => query.refetch());
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
   };

@@ -3,14 +3,14 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../../theme';
 
 /** The spinner follows the pull alone, so a background refetch never moves the list. */
-export function usePullToRefresh(
+export function useRefreshControl(
   refresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!refresh) return undefined;
 
-  const pull = async (): Promise<void> => {
+  const handleRefresh = async (): Promise<void> => {
     setIsRefreshing(true);
     await Promise.allSettled([refresh()]);
     setIsRefreshing(false);
@@ -18,7 +18,7 @@ export function usePullToRefresh(
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={pull}
+      onRefresh={handleRefresh}
       tintColor={colors.muted}
       colors={[colors.accent]}
       progressBackgroundColor={colors.raised}
