@@ -1,3 +1,5 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Workspaces that import the server do not include its .d.ts files.
+/// <reference path="./saxen.d.ts" />
 import { sumBy } from '@toeboard/shared';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
