@@ -19,6 +19,19 @@ const heights = await createQualificationType(admin);
 const { subcontractor: apex, contact } = await addCompanyWithContact(server, manager, portal);
 const listRoute = `/portals/${portal.id}/subcontractors`;
 
+it('lists a suspended company before the cleared ones, across pages', async () => {
+  const quay = await createPortal(admin, { name: 'Quay' });
+  const cleared = await addSubcontractor(admin, quay, { companyName: 'Alder Trackworks' });
+  const suspended = await addSubcontractor(admin, quay, { companyName: 'Redfern Haulage' });
+  const missing = await addSubcontractor(admin, quay, { companyName: 'Westmere Drainage' });
+  await addQualification(admin, cleared, heights);
+  await addQualification(admin, suspended, heights);
+  await admin.post(`/subcontractors/${suspended.id}/suspension`, { reason: 'Unsafe lift' });
+
+  const rows = await admin.listAll(`/portals/${quay.id}/subcontractors?limit=1`);
+  expect(rows).toMatchObject([{ id: missing.id }, { id: suspended.id }, { id: cleared.id }]);
+});
+
 describe('a known company', () => {
   it('is not linked by its name alone', async () => {
     const input = { companyName: '  APEX   scaffold ' };

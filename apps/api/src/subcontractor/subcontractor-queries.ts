@@ -22,6 +22,7 @@ import { matchAll, matchSearch, selectScalar, type Operand } from '../database/s
 export type SubcontractorWithCompany = SubcontractorRow & { company: CompanyRow };
 
 const SUBCONTRACTOR_ORDER = new Keyset({
+  cleared: subcontractors.cleared,
   complianceStatus: subcontractors.complianceStatus,
   sortName: subcontractors.sortName,
   id: subcontractors.id,
@@ -85,7 +86,7 @@ const findSubcontractors = defineGrantQuery(
   },
 );
 
-/** Returns the visible subcontractors that match `query`, redacted, by status and then name. */
+/** Returns the visible subcontractors that match `query`, redacted, by clearance, status and name. */
 export async function querySubcontractors(
   executor: Executor,
   grant: Grant,

@@ -80,6 +80,13 @@ export function compareStatuses(a: ComplianceStatus, b: ComplianceStatus): numbe
   return complianceStatusSchema.options.indexOf(a) - complianceStatusSchema.options.indexOf(b);
 }
 
+type SortFields = Pick<Evaluation, 'status' | 'cleared'>;
+
+/** Sorts holders that are not cleared first, then by worst status. */
+export function compareEvaluations(a: SortFields, b: SortFields): number {
+  return Number(a.cleared) - Number(b.cleared) || compareStatuses(a.status, b.status);
+}
+
 function compareResults(a: RequirementResult, b: RequirementResult): number {
   return (
     compareStatuses(a.status, b.status) ||

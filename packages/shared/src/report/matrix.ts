@@ -7,7 +7,7 @@ import type {
   MatrixRow,
 } from '@toeboard/contracts';
 import {
-  compareStatuses,
+  compareEvaluations,
   COMPLIANCE_LABELS,
   evaluateCompliance,
   isUncovered,
@@ -43,11 +43,7 @@ function compareText(a: string, b: string): number {
 }
 
 function compareRows(a: EvaluatedRow, b: EvaluatedRow): number {
-  return (
-    Number(a.fields.cleared) - Number(b.fields.cleared) ||
-    compareStatuses(a.fields.status, b.fields.status) ||
-    compareText(a.sortName, b.sortName)
-  );
+  return compareEvaluations(a.fields, b.fields) || compareText(a.sortName, b.sortName);
 }
 
 /** A phone shows one or two columns, so those that apply to the most rows come first. */

@@ -82,6 +82,7 @@ export const subcontractors = pgTable(
     unique('subcontractors_company_unique').on(table.companyId, table.portalId),
     index('subcontractors_list_index').on(
       table.portalId,
+      table.cleared,
       table.complianceStatus,
       table.sortName,
       table.id,

@@ -4,7 +4,7 @@ import type {
   Subcontractor,
   SubcontractorQuery,
 } from '@toeboard/contracts';
-import { compareStatuses, evaluateCompliance, searchKey } from '@toeboard/shared';
+import { compareEvaluations, evaluateCompliance, searchKey } from '@toeboard/shared';
 
 export type SubcontractorFilter = Pick<SubcontractorQuery, 'q' | 'status' | 'cleared'>;
 
@@ -23,7 +23,7 @@ export function filterSubcontractors(
     .map((row) => ({ ...row, ...evaluateCompliance(row.subcontractor, today) }))
     .filter(({ status }) => filter.status === undefined || status === filter.status)
     .filter(({ cleared }) => filter.cleared === undefined || cleared === filter.cleared)
-    .sort((a, b) => compareStatuses(a.status, b.status) || (a.sortName < b.sortName ? -1 : 1))
+    .sort((a, b) => compareEvaluations(a, b) || (a.sortName < b.sortName ? -1 : 1))
     .map(({ subcontractor }) => subcontractor);
 }
 
