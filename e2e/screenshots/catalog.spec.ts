@@ -21,6 +21,14 @@ const SERVER_ERROR = {
   code: 'internal',
   message: 'Something went wrong on the server.',
 };
+/** The session, the portal list, and a single record such as `/tasks/:id`. */
+const PARENT_RECORD_URL = new RegExp(`${API_PREFIX}/(me|portals|\\w+/[\\da-f-]{36})(\\?|$)`);
+
+/** The requests that stall or fail. With `lists`, a screen has its record but not its sections. */
+const FAULT_SCOPES: Record<string, (request: Request) => boolean> = {
+  all: () => true,
+  lists: (request) => !PARENT_RECORD_URL.test(request.url()),
+};
 
 /** Omits the screens that SCREENS excludes, and those with a parameter that `pathParams` lacks. */
 function buildScreenPaths(pathParams: PathParams, names: string[] = SCREEN_NAMES): ScreenPaths {
@@ -94,22 +102,29 @@ test('empty', async ({ server, openApp }) => {
   await captureScreens(page, portalPaths, 'empty');
 });
 
-test('loading', async ({ demo, demoPaths, openApp }) => {
-  const page = await openApp(demo.users.admin, { handleApiRequest: () => undefined });
-  for (const [name, path] of demoPaths) {
-    // A page load restarts the timeouts of the stalled requests.
-    await page.goto(path);
-    await expect(page.getByText(ANY_TEXT).filter({ visible: true }).first()).toBeVisible();
-    await captureVariants(page, `${name}.loading`);
-  }
-});
-
-test('error', async ({ demo, demoPaths, openApp }) => {
-  const page = await openApp(demo.users.admin, {
-    handleApiRequest: (route) => route.fulfill({ status: 500, json: SERVER_ERROR }),
+for (const [scope, isAffected] of Object.entries(FAULT_SCOPES)) {
+  test(`loading-${scope}`, async ({ demo, demoPaths, openApp }) => {
+    const page = await openApp(demo.users.admin, {
+      handleApiRequest: (route) => (isAffected(route.request()) ? undefined : route.continue()),
+    });
+    for (const [name, path] of demoPaths) {
+      // A page load restarts the timeouts of the stalled requests.
+      await page.goto(path);
+      await expect(page.getByText(ANY_TEXT).filter({ visible: true }).first()).toBeVisible();
+      await captureVariants(page, `${name}.loading-${scope}`);
+    }
   });
-  await captureScreens(page, demoPaths, 'error');
-});
+
+  test(`error-${scope}`, async ({ demo, demoPaths, openApp }) => {
+    const page = await openApp(demo.users.admin, {
+      handleApiRequest: (route) =>
+        isAffected(route.request())
+          ? route.fulfill({ status: 500, json: SERVER_ERROR })
+          : route.continue(),
+    });
+    await captureScreens(page, demoPaths, `error-${scope}`);
+  });
+}
 
 test('offline-cached', async ({ demo, demoPaths, openApp }) => {
   const page = await openApp(demo.users.admin, { serviceWorkers: 'allow' });
