@@ -34,6 +34,11 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wide;
 }
 
+/** True below `size.smallPhone`, where headers, tabs and rows use their compact layouts. */
+export function useIsSmallPhone(): boolean {
+  return useWindowDimensions().width < size.smallPhone;
+}
+
 /** True when the system's text is too large to share a line with a badge or a button. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_FONT_SCALE;

@@ -88,6 +88,7 @@ export const size = {
   button: 52,
   addButton: 56,
   cardPadding: 14,
+  smallPhone: 350,
   dialog: 480,
   readable: 720,
   wide: 900,

@@ -1,7 +1,7 @@
 import { storedFileSchema } from '@toeboard/contracts';
 import { z } from 'zod';
 
-const REQUIRED_MESSAGE = 'Choose a file.';
+const REQUIRED_MESSAGE = 'Choose a file';
 
 export const pickedFileSchema = z.object(
   { ...storedFileSchema.omit({ fileKey: true }).shape, uri: z.string() },

@@ -1,7 +1,7 @@
 import { formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { makeStyles } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import { makeStyles, useIsWide } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { selectedState } from './selected-state';
 import { Tappable, type TappableProps } from './Tappable';
@@ -44,9 +44,14 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways, out to the screen's edges. */
+/**
+ * On a phone, one line of chips that scrolls horizontally to the screen's edges. In a wide window
+ * the chips wrap, because a mouse cannot drag a scroll view.
+ */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
+  if (isWide) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -77,6 +82,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   label: { flexShrink: 1 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: '100%' },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   line: { gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { makeStyles, useIsWide } from '../../theme';
+import { makeStyles, useIsSmallPhone, useIsWide } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ import { Text } from './Text';
 /** How much of the preceding tabs stays visible when the selected tab is scrolled into view. */
 const SCROLL_MARGIN = 160;
 /** With more tabs than this, a phone narrows the gaps so that the last one starts on screen. */
-const MAX_SPACED_TAB_COUNT = 4;
+const MAX_SPACED_TAB_COUNTS = { smallPhone: 3, phone: 4 };
 const OVERFLOW_INDICATOR_WIDTH = 16;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
@@ -33,7 +33,8 @@ export function UnderlineTabs<Value extends string>({
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
   const hiddenWidth = contentWidth - scrollOffset - useWindowDimensions().width;
-  const isCompact = !useIsWide() && options.length > MAX_SPACED_TAB_COUNT;
+  const maxSpacedTabCount = MAX_SPACED_TAB_COUNTS[useIsSmallPhone() ? 'smallPhone' : 'phone'];
+  const isCompact = !useIsWide() && options.length > maxSpacedTabCount;
   const selectedOffset = value === undefined ? 0 : (tabOffsets[value] ?? 0);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });

@@ -99,6 +99,7 @@ export function PickerSheet({
               role={multiple ? 'checkbox' : 'radio'}
               title={option.label}
               subtitle={option.detail}
+              singleLine={avatars === 'people'}
               leading={
                 (avatars || option.icon) && (
                   <Avatar name={option.label} icon={option.icon} round={avatars === 'people'} />

@@ -1,6 +1,6 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useIsWide } from '../../theme';
+import { makeStyles, useIsSmallPhone, useIsWide } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { FrameContext } from './frame';
@@ -17,18 +17,20 @@ export interface HeaderProps {
 export function Header({ title, subtitle, eyebrow, actions }: HeaderProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isSmallPhone = useIsSmallPhone();
   const { goBack, setTitle } = use(FrameContext);
   useEffect(() => setTitle?.(title), [setTitle, title]);
+  const compactVariant = isSmallPhone ? 'subheading' : 'heading';
 
   return (
-    <View style={[styles.header, isWide && styles.wide]}>
+    <View style={[styles.header, isSmallPhone && styles.smallPhone, isWide && styles.wide]}>
       {goBack && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
       <View style={styles.titles}>
         {eyebrow}
         <Text
           role="heading"
           aria-level={1}
-          variant={goBack && !isWide ? 'heading' : 'title'}
+          variant={goBack && !isWide ? compactVariant : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
         >
@@ -54,6 +56,7 @@ const useStyles = makeStyles(({ size, space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  smallPhone: { gap: 6 },
   wide: { paddingTop: 20 },
   titles: { flex: 1, minHeight: size.tap, justifyContent: 'center' },
 }));

@@ -15,7 +15,7 @@ export interface ScreenFrameProps extends HeaderProps {
   scroll?: boolean;
   /** Limits the width to `size.readable`, for forms. Defaults to `scroll`. */
   narrow?: boolean;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. In a wide window it follows a short form's fields. */
   footer?: ReactNode;
 }
 
@@ -29,13 +29,14 @@ export function Screen({
   const styles = useStyles();
   const isWide = useIsWide();
   const [headerStore] = useState(createHeaderStore);
+  const bodyStyle = isWide && scroll && narrow && footer ? styles.fitContent : styles.fill;
   return (
     <HeaderContext value={headerStore}>
       <Page>
         <View style={[styles.fill, narrow && styles.narrow, isWide && styles.wide]}>
           <Header {...header} />
           <Slot name="banner" props={{}} />
-          <View style={styles.fill}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
+          <View style={bodyStyle}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </Page>
@@ -63,6 +64,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
 const useStyles = makeStyles(({ colors, size, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  fitContent: { flexShrink: 1 },
   narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
   // Start-aligned, so that the title and Back button keep their position between screens.
   wide: { width: '100%', alignSelf: 'flex-start', paddingHorizontal: space.md },

@@ -44,5 +44,5 @@ const useStyles = makeStyles(({ space }) => ({
     paddingBottom: space.xs,
   },
   title: { flexShrink: 1, paddingVertical: space.sm },
-  action: { marginVertical: -space.xs },
+  action: { marginVertical: -space.xs, justifyContent: 'flex-end' },
 }));

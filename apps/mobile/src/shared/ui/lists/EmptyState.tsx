@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '../../theme';
+import { makeStyles, useIsSmallPhone, type Tone } from '../../theme';
 import { Avatar } from '../basics/Avatar';
 import { Button } from '../basics/Button';
 import type { IconName } from '../basics/Icon';
@@ -25,8 +25,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isSmallPhone = useIsSmallPhone();
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isSmallPhone && styles.compact]}>
       <Avatar icon={icon} tone={tone} size={56} />
       <View style={styles.words}>
         <Text variant="heading" align="center">
@@ -46,5 +47,6 @@ export function EmptyState({
 
 const useStyles = makeStyles(({ space }) => ({
   box: { alignItems: 'center', gap: space.lg, padding: space.lg, paddingVertical: space.xxxl },
+  compact: { paddingVertical: space.xl },
   words: { width: '100%', maxWidth: 320, gap: space.sm },
 }));

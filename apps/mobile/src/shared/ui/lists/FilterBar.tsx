@@ -15,7 +15,7 @@ export function FilterBar({ children, ...searchProps }: FilterBarProps): ReactNo
       <Stack style={isWide && styles.wideSearch}>
         <SearchBox {...searchProps} />
       </Stack>
-      {isWide ? children : <ChipRow>{children}</ChipRow>}
+      <ChipRow>{children}</ChipRow>
     </Stack>
   );
 }

@@ -22,7 +22,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data> & { inline?: boolean }): ReactNode {
   const data = shownData(query);
   const content =
-    data === undefined ? <QueryFallback query={query} rows={inline ? 2 : 4} /> : children(data);
+    data === undefined ? <QueryFallback query={query} inline={inline} /> : children(data);
   return inline ? content : <ScrollBody onRefresh={() => query.refetch()}>{content}</ScrollBody>;
 }
 
@@ -35,7 +35,7 @@ export function QueryScreen<Data>({
   const data = shownData(query);
   if (data !== undefined) return children(data);
   return (
-    <Screen scroll title={title}>
+    <Screen scroll narrow={false} title={title}>
       <QueryFallback query={query} />
     </Screen>
   );

@@ -33,7 +33,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingHorizontal: size.cardPadding,
     paddingVertical: space.md,
   },
-  tile: { width: 40, height: 40, borderRadius: radius.md, backgroundColor: colors.raised },
+  tile: { width: 40, height: 40, borderRadius: radius.md, backgroundColor: colors.hairline },
   lines: { flex: 1, gap: space.sm },
-  line: { height: 11, borderRadius: radius.full, backgroundColor: colors.raised },
+  line: { height: 11, borderRadius: radius.full, backgroundColor: colors.hairline },
 }));
