@@ -9,7 +9,7 @@ export const renewalFeature: Feature = {
   screens: { RenewalLink: { component: RenewalLinkScreen, isPublic: true } },
   slots: {
     homeSections: OwedItemsSection,
-    portalMenu: ChasingRow,
+    portalSettings: ChasingRow,
     subcontractorActions: RequestRenewalButton,
     subcontractorSections: RequestHistory,
   },

@@ -23,6 +23,8 @@ export interface Slots {
   adminRows: NoProps;
   /** Rows in a portal's "more" sheet. */
   portalMenu: { portal: Portal; close(): void };
+  /** Row groups in the same sheet, below its actions. */
+  portalSettings: { portal: Portal };
   /** Controls beside the search box of a portal's subcontractors. */
   subcontractorTools: { portal: Portal };
   /** Replaces the list of subcontractors in a wide window. It must render `viewSwitch`. */

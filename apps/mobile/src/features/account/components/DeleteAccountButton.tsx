@@ -37,7 +37,7 @@ export function DeleteAccountButton(): ReactNode {
 
   return (
     <Button
-      variant="link"
+      variant="plain"
       label="Delete account"
       busy={request.isPending}
       onPress={() => void request.mutateAsync().then(confirmDeletion, toast.error)}

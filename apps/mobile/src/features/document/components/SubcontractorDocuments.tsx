@@ -2,7 +2,7 @@ import type { Portal } from '@toeboard/contracts';
 import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePagedList, useRead } from '../../../shared/api';
-import { Button, QueryView, RowGroup, Section, Text } from '../../../shared/ui';
+import { Button, QueryView, Row, RowGroup, Section } from '../../../shared/ui';
 import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
 import { useUploadDocuments } from '../hooks/useUploadDocuments';
 import { defineDocumentPages, hasFile } from '../services/document-reads';
@@ -32,19 +32,14 @@ function DocumentSection({ portal, subcontractorId }: SubcontractorDocumentsProp
         isShown={(upload) => upload.subcontractorId === subcontractorId}
       />
       <QueryView inline query={list}>
-        {() =>
-          documents.length === 0 ? (
-            <Text variant="detail" color="muted">
-              No documents are linked to this company yet.
-            </Text>
-          ) : (
-            <RowGroup>
-              {documents.map((document) => (
-                <DocumentRow key={document.id} document={{ ...document, companyName: null }} />
-              ))}
-            </RowGroup>
-          )
-        }
+        {() => (
+          <RowGroup>
+            {documents.map((document) => (
+              <DocumentRow key={document.id} document={{ ...document, companyName: null }} />
+            ))}
+            {documents.length === 0 && <Row icon="file-text" title="No documents yet" />}
+          </RowGroup>
+        )}
       </QueryView>
       {list.hasNextPage && (
         <Button

@@ -2,7 +2,7 @@ import type { Portal } from '@toeboard/contracts';
 import { can } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { Button, Card, QueryView, RowGroup, Section, Text } from '../../../shared/ui';
+import { Button, QueryView, Row, RowGroup, Section } from '../../../shared/ui';
 import { useInspectionList } from '../hooks/useInspections';
 import { InspectionRow } from './InspectionRow';
 
@@ -34,21 +34,14 @@ function RecentInspections({ portal, subcontractorId }: SubcontractorInspections
       action={can(portal, 'inspection.run') && { label: 'Inspect', onPress: startInspection }}
     >
       <QueryView inline query={inspections}>
-        {() =>
-          items.length === 0 ? (
-            <Card>
-              <Text variant="detail" color="muted">
-                This company has not been inspected yet.
-              </Text>
-            </Card>
-          ) : (
-            <RowGroup>
-              {items.slice(0, rowCount).map((inspection) => (
-                <InspectionRow key={inspection.id} inspection={inspection} />
-              ))}
-            </RowGroup>
-          )
-        }
+        {() => (
+          <RowGroup>
+            {items.slice(0, rowCount).map((inspection) => (
+              <InspectionRow key={inspection.id} inspection={inspection} />
+            ))}
+            {items.length === 0 && <Row icon="clipboard" title="No inspections yet" />}
+          </RowGroup>
+        )}
       </QueryView>
       {(items.length > rowCount || hasNextPage) && (
         <Button variant="link" label="Show more inspections" onPress={showMore} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Slot } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
-import { BrandPage, SubmitButton, SubmitContext, useSubmit } from '../../../shared/ui';
+import { BrandPage, Stack, SubmitButton, SubmitContext, useSubmit } from '../../../shared/ui';
 import { DeleteAccountButton } from '../../account/components/DeleteAccountButton';
 import { AccountFooter } from '../../auth/components/AccountFooter';
 import { OrganizationFields } from '../components/OrganizationFields';
@@ -14,10 +14,10 @@ export function FirstOrganizationScreen(): ReactNode {
   const { form, saveOrganization } = useNewOrganizationForm();
   const submission = useSubmit(form, saveOrganization);
   const footer = (
-    <>
+    <Stack gap="none">
       <AccountFooter />
       <DeleteAccountButton />
-    </>
+    </Stack>
   );
 
   if (!me?.canCreateOrganization) {

@@ -32,9 +32,11 @@ export function PeopleScreen(): ReactNode {
           />
         )}
         footer={
-          <Text variant="caption" color="muted" align="center">
-            To add someone, open a portal and invite them from its members.
-          </Text>
+          users.data && (
+            <Text variant="caption" color="muted" align="center">
+              To add someone, open a portal and invite them from its members.
+            </Text>
+          )
         }
       />
     </Screen>

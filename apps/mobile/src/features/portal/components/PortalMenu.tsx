@@ -30,6 +30,7 @@ export function PortalMenu({ portal }: { portal: Portal }): ReactNode {
           <Slot name="portalMenu" props={{ portal, close: sheet.close }} />
           <Row icon="users" title="See members" onPress={() => openScreen('PortalMembers')} />
         </RowGroup>
+        <Slot name="portalSettings" props={{ portal }} />
         {isAdmin && !portal.archived && (
           <RowGroup>
             <Row icon="edit-2" title="Edit portal" onPress={() => openScreen('PortalBuilder')} />

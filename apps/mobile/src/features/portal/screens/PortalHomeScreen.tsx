@@ -3,6 +3,7 @@ import { counted, joinDetails, MODULE_LABELS, PORTAL_TYPE_LABELS } from '@toeboa
 import { use, type ReactNode } from 'react';
 import { usePortal, useRead } from '../../../shared/api';
 import { FeaturesContext, type ScreenProps } from '../../../shared/feature';
+import { useIsSmallPhone } from '../../../shared/theme';
 import {
   CrashBoundary,
   IconButton,
@@ -23,6 +24,7 @@ function PortalHome({
 }: ScreenProps<'PortalHome'> & { portal: Portal }): ReactNode {
   const features = use(FeaturesContext);
   const memberCount = useRead(defineMemberCount(portal.id)).data?.memberCount;
+  const isSmallPhone = useIsSmallPhone();
   const { restorePortal } = useArchiveActions(portal);
   const typeLabel = PORTAL_TYPE_LABELS[portal.typeLabel];
   // The `tab` parameter can name a module that has since been disabled.
@@ -32,7 +34,10 @@ function PortalHome({
   return (
     <Screen
       title={portal.name}
-      subtitle={joinDetails([typeLabel, memberCount && counted(memberCount, 'member')])}
+      subtitle={joinDetails([
+        typeLabel,
+        !isSmallPhone && memberCount && counted(memberCount, 'member'),
+      ])}
       actions={
         <>
           <IconButton

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useWrite } from '../../../shared/api';
 import { Slot } from '../../../shared/feature';
 import { useMe, useSession } from '../../../shared/session';
-import { useAppearance, type Appearance } from '../../../shared/theme';
+import { useAppearance, useIsWide, type Appearance } from '../../../shared/theme';
 import {
   Avatar,
   Button,
@@ -62,9 +62,17 @@ export function ProfileScreen(): ReactNode {
   const isAdmin = useMe().orgRole === 'admin';
   const [appearance, setAppearance] = useAppearance();
   const signOut = useSignOut();
+  const isWide = useIsWide();
+  const adminSection = (
+    <Section title="Admin">
+      <RowGroup>
+        <Slot name="adminRows" props={{}} />
+      </RowGroup>
+    </Section>
+  );
 
   return (
-    <Screen scroll narrow={false} title="Profile">
+    <Screen scroll narrow={!isAdmin} title="Profile">
       <Columns>
         <Column>
           <IdentityCard />
@@ -77,15 +85,6 @@ export function ProfileScreen(): ReactNode {
               onPress={() => navigation.navigate('Devices')}
             />
           </RowGroup>
-        </Column>
-        <Column>
-          {isAdmin && (
-            <Section title="Admin">
-              <RowGroup>
-                <Slot name="adminRows" props={{}} />
-              </RowGroup>
-            </Section>
-          )}
           <Section title="Theme">
             <Segmented
               label="Theme"
@@ -97,12 +96,14 @@ export function ProfileScreen(): ReactNode {
               Light is easier to read in sunlight.
             </Text>
           </Section>
+          {isAdmin && !isWide && adminSection}
           <Button variant="secondary" icon="log-out" label="Sign out" onPress={signOut} />
           <DeleteAccountButton />
           <Text variant="caption" color="muted" align="center">
             Toeboard · {formatServerUrl(serverUrl)}
           </Text>
         </Column>
+        {isAdmin && isWide && <Column>{adminSection}</Column>}
       </Columns>
     </Screen>
   );

@@ -14,7 +14,7 @@ export function QualificationTypesScreen({
     (a, b) => Number(b.required) - Number(a.required),
   );
   return (
-    <Screen title="Qualification types" subtitle="What companies and workers must hold">
+    <Screen title="Qualification types" subtitle="What companies and workers need">
       <QueryList
         query={query}
         items={requiredFirst}

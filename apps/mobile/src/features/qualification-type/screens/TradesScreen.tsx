@@ -73,6 +73,7 @@ export function TradesScreen(): ReactNode {
               <IconButton
                 variant="plain"
                 icon="trash-2"
+                color="muted"
                 label={`Delete ${trade.name}`}
                 onPress={() => confirmDeletion(trade)}
               />

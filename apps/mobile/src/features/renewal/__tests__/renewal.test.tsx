@@ -47,6 +47,19 @@ describe('the link page', () => {
     return { server, items };
   }
 
+  test('a page that fails to load with a server error can be retried', async () => {
+    const server = new MemoryServer();
+    const link = { organizationName: 'Northline Builds', companyName: 'Apex Scaffold', items: [] };
+    server.addRoute('GET /renewal-links/:token', () => link, { isPublic: true });
+    const removeFault = server.failRequests('GET /renewal-links/:token', 500);
+    await renderApp(server, { path: 'renew/token', isSignedIn: false });
+    await screen.findByRole('alert');
+
+    removeFault();
+    await pressButton('Retry');
+    expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
+  });
+
   test('one file is sent for several items, with the dates copied', async () => {
     const { server, items } = await fillInSubmission();
     await pressButton('Add Liability insurance');

@@ -2,6 +2,7 @@ import { emailSchema, type Portal } from '@toeboard/contracts';
 import { can, needsSubmission } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useRead, useWrite } from '../../../shared/api';
+import { useIsSmallPhone } from '../../../shared/theme';
 import { Button, useDialog, usePrompt } from '../../../shared/ui';
 import { useMembers } from '../../portal/hooks/useMembers';
 import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
@@ -18,6 +19,7 @@ export function RequestRenewalButton({
   portal,
   subcontractorId,
 }: RequestRenewalButtonProps): ReactNode {
+  const isSmallPhone = useIsSmallPhone();
   const prompt = usePrompt();
   const openDialog = useDialog();
   const canRequest = can(portal, 'renewal.request');
@@ -56,5 +58,7 @@ export function RequestRenewalButton({
     ));
   }
 
-  return <Button grow compact icon="send" label="Request renewal" onPress={startRequest} />;
+  // Without its icon, the button fits on one line with Call and E-mail.
+  const icon = isSmallPhone ? undefined : 'send';
+  return <Button grow compact icon={icon} label="Request renewal" onPress={startRequest} />;
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useResetToHome } from '../../../navigation/useResetToHome';
 import type { ScreenProps } from '../../../shared/feature';
 import { useSession } from '../../../shared/session';
-import { BrandPage, Button, ErrorNotice, Skeleton, useDialog } from '../../../shared/ui';
+import { BrandPage, Button, Notice, Skeleton, useDialog } from '../../../shared/ui';
 import { ItemList } from '../components/ItemList';
 import { SubmissionSheet } from '../components/SubmissionSheet';
 import { useRenewalLink } from '../hooks/useRenewalLink';
@@ -31,10 +31,15 @@ export function RenewalLinkScreen({ route }: ScreenProps<'RenewalLink'>): ReactN
     return (
       <BrandPage title="Upload documents" message="You need no account.">
         {query.error && !query.isFetching ? (
-          <ErrorNotice message={query.error.message} onRetry={() => query.refetch()} />
+          <Notice
+            tone="danger"
+            message={query.error.message}
+            action={{ label: 'Retry', onPress: () => query.refetch() }}
+          />
         ) : (
           <Skeleton rows={2} />
         )}
+        {exitButton}
       </BrandPage>
     );
   }

@@ -37,7 +37,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
   );
   const totalCount = sumBy(weeks, ({ expiryCount }) => expiryCount);
   const maxCount = Math.max(...weeks.map(({ expiryCount }) => expiryCount));
-  const period = `in the next ${FORECAST_WEEK_COUNT} weeks`;
+  const period = `within ${FORECAST_WEEK_COUNT} weeks`;
   if (totalCount === 0) {
     return (
       <Text variant="caption" color="muted">

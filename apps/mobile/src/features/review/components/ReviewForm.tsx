@@ -72,6 +72,9 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
   const askToDiscard = useAskToDiscard();
   const portal = usePortal(portalId).data;
   const holder = { subcontractorId, workerId: workerId ?? undefined };
+  const holderName = record.workerName
+    ? `${record.workerName} (${record.companyName})`
+    : record.companyName;
   const holderRecords = useRead(defineQualificationList(portalId, holder)).data ?? [];
   const { approveRecord, rejectRecord } = useReviewActions(record, onReviewed);
 
@@ -149,7 +152,7 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
             }
           />
           <Text variant="caption" color="muted">
-            {`Sent ${formatInstant(timeZone, record.createdAt)} `}
+            {`Sent ${formatInstant(timeZone, record.createdAt)} for ${holderName} `}
             {record.submitterName ? `by ${record.submitterName}.` : 'through a renewal link.'}
             {' Any correction is saved when you approve.'}
           </Text>

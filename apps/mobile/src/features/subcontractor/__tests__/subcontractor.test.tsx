@@ -61,6 +61,28 @@ describe('offline', () => {
   });
 });
 
+test('a portal without companies has no search box', async () => {
+  const server = new MemoryServer();
+  const portal = server.addPortal({ modules: ['subcontractors'] });
+  addSubcontractorRoutes(server, portal);
+  await renderApp(server, { path: `portals/${portal.id}` });
+  await screen.findByText('No subcontractors yet');
+  expect(screen.queryByLabelText('Search by name')).toBeNull();
+});
+
+test('a section that fails to load can be retried', async () => {
+  const { server, apex, addRecord, path } = createScenario();
+  addRecord(apex, { number: 'WH-20417' });
+  server.failRequests('GET /portals/:id/qualifications', 500);
+  const removeFault = server.failRequests('GET /subcontractors/:id/qualifications', 500);
+  await renderApp(server, { path });
+  await screen.findByText('This did not load');
+
+  removeFault();
+  await pressButton('Retry');
+  expect(await screen.findByText(/WH-20417/)).toBeOnTheScreen();
+});
+
 test('search narrows the list by name', async () => {
   const { server, addSubcontractor, listPath } = createScenario();
   addSubcontractor({ companyName: 'Delta Cranes' });

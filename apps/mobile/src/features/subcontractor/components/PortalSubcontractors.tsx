@@ -3,15 +3,14 @@ import { can, formatNumber, sumBy } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Slot } from '../../../shared/feature';
-import { makeStyles, useIsWide } from '../../../shared/theme';
+import { useIsWide } from '../../../shared/theme';
 import {
   AddButton,
   Button,
   Chip,
+  FilterBar,
   Notice,
   QueryList,
-  SearchBox,
-  Stack,
   StatRow,
   type EmptyStateProps,
   type Stat,
@@ -32,7 +31,6 @@ const NO_MATCHES: EmptyStateProps = {
 };
 
 export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const [view, setView] = useState<'list' | 'matrix'>('list');
@@ -45,6 +43,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
   const isFiltered = q !== '' || Object.keys(selection).length > 0;
   const showsNotCleared = selection.cleared === false;
   const totalCount = sumBy(STAT_ORDER, (status) => counts[status]);
+  const isEmpty = query.data !== undefined && items.length === 0 && totalCount === 0 && !isFiltered;
   const stats = STAT_ORDER.map((status): Stat => ({
     label: STATUS_BADGES[status].label,
     tone: STATUS_BADGES[status].tone,
@@ -89,11 +88,8 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
     <>
       <RequirementSetupNotice />
       {totalCount > 0 && <StatRow stats={stats} />}
-      <Stack row wrap gap="sm">
-        <Stack style={styles.search}>
-          <SearchBox placeholder="Search by name" onSearch={setQ} />
-        </Stack>
-        <Stack row wrap gap="sm" style={styles.tools}>
+      {!isEmpty && (
+        <FilterBar placeholder="Search by name" onSearch={setQ}>
           {(showsNotCleared || totalCount > counts.cleared) && (
             <Chip
               label="Not cleared"
@@ -102,10 +98,10 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
               onPress={() => setSelection(showsNotCleared ? {} : { cleared: false })}
             />
           )}
-          <Slot name="subcontractorTools" props={{ portal }} />
           {viewSwitch}
-        </Stack>
-      </Stack>
+          <Slot name="subcontractorTools" props={{ portal }} />
+        </FilterBar>
+      )}
       {isTruncated && (
         <Notice
           tone="warning"
@@ -133,8 +129,3 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
     </>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  search: { flexGrow: 1, flexBasis: 190 },
-  tools: { maxWidth: '100%' },
-}));

@@ -9,7 +9,8 @@ import {
   FormScreen,
   Notice,
   QueryScreen,
-  SectionHeading,
+  Section,
+  Stack,
   TextField,
 } from '../../../shared/ui';
 import { TradeField } from '../../qualification-type/components/TradeField';
@@ -89,15 +90,20 @@ function SubcontractorForm({
           <TextField control={control} name="phone" label="Phone" kind="phone" />
         </>
       )}
-      {customFields.length > 0 && <SectionHeading title="On this portal" />}
-      {customFields.map((field) => (
-        <CustomValueField
-          key={field.key}
-          control={control}
-          name={`customValues.${field.key}`}
-          field={field}
-        />
-      ))}
+      {customFields.length > 0 && (
+        <Section title="On this portal">
+          <Stack gap="lg">
+            {customFields.map((field) => (
+              <CustomValueField
+                key={field.key}
+                control={control}
+                name={`customValues.${field.key}`}
+                field={field}
+              />
+            ))}
+          </Stack>
+        </Section>
+      )}
     </FormScreen>
   );
 }

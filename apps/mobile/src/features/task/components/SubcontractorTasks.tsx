@@ -2,7 +2,7 @@ import type { Portal } from '@toeboard/contracts';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../shared/session';
-import { Button, Card, QueryView, RowGroup, Section, Text } from '../../../shared/ui';
+import { Button, QueryView, Row, RowGroup, Section } from '../../../shared/ui';
 import { useTaskList } from '../hooks/useTasks';
 import { canCreateTasks } from '../services/task-form';
 import { TaskRow } from './TaskRow';
@@ -33,27 +33,20 @@ function OpenTasks({ portal, subcontractorId }: SubcontractorTasksProps): ReactN
       }
     >
       <QueryView inline query={tasks}>
-        {() =>
-          visibleTasks.length > 0 ? (
-            <RowGroup>
-              {visibleTasks.map((task) => (
-                <TaskRow
-                  key={task.id}
-                  task={task}
-                  portal={portal}
-                  today={today}
-                  subtitle={task.assigneeName ?? ''}
-                />
-              ))}
-            </RowGroup>
-          ) : (
-            <Card>
-              <Text variant="detail" color="muted">
-                No open tasks are linked to this company.
-              </Text>
-            </Card>
-          )
-        }
+        {() => (
+          <RowGroup>
+            {visibleTasks.map((task) => (
+              <TaskRow
+                key={task.id}
+                task={task}
+                portal={portal}
+                today={today}
+                subtitle={task.assigneeName ?? ''}
+              />
+            ))}
+            {visibleTasks.length === 0 && <Row icon="check-square" title="No open tasks" />}
+          </RowGroup>
+        )}
       </QueryView>
       {(visibleTasks.length < tasks.items.length || tasks.hasNextPage) && (
         <Button
