@@ -145,7 +145,8 @@ describe("a portal's activity log", () => {
 
 describe('an import in the activity log', async () => {
   const quay = await createPortal(admin, { name: 'Quay' });
-  const content = 'Company,Insurance\nKestrel,2099-03-31\nHalden,2099-03-31';
+  const content =
+    'Company,Insurance,Status\nKestrel,2099-03-31,Active\nHalden,2099-03-31,Suspended';
   await importFile(admin, quay, { name: 'list.csv', content });
 
   it('is one entry', async () => {
@@ -158,6 +159,12 @@ describe('an import in the activity log', async () => {
   it('has its individual changes found by a search', async () => {
     expect(await listSentences(quay, 'q=kestrel')).toContain(
       'Safety Lead added Kestrel to the portal',
+    );
+  });
+
+  it('does not describe a record that arrived revoked as submitted', async () => {
+    expect(await listSentences(quay, 'q=halden')).toContainEqual(
+      expect.stringContaining('added and revoked Insurance for Halden'),
     );
   });
 });

@@ -117,7 +117,8 @@ export function describeQualification(change: AuditedChange<Qualification>): Des
   if (!after) return { text: `deleted ${label}` };
   const current = formatRecord(after);
   if (!before) {
-    const verb = after.state === 'approved' ? 'added and approved' : 'submitted';
+    // An import can add a record that is already rejected or revoked.
+    const verb = after.state === 'pending' ? 'submitted' : `added and ${after.state}`;
     return { text: `${verb} ${label}`, detail: joinDetails([current, after.reason]) };
   }
   const previous = formatRecord(before);
