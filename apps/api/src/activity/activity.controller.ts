@@ -7,11 +7,11 @@ import { ActivityService } from './activity.service';
 import { ActivityPageDto, ActivityQueryDto } from './dto/activity.dto';
 
 @Controller()
+@Access('organization')
 export class ActivityController {
   constructor(private readonly activityService: ActivityService) {}
 
   @Get('activity')
-  @Access('organization')
   @Returns(ActivityPageDto)
   listActivity(
     @CurrentGrant() grant: Grant,

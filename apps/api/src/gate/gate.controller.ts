@@ -16,6 +16,7 @@ import { GateCheckService } from './gate-check.service';
 import { RosterService } from './roster.service';
 
 @Controller('portals/:id')
+@Access('organization')
 export class GateController {
   constructor(
     private readonly rosterService: RosterService,
@@ -23,7 +24,6 @@ export class GateController {
   ) {}
 
   @Get('gate-roster')
-  @Access('organization')
   @Returns(RosterResponseDto)
   getRoster(
     @CurrentGrant() grant: Grant,
@@ -34,7 +34,6 @@ export class GateController {
   }
 
   @Get('gate-checks')
-  @Access('organization')
   @Returns(GateCheckPageDto)
   listChecks(
     @CurrentGrant() grant: Grant,
@@ -45,7 +44,6 @@ export class GateController {
   }
 
   @Post('gate-checks')
-  @Access('organization')
   @Returns(GateCheckDto)
   createCheck(
     @CurrentChange() change: UserChange,

@@ -17,11 +17,11 @@ import { ImportDto, ImportMappingDto, ImportPreviewDto, SheetSelectionDto } from
 import { ImportService } from './import.service';
 
 @Controller()
+@Access('organization')
 export class ImportController {
   constructor(private readonly importService: ImportService) {}
 
   @Post('portals/:id/imports')
-  @Access('organization')
   @AcceptsUpload(LIMITS.importBytes)
   @Returns(ImportDto)
   createImport(
@@ -33,14 +33,12 @@ export class ImportController {
   }
 
   @Get('imports/:id')
-  @Access('organization')
   @Returns(ImportDto)
   getImport(@CurrentGrant() grant: Grant, @IdParam() id: string): Promise<Import> {
     return this.importService.getImport(grant, id);
   }
 
   @Patch('imports/:id')
-  @Access('organization')
   @Returns(ImportDto)
   selectSheet(
     @CurrentChange() change: UserChange,
@@ -51,7 +49,6 @@ export class ImportController {
   }
 
   @Post('imports/:id/preview')
-  @Access('organization')
   @HttpCode(200)
   @SkipReceipt()
   @Returns(ImportPreviewDto)
@@ -64,7 +61,6 @@ export class ImportController {
   }
 
   @Post('imports/:id/commit')
-  @Access('organization')
   @Returns(ImportDto)
   commitImport(
     @CurrentChange() change: UserChange,

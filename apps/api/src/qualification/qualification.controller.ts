@@ -16,6 +16,7 @@ import { QualificationService } from './qualification.service';
 import { ReviewService } from './review.service';
 
 @Controller()
+@Access('organization')
 export class QualificationController {
   constructor(
     private readonly qualificationService: QualificationService,
@@ -23,7 +24,6 @@ export class QualificationController {
   ) {}
 
   @Get('portals/:id/qualifications')
-  @Access('organization')
   @Returns(QualificationPageDto)
   listPortalQualifications(
     @CurrentGrant() grant: Grant,
@@ -34,7 +34,6 @@ export class QualificationController {
   }
 
   @Get('subcontractors/:id/qualifications')
-  @Access('organization')
   @Returns(QualificationPageDto)
   listQualifications(
     @CurrentGrant() grant: Grant,
@@ -45,7 +44,6 @@ export class QualificationController {
   }
 
   @Post('subcontractors/:id/qualifications')
-  @Access('organization')
   @Returns(QualificationDto)
   createQualification(
     @CurrentChange() change: UserChange,
@@ -56,7 +54,6 @@ export class QualificationController {
   }
 
   @Patch('qualifications/:id')
-  @Access('organization')
   @Returns(QualificationDto)
   reviewQualification(
     @CurrentChange() change: UserChange,

@@ -7,11 +7,11 @@ import { CreateSuspensionDto, CreateWaiverDto, SubcontractorDto } from './dto/su
 import { ClearanceService } from './clearance.service';
 
 @Controller('subcontractors/:id')
+@Access('organization')
 export class ClearanceController {
   constructor(private readonly clearanceService: ClearanceService) {}
 
   @Post('waivers')
-  @Access('organization')
   @Returns(SubcontractorDto)
   createWaiver(
     @CurrentChange() change: UserChange,
@@ -22,7 +22,6 @@ export class ClearanceController {
   }
 
   @Delete('waivers/:typeId')
-  @Access('organization')
   @Returns(SubcontractorDto)
   deleteWaiver(
     @CurrentChange() change: UserChange,
@@ -33,7 +32,6 @@ export class ClearanceController {
   }
 
   @Post('suspension')
-  @Access('organization')
   @Returns(SubcontractorDto)
   createSuspension(
     @CurrentChange() change: UserChange,
@@ -44,7 +42,6 @@ export class ClearanceController {
   }
 
   @Delete('suspension')
-  @Access('organization')
   @Returns(SubcontractorDto)
   deleteSuspension(
     @CurrentChange() change: UserChange,

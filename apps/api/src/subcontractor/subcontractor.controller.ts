@@ -23,6 +23,7 @@ import { CompanyService } from './company.service';
 import { SubcontractorService } from './subcontractor.service';
 
 @Controller()
+@Access('organization')
 export class SubcontractorController {
   constructor(
     private readonly companyService: CompanyService,
@@ -30,7 +31,6 @@ export class SubcontractorController {
   ) {}
 
   @Get('portals/:id/subcontractors')
-  @Access('organization')
   @Returns(SubcontractorPageDto)
   listSubcontractors(
     @CurrentGrant() grant: Grant,
@@ -41,7 +41,6 @@ export class SubcontractorController {
   }
 
   @Get('portals/:id/known-companies')
-  @Access('organization')
   @Returns(KnownCompanyPageDto)
   listKnownCompanies(
     @CurrentGrant() grant: Grant,
@@ -52,7 +51,6 @@ export class SubcontractorController {
   }
 
   @Post('portals/:id/subcontractors')
-  @Access('organization')
   @Returns(SubcontractorDto)
   createSubcontractor(
     @CurrentChange() change: UserChange,
@@ -63,14 +61,12 @@ export class SubcontractorController {
   }
 
   @Get('subcontractors/:id')
-  @Access('organization')
   @Returns(SubcontractorDto)
   getSubcontractor(@CurrentGrant() grant: Grant, @IdParam() id: string): Promise<Subcontractor> {
     return this.subcontractorService.getSubcontractor(grant, id);
   }
 
   @Patch('subcontractors/:id')
-  @Access('organization')
   @Returns(SubcontractorDto)
   updateSubcontractor(
     @CurrentChange() change: UserChange,
@@ -81,7 +77,6 @@ export class SubcontractorController {
   }
 
   @Delete('subcontractors/:id')
-  @Access('organization')
   @ReturnsNoContent()
   removeSubcontractor(@CurrentChange() change: UserChange, @IdParam() id: string): Promise<void> {
     return this.subcontractorService.removeSubcontractor(change, id);

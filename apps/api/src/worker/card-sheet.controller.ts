@@ -8,11 +8,11 @@ import { CardSheetService } from './card-sheet.service';
 import { CardSheetQueryDto } from './dto/worker.dto';
 
 @Controller('subcontractors/:id/worker-cards')
+@Access('organization')
 export class CardSheetController {
   constructor(private readonly cardSheets: CardSheetService) {}
 
   @Get()
-  @Access('organization')
   async downloadCardSheet(
     @CurrentGrant() grant: Grant,
     @IdParam() subcontractorId: string,

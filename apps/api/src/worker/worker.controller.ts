@@ -14,11 +14,11 @@ import {
 import { WorkerService } from './worker.service';
 
 @Controller('subcontractors/:id/workers')
+@Access('organization')
 export class WorkerController {
   constructor(private readonly workerService: WorkerService) {}
 
   @Get()
-  @Access('organization')
   @Returns(WorkerPageDto)
   listWorkers(
     @CurrentGrant() grant: Grant,
@@ -29,7 +29,6 @@ export class WorkerController {
   }
 
   @Post()
-  @Access('organization')
   @Returns(WorkerDto)
   createWorker(
     @CurrentChange() change: UserChange,
@@ -40,7 +39,6 @@ export class WorkerController {
   }
 
   @Get(':workerId')
-  @Access('organization')
   @Returns(WorkerDto)
   getWorker(
     @CurrentGrant() grant: Grant,
@@ -51,7 +49,6 @@ export class WorkerController {
   }
 
   @Patch(':workerId')
-  @Access('organization')
   @Returns(WorkerDto)
   updateWorker(
     @CurrentChange() change: UserChange,
@@ -63,7 +60,6 @@ export class WorkerController {
   }
 
   @Delete(':workerId')
-  @Access('organization')
   @Returns(WorkerDto)
   removeWorker(
     @CurrentChange() change: UserChange,
@@ -74,7 +70,6 @@ export class WorkerController {
   }
 
   @Post(':workerId/restore')
-  @Access('organization')
   @Returns(WorkerDto)
   restoreWorker(
     @CurrentChange() change: UserChange,
@@ -85,7 +80,6 @@ export class WorkerController {
   }
 
   @Post(':workerId/card')
-  @Access('organization')
   @Returns(WorkerDto)
   issueCard(
     @CurrentChange() change: UserChange,
@@ -96,7 +90,6 @@ export class WorkerController {
   }
 
   @Delete(':workerId/card')
-  @Access('organization')
   @Returns(WorkerDto)
   withdrawCard(
     @CurrentChange() change: UserChange,
