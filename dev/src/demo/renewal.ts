@@ -1,13 +1,12 @@
 import {
   ApiClient,
-  buildPdf,
   buildSubmission,
   getLinkRoute,
   requestRenewal,
   type ReceivedMail,
 } from '@toeboard/api/testing';
 import type { RenewalLink, Subcontractor } from '@toeboard/contracts';
-import { formatDate } from '@toeboard/shared';
+import { buildCertificatePdf } from './certificate';
 import { backdateClock, getRelativeDate, type Demo } from './demo';
 
 async function requestRenewalFrom(demo: Demo, companyName: string): Promise<ReceivedMail> {
@@ -32,14 +31,11 @@ async function answerRequest(demo: Demo, mail: ReceivedMail): Promise<void> {
     expiresOn: getRelativeDate(356),
     number: 'AS-70412',
   };
-  const content = await buildPdf(
-    [
-      item.typeName,
-      `Issued to ${companyName}`,
-      `Number ${values.number}`,
-      `Valid from ${formatDate(values.issuedOn)} through ${formatDate(values.expiresOn)}`,
-    ].join('\n'),
-  );
+  const content = await buildCertificatePdf({
+    ...values,
+    typeName: item.typeName,
+    holderName: companyName,
+  });
   const record = { ...values, typeId: item.typeId, workerId: item.workerId };
   await visitor.post(
     `${route}/submissions`,

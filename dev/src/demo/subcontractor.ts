@@ -1,13 +1,12 @@
 import {
   addQualification,
   addSubcontractor,
-  buildPdf,
   createQualificationType,
   uploadDocument,
   type TestUser,
 } from '@toeboard/api/testing';
 import type { Qualification, Subcontractor, Trade } from '@toeboard/contracts';
-import { formatDate } from '@toeboard/shared';
+import { buildCertificatePdf } from './certificate';
 import { backdateClock, getRelativeDate, type Demo } from './demo';
 import {
   COMPENSATION,
@@ -98,15 +97,12 @@ async function seedCertificate(
   const fields = { issuedOn, expiresOn, number, state };
   if (!hasEvidence) return addQualification(user, subcontractor, type, fields);
 
-  const content = await buildPdf(
-    [
-      type.name,
-      `Issued to ${companyName}`,
-      `Number ${number}`,
-      `Valid from ${formatDate(issuedOn)} through ${formatDate(expiresOn)}`,
-      type.issuer,
-    ].join('\n'),
-  );
+  const content = await buildCertificatePdf({
+    ...fields,
+    typeName: type.name,
+    holderName: companyName,
+    issuer: type.issuer,
+  });
   const evidence = await uploadDocument(
     user,
     { id: portalId },

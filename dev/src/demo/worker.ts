@@ -1,7 +1,6 @@
 import {
   addQualification,
   addWorker,
-  buildPdf,
   buildUpload,
   createQualificationType,
   uploadDocument,
@@ -14,8 +13,8 @@ import type {
   Trade,
   Worker,
 } from '@toeboard/contracts';
-import { formatDate } from '@toeboard/shared';
 import sharp from 'sharp';
+import { buildCertificatePdf } from './certificate';
 import { backdateClock, getRelativeDate, type Demo } from './demo';
 
 const INDUCTION = 'Site induction';
@@ -114,9 +113,13 @@ async function submitHarnessRecord({ users, portals, apex }: Demo, worker: Worke
   if (!type) throw new Error(`No qualification type is named "${HARNESS}"`);
   const issuedOn = getRelativeDate(-1);
   const expiresOn = getRelativeDate(363);
-  const content = await buildPdf(
-    `${HARNESS}\nIssued to ${worker.name}\nValid from ${formatDate(issuedOn)} through ${formatDate(expiresOn)}\nExample Safety Council`,
-  );
+  const content = await buildCertificatePdf({
+    typeName: HARNESS,
+    holderName: worker.name,
+    issuedOn,
+    expiresOn,
+    issuer: 'Example Safety Council',
+  });
   const evidence = await uploadDocument(
     users.contact,
     portals.harbor,
