@@ -14,6 +14,14 @@ export const customFieldSchema = z.object({
 });
 export type CustomField = z.infer<typeof customFieldSchema>;
 
+export function validateChoices(
+  { kind, options }: { kind: string; options: string[] },
+  context: z.RefinementCtx,
+): void {
+  if (kind !== 'choice' || options.length > 0) return;
+  context.addIssue({ code: 'custom', path: ['options'], message: 'Add at least one choice' });
+}
+
 /** A field as the builder sends it. A new one has no key; a kept one sends its key back. */
 export const customFieldInputSchema = z
   .object({
@@ -31,10 +39,7 @@ export const customFieldInputSchema = z
       .overwrite((options) => [...new Set(options)])
       .default([]),
   })
-  .refine((field) => field.kind !== 'choice' || field.options.length > 0, {
-    path: ['options'],
-    message: 'Add at least one choice',
-  });
+  .superRefine(validateChoices);
 export type CustomFieldInput = z.infer<typeof customFieldInputSchema>;
 
 export const customFieldListSchema = z

@@ -4,6 +4,7 @@ import {
   customFieldSchema,
   customValueSchema,
   fieldKindSchema,
+  validateChoices,
 } from './custom-field';
 import { calendarDateSchema, idSchema, instantSchema, optionalText, requiredText } from './fields';
 import { storedFileSchema } from './file';
@@ -46,10 +47,7 @@ export const itemInputSchema = z
     kind: itemKindSchema.default('check'),
     required: z.boolean().default(true),
   })
-  .refine(({ kind, options }) => kind !== 'choice' || options.length > 0, {
-    path: ['options'],
-    message: 'Add at least one choice',
-  });
+  .superRefine(validateChoices);
 export type ItemInput = z.infer<typeof itemInputSchema>;
 
 export const sectionTitleSchema = requiredText(80, 'Enter a title');
