@@ -1,5 +1,5 @@
 import type { CalendarDate, PortalModule, PortalRole } from '@toeboard/contracts';
-import { can, rolesFor, type PortalAction } from '@toeboard/shared';
+import { can, isStaff, rolesFor, type PortalAction } from '@toeboard/shared';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { ConflictError, ForbiddenError, NotVisibleError } from '../common/errors';
 import { matchAll, matchAny, matchIds } from '../database/sql';
@@ -78,6 +78,11 @@ export class Grant implements Viewer {
     this.timeZone = fields.timeZone;
     this.today = fields.today;
     this.portals = fields.portals;
+  }
+
+  /** Whether the user is an admin, or staff on any portal. */
+  hasStaffRole(): boolean {
+    return this.isAdmin || this.portals.some(({ role }) => isStaff(role));
   }
 
   /** Throws `NotVisibleError` unless the user has a role in the portal and `module` is enabled. */

@@ -1,4 +1,3 @@
-import { isStaff } from '@toeboard/shared';
 import { eq, type SQL } from 'drizzle-orm';
 import { inspectionPhotos, inspections, templates } from '../database/schema';
 import { matchExisting, SQL_FALSE } from '../database/sql';
@@ -7,9 +6,8 @@ import { STAFF_SEE_ALL } from './role-conditions';
 import type { Viewer } from './viewer';
 
 /** Includes deleted templates, because a device may still be running an inspection from one. */
-export function matchVisibleTemplates({ isAdmin, portals, orgId }: Grant): SQL {
-  const canRead = isAdmin || portals.some(({ role }) => isStaff(role));
-  return canRead ? eq(templates.orgId, orgId) : SQL_FALSE;
+export function matchVisibleTemplates(grant: Grant): SQL {
+  return grant.hasStaffRole() ? eq(templates.orgId, grant.orgId) : SQL_FALSE;
 }
 
 /** Clients see none: they read filed reports, which are documents. */

@@ -1,4 +1,3 @@
-import { isStaff } from '@toeboard/shared';
 import { eq, isNull, type SQL } from 'drizzle-orm';
 import { teams } from '../database/schema';
 import { matchAll, SQL_FALSE } from '../database/sql';
@@ -6,6 +5,6 @@ import type { Grant } from './grant';
 
 /** Admins and the staff of any portal see every team, because they assign tasks. Guests see none. */
 export function matchVisibleTeams(grant: Grant): SQL {
-  if (!grant.isAdmin && !grant.portals.some(({ role }) => isStaff(role))) return SQL_FALSE;
+  if (!grant.hasStaffRole()) return SQL_FALSE;
   return matchAll(eq(teams.orgId, grant.orgId), isNull(teams.deletedAt));
 }

@@ -55,6 +55,7 @@ export class Change {
     job: JobDefinition<Payload>,
     payloads: readonly Payload[],
   ): Promise<void> {
+    if (payloads.length === 0) return;
     const specs = payloads.map((payload) => ({
       identifier: job.name,
       payload,

@@ -6,6 +6,7 @@ import { GrantService } from '../access/grant.service';
 import type { Change } from '../change/change';
 import { ChangeService } from '../change/change.service';
 import { Hook } from '../common/hook';
+import { splitIntoBatches } from '../common/split-into-batches';
 import { companies, dailyRuns, organizations, qualifications } from '../database/schema';
 import { matchIds } from '../database/sql';
 import { defineJob } from '../jobs/job';
@@ -64,7 +65,7 @@ export class DailyRunService implements OnModuleInit {
       on conflict (org_id) do update set run_date = excluded.run_date
         where ${dailyRuns.runDate} < excluded.run_date
       returning org_id as "orgId", run_date as "runDate"`);
-    for (const run of claimed.rows) await change.enqueueJob(DAILY_RUN_JOB, run);
+    await change.enqueueJobs(DAILY_RUN_JOB, claimed.rows);
   }
 
   /** Commits separately from the warnings, because every request of the organization waits for it. */
@@ -80,11 +81,11 @@ export class DailyRunService implements OnModuleInit {
         .select({ id: companies.id })
         .from(companies)
         .where(eq(companies.orgId, run.orgId));
-      const batches: DailyBatch[] = [];
-      for (let offset = 0; offset < rows.length; offset += COMPANIES_PER_BATCH) {
-        const companyIds = rows.slice(offset, offset + COMPANIES_PER_BATCH).map(({ id }) => id);
-        batches.push({ ...run, companyIds });
-      }
+      const ids = rows.map(({ id }) => id);
+      const batches = splitIntoBatches(ids, COMPANIES_PER_BATCH).map((companyIds) => ({
+        ...run,
+        companyIds,
+      }));
       await change.enqueueJobs(DAILY_BATCH_JOB, batches);
     });
   }

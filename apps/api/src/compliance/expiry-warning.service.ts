@@ -10,6 +10,7 @@ import {
 import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Change } from '../change/change';
 import { groupBy } from '../common/group-by';
+import { splitIntoBatches } from '../common/split-into-batches';
 import { companies, qualifications, qualificationTypes, workers } from '../database/schema';
 import { matchAll, matchAny, matchIds } from '../database/sql';
 import { matchHasSuccessor } from '../qualification/successor';
@@ -108,8 +109,7 @@ export class ExpiryWarningService {
     condition: SQL,
   ): Promise<void> {
     const records = await this.findDueRecords(change, date, condition);
-    for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
-      const batch = records.slice(offset, offset + BATCH_SIZE);
+    for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
       const warnings = batch
         .filter(({ isSuperseded }) => !isSuperseded)
         .map((record) => buildWarning(record, date));

@@ -10,6 +10,7 @@ import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { findCompanyViewers } from '../access/company-viewers';
 import { findOrganizationUserIds } from '../access/recipients';
 import type { Change } from '../change/change';
+import { splitIntoBatches } from '../common/split-into-batches';
 import { buildBulkUpdate } from '../database/bulk-update';
 import { getSingleRow, pickChangedFields } from '../database/rows';
 import {
@@ -163,8 +164,8 @@ async function updateDerivedColumns(
     .from(subcontractors)
     .where(and(eq(subcontractors.orgId, orgId), condition));
 
-  for (let offset = 0; offset < targets.length; offset += BATCH_SIZE) {
-    const ids = targets.slice(offset, offset + BATCH_SIZE).map(({ id }) => id);
+  for (const batch of splitIntoBatches(targets, BATCH_SIZE)) {
+    const ids = batch.map(({ id }) => id);
     const rows = await tx
       .select({ subcontractor: subcontractors, trade: companies.trade, records: approvedRecords })
       .from(subcontractors)

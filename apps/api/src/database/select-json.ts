@@ -3,7 +3,7 @@ import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types
 import { selectScalar } from './sql';
 
 /** PostgreSQL's own JSON form of a timestamp differs from the one that `instant` columns return. */
-function formatField(field: Column | SQL): Column | SQL {
+export function formatJsonField(field: Column | SQL): Column | SQL {
   const isInstant = is(field, Column) && field.getSQLType().startsWith('timestamp');
   return isInstant
     ? sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
@@ -18,7 +18,7 @@ export function selectJson<Fields extends Record<string, Column | SQL>>(
   fields: Fields,
 ): SQL<SelectResultFields<Fields>> {
   const aliasedFields = Object.entries(fields).map(
-    ([name, field]) => sql`${formatField(field)} as ${sql.identifier(name)}`,
+    ([name, field]) => sql`${formatJsonField(field)} as ${sql.identifier(name)}`,
   );
   return selectScalar(
     sql`select to_json(json_row) from (select ${sql.join(aliasedFields, sql`, `)}) json_row`,

@@ -74,8 +74,8 @@ export class DigestMailJob implements OnModuleInit {
       .update(notifications)
       .set({ digestId })
       .where(and(isUnclaimed, or(lte(notifications.createdAt, dueAt), isOfDueUser)));
-    for (const { userId } of dueUsers)
-      await change.enqueueJob(SEND_DIGEST_JOB, { userId, digestId });
+    const payloads = dueUsers.map(({ userId }) => ({ userId, digestId }));
+    await change.enqueueJobs(SEND_DIGEST_JOB, payloads);
   }
 
   private async sendDigest({ userId, digestId }: DigestPayload): Promise<void> {

@@ -6,7 +6,13 @@ import {
   type RenewalLink,
   type SubmittedRecord,
 } from '@toeboard/contracts';
-import { formatItemLabel, formatRecordLabel, getItemKey, needsSubmission } from '@toeboard/shared';
+import {
+  formatItemLabel,
+  formatRecordLabel,
+  getItemKey,
+  needsSubmission,
+  truncateText,
+} from '@toeboard/shared';
 import { eq } from 'drizzle-orm';
 import type { Change } from '../change/change';
 import { Clock } from '../common/clock';
@@ -57,8 +63,7 @@ function buildEvidenceDocument(link: LoadedLink, items: readonly RenewalItem[]):
   return {
     portalId,
     subcontractorId,
-    // Drops half a surrogate pair at the cut, which PostgreSQL rejects in the audit entry's JSON.
-    title: label.slice(0, LIMITS.titleLength).replace(/\p{Surrogate}$/u, ''),
+    title: truncateText(label, LIMITS.titleLength),
     folder: EVIDENCE_FOLDER,
     tags: [],
     audience: 'company',

@@ -1,11 +1,11 @@
 import type { PortalModule } from '@toeboard/contracts';
-import { eq } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import { restrictToReportScope } from '../access/report.access';
 import type { Executor } from '../database/database';
 import { getSingleRow } from '../database/rows';
-import { organizations, portals, type PortalRow } from '../database/schema';
+import { portals, type PortalRow } from '../database/schema';
 import { matchIds } from '../database/sql';
+import { getOrganizationName } from '../organization/organization-queries';
 
 /** One portal, or every active portal of the organization. */
 export interface ReportScope {
@@ -30,16 +30,11 @@ export async function loadReportScope(
     .from(portals)
     .where(matchIds(portals.id, portalIds))
     .orderBy(portals.name);
-  const organization = getSingleRow(
-    await executor
-      .select({ name: organizations.name })
-      .from(organizations)
-      .where(eq(organizations.id, grant.orgId)),
-  );
+  const organizationName = await getOrganizationName(executor, grant.orgId);
   return {
     grant,
-    name: portalId ? getSingleRow(portalRows).name : organization.name,
-    organizationName: organization.name,
+    name: portalId ? getSingleRow(portalRows).name : organizationName,
+    organizationName,
     isAcrossPortals: !portalId,
     portalsById: new Map(portalRows.map((portal) => [portal.id, portal])),
   };

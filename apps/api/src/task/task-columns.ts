@@ -23,6 +23,7 @@ import {
   teams,
   users,
 } from '../database/schema';
+import { formatJsonField } from '../database/select-json';
 import { matchAll, matchExisting, selectScalar } from '../database/sql';
 import { selectTeamMembers } from '../team/team-columns';
 
@@ -98,7 +99,7 @@ function selectCorrectiveAction(grant: GrantOperand): SQL<CorrectiveAction | nul
         where ${hazards.id} = ${action.hazardId} and ${matchVisibleHazards(grant)}),
       'itemKey', ${action.itemKey}, 'priorPhotoKeys', ${action.priorPhotoKeys},
       'completedBy', ${action.completedBy}, 'reopenReason', ${action.reopenReason},
-      'verifiedAt', to_char(${action.verifiedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'verifiedAt', ${formatJsonField(action.verifiedAt)},
       'verifierName', ${selectUserName(grant, action.verifiedBy)})
     from ${action} where ${action.taskId} = ${tasks.id}`);
 }

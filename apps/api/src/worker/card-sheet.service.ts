@@ -6,9 +6,9 @@ import type { Grant } from '../access/grant';
 import { matchWorkersThroughSubcontractor, WORKER_READER_ROLES } from '../access/worker.access';
 import { ApiError, NotVisibleError } from '../common/errors';
 import { Database } from '../database/database';
-import { getSingleRow } from '../database/rows';
-import { organizations, subcontractors, workers } from '../database/schema';
+import { subcontractors, workers } from '../database/schema';
 import type { Download } from '../http/send-download';
+import { getOrganizationName } from '../organization/organization-queries';
 import { PdfRenderer } from '../output/pdf/pdf-renderer';
 import { getSubcontractor } from '../subcontractor/subcontractor-queries';
 import { buildCardSheet, type PrintedCard } from './card-sheet';
@@ -35,12 +35,7 @@ export class CardSheetService {
     const cards = await this.loadCards(grant, subcontractorId, query);
     if (cards.length === 0) throw new ApiError(404, 'not_found', 'There are no cards to print.');
 
-    const { organizationName } = getSingleRow(
-      await orm
-        .select({ organizationName: organizations.name })
-        .from(organizations)
-        .where(eq(organizations.id, grant.orgId)),
-    );
+    const organizationName = await getOrganizationName(orm, grant.orgId);
     const title = `Gate cards for ${companyName}`;
     const content = await buildCardSheet(cards, organizationName);
     const pdf = await this.renderer.renderPdf({ title, organizationName, content });

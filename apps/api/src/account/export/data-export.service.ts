@@ -7,9 +7,9 @@ import type { Grant } from '../../access/grant';
 import { iteratePages } from '../../common/iterate-pages';
 import { Database } from '../../database/database';
 import { Keyset } from '../../database/keyset';
-import { getSingleRow } from '../../database/rows';
-import { files, organizations, type FileRow } from '../../database/schema';
+import { files, type FileRow } from '../../database/schema';
 import type { Download } from '../../http/send-download';
+import { getOrganizationName } from '../../organization/organization-queries';
 import { createCsvStream } from '../../output/sheet/csv';
 import { createZipStream, ZipPathAllocator, type ZipEntry } from '../../output/zip';
 import { ReportService } from '../../report/report.service';
@@ -39,9 +39,7 @@ export class DataExportService {
   ) {}
 
   async exportOrganization(grant: Grant): Promise<Download> {
-    const { name } = getSingleRow(
-      await this.database.orm.select().from(organizations).where(eq(organizations.id, grant.orgId)),
-    );
+    const name = await getOrganizationName(this.database.orm, grant.orgId);
     return {
       fileName: formatReportFileName({
         subject: name,
