@@ -220,6 +220,19 @@ describe('read markers', () => {
     expect(summary).toMatchObject({ unreadCount: 1, lastMessage });
   });
 
+  it('mark the mentions that they pass as read, except those in threads', async () => {
+    const mentions = [member.id];
+    await member.post('/notifications/read-all');
+    const { id: parentId } = await sendMessage(manager, channel, 'Seen', { mentions });
+    const reply = await sendMessage(manager, channel, 'In a thread', { mentions, parentId });
+    const laterMessage = await sendMessage(manager, channel, 'Not seen', { mentions });
+    await markRead(reply.position);
+    expect(await member.listAll('/notifications?filter=unread')).toMatchObject([
+      { targetId: laterMessage.id },
+      { targetId: reply.id },
+    ]);
+  });
+
   it('never move back', async () => {
     for (const body of ['1', '2']) await sendMessage(manager, channel, body);
     await markRead(2);

@@ -199,6 +199,13 @@ describe('read requests', () => {
     ]);
   });
 
+  it('have their notification marked as read by the confirmation', async () => {
+    await member.post('/notifications/read-all');
+    const { document } = await requestRead({ userIds: [member.id] });
+    await confirmRead(member, document, 1);
+    expect(await member.listAll('/notifications?filter=unread')).toEqual([]);
+  });
+
   it("keep a document in the reader's list until it is confirmed", async () => {
     const { document } = await requestRead({ userIds: [member.id] });
     expect(await listIds(member, '/me/documents-to-read')).toContain(document.id);

@@ -118,6 +118,15 @@ describe('reviewing a record', () => {
     expect(approved).toMatchObject({ startsOn: '2021-05-01', reviewedBy: manager.id });
   });
 
+  it("marks the other reviewers' notifications of that record as read", async () => {
+    await depotManager.post('/notifications/read-all');
+    const [reviewed, waiting] = [await submitRecord(), await submitRecord()];
+    await manager.patch(`/qualifications/${reviewed.id}`, { state: 'approved' });
+    expect(await depotManager.listAll('/notifications?filter=unread')).toMatchObject([
+      { focus: { qualificationId: waiting.id } },
+    ]);
+  });
+
   it('tells the contact why it was rejected', async () => {
     const { id } = await submitRecord();
     await manager.patch(`/qualifications/${id}`, { state: 'rejected', reason: 'Blurred scan' });

@@ -11,14 +11,23 @@ import type {
   UpdateChannel,
   UpdateReadMarker,
 } from '@toeboard/contracts';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
 import { ConflictError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { getSingleRow, pickChangedFields, requireVisibleRow } from '../database/rows';
-import { channels, readMarkers, type ChannelRow, type PortalRow } from '../database/schema';
+import {
+  channels,
+  messages,
+  notifications,
+  readMarkers,
+  type ChannelRow,
+  type PortalRow,
+} from '../database/schema';
+import { matchAll, selectScalar } from '../database/sql';
 import { MentionService } from '../mention/mention.service';
+import { NotificationService } from '../notification/notification.service';
 import { PortalService } from '../portal/portal.service';
 import {
   findChannelViewerIds,
@@ -38,12 +47,30 @@ function toChannel(row: ChannelRow): Channel {
   return { id, portalId, name, isClientVisible, isSubcontractorVisible };
 }
 
+/** The mentions up to `marker`. Replies are left out, because reading a channel does not show them. */
+function matchSeenMentions(marker: ReadMarker): SQL {
+  const isSeen = matchAll(
+    eq(messages.channelId, marker.channelId),
+    lte(messages.position, marker.lastReadPosition),
+    isNull(messages.parentId),
+  );
+  return matchAll(
+    eq(notifications.userId, marker.userId),
+    eq(notifications.targetType, 'message'),
+    // A scalar subquery is one primary key lookup. EXISTS may be planned as a scan of the channel.
+    selectScalar(
+      sql`select ${isSeen} from ${messages} where ${messages.id} = ${notifications.targetId}`,
+    ),
+  );
+}
+
 @Injectable()
 export class ChannelService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly portalService: PortalService,
     private readonly mentionService: MentionService,
+    private readonly notificationService: NotificationService,
   ) {}
 
   onModuleInit(): void {
@@ -136,6 +163,7 @@ export class ChannelService implements OnModuleInit {
         .returning(),
     );
     change.publishEvent({ userIds: [grant.userId] }, 'read:update', marker);
+    await this.notificationService.markAsRead(change, matchSeenMentions(marker));
     return marker;
   }
 

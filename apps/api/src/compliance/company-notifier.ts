@@ -1,7 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { PortalRole } from '@toeboard/contracts';
+import { eq } from 'drizzle-orm';
 import { findCompanyViewers, type CompanyViewers } from '../access/company-viewers';
 import type { Actor, Change } from '../change/change';
+import { notifications as notificationTable, subcontractors } from '../database/schema';
+import { matchAll, matchExisting } from '../database/sql';
 import { NotificationService, type NotificationInput } from '../notification/notification.service';
 
 export const MANAGERS_AND_CONTACTS: readonly PortalRole[] = ['manager', 'subcontractor'];
@@ -59,5 +62,18 @@ export class CompanyNotifier {
         })),
     );
     await this.notifications.createNotifications(change, actor, inputs);
+  }
+
+  /** Marks a notification about `companyId` as read for all its recipients. */
+  markAsRead(change: Change, companyId: string, deduplicationKey: string): Promise<void> {
+    const isAboutCompany = matchExisting(
+      subcontractors,
+      eq(subcontractors.id, notificationTable.targetId),
+      eq(subcontractors.companyId, companyId),
+    );
+    return this.notifications.markAsRead(
+      change,
+      matchAll(isAboutCompany, eq(notificationTable.deduplicationKey, deduplicationKey)),
+    );
   }
 }

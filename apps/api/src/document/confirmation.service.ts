@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { Document, Page, PageQuery } from '@toeboard/contracts';
 import { MANAGERS } from '@toeboard/shared';
-import { not } from 'drizzle-orm';
+import { eq, not } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import { InvalidFieldError } from '../common/errors';
-import { documentConfirmations, documents } from '../database/schema';
+import { documentConfirmations, documents, notifications } from '../database/schema';
 import { matchAll } from '../database/sql';
+import { NotificationService } from '../notification/notification.service';
 import { DocumentListService } from './document-list.service';
 import { getAuditSubject, lockDocument } from './document-rows';
 import { matchReadConfirmed, matchReadRequested } from './document-select';
@@ -20,6 +21,7 @@ export class ConfirmationService {
   constructor(
     private readonly documentService: DocumentService,
     private readonly lists: DocumentListService,
+    private readonly notificationService: NotificationService,
   ) {}
 
   listDocumentsToRead(grant: Grant, query: PageQuery): Promise<Page<Document>> {
@@ -57,6 +59,14 @@ export class ConfirmationService {
         'document',
         docId,
       );
+    }
+    if (version === document.currentVersion) {
+      const isOwnReadRequest = matchAll(
+        eq(notifications.userId, grant.userId),
+        eq(notifications.targetId, docId),
+        eq(notifications.kind, 'assignment'),
+      );
+      await this.notificationService.markAsRead(change, isOwnReadRequest);
     }
     return this.documentService.getDocument(grant, docId, tx);
   }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Notification, NotificationTarget } from '@toeboard/contracts';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Change } from '../change/change';
 import { notifications } from '../database/schema';
 import { matchIds } from '../database/sql';
@@ -102,6 +102,16 @@ export class NotificationService {
           eq(notifications.deduplicationKey, deduplicationKey),
         ),
       )
+      .returning({ userId: notifications.userId });
+    publishFeedChange(change, rows);
+  }
+
+  /** Marks the `notifications` that satisfy `condition` as read, once their subject needs no more attention. */
+  async markAsRead(change: Change, condition: SQL): Promise<void> {
+    const rows = await change.tx
+      .update(notifications)
+      .set({ readAt: change.timestamp })
+      .where(and(condition, isNull(notifications.readAt)))
       .returning({ userId: notifications.userId });
     publishFeedChange(change, rows);
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { CalendarDate } from '@toeboard/contracts';
+import type { CalendarDate, QualificationState } from '@toeboard/contracts';
 import { MANAGERS, STAFF } from '@toeboard/shared';
 import { eq } from 'drizzle-orm';
 import { findCompanyViewers } from '../access/company-viewers';
@@ -18,6 +18,10 @@ import { qualifications, type QualificationRow } from '../database/schema';
 /** An actor with the organization's current date. `Grant` satisfies it. */
 export type DatedActor = Actor & { today: CalendarDate };
 
+function buildDeduplicationKey(id: string, state: QualificationState): string {
+  return `qualification:${id}:${state}`;
+}
+
 function buildNotification(
   { id, companyId, workerId, state, reason }: QualificationRow,
   label: string,
@@ -33,7 +37,7 @@ function buildNotification(
     kind: 'status',
     text: texts[state],
     focus: { qualificationId: id, workerId: workerId ?? undefined },
-    deduplicationKey: `qualification:${id}:${state}`,
+    deduplicationKey: buildDeduplicationKey(id, state),
   };
 }
 
@@ -74,6 +78,9 @@ export class StateChangeService {
       await recalculateCompliance(change, orgId, [companyId]);
     if (state === 'approved')
       await this.warnings.raiseWarnings(change, orgId, actor.today, eq(qualifications.id, id));
+    if (state !== 'pending') {
+      await this.notifier.markAsRead(change, companyId, buildDeduplicationKey(id, 'pending'));
+    }
     const notification = buildNotification(record, label);
     await this.notifyUsers(change, actor, record, notification);
     await publishQualification(change, record);
