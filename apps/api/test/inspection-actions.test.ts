@@ -231,3 +231,52 @@ describe('a hazard report', () => {
     expect(await manager.post(`/hazards/${id}/close`, closing)).toMatchObject({ state: 'closed' });
   });
 });
+
+describe('follow-ups', () => {
+  /** Creates a portal without Inspections, with one new report and one action that its manager completed. */
+  async function createFollowUps() {
+    const project = await createProject(server, { modules: ['tasks'] });
+    const reportHazard = () =>
+      project.client.post<Hazard>(`/portals/${project.portal.id}/hazards`, {
+        kind: 'hazard',
+        description: 'Open trench',
+      });
+    await reportHazard();
+    const action = await project.admin.post<Task>(`/hazards/${(await reportHazard()).id}/actions`, {
+      title: 'Fence the trench',
+      dueOn: '2027-02-01',
+      assigneeUserId: project.manager.id,
+    });
+    await completeAction(project.manager, action);
+    return { ...project, action };
+  }
+
+  describe('of a new report and a completed action', async () => {
+    const project = await createFollowUps();
+
+    it.each([
+      ['admin', [{ newHazardCount: 1, verifiableActionCount: 1 }]],
+      ['manager', [{ newHazardCount: 1, verifiableActionCount: 0 }]],
+      ['member', []],
+      ['client', []],
+    ] as const)('count what the %s may decide', async (role, expected) => {
+      expect(await project[role].listAll('/follow-ups')).toMatchObject(expected);
+    });
+  });
+
+  it('leave out an action once it is verified', async () => {
+    const project = await createFollowUps();
+    await verifyAction(project.admin, project.action);
+    expect(await project.admin.listAll('/follow-ups')).toMatchObject([
+      { verifiableActionCount: 0 },
+    ]);
+  });
+
+  it('include an action for the member who raised it', async () => {
+    const inspector = await addMember(server, admin, portal, { role: 'member' });
+    await completeAction(contact, await inspector.post<Task>(actionRoute, ACTION_FIELDS));
+    expect(await inspector.listAll('/follow-ups')).toEqual([
+      { portalId: portal.id, newHazardCount: 0, verifiableActionCount: 1 },
+    ]);
+  });
+});

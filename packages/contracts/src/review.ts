@@ -28,3 +28,12 @@ export const homeCountsSchema = z.object({
   expiringRequirements: z.number().int(),
 });
 export type HomeCounts = z.infer<typeof homeCountsSchema>;
+
+/** What waits for the user's decision in one portal. At least one count is above zero. */
+export const followUpSchema = z.object({
+  portalId: idSchema,
+  newHazardCount: z.number().int(),
+  /** Completed corrective actions that the user may verify. */
+  verifiableActionCount: z.number().int(),
+});
+export type FollowUp = z.infer<typeof followUpSchema>;

@@ -1,6 +1,13 @@
-import { eq, isNotNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, isNotNull, isNull, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { qualifications, subcontractors, workers } from '../database/schema';
+import {
+  correctiveActions,
+  hazards,
+  qualifications,
+  subcontractors,
+  tasks,
+  workers,
+} from '../database/schema';
 import { matchAll, matchExisting, SQL_TRUE } from '../database/sql';
 import type { Grant } from './grant';
 import { STAFF_SEE_ALL } from './role-conditions';
@@ -35,4 +42,30 @@ export function matchTrackedPortals(grant: Grant, portalIdColumn: SQLWrapper): S
   return grant
     .restrictToActivePortals()
     .matchRoles(portalIdColumn, 'subcontractors', STAFF_SEE_ALL);
+}
+
+/** The hazard reports that nobody has acted on, in the active portals that the user manages. */
+export function matchNewHazards(grant: Grant): SQL {
+  return matchAll(
+    eq(hazards.state, 'new'),
+    grant.restrictToActivePortals().matchRoles(hazards.portalId, null, { manager: SQL_TRUE }),
+  );
+}
+
+/** The completed `correctiveActions` that the user may verify, as `getTaskPermissions` decides for one. */
+export function matchVerifiableActions(grant: Grant): SQL {
+  const isManagerOrCreator = grant.restrictToActivePortals().matchRoles(tasks.portalId, 'tasks', {
+    manager: SQL_TRUE,
+    member: eq(tasks.createdBy, grant.userId),
+  });
+  return matchAll(
+    isNull(correctiveActions.verifiedAt),
+    ne(correctiveActions.completedBy, grant.userId),
+    matchExisting(
+      tasks,
+      eq(tasks.id, correctiveActions.taskId),
+      eq(tasks.status, 'done'),
+      isManagerOrCreator,
+    ),
+  );
 }

@@ -1,10 +1,21 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import type { ExpiringSubcontractor, HomeCounts, Page, ReviewItem } from '@toeboard/contracts';
+import type {
+  ExpiringSubcontractor,
+  FollowUp,
+  HomeCounts,
+  Page,
+  ReviewItem,
+} from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Grant } from '../access/grant';
 import { PageQueryDto } from '../http/page-query.dto';
 import { CurrentGrant, Returns } from '../http/route.decorators';
-import { ExpiringPageDto, HomeCountsDto, ReviewQueuePageDto } from './dto/review.dto';
+import {
+  ExpiringPageDto,
+  FollowUpPageDto,
+  HomeCountsDto,
+  ReviewQueuePageDto,
+} from './dto/review.dto';
 import { WorklistService } from './worklist.service';
 
 @Controller()
@@ -28,6 +39,15 @@ export class ReviewController {
     @Query() query: PageQueryDto,
   ): Promise<Page<ExpiringSubcontractor>> {
     return this.worklists.listExpiringSubcontractors(grant, query);
+  }
+
+  @Get('follow-ups')
+  @Returns(FollowUpPageDto)
+  listFollowUps(
+    @CurrentGrant() grant: Grant,
+    @Query() query: PageQueryDto,
+  ): Promise<Page<FollowUp>> {
+    return this.worklists.listFollowUps(grant, query);
   }
 
   @Get('home-counts')

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type {
   ExpiringSubcontractor,
+  FollowUp,
   HomeCounts,
   Page,
   PageQuery,
@@ -8,12 +9,19 @@ import type {
 } from '@toeboard/contracts';
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
-import { matchReviewQueue, matchTrackedPortals } from '../access/review.access';
+import {
+  matchNewHazards,
+  matchReviewQueue,
+  matchTrackedPortals,
+  matchVerifiableActions,
+} from '../access/review.access';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
 import { getSingleRow } from '../database/rows';
 import {
   companies,
+  correctiveActions,
+  hazards,
   qualifications,
   qualificationTypes,
   subcontractors,
@@ -98,6 +106,34 @@ export class WorklistService {
       SOONEST_FIRST.toPage(rows, query),
       ({ firstExpiryOn: _firstExpiryOn, sortName: _sortName, ...subcontractor }) => subcontractor,
     );
+  }
+
+  async listFollowUps(grant: Grant, query: PageQuery): Promise<Page<FollowUp>> {
+    const { orm } = this.database;
+    const actions = orm
+      .select({ portalId: correctiveActions.portalId, isHazard: sql`false`.as('is_hazard') })
+      .from(correctiveActions)
+      .where(matchVerifiableActions(grant));
+    const items = orm
+      .select({ portalId: hazards.portalId, isHazard: sql`true`.as('is_hazard') })
+      .from(hazards)
+      .where(matchNewHazards(grant))
+      .unionAll(actions)
+      .as('items');
+
+    const order = new Keyset({ portalId: items.portalId });
+    const rows = await orm
+      .select({
+        portalId: items.portalId,
+        newHazardCount: sql<number>`(count(*) filter (where ${items.isHazard}))::int`,
+        verifiableActionCount: sql<number>`(count(*) filter (where not ${items.isHazard}))::int`,
+      })
+      .from(items)
+      .where(order.matchAfterCursor(query))
+      .groupBy(items.portalId)
+      .orderBy(...order.orderBy)
+      .limit(query.limit + 1);
+    return order.toPage(rows, query);
   }
 
   async getHomeCounts(grant: Grant): Promise<HomeCounts> {

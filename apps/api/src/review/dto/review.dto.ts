@@ -1,5 +1,6 @@
 import {
   expiringSubcontractorSchema,
+  followUpSchema,
   homeCountsSchema,
   pageSchema,
   reviewItemSchema,
@@ -9,3 +10,4 @@ import { createZodDto } from 'nestjs-zod';
 export class ReviewQueuePageDto extends createZodDto(pageSchema(reviewItemSchema)) {}
 export class ExpiringPageDto extends createZodDto(pageSchema(expiringSubcontractorSchema)) {}
 export class HomeCountsDto extends createZodDto(homeCountsSchema) {}
+export class FollowUpPageDto extends createZodDto(pageSchema(followUpSchema)) {}

@@ -171,9 +171,12 @@ export const COMPLIANCE_ROWS: AccessRow[] = [
     allowed: OTHER_PORTAL_USERS,
     buildRequest: targetId(({ otherPortalSubcontractor }) => otherPortalSubcontractor),
   }),
-  ...repeatRow(['GET /review-queue', 'GET /expiring-subcontractors', 'GET /home-counts'], {
-    allowed: SIGNED_IN,
-  }),
+  ...repeatRow(
+    ['GET /review-queue', 'GET /expiring-subcontractors', 'GET /home-counts', 'GET /follow-ups'],
+    {
+      allowed: SIGNED_IN,
+    },
+  ),
   {
     route: 'GET /files/:fileKey',
     variant: 'evidence of a company on two portals',

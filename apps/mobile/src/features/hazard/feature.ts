@@ -1,5 +1,5 @@
 import type { Feature } from '../../shared/feature';
-import { HazardMenuRows } from './components/HazardEntryPoints';
+import { HazardMenuRows, HomeHazardButton } from './components/HazardEntryPoints';
 import { HazardDetailScreen } from './screens/HazardDetailScreen';
 import { HazardFormScreen } from './screens/HazardFormScreen';
 import { HazardsScreen } from './screens/HazardsScreen';
@@ -11,6 +11,6 @@ export const hazardFeature: Feature = {
     HazardForm: { component: HazardFormScreen },
     HazardDetail: { component: HazardDetailScreen },
   },
-  slots: { portalMenu: HazardMenuRows },
+  slots: { homeActions: HomeHazardButton, portalMenu: HazardMenuRows },
   prefetch: prefetchHazards,
 };

@@ -1,5 +1,5 @@
 export type HazardRoutes = {
-  Hazards: { portalId: string };
+  Hazards: { portalId: string; filter?: 'new' };
   HazardForm: { portalId: string };
   HazardDetail: { hazardId: string };
 };

@@ -3,7 +3,22 @@ import { can, isStaff } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsWide } from '../../../shared/theme';
-import { Button, Row } from '../../../shared/ui';
+import { Button, IconButton, Row } from '../../../shared/ui';
+import { usePortalChoice } from '../../portal/hooks/usePortalChoice';
+
+export function HomeHazardButton(): ReactNode {
+  const navigation = useAppNavigation();
+  const choosePortal = usePortalChoice({
+    title: 'Where is the hazard?',
+    isEligible: (portal) => can(portal, 'hazard.report'),
+    onChoose: (portalId) => navigation.navigate('HazardForm', { portalId }),
+  });
+  return (
+    choosePortal && (
+      <IconButton icon="alert-triangle" label="Report a hazard" onPress={choosePortal} />
+    )
+  );
+}
 
 export function ReportHazardButton({ portal }: { portal: Portal }): ReactNode {
   const navigation = useAppNavigation();
@@ -24,7 +39,7 @@ export function ReportHazardButton({ portal }: { portal: Portal }): ReactNode {
 export function HazardMenuRows({ portal, close }: { portal: Portal; close(): void }): ReactNode {
   const navigation = useAppNavigation();
 
-  function openScreen(name: 'HazardForm' | 'Hazards'): void {
+  function openScreen(name: 'HazardForm' | 'Hazards' | 'CorrectiveActions'): void {
     close();
     navigation.navigate(name, { portalId: portal.id });
   }
@@ -44,6 +59,13 @@ export function HazardMenuRows({ portal, close }: { portal: Portal; close(): voi
         title={isStaff(portal.role) ? 'Hazard reports' : 'Your hazard reports'}
         onPress={() => openScreen('Hazards')}
       />
+      {isStaff(portal.role) && portal.modules.includes('tasks') && (
+        <Row
+          icon="tool"
+          title="Corrective actions"
+          onPress={() => openScreen('CorrectiveActions')}
+        />
+      )}
     </>
   );
 }

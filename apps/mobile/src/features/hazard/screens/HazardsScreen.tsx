@@ -13,7 +13,9 @@ export function HazardsScreen({ route, navigation }: ScreenProps<'Hazards'>): Re
   const portal = usePortal(portalId).data;
   const today = useToday();
   const { timeZone } = useOrganization();
-  const [state, setState] = useState<'new'>();
+  const [state, setState] = useState(
+    route.params.filter === 'new' ? route.params.filter : undefined,
+  );
   const hazards = useHazardList(portalId, state);
 
   return (

@@ -13,7 +13,9 @@ export function CorrectiveActionsScreen({ route }: ScreenProps<'CorrectiveAction
   const { portalId } = route.params;
   const portal = usePortal(portalId).data;
   const today = useToday();
-  const trends = useRead(defineTrendsRead(portalId)).data;
+  const trends = useRead(
+    portal?.modules.includes('inspections') ? defineTrendsRead(portalId) : null,
+  ).data;
   const actions = useCorrectiveActions({ portalId, state: 'unresolved' });
   const openActions = actions.items.filter(isTaskOpen);
 

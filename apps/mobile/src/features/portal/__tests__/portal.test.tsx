@@ -22,6 +22,32 @@ describe('portal list', () => {
     expect(screen.queryByText('Create portal')).toBeNull();
   });
 
+  test('a client reports a hazard without opening their portal', async () => {
+    const server = new MemoryServer({ orgRole: 'member' });
+    server.addPortal({ role: 'client', modules: ['documents'] });
+    await renderApp(server);
+    await pressButton('Report a hazard');
+
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/2 new hazard reports/, 'Hazard reports'],
+    [/1 corrective action to verify/, 'Corrective actions'],
+  ])('the follow-up %s opens its list', async (rowName, expectedHeading) => {
+    const server = new MemoryServer();
+    const followUp = {
+      portalId: server.addPortal().id,
+      newHazardCount: 2,
+      verifiableActionCount: 1,
+    };
+    server.addRoute('GET /follow-ups', ({ query }) => paginateRows([followUp], query));
+    await renderApp(server);
+    await pressButton(rowName);
+
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
   test('a card shows its counts', async () => {
     const server = new MemoryServer();
     const { counts } = server.addPortal();

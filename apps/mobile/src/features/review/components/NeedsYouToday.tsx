@@ -5,7 +5,8 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals, useRead } from '../../../shared/api';
 import { Section, StatRow, type Stat } from '../../../shared/ui';
 import { useTaskView } from '../../task/hooks/useTaskView';
-import { homeCountsRead } from '../services/review-reads';
+import { followUpList, homeCountsRead } from '../services/review-reads';
+import { FollowUpRows } from './FollowUpRows';
 
 const UNKNOWN_COUNT = '–';
 
@@ -46,14 +47,19 @@ function HomeCounts({ portals }: { portals: readonly Portal[] }): ReactNode {
 }
 
 export function NeedsYouToday(): ReactNode {
-  const portals = (usePortals().data ?? []).filter(
-    ({ role, modules }) =>
-      isStaff(role) && (modules.includes('subcontractors') || modules.includes('tasks')),
+  const staffPortals = (usePortals().data ?? []).filter(({ role }) => isStaff(role));
+  const followUps = useRead(staffPortals.length > 0 ? followUpList : null).data ?? [];
+  const countedPortals = staffPortals.filter(
+    ({ modules }) => modules.includes('subcontractors') || modules.includes('tasks'),
   );
-  if (portals.length === 0) return null;
+  if (countedPortals.length === 0 && followUps.length === 0) return null;
   return (
     <Section title="Needs you today">
-      <HomeCounts portals={portals} />
+      {countedPortals.length > 0 && <HomeCounts portals={countedPortals} />}
+      {staffPortals.map((portal) => {
+        const followUp = followUps.find(({ portalId }) => portalId === portal.id);
+        return followUp && <FollowUpRows key={portal.id} portal={portal} followUp={followUp} />;
+      })}
     </Section>
   );
 }

@@ -1,15 +1,24 @@
 import type {
   CalendarDate,
   ExpiringSubcontractor,
+  FollowUp,
   HomeCounts,
   ReviewItem,
 } from '@toeboard/contracts';
 import { evaluateCompliance, isStaff, type RequirementResult } from '@toeboard/shared';
-import { definePagedList, defineRead, portalList, type PagedList } from '../../../shared/api';
+import {
+  defineFullList,
+  definePagedList,
+  defineRead,
+  portalList,
+  type PagedList,
+} from '../../../shared/api';
 import { defineOfflineSubcontractors } from '../../subcontractor/services/subcontractor-reads';
 
 /** `portal` is derived from tasks, subcontractors and qualifications, so it covers all three counts. */
 export const homeCountsRead = defineRead<HomeCounts>('portal', '/home-counts');
+
+export const followUpList = defineFullList<FollowUp>(['hazard', 'portal'], '/follow-ups');
 
 export const reviewQueueList = definePagedList<ReviewItem>(
   ['qualification', 'subcontractor', 'worker'],
