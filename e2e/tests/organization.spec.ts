@@ -59,3 +59,23 @@ test('an admin removes a user from the organization', async ({ server, openApp }
   await expect(page.getByText(member.email)).toBeHidden();
   expect(await member.get('/me')).toMatchObject({ organizations: [] });
 });
+
+test("an invite's link leads a user of another organization into the inviting one", async ({
+  server,
+  openApp,
+}) => {
+  const { email } = await createAdmin(server, { organizationName: 'Apex Scaffold' });
+  const admin = await createAdmin(server);
+  const portal = await createPortal(admin);
+  await admin.post(`/portals/${portal.id}/invites`, { email, role: 'client' });
+  const { link } = await server.inbox.waitForMail(email, /invited/);
+  const mailCount = server.inbox.mails.length;
+
+  const page = await openApp(null, { path: link });
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const { subject } = await server.inbox.waitForMail(email, /sign-in code/, mailCount);
+  await page.getByRole('textbox', { name: 'Code' }).fill(subject.slice(0, 6));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await expect(page.getByRole('button', { name: portal.name })).toBeVisible();
+});

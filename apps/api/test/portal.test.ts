@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   addCompanyWithContact,
+  addMember,
   createAdmin,
   createPortal,
   createProject,
@@ -164,6 +165,30 @@ describe('invites', () => {
     const { id } = await createPortal(admin, { name: 'Depot' });
     await admin.post(`/portals/${id}/invites`, { email: member.email, role: 'manager' });
     expect(await member.get(`/portals/${id}`)).toMatchObject({ role: 'manager' });
+  });
+});
+
+describe('invitable users', async () => {
+  const { admin, manager, client } = await createProject(server);
+  const depot = await createPortal(admin, { name: 'Depot' });
+  const bridge = await createPortal(admin, { name: 'Bridge' });
+  await addMember(server, admin, bridge, { role: 'client', displayName: 'Bridge Client' });
+  for (const { email } of [manager, client]) {
+    await admin.post(`/portals/${depot.id}/invites`, { email, role: 'manager' });
+  }
+
+  it.each([
+    ['an admin', admin, ['Bridge Client', 'Site Supervisor']],
+    ['a manager who is staff of another portal', manager, ['Site Supervisor']],
+    ['a manager who is a guest of another portal', client, []],
+  ])('of %s are those whose address they can already see', async (_, user, expectedNames) => {
+    const users = await user.listAll(`/portals/${depot.id}/invitable-users?limit=1`);
+    expect(users.map(({ displayName }) => displayName)).toEqual(expectedNames);
+  });
+
+  it.each(['superv', 'member-'])('are found by the name or address part %s', async (q) => {
+    const users = await admin.listAll(`/portals/${depot.id}/invitable-users?q=${q}`);
+    expect(users).toMatchObject([{ displayName: 'Site Supervisor' }]);
   });
 });
 

@@ -42,3 +42,11 @@ export const inviteSchema = z.object({
   expiresAt: instantSchema,
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+/** A user of the organization who is not in the portal yet. */
+export const invitableUserSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  email: z.string(),
+});
+export type InvitableUser = z.infer<typeof invitableUserSchema>;

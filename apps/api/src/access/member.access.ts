@@ -1,5 +1,5 @@
 import { STAFF } from '@toeboard/shared';
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, isNull, not, type SQL } from 'drizzle-orm';
 import { effectiveRoles, invites, portalMembers, users } from '../database/schema';
 import { matchAll, matchAny, matchExisting, SQL_TRUE } from '../database/sql';
 import type { Grant } from './grant';
@@ -38,6 +38,21 @@ export function matchListedMembers(grant: Grant, portalId: string): SQL {
     eq(portalMembers.userId, users.id),
   );
   return matchAll(eq(users.orgId, grant.orgId), matchAny(isActive, hasMembership));
+}
+
+/** The `users` outside `portalId` whose address `grant` can already see: as an admin, or as staff of another portal. */
+export function matchInvitableUsers(grant: Grant, portalId: string): SQL {
+  const isOnStaffPortal = matchExisting(
+    effectiveRoles,
+    eq(effectiveRoles.userId, users.id),
+    grant.matchRoles(effectiveRoles.portalId, null, STAFF_SEE_ALL),
+  );
+  return matchAll(
+    eq(users.orgId, grant.orgId),
+    isNull(users.removedAt),
+    not(matchActiveMembers(grant, portalId)),
+    grant.isAdmin ? undefined : isOnStaffPortal,
+  );
 }
 
 export function matchVisibleInvites(grant: Grant): SQL {

@@ -52,6 +52,7 @@ export class InviteMailJob implements OnModuleInit {
       .where(and(eq(portals.id, payload.portalId), eq(portals.archived, false)));
     if (!role || !names) return;
 
+    const linkParams = new URLSearchParams({ org: address.orgId, email: address.email });
     await this.mailGateway.sendMail({
       to: address.email,
       subject: 'You are invited to a portal on Toeboard',
@@ -60,7 +61,7 @@ export class InviteMailJob implements OnModuleInit {
         `${names.sender} of ${names.organization} has invited you to ${names.portal} as a ${ROLE_LABELS[role].toLowerCase()}.`,
         `Sign in with ${address.email} to open it. You need no password.`,
       ],
-      action: { label: 'Open Toeboard', url: this.settings.PUBLIC_URL },
+      action: { label: 'Open Toeboard', url: `${this.settings.PUBLIC_URL}/?${linkParams}` },
       footnote: 'An invite lapses after 30 days.',
     });
   }

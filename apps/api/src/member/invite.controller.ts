@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
-import type { Invite, Page } from '@toeboard/contracts';
+import type { InvitableUser, Invite, Page } from '@toeboard/contracts';
 import { Access } from '../access/access.decorators';
 import type { Grant } from '../access/grant';
 import type { UserChange } from '../change/change';
-import { PageQueryDto } from '../http/page-query.dto';
+import { PageQueryDto, SearchPageQueryDto } from '../http/page-query.dto';
 import {
   CurrentChange,
   CurrentGrant,
@@ -11,7 +11,7 @@ import {
   Returns,
   ReturnsNoContent,
 } from '../http/route.decorators';
-import { CreateInviteDto, InviteDto, InvitePageDto } from './dto/member.dto';
+import { CreateInviteDto, InvitableUserPageDto, InviteDto, InvitePageDto } from './dto/member.dto';
 import { InviteService } from './invite.service';
 
 @Controller()
@@ -27,6 +27,16 @@ export class InviteController {
     @Query() query: PageQueryDto,
   ): Promise<Page<Invite>> {
     return this.inviteService.listInvites(grant, portalId, query);
+  }
+
+  @Get('portals/:id/invitable-users')
+  @Returns(InvitableUserPageDto)
+  listInvitableUsers(
+    @CurrentGrant() grant: Grant,
+    @IdParam() portalId: string,
+    @Query() query: SearchPageQueryDto,
+  ): Promise<Page<InvitableUser>> {
+    return this.inviteService.listInvitableUsers(grant, portalId, query);
   }
 
   @Post('portals/:id/invites')

@@ -1,10 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import type { CreateInvite, Invite, Page, PageQuery } from '@toeboard/contracts';
+import type {
+  CreateInvite,
+  InvitableUser,
+  Invite,
+  Page,
+  PageQuery,
+  SearchPageQuery,
+} from '@toeboard/contracts';
 import { MANAGERS } from '@toeboard/shared';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
-import { matchVisibleInvites } from '../access/member.access';
+import { matchInvitableUsers, matchVisibleInvites } from '../access/member.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
 import { Clock } from '../common/clock';
@@ -13,12 +20,14 @@ import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
 import { inviteAddresses, invites, users, type InviteRow, type UserRow } from '../database/schema';
+import { matchSearch } from '../database/sql';
 import { RateLimiter, type RateLimit } from '../rate-limit/rate-limiter';
 import { SEND_INVITE_JOB } from './invite-mail.job';
 import { MembershipService } from './membership.service';
 
 const INVITE_LIFETIME_MS = 30 * millisecondsInDay;
 const INVITE_ORDER = new Keyset({ email: invites.email });
+const USER_ORDER = new Keyset({ email: users.email });
 
 const INVITES_PER_SENDER: RateLimit = {
   name: 'invite-sender',
@@ -64,6 +73,26 @@ export class InviteService {
       .orderBy(...INVITE_ORDER.orderBy)
       .limit(query.limit + 1);
     return mapPage(INVITE_ORDER.toPage(rows, query), (row) => this.toInvite(row));
+  }
+
+  async listInvitableUsers(
+    grant: Grant,
+    portalId: string,
+    query: SearchPageQuery,
+  ): Promise<Page<InvitableUser>> {
+    const rows = await this.database.orm
+      .select({ id: users.id, displayName: users.displayName, email: users.email })
+      .from(users)
+      .where(
+        and(
+          matchInvitableUsers(grant, portalId),
+          or(matchSearch(users.searchName, query.q), matchSearch(users.email, query.q)),
+          USER_ORDER.matchAfterCursor(query),
+        ),
+      )
+      .orderBy(...USER_ORDER.orderBy)
+      .limit(query.limit + 1);
+    return USER_ORDER.toPage(rows, query);
   }
 
   /** Replaces any earlier invite of the address. A user of the organization is added at once. */

@@ -1,6 +1,7 @@
 import {
   createInviteSchema,
   handOverQuerySchema,
+  invitableUserSchema,
   inviteSchema,
   memberCountSchema,
   pageSchema,
@@ -17,3 +18,4 @@ export class HandOverQueryDto extends createZodDto(handOverQuerySchema) {}
 export class InviteDto extends createZodDto(inviteSchema) {}
 export class InvitePageDto extends createZodDto(pageSchema(inviteSchema)) {}
 export class CreateInviteDto extends createZodDto(createInviteSchema) {}
+export class InvitableUserPageDto extends createZodDto(pageSchema(invitableUserSchema)) {}

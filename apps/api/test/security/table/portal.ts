@@ -47,6 +47,12 @@ export const PORTAL_ROWS = applyScope('portal', [
     buildRequest: targetPortal,
   },
   {
+    route: 'GET /portals/:id/invitable-users',
+    variant: 'empty but for staff of other portals',
+    allowed: PORTAL_USERS,
+    buildRequest: targetPortal,
+  },
+  {
     route: 'POST /portals/:id/invites',
     allowed: MANAGERS,
     forbidden: PORTAL_USERS,

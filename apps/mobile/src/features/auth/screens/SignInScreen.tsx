@@ -3,11 +3,12 @@ import { usePublicApi, useSession } from '../../../shared/session';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { ServerStep } from '../components/ServerStep';
+import { useLinkedEmail } from '../hooks/useLinkedEmail';
 
 export function SignInScreen(): ReactNode {
   const api = usePublicApi();
   const { serverUrl } = useSession();
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(useLinkedEmail());
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   const requestCode = async (recipient: string): Promise<void> => {

@@ -207,6 +207,23 @@ describe('members', () => {
     expect(screen.queryByRole('button', { name: /Invite someone|Site Supervisor/ })).toBeNull();
   });
 
+  test("an invite takes a colleague's address from a suggestion", async () => {
+    const { server } = await renderMembers('manager');
+    const colleague = {
+      id: generateId(),
+      displayName: 'Lift Planner',
+      email: 'lifts@northline.example',
+    };
+    server.addRoute('GET /portals/:id/invitable-users', ({ query }) =>
+      paginateRows([colleague], query),
+    );
+    await pressButton('Invite someone');
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'plan');
+    await pressButton(/Lift Planner/);
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(colleague.email);
+  });
+
   test('a removal reassigns open tasks to the chosen member', async () => {
     const { server, supervisor, engineer } = await renderMembers('manager');
     server.addRoute('GET /users/:id/workload', () => ({ openTasks: 3 }));

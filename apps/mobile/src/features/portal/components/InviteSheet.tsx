@@ -5,10 +5,11 @@ import {
   type Subcontractor,
 } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useWrite } from '../../../shared/api';
 import { FormSheet, TextField, useToast, useZodForm, type SheetControl } from '../../../shared/ui';
 import { createInvite } from '../services/portal-writes';
+import { InviteSuggestions } from './InviteSuggestions';
 import { normalizeRole, RoleFields } from './RoleFields';
 
 const BLANK_INVITE: CreateInvite = { email: '', role: 'member', subcontractorId: null };
@@ -30,6 +31,7 @@ export function InviteSheet({ portal, subcontractor, ...sheet }: InviteSheetProp
     createInviteSchema,
     subcontractor ? buildContactInvite(subcontractor) : BLANK_INVITE,
   );
+  const typedText = useWatch({ control: form.control, name: 'email' });
   const initialCompanies = subcontractor && [
     { value: subcontractor.id, label: subcontractor.companyName },
   ];
@@ -59,6 +61,13 @@ export function InviteSheet({ portal, subcontractor, ...sheet }: InviteSheetProp
         kind="email"
         icon="mail"
         placeholder="name@company.com"
+      />
+      <InviteSuggestions
+        portalId={portal.id}
+        typedText={typedText}
+        onSelect={(email) =>
+          form.setValue('email', email, { shouldDirty: true, shouldValidate: true })
+        }
       />
       <FormProvider {...form}>
         <RoleFields portal={portal} initialCompanies={initialCompanies} />

@@ -1,4 +1,11 @@
-import type { Invite, MemberCount, Portal, PortalMember } from '@toeboard/contracts';
+import type {
+  InvitableUser,
+  Invite,
+  MemberCount,
+  Page,
+  Portal,
+  PortalMember,
+} from '@toeboard/contracts';
 import { definePagedList, defineFullList, defineRead, type Read } from '../../../shared/api';
 
 export const archivedPortalList = definePagedList<Portal>('portal', '/portals', {
@@ -20,4 +27,10 @@ export function defineMemberCount(portalId: string): Read<MemberCount> {
 
 export function defineInviteList(portalId: string): Read<Invite[]> {
   return defineFullList(['invite', 'member'], `/portals/${portalId}/invites`);
+}
+
+export function defineInvitableUserSearch(portalId: string, q: string): Read<Page<InvitableUser>> {
+  return defineRead(['member', 'user'], `/portals/${portalId}/invitable-users`, {
+    params: { q, limit: 3 },
+  });
 }
