@@ -186,6 +186,26 @@ test('an edit sends only the fields that changed', async () => {
   expect(server.getRequests('PATCH /documents/:id')[0]?.body).toEqual({ folder: 'Lifting' });
 });
 
+test('"New version" adds the file to the same document', async () => {
+  const { server, portal, addDocument, documents } = setUpServer();
+  const app = await renderApp(server, { path: `documents/${addDocument(portal.id).id}` });
+  app.device.system.pickResult = [buildPickedFile()];
+  await pressButton('Document menu');
+  await pressButton('New version');
+  await pressButton('Choose a file');
+  await pressButton('Upload new version');
+  expect(documents).toMatchObject([{ currentVersion: 2 }]);
+});
+
+test('a task that is started from a document is linked to it', async () => {
+  const { server, portal, addDocument } = setUpServer({ modules: ['documents', 'tasks'] });
+  const { id, title } = addDocument(portal.id);
+  await renderApp(server, { path: `documents/${id}` });
+  await pressButton('Document menu');
+  await pressButton(/^Create task/);
+  expect(screen.getByRole('button', { name: `Document: ${title}` })).toBeOnTheScreen();
+});
+
 test('a client is offered no upload', async () => {
   const { server, portal } = setUpServer({ role: 'client' });
   await renderApp(server, { path: `portals/${portal.id}` });

@@ -14,6 +14,7 @@ import {
   useToast,
   type SheetAction,
 } from '../../../shared/ui';
+import { canCreateTasks } from '../../task/services/task-form';
 import { DetailsSheet } from '../components/DetailsSheet';
 import { EditDocumentSheet } from '../components/EditDocumentSheet';
 import type { DocumentWithFile } from '../services/document-reads';
@@ -78,6 +79,12 @@ export function useDocumentMenu(document: DocumentWithFile, portal?: Portal): ()
         detail: 'Ask people to confirm, and see who has',
         icon: 'user-check',
         onPress: () => navigation.navigate('DocumentReaders', { documentId: id }),
+      },
+      canCreateTasks(currentPortal) && {
+        label: 'Create task',
+        detail: 'Linked to this document',
+        icon: 'check-square',
+        onPress: () => navigation.navigate('TaskForm', { portalId, documentId: id }),
       },
       canDeleteDocument(currentPortal, document, me.id) && {
         label: 'Delete',

@@ -219,6 +219,7 @@ describe('members', () => {
     );
     await pressButton('Invite someone');
     fireEvent.changeText(screen.getByLabelText('E-mail'), 'plan');
+    await advanceTime();
     await pressButton(/Lift Planner/);
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(colleague.email);

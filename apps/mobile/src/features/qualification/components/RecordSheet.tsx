@@ -1,6 +1,7 @@
 import type { Portal } from '@toeboard/contracts';
 import { can, RECORD_STATUS_LABELS } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Button, Sheet, Stack, useSheetsHidden, useToast } from '../../../shared/ui';
 import { useReviewActions } from '../hooks/useReviewActions';
 import type { RecordWithStatus } from '../services/record-groups';
@@ -17,6 +18,7 @@ interface RecordSheetProps {
 export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetProps): ReactNode {
   const [isVisible, setIsVisible] = useState(true);
   const closeSheet = (): void => setIsVisible(false);
+  const navigation = useAppNavigation();
   const toast = useToast();
   const waitUntilHidden = useSheetsHidden();
   const { isSaving, approveRecord, rejectRecord, revokeRecord } = useReviewActions(
@@ -26,11 +28,14 @@ export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetPr
   const canReview = can(portal, 'qualification.review');
   const isApproved = record.state === 'approved';
 
-  async function renewRecord(): Promise<void> {
+  async function closeSheetAndOpen(openScreen: () => void): Promise<void> {
     closeSheet();
     await waitUntilHidden();
-    onRenew();
+    openScreen();
   }
+
+  const openReview = (): void =>
+    navigation.navigate('ReviewRecord', { qualificationId: record.id });
 
   const reviewButtons = canReview && (
     <Stack row wrap>
@@ -54,7 +59,7 @@ export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetPr
         grow
         icon="refresh-cw"
         label={isApproved ? 'Renew' : 'Add a new record'}
-        onPress={renewRecord}
+        onPress={() => closeSheetAndOpen(onRenew)}
       />
     </Stack>
   );
@@ -69,6 +74,14 @@ export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetPr
       footer={record.state === 'pending' ? reviewButtons : renewalButtons}
     >
       <RecordDetails record={record} canSeeEvidence={portal.role !== 'client'} />
+      {canReview && record.state === 'pending' && (
+        <Button
+          variant="link"
+          icon="edit-2"
+          label="Correct the dates or number"
+          onPress={() => closeSheetAndOpen(openReview)}
+        />
+      )}
     </Sheet>
   );
 }

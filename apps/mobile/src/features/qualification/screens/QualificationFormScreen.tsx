@@ -137,13 +137,13 @@ function QualificationForm({
   );
 }
 
-function NoTypesScreen({ navigation }: ScreenProps<'QualificationForm'>): ReactNode {
+function NoTypesScreen({ route, navigation }: ScreenProps<'QualificationForm'>): ReactNode {
   const isAdmin = useMe().orgRole === 'admin';
   return (
     <Screen scroll title={TITLE}>
       <EmptyState
         icon="award"
-        title="No qualification types yet"
+        title={`No qualification types for ${route.params.workerId ? 'workers' : 'companies'} yet`}
         message={isAdmin ? 'Choose what you ask for first.' : 'Ask an admin to set them up.'}
         action={
           isAdmin

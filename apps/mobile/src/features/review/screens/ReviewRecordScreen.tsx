@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@toeboard/contracts';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { usePagedList } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { EmptyState, QueryScreen, Screen } from '../../../shared/ui';
@@ -18,6 +18,13 @@ export function ReviewRecordScreen({ route, navigation }: ScreenProps<'ReviewRec
   const [isFinished, setIsFinished] = useState(false);
   if (queuedRecord && queuedRecord.id !== opened?.record.id)
     setOpened({ record: queuedRecord, index });
+
+  // A record that was opened from its company can be on a later page of the queue.
+  const isSearching = !opened && (queue.hasNextPage || queue.isFetching);
+  const fetchNextPage = useEffectEvent(queue.fetchNextPage);
+  useEffect(() => {
+    if (!opened && queue.hasNextPage) void fetchNextPage();
+  }, [opened, queue.hasNextPage, queue.items.length, queue.fetchedAt]);
 
   const otherRecords = queue.items.filter(({ id }) => id !== qualificationId);
   const nextRecord = otherRecords[opened?.index ?? 0] ?? otherRecords[0];
@@ -39,7 +46,7 @@ export function ReviewRecordScreen({ route, navigation }: ScreenProps<'ReviewRec
   }
 
   return (
-    <QueryScreen query={queue} title="Review">
+    <QueryScreen query={isSearching ? { ...queue, data: undefined } : queue} title="Review">
       {() => (
         <Screen scroll title="Review">
           {nextRecord ? (

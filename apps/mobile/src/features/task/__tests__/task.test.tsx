@@ -43,6 +43,14 @@ describe('the task list', () => {
     expect(screen.getByRole('button', { name: 'Overdue 1' })).toBeOnTheScreen();
   });
 
+  test('leads from an empty Mine to the tasks of others', async () => {
+    const { server, addTask } = setUpServer();
+    addTask({ assigneeUserId: generateId() });
+    await renderApp(server, { path: 'tasks' });
+    await pressButton('Show all tasks');
+    expect(screen.getByText('Check spill kits')).toBeOnTheScreen();
+  });
+
   test("shows another user's new task live", async () => {
     const { server, addTask } = setUpServer();
     await renderApp(server, { path: 'tasks' });

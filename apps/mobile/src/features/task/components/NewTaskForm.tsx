@@ -1,10 +1,13 @@
-import { MAX_TASK_PHOTOS, type Portal } from '@toeboard/contracts';
+import { MAX_TASK_PHOTOS, type Portal, type Task } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import type { TaskRoutes } from '../../../navigation/routes/task';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useRead } from '../../../shared/api';
 import { PhotosField } from '../../../shared/files';
 import { useQueue } from '../../../shared/offline';
 import { ChoiceBox, FormScreen, Labelled, useToast, useZodForm } from '../../../shared/ui';
+import { defineDocumentRead } from '../../document/services/document-reads';
+import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
 import { useAssignees } from '../hooks/useAssignees';
 import { useBuildTask } from '../hooks/useBuildTask';
 import { createTaskFormSchema, EMPTY_TASK_FORM, type TaskFormValues } from '../services/task-form';
@@ -22,6 +25,21 @@ function getInitialValues(params: TaskRoutes['TaskForm'] = {}): TaskFormValues {
     subcontractorId: params.subcontractorId ?? null,
     documentId: params.documentId ?? null,
     photos: params.photoKey ? [{ ...PROVISIONAL_PHOTO, fileKey: params.photoKey }] : [],
+  };
+}
+
+/** Names the records that `params` links, which can be beyond the first page of their pickers. */
+function useLinkedNames({
+  subcontractorId,
+  documentId,
+}: TaskRoutes['TaskForm'] = {}): Partial<Task> {
+  const subcontractor = useRead(subcontractorId ? defineSubcontractorRead(subcontractorId) : null);
+  const document = useRead(documentId ? defineDocumentRead(documentId) : null);
+  return {
+    subcontractorId,
+    companyName: subcontractor.data?.companyName,
+    documentId,
+    documentTitle: document.data?.title,
   };
 }
 
@@ -43,6 +61,7 @@ export function NewTaskForm({
   const queue = useQueue();
   const toast = useToast();
   const assignees = useAssignees(portal.id);
+  const linkedNames = useLinkedNames(params);
   const buildTask = useBuildTask(portal.id);
   const form = useZodForm(createTaskFormSchema(assignees), getInitialValues(params));
 
@@ -84,7 +103,7 @@ export function NewTaskForm({
           />
         </Labelled>
       )}
-      <TaskFormFields key={portal.id} form={form} portal={portal} />
+      <TaskFormFields key={portal.id} form={form} portal={portal} task={linkedNames} />
       <PhotosField control={form.control} name="photos" label="Photos" maxCount={MAX_TASK_PHOTOS} />
     </FormScreen>
   );

@@ -30,7 +30,7 @@ const EMPTY_STATES: Record<TaskView | 'search', EmptyStateProps> = {
   mine: {
     icon: 'check-circle',
     title: 'Nothing assigned to you',
-    message: 'Look under My teams for work shared with your crew.',
+    message: 'Tasks for your teams and for other people are under All.',
   },
   teams: {
     icon: 'users',
@@ -119,7 +119,13 @@ export function TaskList({
         items={tasks.items}
         keyExtractor={(task) => task.id}
         getSectionTitle={(task) => getSectionTitle(task, today)}
-        empty={EMPTY_STATES[searchText ? 'search' : view]}
+        empty={{
+          ...EMPTY_STATES[searchText ? 'search' : view],
+          action: (view === 'mine' || view === 'teams') && {
+            label: 'Show all tasks',
+            onPress: () => onViewChange('all'),
+          },
+        }}
         renderItem={renderTask}
       />
       {portals.some(canCreateTasks) && (
