@@ -102,6 +102,18 @@ describe('sign-in link', () => {
     expect((await verifyCode(email, code)).status).toBe(400);
   });
 
+  it('works once', async () => {
+    const { link } = await startSignIn();
+    await verifyLink(link);
+    expect((await verifyLink(link)).status).toBe(400);
+  });
+
+  it('expires after ten minutes', async () => {
+    const { link } = await startSignIn();
+    server.clock.advanceTime({ minutes: 10 });
+    expect((await verifyLink(link)).status).toBe(400);
+  });
+
   it('is refused when altered', async () => {
     const { link } = await startSignIn();
     expect((await verifyLink(`${link}0`)).status).toBe(400);

@@ -159,6 +159,17 @@ describe('status transitions', () => {
     expect((await member.patch(`/tasks/${task.id}`, { status: 'open' })).completedAt).toBeNull();
   });
 
+  it('keep the name of an actor who was removed from the organization', async () => {
+    const leaver = await addMember(server, admin, portal, {
+      role: 'member',
+      displayName: 'Former Engineer',
+    });
+    const task = await createTask(leaver, portal);
+    await leaver.patch(`/tasks/${task.id}`, { status: 'done' });
+    await admin.delete(`/users/${leaver.id}`);
+    expect(await listTaskEvents(manager, task)).toMatchObject([{ actorName: 'Former Engineer' }]);
+  });
+
   it('record only the team member who changed the status first', async () => {
     const task = await createTask(manager, portal, { assigneeTeamId: team.id });
     await member.patch(`/tasks/${task.id}`, { status: 'done' });
