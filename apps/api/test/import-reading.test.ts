@@ -178,8 +178,16 @@ describe('the column guess', () => {
     'Training booked',
     'Inducted',
     'Previous expiry',
+    'On site until',
   ])('does not take %s for an expiry date', async (header) => {
     expect((await parseFile(`Company,${header}\nApex,2028-07-01`)).records).toEqual([]);
+  });
+
+  it('is questioned for a column of past dates whose header does not say expiry', async () => {
+    const { problems } = await parseFile(
+      `Company,First aid,Bond expiry\n${'Apex,2026-03-01,2026-03-01\n'.repeat(3)}`,
+    );
+    expect(problems).toMatchObject([{ row: 1, column: 'First aid' }]);
   });
 
   it('joins a header of two rows', async () => {
@@ -271,6 +279,11 @@ describe('a standing', () => {
       'Company,Bond,Status\nApex,2028-01-01,On hold\nDelta,2028-01-01,Ask\nGranite,2028-01-01,Suspended',
     );
     expect(records).toMatchObject([{ row: 4, state: 'revoked' }]);
+  });
+
+  it.each(['In date', 'DUE SOON'])('of %s approves the record', async (text) => {
+    const { records } = await parseFile(`Company,Bond,Status\nApex,2028-01-01,${text}`);
+    expect(records).toMatchObject([{ state: 'approved' }]);
   });
 
   it('is not read from Payment status', async () => {
@@ -374,6 +387,13 @@ describe('a row with only its company cell filled', () => {
       'Company,Bond\nFormer subcontractors\nApex,2028-07-01\nROOFING\nDelta,2028-07-01',
     );
     expect(names).toEqual(['Delta']);
+  });
+
+  it('is a heading even if formulas are filled down through it', async () => {
+    const { names } = await parseFile(
+      'Company,Bond,Days left,Status\nROOFING,,-46395,EXPIRED\nApex,2028-07-01,540,OK',
+    );
+    expect(names).toEqual(['Apex']);
   });
 
   it('is a company if its name has a legal form', async () => {

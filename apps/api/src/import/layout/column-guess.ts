@@ -17,13 +17,13 @@ import { assignWorkerColumns } from './worker-guess';
 
 /** Marks the date of an event, such as `Last updated`. */
 const EVENT_WORD =
-  /\b(?:date|on$|at$|created|added|updated|modified|reviewed|approved|submitted|received|checked|verified|contacted|inducted|onboarded|joined|hired|signed|trained|attended|last|since|dob|birth|born|timestamp|column|start|finish|left|leaving|paid|seen|(?:on|off) site)\b/u;
+  /\b(?:date|on$|at$|created|added|updated|modified|reviewed|approved|submitted|received|checked|verified|contacted|inducted|onboarded|joined|hired|signed|trained|attended|last|since|dob|birth|born|timestamp|column|start|finish|left|leaving|paid|seen)\b/u;
 /** Marks a planned activity: `Next audit`, `Review due`. `Audit expiry` is still an expiry date. */
 const SCHEDULE_WORD =
   /\b(?:next(?! due)|audits?|reviews?|inspections?|visits?|meetings?|appraisal|follow up|call|payment|invoice|booked|planned|scheduled|target|deadline|completion|handover|mobili[sz]ation)\b/;
 /** Marks a period that is not a current qualification's: `Contract end`, `Old expiry`, `Renewal sent`. */
 const UNRELATED_PERIOD_WORD =
-  /\b(?:contract|project|job|employment|days|months|sent|requested|reminder|chased|previous|prev|old)\b/;
+  /\b(?:contract|project|job|employment|(?:on|off) ?site|days|months|sent|requested|reminder|chased|previous|prev|old)\b/;
 
 /** Whether the `words` of a header describe another date than one of a qualification. */
 function isUnrelatedDate(words: string): boolean {

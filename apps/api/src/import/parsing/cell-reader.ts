@@ -41,7 +41,7 @@ export class CellReader {
     return undefined;
   }
 
-  reportProblem({ rowNumber }: SheetRow, index: number, message: string): void {
+  reportProblem({ rowNumber }: Pick<SheetRow, 'rowNumber'>, index: number, message: string): void {
     this.problemCount += 1;
     if (this.problems.length === MAX_IMPORT_LIST_LENGTH) return;
     this.problems.push({ row: rowNumber, column: this.getHeader(index), message });

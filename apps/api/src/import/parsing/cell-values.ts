@@ -23,9 +23,9 @@ type Standing = QualificationState | 'expired';
 const STANDING_PATTERNS: [Standing, RegExp][] = [
   [
     'approved',
-    /^(?:active|valid|current|approved|compliant|verified|issued|licen[cs]ed|registered|renewed|replaced|not started|expiring(?: soon)?|in force|(?:in )?good standing|ok)$/,
+    /^(?:active|valid|current|approved|compliant|verified|issued|licen[cs]ed|registered|renewed|replaced|not started|expir(?:es|ing) soon|expiring|due soon|in date|up to date|in force|(?:in )?good standing|ok)$/,
   ],
-  ['expired', /^(?:expired|lapsed)$/],
+  ['expired', /^(?:expired|lapsed|overdue|out of date)$/],
   ['pending', /^(?:pending|submitted|(?:in|under|awaiting|pending) review)$/],
   ['rejected', /^(?:rejected|denied|declined|refused)$/],
   [

@@ -7,6 +7,9 @@ import { hasLegalForm, isHeadingText } from './row-labels';
 /** A `label` is a section heading or a note. An `ambiguous` row can be a label or a company. */
 export type NameOnlyKind = 'label' | 'ambiguous';
 
+/** Includes what a filled-down formula such as `Days left` or `Status` gives for a row with no date. */
+const EMPTY_CELL = /^(?:|0|-[\d,]+|#VALUE!|expired|overdue)$/i;
+
 /**
  * Classifies the rows in which only the company cell is filled. A row that is plainly a company
  * has no entry.
@@ -16,7 +19,7 @@ export function classifyNameOnlyRows(
   { companyName, trade }: ResolvedMapping['indexes'],
 ): Map<SheetRow, NameOnlyKind> {
   const isFull = ({ cells }: SheetRow): boolean =>
-    cells.some((text, index) => text !== '' && index !== companyName);
+    cells.some((text, index) => index !== companyName && !EMPTY_CELL.test(text));
   const fullRows = rows.filter(isFull);
   const kinds = new Map<SheetRow, NameOnlyKind>();
   if (fullRows.length === rows.length) return kinds;

@@ -60,7 +60,7 @@ export class RowValidator {
     const error = this.findCompanyRowError(row);
     if (error) return skipRow(error);
     if (kind !== 'ambiguous') return undefined;
-    const message = `${this.quoteName(row)} is alone in its row, and is imported as a company. If it is a heading or a note, delete the row from the file.`;
+    const message = `${this.quoteName(row)} has no details or dates, and is imported as a company. If it is a heading or a note, delete the row from the file.`;
     return { message, isSkipped: false };
   }
 

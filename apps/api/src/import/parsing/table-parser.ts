@@ -17,6 +17,7 @@ import {
   findOption,
   type CellParser,
 } from './cell-values';
+import { findCompletionColumns } from './completion-dates';
 import type { ResolvedMapping } from './mapping';
 import { RecordParser, type ParsedRecord, type ParsedType } from './record-parser';
 import { RowValidator } from './row-validation';
@@ -62,6 +63,8 @@ const DETAIL_PARSERS: Record<DetailField, CellParser<string | null | undefined>>
   phone: createTextParser(shape.phone),
 };
 
+const COMPLETION_DATES_MESSAGE =
+  'Every date in this column has passed, so its records arrive expired. If these are the dates of completion, add a column of expiry dates to the file.';
 const MAX_LISTED_ROWS = 10;
 
 /** One message for all of `rows`, because a filter that was left on can hide most of a sheet. */
@@ -85,7 +88,7 @@ export class TableParser {
   constructor(
     private readonly table: Table,
     private readonly mapping: ResolvedMapping,
-    context: ImportContext & { hasDecimalPoint: boolean },
+    private readonly context: ImportContext & { hasDecimalPoint: boolean },
   ) {
     this.reader = new CellReader(table.headers);
     this.recordParser = new RecordParser(this.reader, mapping, context);
@@ -97,6 +100,10 @@ export class TableParser {
 
   parseTable(): ParsedTable {
     const { reader, table } = this;
+    for (const index of findCompletionColumns(table, this.mapping, this.context.today)) {
+      reader.reportProblem({ rowNumber: table.headerRow }, index, COMPLETION_DATES_MESSAGE);
+    }
+
     const nameIndex = this.mapping.indexes.companyName;
     const validator = new RowValidator(table, this.mapping.indexes);
     const hiddenRows: SheetRow[] = [];
