@@ -1,8 +1,6 @@
 import type { SceneViewProps } from '@toeboard/mobile';
-import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
-
-const VISIBLE: CSSProperties = { display: 'contents' };
-const HIDDEN: CSSProperties = { display: 'none' };
+import { useEffect, useRef, type ReactElement } from 'react';
+import './scene-view.css';
 
 /** Keeps an inactive screen out of the Tab order, and restores its focus when it is active again. */
 export function SceneView({ isActive, children }: SceneViewProps): ReactElement {
@@ -17,7 +15,7 @@ export function SceneView({ isActive, children }: SceneViewProps): ReactElement 
 
   return (
     <div
-      style={isActive ? VISIBLE : HIDDEN}
+      className="scene-view"
       onFocus={({ target, currentTarget }) => {
         // React also bubbles events from a sheet's portal.
         if (currentTarget.contains(target)) lastFocused.current = target;
