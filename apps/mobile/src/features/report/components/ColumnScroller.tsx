@@ -1,6 +1,7 @@
 import type { MatrixColumn } from '@toeboard/contracts';
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { Animated, Platform, View, type NativeScrollEvent } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { makeStyles } from '../../../shared/theme';
 import { getFirstRenderedColumn, type MatrixLayout } from '../services/matrix-layout';
 
@@ -11,17 +12,18 @@ const STICKY_STYLE: object = { position: 'sticky', left: 0 };
 const LAYER_STYLE: object = IS_NATIVE ? {} : { willChange: 'transform' };
 
 /** What the header and every row share, so that their columns line up. */
-interface ColumnWindow {
-  /** Only the columns near the viewport, each with its index among all columns. */
-  columns: { column: MatrixColumn; index: number }[];
+interface ColumnScroll {
+  columns: readonly MatrixColumn[];
+  layout: MatrixLayout;
+  /** A store, so that a scroll renders only the lines whose columns change. */
+  offsetStore: StoreApi<number>;
   lineStyle: {
     width: number;
     transform: { translateX: Animated.AnimatedMultiplication<number> }[];
   };
 }
 
-// A context, so that a scroll renders the cells again, and not the list that contains them.
-const ColumnWindowContext = createContext<ColumnWindow | null>(null);
+const ColumnScrollContext = createContext<ColumnScroll | null>(null);
 
 interface ColumnScrollerProps {
   columns: readonly MatrixColumn[];
@@ -43,33 +45,28 @@ export function ColumnScroller({
   children,
 }: ColumnScrollerProps): ReactNode {
   const styles = useStyles();
-  const [firstColumnIndex, setFirstColumnIndex] = useState(0);
+  const [offsetStore] = useState(() => createStore(() => 0));
   const [scrollX] = useState(() => new Animated.Value(0));
 
-  const lineStyle = useMemo(
-    () => ({
-      width: layout.totalWidth,
-      transform: [{ translateX: Animated.multiply<number>(scrollX, -1) }],
+  const columnScroll = useMemo(
+    (): ColumnScroll => ({
+      columns,
+      layout,
+      offsetStore,
+      lineStyle: {
+        width: layout.totalWidth,
+        transform: [{ translateX: Animated.multiply<number>(scrollX, -1) }],
+      },
     }),
-    [layout.totalWidth, scrollX],
-  );
-  const columnWindow = useMemo(
-    (): ColumnWindow => ({
-      lineStyle,
-      columns: columns
-        .map((column, index) => ({ column, index }))
-        .slice(firstColumnIndex, firstColumnIndex + layout.renderedColumnCount),
-    }),
-    [columns, firstColumnIndex, layout.renderedColumnCount, lineStyle],
+    [columns, layout, offsetStore, scrollX],
   );
   const handleScroll = useMemo(
     () =>
       Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: IS_NATIVE,
-        listener: ({ nativeEvent }) =>
-          setFirstColumnIndex(getFirstRenderedColumn(layout, nativeEvent.contentOffset.x)),
+        listener: ({ nativeEvent }) => offsetStore.setState(nativeEvent.contentOffset.x),
       }),
-    [scrollX, layout],
+    [scrollX, offsetStore],
   );
   const pinStyle = IS_NATIVE ? { transform: [{ translateX: scrollX }] } : STICKY_STYLE;
 
@@ -89,7 +86,7 @@ export function ColumnScroller({
     >
       <View style={{ width: layout.totalWidth }}>
         <Animated.View style={[styles.fill, { width: viewportWidth }, pinStyle]}>
-          <ColumnWindowContext value={columnWindow}>{children}</ColumnWindowContext>
+          <ColumnScrollContext value={columnScroll}>{children}</ColumnScrollContext>
         </Animated.View>
       </View>
     </Animated.ScrollView>
@@ -97,18 +94,24 @@ export function ColumnScroller({
 }
 
 interface ScrollingColumnsProps {
+  rowIndex?: number;
   renderColumn(column: MatrixColumn, index: number): ReactNode;
 }
 
 /** The part of one line that follows the enclosing `ColumnScroller`. */
-export function ScrollingColumns({ renderColumn }: ScrollingColumnsProps): ReactNode {
+export function ScrollingColumns({ rowIndex = 0, renderColumn }: ScrollingColumnsProps): ReactNode {
   const styles = useStyles();
-  const columnWindow = useContext(ColumnWindowContext);
-  if (!columnWindow) throw new Error('ScrollingColumns must be rendered inside ColumnScroller');
+  const columnScroll = useContext(ColumnScrollContext);
+  if (!columnScroll) throw new Error('ScrollingColumns must be rendered inside ColumnScroller');
+  const { columns, layout, offsetStore, lineStyle } = columnScroll;
+  const firstIndex = useStore(offsetStore, (offset) =>
+    getFirstRenderedColumn(layout, offset, rowIndex),
+  );
+  const renderedColumns = columns.slice(firstIndex, firstIndex + layout.renderedColumnCount);
   return (
     <View style={styles.clip}>
-      <Animated.View style={[LAYER_STYLE, columnWindow.lineStyle]}>
-        {columnWindow.columns.map(({ column, index }) => renderColumn(column, index))}
+      <Animated.View style={[LAYER_STYLE, lineStyle]}>
+        {renderedColumns.map((column, index) => renderColumn(column, firstIndex + index))}
       </Animated.View>
     </View>
   );

@@ -90,11 +90,13 @@ const HolderCell = memo(function HolderCell({
 });
 
 interface MatrixRowViewProps extends HolderCellProps {
+  rowIndex: number;
   onSelectCell(selection: CellSelection): void;
 }
 
 export const MatrixRowView = memo(function MatrixRowView({
   row,
+  rowIndex,
   layout,
   onSelectCell,
   ...holderProps
@@ -105,6 +107,7 @@ export const MatrixRowView = memo(function MatrixRowView({
     <View style={[styles.line, styles.row]}>
       <HolderCell {...holderProps} row={row} layout={layout} />
       <ScrollingColumns
+        rowIndex={rowIndex}
         renderColumn={(column, index) => (
           <MatrixCellView
             // A column that enters the window reuses the views of the one that left it.

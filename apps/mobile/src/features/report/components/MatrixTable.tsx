@@ -67,10 +67,11 @@ export function MatrixTable({
           testID="matrix-rows"
           data={rows}
           keyExtractor={(row) => `${row.subcontractorId}/${row.workerId}`}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <MatrixRowView
               {...rowHandlers}
               row={item}
+              rowIndex={index}
               portalName={portalNamesById?.get(item.portalId)}
               layout={layout}
             />

@@ -1,5 +1,7 @@
 /** Columns rendered beyond each edge of the viewport, so that a swipe reveals no blank. */
 const OVERSCAN_COLUMN_COUNT = 2;
+/** The number of consecutive rows that each change their columns at a different offset. */
+const STAGGERED_ROW_COUNT = 8;
 /** The pinned column takes at most this share of the table's width. */
 const MAX_NAME_SHARE = 0.42;
 const BASE_SIZES = { name: 220, status: 136, column: 140, header: 46 };
@@ -42,6 +44,12 @@ export function computeMatrixLayout(input: LayoutInput): MatrixLayout {
   };
 }
 
-export function getFirstRenderedColumn({ columnWidth }: MatrixLayout, scrollX: number): number {
-  return Math.max(0, Math.floor(scrollX / columnWidth) - OVERSCAN_COLUMN_COUNT);
+/** Rows are staggered within the overscan, so that a new column renders over several frames. */
+export function getFirstRenderedColumn(
+  { columnWidth }: MatrixLayout,
+  scrollX: number,
+  rowIndex: number,
+): number {
+  const stagger = (rowIndex % STAGGERED_ROW_COUNT) / STAGGERED_ROW_COUNT - 0.5;
+  return Math.max(0, Math.floor(scrollX / columnWidth + stagger) - OVERSCAN_COLUMN_COUNT);
 }
