@@ -9,6 +9,7 @@ import { ApiError } from './api-error';
 import type { Api } from './client';
 import { addDerivedResources } from './derived-resources';
 import { computeFallback } from './fallback';
+import { findListItem } from './list-item';
 import {
   getCacheKey,
   getQueryKey,
@@ -36,6 +37,8 @@ type CachedQuery = Query<unknown, Error, QueryData, QueryKey>;
 interface QueryOptions<Data> {
   queryKey: QueryKey;
   queryFn(): Promise<Snapshot<Data>>;
+  initialData(): Snapshot<Data> | undefined;
+  initialDataUpdatedAt: number;
 }
 
 type PagedQueryOptions<Body> = UseInfiniteQueryOptions<
@@ -96,6 +99,9 @@ export class ReadCache {
     return {
       queryKey: getQueryKey(scopeId, read),
       queryFn: () => this.fetchSnapshot(read, () => read.load(api, () => this.peek(read))),
+      initialData: () => this.findInFreshLists(read),
+      // Marks that data stale, so the record is still requested.
+      initialDataUpdatedAt: 0,
     };
   }
 
@@ -211,6 +217,17 @@ export class ReadCache {
     } finally {
       clearTimeout(fallbackTimer);
     }
+  }
+
+  private findInFreshLists<Data>(read: Read<Data>): Snapshot<Data> | undefined {
+    const { route, listRoute } = read;
+    if (!listRoute || this.inaccessibleKeys.has(getCacheKey(read))) return undefined;
+    const lists = this.listQueries()
+      .filter((query) => listRoute.test(query.queryKey[1].route))
+      .filter((query) => !query.isStaleByTime(PREFETCH_STALE_TIME_MS))
+      .flatMap((query) => query.state.data ?? []);
+    const recordId = route.slice(route.lastIndexOf('/') + 1);
+    return findListItem(lists, recordId) as Snapshot<Data> | undefined;
   }
 
   private async applyFallback(

@@ -29,6 +29,11 @@ export interface ReadDefinition<Data = unknown> extends ReadOptions<Data> {
 export interface Read<Data> extends ReadDefinition<Data> {
   /** `getPrevious` returns the cached data, for incremental reads. */
   load(api: Api, getPrevious: () => Promise<Data | undefined>): Promise<Data>;
+  /**
+   * For a `route` that ends in a record's id: matches the routes of the lists of such records.
+   * A fresh one that is in memory supplies the first data, so that a row opens without waiting.
+   */
+  listRoute?: RegExp;
 }
 
 export interface PagedList<Item, Body extends Page<Item> = Page<Item>> extends ReadDefinition<
@@ -41,7 +46,7 @@ export interface PagedList<Item, Body extends Page<Item> = Page<Item>> extends R
 export function defineRead<Data>(
   resources: Resources,
   route: string,
-  options: ReadOptions<Data> & Partial<Pick<Read<Data>, 'load'>> = {},
+  options: ReadOptions<Data> & Partial<Pick<Read<Data>, 'load' | 'listRoute'>> = {},
 ): Read<Data> {
   const shape = options.load ? 'custom' : 'single';
   return { resources, route, shape, load: (api) => api.get(route, options.params), ...options };
@@ -92,7 +97,7 @@ export const portalList = defineFullList<Portal>('portal', '/portals');
 
 export type QueryKey = readonly [
   resource: Resource,
-  metadata: { cacheKey: string; resources: Resource[]; scopeId: string },
+  metadata: { cacheKey: string; route: string; resources: Resource[]; scopeId: string },
 ];
 
 export function getCacheKey({ route, params, shape }: ReadDefinition): string {
@@ -103,5 +108,8 @@ export function getCacheKey({ route, params, shape }: ReadDefinition): string {
 export function getQueryKey(scopeId: string, read: ReadDefinition): QueryKey {
   const resources =
     typeof read.resources === 'string' ? ([read.resources] as const) : read.resources;
-  return [resources[0], { cacheKey: getCacheKey(read), resources: [...resources], scopeId }];
+  return [
+    resources[0],
+    { cacheKey: getCacheKey(read), route: read.route, resources: [...resources], scopeId },
+  ];
 }

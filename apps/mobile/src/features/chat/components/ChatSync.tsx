@@ -37,7 +37,7 @@ export function ChatSync(): null {
   const queue = useQueue();
   const synchronizer = useLogSynchronizer();
   const flushReadMarkers = useFlushReadMarkers();
-  const { data: channels, fetchedAt, isFetching } = useRead(channelList);
+  const { data: channels, fetchedAt, isFetching } = useRead(channelList, { tracksRefetch: true });
   const entries = useQueuedEntries(sendMessageWrite, SINCE_EPOCH);
 
   async function handleMessageEvent(message: Message): Promise<void> {

@@ -14,7 +14,7 @@ export function useMatrix(query: MatrixQuery): QueryLike<Matrix> {
   const { portalId, holder, asOf } = query;
   const today = useToday();
   const { isOnline } = useSession();
-  const serverMatrix = useRead(defineMatrixRead(query));
+  const serverMatrix = useRead(defineMatrixRead(query), { tracksRefetch: true });
   const canEvaluateLocally = !isOnline && portalId !== undefined && holder === 'company' && !asOf;
   const prefetched = useRead(
     canEvaluateLocally ? defineOfflineSubcontractors(portalId) : null,

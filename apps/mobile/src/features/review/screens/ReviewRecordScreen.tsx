@@ -9,7 +9,7 @@ import { reviewQueueList } from '../services/review-reads';
 /** Reviews one record of the queue, and then moves on to the next. */
 export function ReviewRecordScreen({ route, navigation }: ScreenProps<'ReviewRecord'>): ReactNode {
   const { qualificationId } = route.params;
-  const queue = usePagedList(reviewQueueList);
+  const queue = usePagedList(reviewQueueList, { tracksRefetch: true });
   const index = queue.items.findIndex(({ id }) => id === qualificationId);
   const queuedRecord = queue.items[index];
 

@@ -34,6 +34,7 @@ export function defineSubcontractorList(
 
 export function defineSubcontractorRead(id: string): Read<Subcontractor> {
   return defineRead('subcontractor', `/subcontractors/${id}`, {
+    listRoute: /^\/portals\/[^/]+\/subcontractors$/,
     async fallback(cache) {
       const subcontractors = await cache.getAcrossPortals(defineOfflineSubcontractors);
       return subcontractors.find((subcontractor) => subcontractor.id === id);

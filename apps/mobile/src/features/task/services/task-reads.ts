@@ -58,6 +58,7 @@ export function defineTaskPages(params: TaskListParams, userId: string): PagedLi
 
 export function defineTaskRead(taskId: string): Read<Task> {
   return defineRead(['task', 'company', 'document'], `/tasks/${taskId}`, {
+    listRoute: /^\/tasks$/,
     fallback: async (cache) => (await getOfflineTasks(cache)).find(({ id }) => id === taskId),
   });
 }

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { useState } from 'react';
 import { advanceTime, createMemoryDevice, type MemoryDevice } from '../../../../test';
 import { NoteServer, addNoteWrite, buildNote, type Note } from '../../../../test/notes';
 import {
@@ -110,13 +111,79 @@ describe('a stalled request', () => {
     await warmCache();
     server.stallRequests('GET /notes/:id');
 
-    const { result } = await renderDataHook(device, useNote);
+    const { result } = await renderDataHook(device, () =>
+      useRead(noteRead, { tracksRefetch: true }),
+    );
 
     expect(result.current).toMatchObject({ data: note, isFetching: true });
   });
 });
 
+describe('a record of a list that is in memory', () => {
+  const listedNoteRead = defineRead<Note>('comment', `/notes/${note.id}`, {
+    listRoute: /^\/notes$/,
+  });
+
+  function useListAndNote() {
+    const [isOpen, setIsOpen] = useState(false);
+    usePagedList(isOpen ? null : notePages);
+    return { ...useRead(isOpen ? listedNoteRead : null), openNote: () => setIsOpen(true) };
+  }
+
+  test('has data in its first render', async () => {
+    const { result } = await renderDataHook(device, useListAndNote);
+
+    act(() => result.current.openNote());
+
+    expect(result.current.data).toEqual(note);
+  });
+
+  test('is still fetched', async () => {
+    const { result } = await renderDataHook(device, useListAndNote);
+    server.notes = [{ ...note, text: 'Edited text' }];
+
+    act(() => result.current.openNote());
+    await advanceTime();
+
+    expect(result.current.data?.text).toBe('Edited text');
+  });
+
+  test('is hidden after a 404, although the list still contains it', async () => {
+    const { result } = await renderDataHook(device, useListAndNote);
+    server.failRequests('GET /notes/:id', 404);
+
+    act(() => result.current.openNote());
+    await advanceTime();
+    await act(() => result.current.refetch());
+
+    expect(result.current).toMatchObject({ data: undefined, error: { statusCode: 404 } });
+  });
+
+  test('is not taken from a list that a change has invalidated', async () => {
+    const { result } = await renderDataHook(device, useListAndNote);
+    server.stallRequests('GET /*path');
+    await act(async () => server.emit('changed', { resource: 'comment' }));
+    await advanceTime();
+
+    act(() => result.current.openNote());
+
+    expect(result.current.data).toBeUndefined();
+  });
+});
+
 describe('live updates', () => {
+  test('a refetch causes no render until its response arrives', async () => {
+    const useNoteAndPages = jest.fn(() => [useNote(), useNotePages()]);
+    await renderDataHook(device, useNoteAndPages);
+    server.stallRequests('GET /*path');
+    useNoteAndPages.mockClear();
+
+    await act(async () => server.emit('changed', { resource: 'comment' }));
+    await advanceTime(1000);
+
+    expect(useNoteAndPages).not.toHaveBeenCalled();
+  });
+
   test('a changed event refetches an open read', async () => {
     const { result } = await renderDataHook(device, useNote);
 
