@@ -1,5 +1,5 @@
 import type { ChannelSummary } from '@toeboard/contracts';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useMe } from '../../../shared/session';
 import { Avatar, CountBadge, Row, Stack, Text } from '../../../shared/ui';
@@ -9,7 +9,11 @@ import { SentAt } from './SentAt';
 
 const MAX_PREVIEW_LENGTH = 200;
 
-export function ChannelRow({ channel }: { channel: ChannelSummary }): ReactNode {
+export const ChannelRow = memo(function ChannelRow({
+  channel,
+}: {
+  channel: ChannelSummary;
+}): ReactNode {
   const me = useMe();
   const navigation = useAppNavigation();
   const { id, name, lastMessage, unreadCount } = channel;
@@ -43,4 +47,4 @@ export function ChannelRow({ channel }: { channel: ChannelSummary }): ReactNode 
       onPress={() => navigation.navigate('Channel', { channelId: id })}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { dateIn, formatDayHeading } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOrganization, useToday } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
@@ -11,7 +11,10 @@ interface DayDividerProps {
 }
 
 /** Renders nothing unless the date differs from that of the previous message. */
-export function DayDivider({ instant, previousInstant }: DayDividerProps): ReactNode {
+export const DayDivider = memo(function DayDivider({
+  instant,
+  previousInstant,
+}: DayDividerProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const { timeZone } = useOrganization();
@@ -22,7 +25,7 @@ export function DayDivider({ instant, previousInstant }: DayDividerProps): React
       {formatDayHeading(date, today)}
     </Text>
   );
-}
+});
 
 export function LabelDivider({
   label,

@@ -1,5 +1,5 @@
 import { counted, formatInstant } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../../shared/device';
 import { FileCard, FileImage, useOpenFile } from '../../../shared/files';
@@ -44,7 +44,7 @@ interface MessageItemProps {
   onOpenThread?(parentId: string): void;
 }
 
-export function MessageItem({
+export const MessageItem = memo(function MessageItem({
   message,
   isHighlighted,
   onShowActions,
@@ -107,7 +107,7 @@ export function MessageItem({
       )}
     </LongPressView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   message: {

@@ -1,6 +1,7 @@
 import type { Channel } from '@toeboard/contracts';
 import { can, isWithinDeletionWindow } from '@toeboard/shared';
 import { setStringAsync } from 'expo-clipboard';
+import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortal } from '../../../shared/api';
 import { useQueue } from '../../../shared/offline';
@@ -11,7 +12,7 @@ import { deleteMessageWrite } from '../services/chat-writes';
 import { formatTaskTitle, hasPhoto } from '../services/message-format';
 import type { DisplayedMessage } from './useQueueOverlay';
 
-/** Returns a function that opens a message's menu. Without `openThread` the menu has no reply. */
+/** Returns a stable function that opens a message's menu. Without `openThread` the menu has no reply. */
 export function useMessageActions(
   channel: Channel,
   openThread: ((parentId: string) => void) | undefined,
@@ -51,7 +52,7 @@ export function useMessageActions(
     if (isConfirmed) queue.enqueue(deleteMessageWrite, { id, channelName: channel.name });
   }
 
-  return (message) => {
+  return useLatestCallback((message: DisplayedMessage) => {
     const { id, body, authorId, position, deletedAt, entry } = message;
     const isStored = position !== undefined;
     const hasContent = isStored && !deletedAt;
@@ -91,5 +92,5 @@ export function useMessageActions(
           },
       ],
     });
-  };
+  });
 }

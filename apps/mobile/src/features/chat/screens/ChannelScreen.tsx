@@ -1,6 +1,7 @@
 import type { ChannelSummary } from '@toeboard/contracts';
 import { can } from '@toeboard/shared';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortal } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
@@ -61,10 +62,10 @@ function ChannelView({ channel, messageId }: ChannelViewProps): ReactNode {
   const navigation = useAppNavigation();
   const timeline = useChannelTimeline(channel, messageId);
 
-  function openThread(parentId: string, replyId?: string): void {
+  const openThread = useLatestCallback((parentId: string, replyId?: string) => {
     const focus = replyId ? { messageId: replyId } : {};
     navigation.navigate('Thread', { channelId: channel.id, parentId, ...focus });
-  }
+  });
 
   return (
     <Conversation

@@ -1,5 +1,5 @@
 import { formatInstant, joinDetails } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useOrganization } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
@@ -35,7 +35,10 @@ interface DocumentRowProps {
 }
 
 /** A document in a list. A tap opens the viewer. */
-export function DocumentRow({ document, children }: DocumentRowProps): ReactNode {
+export const DocumentRow = memo(function DocumentRow({
+  document,
+  children,
+}: DocumentRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { timeZone } = useOrganization();
@@ -74,6 +77,6 @@ export function DocumentRow({ document, children }: DocumentRowProps): ReactNode
       )}
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({ extra: { paddingTop: space.xs } }));

@@ -24,6 +24,16 @@ const METHODS = {
   name: { icon: 'search', label: 'Search by name', nextLabel: 'Search next', otherMethod: 'card' },
 } as const;
 
+/** A component of its own, because `usePreventRemove` renders its caller again after each change. */
+function BackInterceptor({ isActive, onBack }: { isActive: boolean; onBack(): void }): null {
+  const navigation = useAppNavigation();
+  usePreventRemove(isActive, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') onBack();
+    else navigation.dispatch(action);
+  });
+  return null;
+}
+
 interface GateProps {
   portal: Portal;
   copy: RosterCopy;
@@ -59,11 +69,6 @@ function Gate({ portal, copy, rosterQuery }: GateProps): ReactNode {
     setIsCameraDenied(true);
     setMethod('name');
   }
-
-  usePreventRemove(request !== undefined, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') startNextCheck(method);
-    else navigation.dispatch(action);
-  });
 
   function renderBody(): ReactNode {
     if (request) {
@@ -121,6 +126,7 @@ function Gate({ portal, copy, rosterQuery }: GateProps): ReactNode {
         </>
       }
     >
+      <BackInterceptor isActive={request !== undefined} onBack={() => startNextCheck(method)} />
       {renderBody()}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { Notification } from '@toeboard/contracts';
 import { formatInstant } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOrganization } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
@@ -14,7 +14,7 @@ interface NotificationRowProps {
   onMarkRead(notification: Notification): void;
 }
 
-export function NotificationRow({
+export const NotificationRow = memo(function NotificationRow({
   notification,
   portalName,
   onOpen,
@@ -52,7 +52,7 @@ export function NotificationRow({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   // The right padding is constant, so that the text does not reflow when the item is read.

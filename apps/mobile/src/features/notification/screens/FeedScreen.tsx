@@ -1,5 +1,6 @@
 import { dateIn, formatDayHeading } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortals } from '../../../shared/api';
 import { useOrganization, useToday } from '../../../shared/session';
@@ -40,8 +41,9 @@ export function FeedScreen(): ReactNode {
   const [filter, setFilter] = useState<FeedFilter>('all');
   const feed = useFeed(filter);
   const unreadCount = useUnreadCount();
-  const openNotification = useOpenNotification();
+  const openNotification = useLatestCallback(useOpenNotification());
   const { markRead, markAllRead } = useMarkRead();
+  const handleMarkRead = useLatestCallback(markRead);
   const [newest] = feed.items;
 
   return (
@@ -84,7 +86,7 @@ export function FeedScreen(): ReactNode {
             notification={notification}
             portalName={portals?.find(({ id }) => id === notification.portalId)?.name}
             onOpen={openNotification}
-            onMarkRead={markRead}
+            onMarkRead={handleMarkRead}
           />
         )}
       />

@@ -1,6 +1,6 @@
 import type { Subcontractor } from '@toeboard/contracts';
 import { counted, formatBadgeReason, joinDetails } from '@toeboard/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles, useIsWide } from '../../../shared/theme';
 import { Avatar, Row, Stack, Text } from '../../../shared/ui';
@@ -13,7 +13,10 @@ interface SubcontractorRowProps {
   children?: ReactNode;
 }
 
-export function SubcontractorRow({ subcontractor, children }: SubcontractorRowProps): ReactNode {
+export const SubcontractorRow = memo(function SubcontractorRow({
+  subcontractor,
+  children,
+}: SubcontractorRowProps): ReactNode {
   const { id, companyName, trade, workerCount } = subcontractor;
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -49,7 +52,7 @@ export function SubcontractorRow({ subcontractor, children }: SubcontractorRowPr
       }
     />
   );
-}
+});
 
 const useStyles = makeStyles(() => ({
   columns: { width: '60%' },

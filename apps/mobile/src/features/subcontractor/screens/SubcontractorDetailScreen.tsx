@@ -60,7 +60,7 @@ function SubcontractorDetail({
             />
             {isWide && details}
           </Column>
-          <Column>
+          <Column isDeferred>
             <Slot name="subcontractorSections" props={{ portal, subcontractorId }} />
             {!isWide && details}
           </Column>

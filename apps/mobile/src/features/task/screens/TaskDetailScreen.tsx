@@ -73,7 +73,7 @@ function TaskDetail({ task, isUnsent, route, navigation }: TaskDetailProps): Rea
             )}
             {!correctiveAction && <TaskPhotos task={task} permissions={permissions} />}
           </Column>
-          <Column>
+          <Column isDeferred>
             <TaskHistory task={task} isUnsent={isUnsent} />
             <CommentThread target={target} focusedCommentId={route.params.commentId} />
           </Column>

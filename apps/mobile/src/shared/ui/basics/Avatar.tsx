@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../../theme';
+import { makeStyles, type Tone } from '../../theme';
+import { useBackgroundColors } from '../../theme/variants';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,12 +24,20 @@ function initialsOf(name: string): string {
     .toUpperCase();
 }
 
-export function Avatar({ name = '', icon, tone, round, size = 40 }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({
+  name = '',
+  icon,
+  tone,
+  round,
+  size = 40,
+}: AvatarProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const fill = { width: size, height: size, backgroundColor: colors[`${tone ?? 'neutral'}Tint`] };
+  const fill = useBackgroundColors()[`${tone ?? 'neutral'}Tint`];
   return (
-    <View aria-hidden style={[styles.tile, round && styles.round, fill]}>
+    <View
+      aria-hidden
+      style={[styles.tile, round && styles.round, fill, { width: size, height: size }]}
+    >
       {icon ? (
         <Icon name={icon} size={Math.round(size * 0.45)} color={tone} />
       ) : (
@@ -38,7 +47,7 @@ export function Avatar({ name = '', icon, tone, round, size = 40 }: AvatarProps)
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },

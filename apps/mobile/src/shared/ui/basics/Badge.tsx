@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../../theme';
+import { makeStyles, type Tone } from '../../theme';
+import { createVariants, useBackgroundColors } from '../../theme/variants';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,13 +14,18 @@ export interface BadgeProps {
   mono?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, outlined, mono }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  outlined,
+  mono,
+}: BadgeProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const tint = colors[`${tone}Tint`];
-  const fill = outlined
-    ? { borderColor: colors[tone] }
-    : { borderColor: tint, backgroundColor: tint };
+  const borderColors = useBorderColors();
+  const backgroundColors = useBackgroundColors();
+  const tint = `${tone}Tint` as const;
+  const fill = outlined ? borderColors[tone] : [borderColors[tint], backgroundColors[tint]];
   return (
     <View style={styles.hug}>
       <View style={[styles.pill, fill]}>
@@ -30,7 +36,7 @@ export function Badge({ label, tone = 'neutral', icon, outlined, mono }: BadgePr
       </View>
     </View>
   );
-}
+});
 
 /** An unread count. It draws nothing for 0. */
 export function CountBadge({ count }: { count: number }): ReactNode {
@@ -44,6 +50,10 @@ export function CountBadge({ count }: { count: number }): ReactNode {
     </View>
   );
 }
+
+const useBorderColors = makeStyles(({ colors }) =>
+  createVariants(colors, (borderColor) => ({ borderColor })),
+);
 
 const useStyles = makeStyles(({ colors, fonts, radius, space }) => ({
   // Keeps the pill as wide as its words in a column, without deciding its alignment in a row.

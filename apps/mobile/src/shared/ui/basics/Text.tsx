@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { makeStyles, type ColorName, type TextVariant } from '../../theme';
+import { useTextColors } from '../../theme/variants';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -8,24 +9,28 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const textColors = useTextColors();
   const variants = useVariants();
   return (
     <NativeText
       {...rest}
-      style={[styles.text, variants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, variants[variant], textColors[color], align && styles[align], style]}
     />
   );
-}
+});
 
 const useVariants = makeStyles(({ type }) => type);
 
-// In a browser, a flex item otherwise cannot shrink below its longest word.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  // In a browser, a flex item otherwise cannot shrink below its longest word.
+  text: { minWidth: 0 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

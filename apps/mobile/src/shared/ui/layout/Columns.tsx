@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useIsWide } from '../../theme';
 import { Stack } from './Stack';
 
@@ -12,16 +12,22 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null);
+}
+
 interface ColumnProps {
   /** The column's share of the width, relative to its siblings. */
   weight?: number;
+  /** For a column that starts below a phone's viewport: it renders after the rest of the screen. */
+  isDeferred?: boolean;
   children: ReactNode;
 }
 
-export function Column({ weight = 1, children }: ColumnProps): ReactNode {
+export function Column({ weight = 1, isDeferred, children }: ColumnProps): ReactNode {
   return (
     <Stack gap="lg" style={useIsWide() && { flex: weight }}>
-      {children}
+      {isDeferred ? <Deferred>{children}</Deferred> : children}
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme, type Theme } from '../../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { makeStyles, type Theme } from '../../theme';
+import { createVariants } from '../../theme/variants';
 
 interface StackProps extends ViewProps {
   gap?: keyof Theme['space'] | 'none';
@@ -11,8 +12,8 @@ interface StackProps extends ViewProps {
   fill?: boolean;
   /** Adds the screen's side margins, for what sits outside a list or a scrolling body. */
   gutter?: boolean;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
 }
 
 export function Stack({
@@ -27,7 +28,7 @@ export function Stack({
   ...rest
 }: StackProps): ReactNode {
   const styles = useStyles();
-  const { space } = useTheme();
+  const gaps = useGaps();
   return (
     <View
       {...rest}
@@ -36,12 +37,31 @@ export function Stack({
         wrap && styles.wrap,
         fill && styles.fill,
         gutter && styles.gutter,
-        { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify },
+        gap !== 'none' && gaps[gap],
+        align && alignments[align],
+        justify && justifications[justify],
         style,
       ]}
     />
   );
 }
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifications = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const useGaps = makeStyles(({ space }) => createVariants(space, (gap) => ({ gap })));
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row' },
