@@ -58,7 +58,7 @@ describe('templates', () => {
   it('rejects a name that is in use', async () => {
     const body = { name: ' quay WALK', sections: template.sections };
     const response = await admin.request('POST', '/inspection-templates', body);
-    expect(response.body).toMatchObject({ statusCode: 400, details: [{ path: 'name' }] });
+    expect(response.body).toMatchObject({ statusCode: 409, details: [{ path: 'name' }] });
   });
 
   it('rejects an edit of a superseded version', async () => {

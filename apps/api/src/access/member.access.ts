@@ -7,7 +7,7 @@ import type { GrantOperand } from './grant-query';
 import { STAFF_SEE_ALL } from './role-conditions';
 
 /** A condition on `effectiveRoles`. */
-export function matchVisibleMembers(grant: GrantOperand): SQL {
+function matchVisibleMembers(grant: GrantOperand): SQL {
   const isStaffMember = inArray(effectiveRoles.role, STAFF);
   return grant.matchRoles(effectiveRoles.portalId, null, {
     ...STAFF_SEE_ALL,
@@ -17,14 +17,15 @@ export function matchVisibleMembers(grant: GrantOperand): SQL {
   });
 }
 
+/** The `users` whom `grant` may see as members of any of its portals. */
+export function matchVisibleUsers(grant: GrantOperand, filter?: SQL): SQL {
+  const isOwnRole = eq(effectiveRoles.userId, users.id);
+  return matchExisting(effectiveRoles, isOwnRole, matchVisibleMembers(grant), filter);
+}
+
 /** The `users` who have access to `portalId` and whom `grant` may see. `filter` may use `effectiveRoles`. */
 export function matchActiveMembers(grant: Grant, portalId: string, filter?: SQL): SQL {
-  return matchExisting(
-    effectiveRoles,
-    eq(effectiveRoles.userId, users.id),
-    matchVisibleMembers(grant.restrictToPortal(portalId)),
-    filter,
-  );
+  return matchVisibleUsers(grant.restrictToPortal(portalId), filter);
 }
 
 /** The `users` on a portal's member list. Only admins open an archived portal, and they see who would return to it. */

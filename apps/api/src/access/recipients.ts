@@ -26,7 +26,7 @@ export const candidateViewer: Viewer = {
     ),
 };
 
-interface ViewerFilter {
+export interface ViewerFilter {
   /** Only users for whom `rule` matches the row of `table` that has this `id`. */
   row?: { table: PgTable & { id: PgColumn }; id: string; rule: VisibilityRule };
   roles?: readonly PortalRole[];

@@ -7,12 +7,11 @@ import {
   tasks,
   taskScopes,
   teamMembers,
-  users,
   type TaskScopeKind,
 } from '../database/schema';
 import { matchAll, matchAny, matchExisting } from '../database/sql';
 import type { GrantOperand } from './grant-query';
-import { matchVisibleMembers } from './member.access';
+import { matchVisibleUsers } from './member.access';
 import { STAFF_SEE_ALL } from './role-conditions';
 import type { Viewer } from './viewer';
 
@@ -95,11 +94,6 @@ export function matchVisibleTaskEvents(viewer: Viewer): SQL {
 export function matchVisibleTaskUsers(grant: GrantOperand): SQL {
   return restrictGuests(
     grant,
-    matchExisting(
-      effectiveRoles,
-      eq(effectiveRoles.portalId, tasks.portalId),
-      eq(effectiveRoles.userId, users.id),
-      matchVisibleMembers(grant),
-    ),
+    matchVisibleUsers(grant, eq(effectiveRoles.portalId, tasks.portalId)),
   );
 }

@@ -224,6 +224,6 @@ export class ChannelService implements OnModuleInit {
     );
     if (duplicateCount === 0) return;
     const message = 'This portal already has a channel with this name';
-    throw new ConflictError(message, 'duplicate', [{ path: 'name', message }]);
+    throw new ConflictError(message, 'duplicate', 'name');
   }
 }

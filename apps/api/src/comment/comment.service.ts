@@ -19,8 +19,8 @@ import {
   type CommentTargetKey,
 } from '../access/comment.access';
 import type { Grant } from '../access/grant';
-import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { ForbiddenError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
@@ -211,7 +211,6 @@ export class CommentService {
     await this.notifications.createNotifications(change, change.grant, [
       { ...buildNotification(target, comment), userIds: addedUserIds },
     ]);
-    const userIds = await findViewerIds(change.tx, portalId, { row });
-    change.publishChanged({ portalId, userIds }, 'comment', comment.id);
+    await publishToPortal(change, { portalId, row }, 'comment', comment.id);
   }
 }

@@ -39,10 +39,10 @@ export class NotVisibleError extends ApiError {
   }
 }
 
-/** 409: the resource's state does not permit the action. */
+/** 409: the resource's state does not permit the action. With `path`, a form shows it on that field. */
 export class ConflictError extends ApiError {
-  constructor(message: string, code: string = 'conflict', details?: FieldProblem[]) {
-    super(409, code, message, details);
+  constructor(message: string, code: string = 'conflict', path?: string) {
+    super(409, code, message, path ? [{ path, message }] : undefined);
   }
 }
 

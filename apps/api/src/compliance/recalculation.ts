@@ -8,8 +8,8 @@ import {
 } from '@toeboard/shared';
 import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { findCompanyViewers } from '../access/company-viewers';
-import { findOrganizationUserIds } from '../access/recipients';
 import type { Change } from '../change/change';
+import { publishToOrganization } from '../change/publish';
 import { splitIntoBatches } from '../common/split-into-batches';
 import { buildBulkUpdate } from '../database/bulk-update';
 import { getSingleRow, pickChangedFields } from '../database/rows';
@@ -57,7 +57,7 @@ export async function recalculateCompliance(
   const { complianceDate } = await lockComplianceDate(change, orgId);
   if (!companyIds) {
     await updateDerivedColumns(change, orgId, complianceDate);
-    return publishToOrganization(change, orgId);
+    return publishToOrganization(change, orgId, 'subcontractor');
   }
   await updateDerivedColumns(
     change,
@@ -114,7 +114,7 @@ export async function updateComplianceDate(change: Change, orgId: string): Promi
     .update(organizations)
     .set({ complianceDate: today })
     .where(eq(organizations.id, orgId));
-  await publishToOrganization(change, orgId);
+  await publishToOrganization(change, orgId, 'subcontractor');
 }
 
 /** Sends one event per portal, however many companies changed. */
@@ -131,13 +131,6 @@ export async function publishToCompanyViewers(
   for (const [portalId, userIds] of userIdsByPortal) {
     change.publishChanged({ portalId, userIds: [...userIds] }, 'subcontractor');
   }
-}
-
-async function publishToOrganization(change: Change, orgId: string): Promise<void> {
-  change.publishChanged(
-    { userIds: await findOrganizationUserIds(change.tx, orgId) },
-    'subcontractor',
-  );
 }
 
 async function lockComplianceDate(

@@ -12,14 +12,13 @@ import {
   canEditDocument,
   nameKey,
 } from '@toeboard/shared';
-import { and, eq } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
-import { matchVisibleSubcontractors } from '../access/subcontractor.access';
 import type { UserChange } from '../change/change';
 import { ConflictError, ForbiddenError, InvalidFieldError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { pickChangedFields, requireVisibleRow } from '../database/rows';
-import { subcontractors, type DocumentRow } from '../database/schema';
+import type { DocumentRow } from '../database/schema';
+import { requireVisibleSubcontractor } from '../subcontractor/subcontractor-queries';
 import {
   getVisibleDocument,
   insertDocument,
@@ -71,17 +70,6 @@ function validateSharing(grant: Grant, sharing: Sharing): void {
   if (message) throw new InvalidFieldError('subcontractorId', message);
 }
 
-async function requireSubcontractor({ tx, grant }: UserChange, sharing: Sharing): Promise<void> {
-  if (!sharing.subcontractorId) return;
-  const isVisible = matchVisibleSubcontractors(grant.restrictToPortal(sharing.portalId));
-  requireVisibleRow(
-    await tx
-      .select({ id: subcontractors.id })
-      .from(subcontractors)
-      .where(and(eq(subcontractors.id, sharing.subcontractorId), isVisible)),
-  );
-}
-
 async function lockEditableDocument(change: UserChange, documentId: string): Promise<DocumentRow> {
   const { grant } = change;
   const document = await lockDocument(change, documentId);
@@ -114,7 +102,9 @@ export class DocumentService {
     const fields = applyDefaults(grant.requirePermission(portalId, 'document.upload'), input);
     grant.requirePortal(portalId, fields.isEvidence ? 'subcontractors' : 'documents');
     validateSharing(grant, fields);
-    await requireSubcontractor(change, fields);
+    if (fields.subcontractorId) {
+      await requireVisibleSubcontractor(change, portalId, fields.subcontractorId);
+    }
     const { id } = await insertDocument(change, grant, fields);
     return this.getDocument(grant, id, tx);
   }
@@ -133,7 +123,9 @@ export class DocumentService {
 
     const after = { ...before, ...changedFields };
     if (after.subcontractorId !== before.subcontractorId) {
-      await requireSubcontractor(change, after);
+      if (after.subcontractorId) {
+        await requireVisibleSubcontractor(change, after.portalId, after.subcontractorId);
+      }
       if (before.isEvidence) throw new ConflictError('Evidence stays with its company.');
     }
     validateSharing(grant, after);

@@ -10,21 +10,14 @@ import { buildDocumentSearchText, canAddVersion, isStaff } from '@toeboard/share
 import { and, eq, type SQL } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
 import type { Grant } from '../access/grant';
-import { matchVisibleMembers } from '../access/member.access';
+import { matchVisibleUsers } from '../access/member.access';
 import type { Actor, Change, UserChange } from '../change/change';
 import { ForbiddenError } from '../common/errors';
 import { Hook } from '../common/hook';
 import { Database, type Executor } from '../database/database';
 import { Keyset } from '../database/keyset';
 import { getSingleRow } from '../database/rows';
-import {
-  documents,
-  documentVersions,
-  effectiveRoles,
-  files,
-  users,
-  type DocumentRow,
-} from '../database/schema';
+import { documents, documentVersions, files, users, type DocumentRow } from '../database/schema';
 import { matchExisting } from '../database/sql';
 import { FileService } from '../storage/file.service';
 import type { Upload } from '../storage/upload';
@@ -70,11 +63,7 @@ export class VersionService implements OnModuleInit {
     const { portalId } = await getVisibleDocument(this.database.orm, grant, documentId);
     const isNameVisible = isStaff(grant.requirePortal(portalId).role)
       ? undefined
-      : matchExisting(
-          effectiveRoles,
-          eq(effectiveRoles.userId, users.id),
-          matchVisibleMembers(grant.restrictToPortal(portalId)),
-        );
+      : matchVisibleUsers(grant.restrictToPortal(portalId));
     const rows = await this.database.orm
       .select({ ...versionColumns, uploaderName: users.displayName })
       .from(documentVersions)

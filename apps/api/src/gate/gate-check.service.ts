@@ -5,9 +5,9 @@ import { clamp } from 'date-fns/clamp';
 import { and, eq } from 'drizzle-orm';
 import { requireGateAccess } from '../access/gate.access';
 import type { Grant } from '../access/grant';
-import { findViewerIds } from '../access/recipients';
 import { matchVisibleWorkers } from '../access/worker.access';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { InvalidFieldError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset } from '../database/keyset';
@@ -83,8 +83,7 @@ export class GateCheckService {
         })
         .returning(gateCheckColumns),
     );
-    const userIds = await findViewerIds(tx, portalId, { roles: STAFF });
-    change.publishChanged({ portalId, userIds }, 'gateCheck', check.id);
+    await publishToPortal(change, { portalId, roles: STAFF }, 'gateCheck', check.id);
     return { ...check, checkerName: grant.displayName };
   }
 

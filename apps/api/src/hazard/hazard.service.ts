@@ -16,6 +16,7 @@ import type { Grant } from '../access/grant';
 import { matchVisibleHazards } from '../access/hazard.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { ConflictError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { Keyset } from '../database/keyset';
@@ -159,8 +160,7 @@ export class HazardService implements OnModuleInit {
       after: { kind, state, closingNote },
     });
     const row = { table: hazards, id, rule: matchVisibleHazards };
-    const userIds = await findViewerIds(tx, portalId, { row });
-    change.publishChanged({ portalId, userIds }, 'hazard', id);
+    await publishToPortal(change, { portalId, row }, 'hazard', id);
 
     const filter = before ? { userIds: [hazard.reportedBy] } : { roles: rolesFor('hazard.manage') };
     await this.notifications.createNotifications(change, grant, [

@@ -29,6 +29,7 @@ import {
 } from '../access/inspection.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { InvalidFieldError } from '../common/errors';
 import { Database } from '../database/database';
 import { getSingleRow, requireVisibleRow } from '../database/rows';
@@ -36,8 +37,8 @@ import { inspectionPhotos, inspections, templates, templateVersions } from '../d
 import { NotificationTargets } from '../notification/notification-targets';
 import { NotificationService } from '../notification/notification.service';
 import { FileService } from '../storage/file.service';
+import { requireVisibleSubcontractor } from '../subcontractor/subcontractor-queries';
 import { CorrectiveActionService } from '../task/corrective-action.service';
-import { requireVisibleReferences } from '../task/task-validation';
 import { getInspection, listInspections } from './inspection-queries';
 
 /** Loads the version that the device answered, which an edit or a deletion may have superseded. */
@@ -128,7 +129,9 @@ export class InspectionService implements OnModuleInit {
   ): Promise<InspectionDetail> {
     const { tx, grant, now } = change;
     grant.requirePermission(portalId, 'inspection.run', 'inspections');
-    await requireVisibleReferences(change, portalId, { subcontractorId: input.subcontractorId });
+    if (input.subcontractorId) {
+      await requireVisibleSubcontractor(change, portalId, input.subcontractorId);
+    }
     const { sections, createdAt } = await getAnsweredVersion(change, input);
     const photoKeys = Object.values(input.answers).flatMap((answer) => answer.photoKeys);
     const photos = await this.fileService.attachPhotos(change, photoKeys);
@@ -189,8 +192,7 @@ export class InspectionService implements OnModuleInit {
       after: { location, passedCount, failedCount },
     });
     const row = { table: inspections, id, rule: matchVisibleInspections };
-    const userIds = await findViewerIds(tx, portalId, { row });
-    change.publishChanged({ portalId, userIds }, 'inspection', id);
+    await publishToPortal(change, { portalId, row }, 'inspection', id);
     await this.notifications.createNotifications(change, grant, [
       {
         portalId,

@@ -11,9 +11,9 @@ import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Grant } from '../access/grant';
 import { matchVisibleTemplates } from '../access/inspection.access';
-import { findOrganizationUserIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
-import { ConflictError, InvalidFieldError } from '../common/errors';
+import { publishToOrganization } from '../change/publish';
+import { ConflictError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
 import { requireVisibleRow } from '../database/rows';
@@ -61,7 +61,7 @@ async function saveVersion(
     ne(templates.id, id),
   );
   if ((await tx.$count(templates, hasSameName)) > 0) {
-    throw new InvalidFieldError('name', 'Another checklist has this name');
+    throw new ConflictError('Another checklist has this name', 'duplicate', 'name');
   }
   if (version === 1) await tx.insert(templates).values({ id, ...columns });
   else await tx.update(templates).set(columns).where(eq(templates.id, id));
@@ -74,11 +74,6 @@ async function saveVersion(
     .insert(templateVersions)
     .values({ templateId: id, version, name, sections, createdAt: timestamp });
   return { id, version, name, sections };
-}
-
-async function publishTemplates(change: UserChange): Promise<void> {
-  const userIds = await findOrganizationUserIds(change.tx, change.grant.orgId);
-  change.publishChanged({ userIds }, 'template');
 }
 
 @Injectable()
@@ -131,7 +126,7 @@ export class TemplateService implements OnModuleInit {
       .set({ deletedAt: change.timestamp })
       .where(eq(templates.id, id));
     change.recordAudit({ resource: 'template', resourceId: id, label: before.name, before });
-    await publishTemplates(change);
+    await publishToOrganization(change, change.grant.orgId, 'template');
   }
 
   private async publishVersion(
@@ -143,7 +138,7 @@ export class TemplateService implements OnModuleInit {
     const { id, name, version } = template;
     const after = { name, version };
     change.recordAudit({ resource: 'template', resourceId: id, label: name, before, after });
-    await publishTemplates(change);
+    await publishToOrganization(change, change.grant.orgId, 'template');
     return template;
   }
 
@@ -153,6 +148,6 @@ export class TemplateService implements OnModuleInit {
     await lockTemplates(change);
     if ((await change.tx.$count(templates, eq(templates.orgId, portal.orgId))) > 0) return;
     for (const starter of STARTER_TEMPLATES) await saveVersion(change, starter, 1);
-    await publishTemplates(change);
+    await publishToOrganization(change, change.grant.orgId, 'template');
   }
 }

@@ -4,9 +4,9 @@ import { searchKey } from '@toeboard/shared';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Caller } from '../access/caller';
 import { canCreateOrganization } from '../access/organization.access';
-import { findOrganizationUserIds } from '../access/recipients';
 import { getIdentity } from '../auth/identity';
 import type { Change } from '../change/change';
+import { publishToOrganization } from '../change/publish';
 import { Clock } from '../common/clock';
 import { Database, type Executor } from '../database/database';
 import {
@@ -95,8 +95,7 @@ export class MeService {
         before: { displayName: identity.displayName },
         after: { displayName },
       });
-      const userIds = await findOrganizationUserIds(change.tx, user.orgId);
-      change.publishChanged({ userIds }, 'user');
+      await publishToOrganization(change, user.orgId, 'user');
     }
     return this.getMe(caller, change.tx);
   }

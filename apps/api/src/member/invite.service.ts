@@ -14,6 +14,7 @@ import type { Grant } from '../access/grant';
 import { matchInvitableUsers, matchVisibleInvites } from '../access/member.access';
 import { findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { Clock } from '../common/clock';
 import { ConflictError } from '../common/errors';
 import { Database } from '../database/database';
@@ -155,7 +156,7 @@ export class InviteService {
       .for('share');
     if (user && (await findViewerIds(tx, portalId)).includes(user.id)) {
       const message = 'This person is already in the portal.';
-      throw new ConflictError(message, 'already_member', [{ path: 'email', message }]);
+      throw new ConflictError(message, 'already_member', 'email');
     }
     return user;
   }
@@ -198,8 +199,7 @@ export class InviteService {
       before: before && omitEmail(before),
       after: after && omitEmail(after),
     });
-    const userIds = await findViewerIds(change.tx, portalId, { roles: MANAGERS });
-    change.publishChanged({ portalId, userIds }, 'invite', id);
+    await publishToPortal(change, { portalId, roles: MANAGERS }, 'invite', id);
   }
 
   private toInvite({ orgId: _orgId, invitedBy: _invitedBy, ...invite }: InviteRow): Invite {

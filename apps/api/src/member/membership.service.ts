@@ -2,19 +2,18 @@ import { Injectable } from '@nestjs/common';
 import type { OrgRole, PortalRole, UpdateMember } from '@toeboard/contracts';
 import { searchKey } from '@toeboard/shared';
 import { and, eq, gt } from 'drizzle-orm';
-import { findViewerIds } from '../access/recipients';
-import { matchVisibleSubcontractors } from '../access/subcontractor.access';
 import type { Actor, Change, UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { Hook } from '../common/hook';
-import { getSingleRow, requireVisibleRow } from '../database/rows';
+import { getSingleRow } from '../database/rows';
 import {
   invites,
   portalMembers,
-  subcontractors,
   users,
   type IdentityRow,
   type InviteRow,
 } from '../database/schema';
+import { requireVisibleSubcontractor } from '../subcontractor/subcontractor-queries';
 
 export interface AccessChange {
   userId: string;
@@ -98,13 +97,7 @@ export class MembershipService {
     { role, subcontractorId }: UpdateMember,
   ): Promise<RoleAssignment> {
     if (role !== 'subcontractor' || !subcontractorId) return { role, subcontractorId: null };
-    const isVisible = matchVisibleSubcontractors(change.grant.restrictToPortal(portalId));
-    requireVisibleRow(
-      await change.tx
-        .select({ id: subcontractors.id })
-        .from(subcontractors)
-        .where(and(eq(subcontractors.id, subcontractorId), isVisible)),
-    );
+    await requireVisibleSubcontractor(change, portalId, subcontractorId);
     return { role, subcontractorId };
   }
 
@@ -116,9 +109,6 @@ export class MembershipService {
 
   /** The event carries no id, because guests may not see every member. */
   async publishMemberChange(change: Change, portalId: string): Promise<void> {
-    change.publishChanged(
-      { portalId, userIds: await findViewerIds(change.tx, portalId) },
-      'member',
-    );
+    await publishToPortal(change, { portalId }, 'member');
   }
 }

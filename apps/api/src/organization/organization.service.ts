@@ -4,9 +4,9 @@ import { dateIn } from '@toeboard/shared';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../access/caller';
 import { canCreateOrganization } from '../access/organization.access';
-import { findOrganizationUserIds } from '../access/recipients';
 import { getIdentity } from '../auth/identity';
 import type { Change, UserChange } from '../change/change';
+import { publishToOrganization } from '../change/publish';
 import { ForbiddenError, NotVisibleError } from '../common/errors';
 import { getSingleRow } from '../database/rows';
 import { organizationColumns, organizations } from '../database/schema';
@@ -66,8 +66,7 @@ export class OrganizationService {
       before,
       after,
     });
-    const userIds = await findOrganizationUserIds(change.tx, orgId);
-    change.publishChanged({ userIds }, 'organization', orgId);
+    await publishToOrganization(change, orgId, 'organization', orgId);
     return after;
   }
 

@@ -4,6 +4,7 @@ import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Grant } from '../access/grant';
 import { findOrganizationUserIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToOrganization } from '../change/publish';
 import { ConflictError } from '../common/errors';
 import { Database } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
@@ -114,7 +115,6 @@ export class UserService {
       before: { orgRole: user.orgRole },
       after,
     });
-    const userIds = await findOrganizationUserIds(change.tx, user.orgId);
-    change.publishChanged({ userIds }, 'user');
+    await publishToOrganization(change, user.orgId, 'user');
   }
 }

@@ -155,6 +155,6 @@ export class QualificationTypeService {
     );
     if (recordCount === 0) return;
     const message = `${type.name} has ${counted(recordCount, 'approved record')} with no expiry date. Revoke those first, or add a new type.`;
-    throw new ConflictError(message, 'in_use', [{ path: 'expires', message }]);
+    throw new ConflictError(message, 'in_use', 'expires');
   }
 }

@@ -20,7 +20,7 @@ export async function requireUniqueName(
   );
   if ((await tx.$count(table, isDuplicate)) === 0) return;
   const message = `${name} is already on the list.`;
-  throw new ConflictError(message, 'duplicate', [{ path: 'name', message }]);
+  throw new ConflictError(message, 'duplicate', 'name');
 }
 
 /** Audits and publishes changes to types or trades, and recalculates every company once. */

@@ -9,8 +9,8 @@ import {
 } from '@toeboard/shared';
 import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
-import { findViewerIds } from '../access/recipients';
 import type { Change } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { buildBulkInsert } from '../database/bulk-insert';
 import { renewalRequests } from '../database/schema';
 import { defineJob } from '../jobs/job';
@@ -32,8 +32,7 @@ export interface NewRequest {
 }
 
 export async function publishRenewalChange(change: Change, portalId: string): Promise<void> {
-  const userIds = await findViewerIds(change.tx, portalId, { roles: STAFF });
-  change.publishChanged({ portalId, userIds }, 'renewal');
+  await publishToPortal(change, { portalId, roles: STAFF }, 'renewal');
 }
 
 /** Stores and audits requests, and enqueues their e-mails. Returns their ids. It checks no access. */

@@ -36,7 +36,7 @@ const nameLength = sql<number>`length(${companies.searchName})`;
 const KNOWN_COMPANY_ORDER = new Keyset({ nameLength, name: companies.name });
 
 function createNameConflict(message: string, code: string): ConflictError {
-  return new ConflictError(message, code, [{ path: 'companyName', message }]);
+  return new ConflictError(message, code, 'companyName');
 }
 
 /** A company is entered once per organization. Callers of the write methods hold the compliance lock. */

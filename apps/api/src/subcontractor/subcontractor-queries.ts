@@ -108,6 +108,21 @@ export async function getSubcontractor(
   return requireVisibleRow(page.items);
 }
 
+/** Checks an `id` from a request body. Throws `NotVisibleError` unless it is visible on `portalId`. */
+export async function requireVisibleSubcontractor(
+  { tx, grant }: UserChange,
+  portalId: string,
+  id: string,
+): Promise<void> {
+  const isVisible = matchVisibleSubcontractors(grant.restrictToPortal(portalId));
+  requireVisibleRow(
+    await tx
+      .select({ id: subcontractors.id })
+      .from(subcontractors)
+      .where(and(eq(subcontractors.id, id), isVisible)),
+  );
+}
+
 /** Takes the compliance lock and loads a visible subcontractor. Throws unless the user may take `action` on it. */
 export async function lockSubcontractor(
   change: UserChange,

@@ -3,14 +3,15 @@ import type { Workload, WorkloadQuery } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
 import { and, eq, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
 import type { Grant, PortalGrant } from '../access/grant';
-import { matchVisibleMembers } from '../access/member.access';
+import { matchVisibleUsers } from '../access/member.access';
 import { findOrganizationUserIds, findViewerIds } from '../access/recipients';
 import type { UserChange } from '../change/change';
+import { publishToPortal } from '../change/publish';
 import { ForbiddenError, InvalidFieldError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { requireVisibleRow } from '../database/rows';
-import { effectiveRoles, tasks, users, type PortalRow, type TaskRow } from '../database/schema';
-import { matchAll, matchExisting, matchIds } from '../database/sql';
+import { tasks, users, type PortalRow, type TaskRow } from '../database/schema';
+import { matchAll, matchIds } from '../database/sql';
 import { MembershipService, type AccessChange } from '../member/membership.service';
 import { NotificationService, type NotificationInput } from '../notification/notification.service';
 import { PortalService } from '../portal/portal.service';
@@ -28,16 +29,11 @@ function hasActiveTasks({ archived, modules }: Pick<PortalGrant, 'archived' | 'm
 
 /** An admin sees every user of the organization, and anyone else the members of their portals. */
 async function requireVisibleUser(executor: Executor, grant: Grant, userId: string): Promise<void> {
-  const isVisibleMember = matchExisting(
-    effectiveRoles,
-    eq(effectiveRoles.userId, users.id),
-    matchVisibleMembers(grant),
-  );
   const condition = and(
     eq(users.id, userId),
     eq(users.orgId, grant.orgId),
     isNull(users.removedAt),
-    grant.isAdmin ? undefined : isVisibleMember,
+    grant.isAdmin ? undefined : matchVisibleUsers(grant),
   );
   requireVisibleRow(await executor.select({ id: users.id }).from(users).where(condition));
 }
@@ -178,10 +174,7 @@ export class TaskHandoverService implements OnModuleInit {
         targetId: first.id,
         text: `${change.grant.displayName} handed "${first.title}"${suffix} over to you`,
       });
-      change.publishChanged(
-        { portalId, userIds: await findViewerIds(change.tx, portalId) },
-        'task',
-      );
+      await publishToPortal(change, { portalId }, 'task');
     }
     await this.notifications.createNotifications(change, change.grant, notifications);
   }

@@ -7,21 +7,13 @@ import {
 import { TASK_TRANSITIONS, type TaskPermissions } from '@toeboard/shared';
 import { and, eq } from 'drizzle-orm';
 import { matchVisibleDocuments } from '../access/document.access';
-import { matchVisibleMembers } from '../access/member.access';
-import { matchVisibleSubcontractors } from '../access/subcontractor.access';
+import { matchVisibleUsers } from '../access/member.access';
 import { matchVisibleTeams } from '../access/team.access';
 import type { UserChange } from '../change/change';
 import { ConflictError, ForbiddenError, InvalidFieldError } from '../common/errors';
 import { requireVisibleRow } from '../database/rows';
-import {
-  documents,
-  effectiveRoles,
-  subcontractors,
-  teams,
-  users,
-  type TaskRow,
-} from '../database/schema';
-import { matchExisting } from '../database/sql';
+import { documents, teams, users, type TaskRow } from '../database/schema';
+import { requireVisibleSubcontractor } from '../subcontractor/subcontractor-queries';
 import type { TaskViewer } from './task-viewers';
 
 function describeIllegalTransition(currentStatus: TaskStatus): string {
@@ -75,12 +67,7 @@ export async function requireVisibleReferences(
   const { tx } = change;
   const grant = change.grant.restrictToPortal(portalId);
   if (fields.assigneeUserId) {
-    const isMember = matchExisting(
-      effectiveRoles,
-      eq(effectiveRoles.userId, users.id),
-      matchVisibleMembers(grant),
-    );
-    const condition = and(eq(users.id, fields.assigneeUserId), isMember);
+    const condition = and(eq(users.id, fields.assigneeUserId), matchVisibleUsers(grant));
     requireVisibleRow(await tx.select({ id: users.id }).from(users).where(condition).for('share'));
   }
   if (fields.assigneeTeamId) {
@@ -88,13 +75,7 @@ export async function requireVisibleReferences(
     requireVisibleRow(await tx.select({ id: teams.id }).from(teams).where(condition).for('share'));
   }
   if (fields.subcontractorId) {
-    const condition = and(
-      eq(subcontractors.id, fields.subcontractorId),
-      matchVisibleSubcontractors(grant),
-    );
-    requireVisibleRow(
-      await tx.select({ id: subcontractors.id }).from(subcontractors).where(condition),
-    );
+    await requireVisibleSubcontractor(change, portalId, fields.subcontractorId);
   }
   if (fields.documentId) {
     const condition = and(eq(documents.id, fields.documentId), matchVisibleDocuments(grant));

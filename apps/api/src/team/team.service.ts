@@ -4,9 +4,9 @@ import { counted, nameKey } from '@toeboard/shared';
 import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Grant } from '../access/grant';
-import { findOrganizationUserIds } from '../access/recipients';
 import { matchVisibleTeams } from '../access/team.access';
 import type { UserChange } from '../change/change';
+import { publishToOrganization } from '../change/publish';
 import { ConflictError, NotVisibleError } from '../common/errors';
 import { Database, type Executor } from '../database/database';
 import { Keyset, mapPage } from '../database/keyset';
@@ -99,7 +99,7 @@ export class TeamService {
     );
     if ((await tx.$count(teams, isDuplicate)) === 0) return;
     const message = 'There is already a team with this name';
-    throw new ConflictError(message, 'duplicate', [{ path: 'name', message }]);
+    throw new ConflictError(message, 'duplicate', 'name');
   }
 
   private async replaceMembers(
@@ -137,8 +137,7 @@ export class TeamService {
       (userId) => !after?.memberIds.includes(userId),
     );
     change.publishEvent({ userIds: formerMemberIds ?? [] }, 'access:changed', {});
-    const userIds = await findOrganizationUserIds(change.tx, change.grant.orgId);
-    change.publishChanged({ userIds }, 'team');
+    await publishToOrganization(change, change.grant.orgId, 'team');
   }
 
   private async queryTeams(

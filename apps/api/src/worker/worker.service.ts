@@ -57,7 +57,7 @@ async function requireUniqueName(
   );
   if ((await tx.$count(workers, isDuplicate)) === 0) return;
   const message = `This company already has a worker called ${name}. Add a middle name or a number to tell them apart.`;
-  throw new ConflictError(message, 'duplicate', [{ path: 'name', message }]);
+  throw new ConflictError(message, 'duplicate', 'name');
 }
 
 async function applyPatch(

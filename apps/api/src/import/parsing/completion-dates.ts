@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@toeboard/contracts';
 import { classifyHeader } from '../layout/header-words';
 import type { Table } from '../layout/table';
-import { parseDate } from './cell-values';
+import { memoizeParser, parseDate } from './cell-values';
 import type { ResolvedMapping } from './mapping';
 
 /** Fewer dates than this can all have expired by chance. */
@@ -16,10 +16,12 @@ export function findCompletionColumns(
   { recordColumns, dateOrder }: ResolvedMapping,
   today: CalendarDate,
 ): number[] {
+  const parseDateCell = memoizeParser((text) => parseDate(text, dateOrder));
+
   function hasOnlyPastDates(index: number): boolean {
     let dateCount = 0;
     for (const { cells } of rows) {
-      const result = parseDate(cells[index] ?? '', dateOrder);
+      const result = parseDateCell(cells[index] ?? '');
       if ('error' in result) continue;
       if (result.value >= today) return false;
       dateCount += 1;
