@@ -155,11 +155,11 @@ describe('sessions', () => {
   it('close a socket whose handshake overlaps the sign-out', async () => {
     const admin = await createAdmin(server);
     const socketAuth = server.app.get(SocketAuthService);
-    const loadCaller = socketAuth.loadCaller.bind(socketAuth);
-    vi.spyOn(socketAuth, 'loadCaller').mockImplementationOnce(async (socket) => {
-      const caller = await loadCaller(socket);
+    const loadSession = socketAuth.loadSession.bind(socketAuth);
+    vi.spyOn(socketAuth, 'loadSession').mockImplementationOnce(async (socket) => {
+      const session = await loadSession(socket);
       await admin.post('/auth/sign-out');
-      return caller;
+      return session;
     });
 
     const { socket } = await connectSocket(admin);

@@ -40,7 +40,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     });
     // A socket receives no events during its handshake, so it may have missed `session:ended`.
     // Closing the transport makes the client reconnect, and the next handshake reports the cause.
-    await this.socketAuth.loadCaller(socket).catch(() => socket.conn.close());
+    await this.socketAuth.loadSession(socket).catch(() => socket.conn.close());
   }
 
   @SubscribeMessage('portal:join')
@@ -56,7 +56,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
 
   /** Joins the user room of each of the caller's organizations, so that push works across them. */
   private async authenticateSocket(socket: Socket): Promise<void> {
-    const { authId, sessionId } = await this.socketAuth.loadCaller(socket);
+    const { authId, sessionId } = await this.socketAuth.loadSession(socket);
     const ownUsers = await this.database.orm
       .select({ id: users.id })
       .from(users)
