@@ -1,6 +1,7 @@
 import type { Portal } from '@toeboard/contracts';
 import { formatNumber, PORTAL_TYPE_LABELS } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles, type Tone } from '../../../shared/theme';
 import { Card, Icon, ShareBar, Stack, Text } from '../../../shared/ui';
@@ -53,7 +54,7 @@ export const PortalCard = memo(function PortalCard({ portal }: { portal: Portal 
         />
       )}
       {(hasTasks || hasSubcontractors) && (
-        <Stack row wrap justify="space-between" style={styles.counts}>
+        <View style={styles.counts}>
           <Stack row wrap gap="lg">
             {hasTasks && (
               <Count
@@ -70,7 +71,7 @@ export const PortalCard = memo(function PortalCard({ portal }: { portal: Portal 
               {formatNumber(counts.cleared)} of {formatNumber(companyCount)} cleared
             </Text>
           )}
-        </Stack>
+        </View>
       )}
     </Card>
   );
@@ -78,5 +79,12 @@ export const PortalCard = memo(function PortalCard({ portal }: { portal: Portal 
 
 const useStyles = makeStyles(({ space }) => ({
   card: { flexGrow: 1, justifyContent: 'space-between' },
-  counts: { gap: space.xs },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+    rowGap: space.xs,
+  },
 }));

@@ -4,6 +4,7 @@ import {
   countExpiriesByWeek,
   FORECAST_WEEK_COUNT,
   formatDate,
+  formatNumber,
   sumBy,
 } from '@toeboard/shared';
 import { useMemo, type ReactNode } from 'react';
@@ -13,9 +14,15 @@ import { Card, Stack, Text } from '../../../shared/ui';
 
 const MAX_BAR_HEIGHT = 28;
 const MIN_BAR_HEIGHT = 2;
+const BAR_MARGIN = 2;
 const PHONE_WEEKS_PER_LABEL = 3;
 /** Twelve figures must fit side by side. Screen readers get the same values from the label. */
 const MAX_FONT_SCALE = 1.2;
+
+/** A week's column on a phone fits three characters. */
+function abbreviateCount(count: number): string {
+  return count < 1000 ? String(count) : `${Math.round(count / 1000)}k`;
+}
 
 interface ExpiryChartProps {
   matrix: Matrix;
@@ -69,7 +76,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
         </Text>
       </Stack>
       <Stack accessible role="img" aria-label={description} fill={isWide} gap="xs">
-        <Stack row gap="xs" align="flex-end">
+        <Stack row gap="none" align="flex-end">
           {weeks.map(({ label, expiryCount }) => (
             <View key={label} style={styles.week}>
               {expiryCount > 0 && (
@@ -80,7 +87,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
                   maxFontSizeMultiplier={MAX_FONT_SCALE}
                   style={styles.count}
                 >
-                  {expiryCount}
+                  {isWide ? formatNumber(expiryCount) : abbreviateCount(expiryCount)}
                 </Text>
               )}
               <View
@@ -92,7 +99,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
             </View>
           ))}
         </Stack>
-        <Stack row gap="xs">
+        <Stack row gap="none">
           {labelledWeeks.map(({ label }) => (
             <Text
               key={label}
@@ -118,6 +125,11 @@ const useStyles = makeStyles(({ colors, fonts, space }) => ({
   action: { marginLeft: 'auto' },
   week: { flex: 1 },
   count: { fontFamily: fonts.mono },
-  bar: { borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.warningFill },
-  emptyBar: { backgroundColor: colors.hairline },
+  bar: {
+    marginHorizontal: BAR_MARGIN,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: colors.warningFill,
+  },
+  emptyBar: { marginHorizontal: BAR_MARGIN, backgroundColor: colors.hairline },
 }));
