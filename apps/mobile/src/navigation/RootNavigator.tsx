@@ -14,7 +14,7 @@ const Root = createNativeStackNavigator<RootRoutes>();
 
 function AdminOnlyScreen(): ReactNode {
   return (
-    <Screen scroll title="Admins only">
+    <Screen scroll narrow={false} title="Admins only">
       <EmptyState
         icon="lock"
         title="Only an admin can open this"

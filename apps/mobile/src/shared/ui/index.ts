@@ -44,6 +44,7 @@ export { Column, Columns } from './layout/Columns';
 export { CrashBoundary } from './layout/CrashBoundary';
 export { FrameContext, type Frame } from './layout/frame';
 export { InHeader } from './layout/InHeader';
+export { NotAllowedScreen } from './layout/NotAllowedScreen';
 export { Divider, FactRow, Row, RowGroup } from './layout/Row';
 export { Screen } from './layout/Screen';
 export { ScrollBody } from './layout/ScrollBody';

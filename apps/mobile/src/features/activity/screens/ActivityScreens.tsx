@@ -1,10 +1,17 @@
 import type { ActivityCategory, Portal } from '@toeboard/contracts';
-import { dateIn, formatDayHeading } from '@toeboard/shared';
+import { can, dateIn, formatDayHeading } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
 import { usePagedList, usePortal, usePortals } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useOrganization, useToday } from '../../../shared/session';
-import { Chip, FilterBar, QueryList, QueryScreen, Screen } from '../../../shared/ui';
+import {
+  Chip,
+  FilterBar,
+  NotAllowedScreen,
+  QueryList,
+  QueryScreen,
+  Screen,
+} from '../../../shared/ui';
 import { ActivityRow } from '../components/ActivityRow';
 import { ACTIVITY_CATEGORIES, listCategories } from '../services/activity-categories';
 import { defineActivityList } from '../services/activity-reads';
@@ -63,7 +70,13 @@ function ActivityLog({ portal }: { portal?: Portal }): ReactNode {
 export function PortalActivityScreen({ route }: ScreenProps<'PortalActivity'>): ReactNode {
   return (
     <QueryScreen query={usePortal(route.params.portalId)} title={TITLE}>
-      {(portal) => <ActivityLog portal={portal} />}
+      {(portal) =>
+        can(portal, 'activity.read') ? (
+          <ActivityLog portal={portal} />
+        ) : (
+          <NotAllowedScreen title={TITLE} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@toeboard/contracts';
-import { formatNumber } from '@toeboard/shared';
+import { can, formatNumber } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePortal } from '../../../shared/api';
 import type { PickedFile } from '../../../shared/device';
@@ -10,6 +10,7 @@ import {
   EmptyState,
   ErrorNotice,
   getErrorMessage,
+  NotAllowedScreen,
   ProgressBar,
   Row,
   RowGroup,
@@ -18,6 +19,7 @@ import {
 } from '../../../shared/ui';
 import { useUploadSpreadsheet } from '../hooks/useUploadSpreadsheet';
 
+const TITLE = 'Import a spreadsheet';
 // .xls is offered so that the server can explain how to convert it.
 const EXTENSIONS = ['xlsx', 'csv', 'tsv', 'txt', 'xls'] as const;
 
@@ -37,8 +39,10 @@ export function ChooseFileScreen({ route, navigation }: ScreenProps<'Import'>): 
     if (file) uploadFile(file);
   };
 
+  if (portal.data && !can(portal.data, 'import.run')) return <NotAllowedScreen title={TITLE} />;
+
   return (
-    <Screen scroll title="Import a spreadsheet" subtitle={portal.data?.name}>
+    <Screen scroll title={TITLE} subtitle={portal.data?.name}>
       {upload.isError && (
         <ErrorNotice
           message={getErrorMessage(upload.error)}

@@ -1,9 +1,9 @@
-import { counted, formatDate, type RequirementResult } from '@toeboard/shared';
+import { counted, formatDate, isStaff, type RequirementResult } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePagedList, usePortals } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useToday } from '../../../shared/session';
-import { Avatar, QueryList, Row, Screen, Text } from '../../../shared/ui';
+import { Avatar, NotAllowedScreen, QueryList, Row, Screen, Text } from '../../../shared/ui';
 import { defineExpiringList, listExpiringResults } from '../services/review-reads';
 
 function ExpiryDate({ result: { endsOn, daysLeft } }: { result: RequirementResult }): ReactNode {
@@ -26,6 +26,10 @@ export function ExpiringListScreen({ navigation }: ScreenProps<'ExpiringList'>):
   const rows = subcontractors.items.flatMap((subcontractor) =>
     listExpiringResults(subcontractor, today).map((result) => ({ subcontractor, result })),
   );
+
+  // The list covers only the portals where the user is staff, so a guest's would always be empty.
+  const isGuest = portals.length > 0 && !portals.some(({ role }) => isStaff(role));
+  if (isGuest) return <NotAllowedScreen title="Expiring" />;
 
   return (
     <Screen title="Expiring" subtitle="Company qualifications, soonest first">

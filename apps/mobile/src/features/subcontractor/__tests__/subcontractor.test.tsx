@@ -70,6 +70,27 @@ test('a portal without companies has no search box', async () => {
   expect(screen.queryByLabelText('Search by name')).toBeNull();
 });
 
+test.each(['subcontractor-form', 'import', 'activity'])(
+  "a link to a portal's %s screen is refused to a member",
+  async (screenPath) => {
+    const { server, listPath } = createScenario({ role: 'member' });
+    await renderApp(server, { path: `${listPath}/${screenPath}` });
+    expect(await screen.findByText("You can't open this")).toBeOnTheScreen();
+  },
+);
+
+test('a link to the worker form is refused to a client', async () => {
+  const { server, path } = createScenario({ role: 'client' });
+  await renderApp(server, { path: `${path}/worker-form` });
+  expect(await screen.findByText("You can't open this")).toBeOnTheScreen();
+});
+
+test('a guest is not told that nothing is expiring', async () => {
+  const { server } = createScenario({ role: 'client' });
+  await renderApp(server, { path: 'expiring' });
+  expect(await screen.findByText("You can't open this")).toBeOnTheScreen();
+});
+
 test('a section that fails to load can be retried', async () => {
   const { server, apex, addRecord, path } = createScenario();
   addRecord(apex, { number: 'WH-20417' });

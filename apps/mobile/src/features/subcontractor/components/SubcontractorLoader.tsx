@@ -1,7 +1,8 @@
 import type { Portal, Subcontractor } from '@toeboard/contracts';
+import { can, type PortalAction } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { usePortal, useRead } from '../../../shared/api';
-import { QueryScreen } from '../../../shared/ui';
+import { NotAllowedScreen, QueryScreen } from '../../../shared/ui';
 import { defineSubcontractorRead } from '../services/subcontractor-reads';
 
 export interface SubcontractorProps {
@@ -13,6 +14,8 @@ interface SubcontractorLoaderProps {
   subcontractorId: string;
   /** The screen's title while it loads. */
   title: string;
+  /** The screen is refused to a user who may not take this action on the portal. */
+  requiredAction?: PortalAction;
   children(props: SubcontractorProps): ReactNode;
 }
 
@@ -20,6 +23,7 @@ interface SubcontractorLoaderProps {
 export function SubcontractorLoader({
   subcontractorId,
   title,
+  requiredAction,
   children,
 }: SubcontractorLoaderProps): ReactNode {
   const subcontractorQuery = useRead(defineSubcontractorRead(subcontractorId));
@@ -28,7 +32,13 @@ export function SubcontractorLoader({
     <QueryScreen query={subcontractorQuery} title={title}>
       {(subcontractor) => (
         <QueryScreen key={subcontractor.id} query={portalQuery} title={title}>
-          {(portal) => children({ subcontractor, portal })}
+          {(portal) =>
+            requiredAction && !can(portal, requiredAction) ? (
+              <NotAllowedScreen title={title} />
+            ) : (
+              children({ subcontractor, portal })
+            )
+          }
         </QueryScreen>
       )}
     </QueryScreen>

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../shared/feature';
 import {
   CustomValueField,
   FormScreen,
+  NotAllowedScreen,
   Notice,
   QueryScreen,
   Section,
@@ -112,12 +113,22 @@ export function SubcontractorFormScreen(screenProps: ScreenProps<'SubcontractorF
   const { portalId, subcontractorId } = screenProps.route.params;
   const portalQuery = usePortal(portalId);
   return subcontractorId ? (
-    <SubcontractorLoader subcontractorId={subcontractorId} title="Edit company">
+    <SubcontractorLoader
+      subcontractorId={subcontractorId}
+      title="Edit company"
+      requiredAction="subcontractor.editContact"
+    >
       {(props) => <SubcontractorForm {...screenProps} {...props} />}
     </SubcontractorLoader>
   ) : (
     <QueryScreen query={portalQuery} title="New subcontractor">
-      {(portal) => <SubcontractorForm {...screenProps} portal={portal} />}
+      {(portal) =>
+        can(portal, 'subcontractor.manage') ? (
+          <SubcontractorForm {...screenProps} portal={portal} />
+        ) : (
+          <NotAllowedScreen title="New subcontractor" />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -21,6 +21,7 @@ function OpenTasks({ portal, subcontractorId }: SubcontractorTasksProps): ReactN
   const tasks = useTaskList({ ...scope, filter: 'all', state: 'open' });
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTasks = isExpanded ? tasks.items : tasks.items.slice(0, COLLAPSED_ROW_COUNT);
+  const emptyTitle = portal.role === 'client' ? 'No open tasks for you' : 'No open tasks';
 
   return (
     <Section
@@ -44,7 +45,7 @@ function OpenTasks({ portal, subcontractorId }: SubcontractorTasksProps): ReactN
                 subtitle={task.assigneeName ?? ''}
               />
             ))}
-            {visibleTasks.length === 0 && <Row icon="check-square" title="No open tasks" />}
+            {visibleTasks.length === 0 && <Row icon="check-square" title={emptyTitle} />}
           </RowGroup>
         )}
       </QueryView>

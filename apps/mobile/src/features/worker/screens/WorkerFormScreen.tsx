@@ -81,7 +81,11 @@ export function WorkerFormScreen({ route }: ScreenProps<'WorkerForm'>): ReactNod
       {(props) => <WorkerForm {...props} />}
     </WorkerLoader>
   ) : (
-    <SubcontractorLoader subcontractorId={subcontractorId} title="New worker">
+    <SubcontractorLoader
+      subcontractorId={subcontractorId}
+      title="New worker"
+      requiredAction="worker.manage"
+    >
       {(props) => <WorkerForm {...props} />}
     </SubcontractorLoader>
   );
