@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { Portal } from '@toeboard/contracts';
 import { createRosterSearch, type GateRequest } from '@toeboard/shared';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { BackInterceptor } from '../../../navigation/BackInterceptor';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortal, useRead, type ReadResult } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
@@ -23,16 +23,6 @@ const METHODS = {
   card: { icon: 'maximize', label: 'Scan a card', nextLabel: 'Scan next', otherMethod: 'name' },
   name: { icon: 'search', label: 'Search by name', nextLabel: 'Search next', otherMethod: 'card' },
 } as const;
-
-/** A component of its own, because `usePreventRemove` renders its caller again after each change. */
-function BackInterceptor({ isActive, onBack }: { isActive: boolean; onBack(): void }): null {
-  const navigation = useAppNavigation();
-  usePreventRemove(isActive, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') onBack();
-    else navigation.dispatch(action);
-  });
-  return null;
-}
 
 interface GateProps {
   portal: Portal;

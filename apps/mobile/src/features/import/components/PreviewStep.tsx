@@ -1,8 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { Import, ImportMapping, ImportPreview } from '@toeboard/contracts';
 import { counted } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { BackInterceptor } from '../../../navigation/BackInterceptor';
 import { useWrite } from '../../../shared/api';
 import { Notice, Screen, StatRow } from '../../../shared/ui';
 import { commitImport } from '../services/import-api';
@@ -28,12 +27,6 @@ export function PreviewStep({
 }: PreviewStepProps): ReactNode {
   const [filter, setFilter] = useState(selectInitialFilter(preview));
   const commit = useWrite(commitImport, ['import']);
-  const navigation = useAppNavigation();
-  // Back returns to the columns. Any other navigation, such as the sidebar's, leaves the import.
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') onBack();
-    else navigation.dispatch(action);
-  });
 
   const { created, updated, known, recordsCreated, recordsRevoked, newTypes } = preview;
   const companyCount = created + updated;
@@ -93,6 +86,7 @@ export function PreviewStep({
         />
       }
     >
+      <BackInterceptor isActive onBack={onBack} />
       <PreviewList
         header={header}
         items={listPreviewItems(preview, filter)}
