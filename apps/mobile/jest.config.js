@@ -32,7 +32,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  maxWorkers: 2,
+  // Each worker compiles Babel and React anew, and turbo runs a second task beside this one.
+  maxWorkers: '50%',
   // The first test of a run also transforms the modules that it loads.
   testTimeout: 300_000,
   projects: [
