@@ -72,6 +72,21 @@ function pickAuditedFields(row: QualificationRow): Partial<QualificationRow> {
   };
 }
 
+/** Returns the columns that follow from a record's `dates` and the day on which it was entered. */
+export function deriveDateColumns(
+  dates: Pick<QualificationRow, 'issuedOn' | 'expiresOn'>,
+  enteredOn: CalendarDate,
+  suppressWarnings: boolean = false,
+): Pick<QualificationRow, 'startsOn' | 'warnedThreshold'> {
+  const { expiresOn } = dates;
+  const isAlreadyExpired = expiresOn !== null && expiresOn < enteredOn;
+  return {
+    startsOn: getCoverStart(dates, enteredOn),
+    warnedThreshold:
+      isAlreadyExpired || suppressWarnings ? getWarningThreshold(expiresOn, enteredOn) : null,
+  };
+}
+
 function buildRow(
   change: Change,
   actor: Actor,
@@ -80,7 +95,7 @@ function buildRow(
 ): QualificationRow {
   const { companyId, typeId, sourcePortalId, issuedOn, expiresOn, state } = input;
   const isReviewed = state !== 'pending';
-  const isAlreadyExpired = expiresOn !== null && expiresOn < today;
+  const { startsOn, warnedThreshold } = deriveDateColumns(input, today, suppressWarnings);
   return {
     id: input.id ?? createRowId(),
     orgId: actor.orgId,
@@ -90,7 +105,7 @@ function buildRow(
     sourcePortalId,
     number: input.number || null,
     issuedOn,
-    startsOn: getCoverStart(input, today),
+    startsOn,
     expiresOn,
     ...toEvidenceColumns(input.evidence),
     state,
@@ -98,8 +113,7 @@ function buildRow(
     submittedBy: actor.userId,
     reviewedBy: isReviewed ? actor.userId : null,
     reviewedAt: isReviewed ? change.timestamp : null,
-    warnedThreshold:
-      isAlreadyExpired || suppressWarnings ? getWarningThreshold(expiresOn, today) : null,
+    warnedThreshold,
     createdAt: change.timestamp,
   };
 }

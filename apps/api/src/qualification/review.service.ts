@@ -1,12 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { getExpiryError, type Qualification, type UpdateQualification } from '@toeboard/contracts';
-import {
-  can,
-  canChangeQualificationState,
-  dateIn,
-  formatRecordLabel,
-  getCoverStart,
-} from '@toeboard/shared';
+import { can, canChangeQualificationState, dateIn, formatRecordLabel } from '@toeboard/shared';
 import { desc, eq } from 'drizzle-orm';
 import { matchReadableThroughSubcontractor } from '../access/qualification.access';
 import type { UserChange } from '../change/change';
@@ -23,7 +17,7 @@ import {
 } from '../database/schema';
 import { EvidenceService } from '../document/evidence.service';
 import { getQualification } from './qualification-queries';
-import { toEvidenceColumns, updateQualification } from './qualification-writes';
+import { deriveDateColumns, toEvidenceColumns, updateQualification } from './qualification-writes';
 import { publishQualification, StateChangeService } from './state-change.service';
 
 /** A record, with the subcontractor through which the user reviews it. */
@@ -59,19 +53,6 @@ function buildDecision(
   };
 }
 
-/** Returns the columns that `record` would have if it had been entered with its corrected dates. */
-function deriveDateColumns(
-  record: QualificationRow,
-  timeZone: string,
-): Pick<QualificationRow, 'startsOn' | 'warnedThreshold'> {
-  const enteredOn = dateIn(timeZone, record.createdAt);
-  const wasEnteredExpired = record.expiresOn !== null && record.expiresOn < enteredOn;
-  return {
-    startsOn: getCoverStart(record, enteredOn),
-    warnedThreshold: wasEnteredExpired ? 0 : null,
-  };
-}
-
 @Injectable()
 export class ReviewService {
   constructor(
@@ -100,7 +81,8 @@ export class ReviewService {
     if (expiryError) throw new InvalidFieldError('expiresOn', expiryError);
 
     if (patch.issuedOn !== undefined || patch.expiresOn !== undefined) {
-      Object.assign(patch, deriveDateColumns({ ...before, ...patch }, grant.timeZone));
+      const enteredOn = dateIn(grant.timeZone, before.createdAt);
+      Object.assign(patch, deriveDateColumns({ ...before, ...patch }, enteredOn));
     }
 
     const label = formatRecordLabel(target);
