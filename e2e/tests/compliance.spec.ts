@@ -93,7 +93,6 @@ test("acceptance check 11: a contact sees only their company's qualifications", 
   await addQualification(admin, rival, heights, { number: 'RIVAL-1' });
 
   const page = await openApp(contact, { path: `/portals/${portal.id}` });
-  await page.getByRole('button', { name: /Apex Scaffold/ }).click();
   await expect(page.getByText('APEX-1')).toBeVisible();
   await expect(page.getByText(/rival/i)).toHaveCount(0);
   await page.goto(`${server.url}/subcontractors/${rival.id}`);

@@ -11,6 +11,7 @@ import { BottomBar, Sidebar } from './TabBar';
 import type { TabName } from './tabs';
 import { useAppNavigation } from './useAppNavigation';
 import { useLinkedOrganization } from './useLinkedOrganization';
+import { useRemovalNotice } from './useRemovalNotice';
 import { useResetOnUserChange } from './useResetOnUserChange';
 
 interface ShellProps {
@@ -27,6 +28,7 @@ export function Shell({ state, children }: ShellProps): ReactNode {
   const screen = useScreens().get(top?.name ?? 'Tabs');
   useLinkedOrganization(state);
   useResetOnUserChange();
+  useRemovalNotice();
   if (status === 'loading') return null;
 
   const isReady = status === 'ready';

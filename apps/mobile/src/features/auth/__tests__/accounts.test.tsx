@@ -193,3 +193,14 @@ describe('Profile', () => {
     expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
   });
 });
+
+test('a user who is removed from their organization is told so', async () => {
+  const server = createServer();
+  await renderApp(server);
+  server.me.organizations = [];
+  await act(async () => server.emit('access:changed', {}));
+
+  expect(
+    await screen.findByText('You are no longer a member of Northline Builds'),
+  ).toBeOnTheScreen();
+});

@@ -111,6 +111,28 @@ describe('the review queue', () => {
     return { server, app };
   }
 
+  test("a record's sheet leads to its correction, also beyond the queue's first page", async () => {
+    const server = new MemoryServer();
+    const portal = server.addPortal();
+    const { addSubcontractor, addRecord } = addSubcontractorRoutes(server, portal);
+    const addPendingRecord = (companyName: string) => ({
+      ...addRecord(addSubcontractor({ companyName }), { state: 'pending' }),
+      companyName,
+      portalId: portal.id,
+    });
+    const [first, second] = [addPendingRecord('Apex Scaffold'), addPendingRecord('Delta Cranes')];
+    server.addRoute('GET /review-queue', ({ query }) =>
+      paginateRows([first, second], { ...query, limit: '1' }),
+    );
+    await renderApp(server, {
+      path: `subcontractors/${second.subcontractorId}?qualificationId=${second.id}`,
+    });
+
+    await pressButton('Correct the dates or number');
+
+    expect(await screen.findByLabelText('Expiry date')).toBeOnTheScreen();
+  });
+
   test('an approval saves the corrected date', async () => {
     const { server } = await openFirstRecord();
     await fireEvent.changeText(screen.getByLabelText('Expiry date'), getRelativeDate(200));

@@ -20,6 +20,7 @@ import { RequirementSetupNotice } from '../../qualification-type/components/Requ
 import { useSubcontractorList } from '../hooks/useSubcontractorList';
 import type { SubcontractorFilter } from '../services/subcontractor-filter';
 import { MAX_OFFLINE_SUBCONTRACTORS } from '../services/subcontractor-reads';
+import { OwnQualifications } from './OwnQualifications';
 import { SubcontractorRow } from './SubcontractorRow';
 
 const STAT_ORDER: ComplianceStatus[] = ['compliant', 'expiring', 'expired', 'missing'];
@@ -39,6 +40,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
   const filter = useMemo(() => ({ q, ...selection }), [q, selection]);
   const { query, items, counts, isTruncated } = useSubcontractorList(portal, filter);
 
+  const ownCompany = items.find(({ id }) => id === portal.subcontractorId);
   const canAdd = can(portal, 'subcontractor.manage');
   const isFiltered = q !== '' || Object.keys(selection).length > 0;
   const showsNotCleared = selection.cleared === false;
@@ -121,6 +123,7 @@ export function PortalSubcontractors({ portal }: { portal: Portal }): ReactNode 
           items={items}
           keyExtractor={({ id }) => id}
           header={portal.role !== 'subcontractor' && header}
+          footer={ownCompany && <OwnQualifications subcontractor={ownCompany} portal={portal} />}
           empty={isFiltered ? NO_MATCHES : noSubcontractors}
           renderItem={(subcontractor) => <SubcontractorRow subcontractor={subcontractor} />}
         />
