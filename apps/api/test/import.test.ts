@@ -435,6 +435,12 @@ describe('a draft', () => {
     expect(response.status).toBe(403);
   });
 
+  it('is refused for a file of over 20 MB', async () => {
+    const upload = buildUpload({ name: 'large.csv', content: 'x'.repeat(20 * 1024 * 1024 + 1) });
+    const { body } = await manager.request('POST', uploadRoute, upload);
+    expect(body).toMatchObject({ statusCode: 413, message: expect.stringContaining('20 MB') });
+  });
+
   it('is not stored for a file past the row limit', async () => {
     const content = `Company\n${'Apex\n'.repeat(LIMITS.importRows + 1)}`;
     const response = await manager.request(
