@@ -1,4 +1,5 @@
 import { createTestEnvironment, waitUntil } from '@toeboard/api/testing';
+import { sumBy } from '@toeboard/shared';
 import { setTimeout } from 'node:timers/promises';
 import { ApiProcess } from './api-process';
 import { assertFilesIntact, assertWritesStored } from './assertions';
@@ -30,10 +31,6 @@ interface SoakReport {
   notificationCount: number;
   lostResponseCount: number;
   faultCounts: Partial<Record<FaultName, number>>;
-}
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 /** Picks distinct faults, those not yet in `faultCounts` first. */
