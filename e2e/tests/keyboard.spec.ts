@@ -1,27 +1,41 @@
 import type { Page } from '@playwright/test';
 import { createAdmin, createPortal, createProject, createTemplate } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 import { openPath } from '../support/navigation';
 
-test('Tab visits every item of a long list in order', async ({ server, openApp }) => {
+test.describe('a checklist started by keyboard', () => {
   const itemCount = 20;
-  const admin = await createAdmin(server);
-  const portal = await createPortal(admin);
-  await createTemplate(admin, itemCount, 'Quay walk');
-  const page = await openApp(admin, { path: `/portals/${portal.id}/inspections/new` });
-  await page.getByRole('radio', { name: /Quay walk/ }).press('Space');
-  await page.getByRole('textbox', { name: 'Location' }).fill('North quay');
-  await page.keyboard.press('Enter');
+  let page: Page;
 
-  for (let number = 1; number < itemCount; number++) {
-    const nextControl = page.getByRole('button', {
-      name: `Note: Check ${number + 1}`,
-      exact: true,
-    });
-    await nextControl.waitFor();
-    await page.getByRole('radio', { name: `N/A: Check ${number}`, exact: true }).press('Tab');
-    await expect(nextControl).toBeFocused();
-  }
+  test.beforeEach(async ({ server, openApp }) => {
+    const admin = await createAdmin(server);
+    const portal = await createPortal(admin);
+    await createTemplate(admin, itemCount, 'Quay walk');
+    page = await openApp(admin, { path: `/portals/${portal.id}/inspections/new` });
+    await page.getByRole('radio', { name: /Quay walk/ }).press('Space');
+    await page.getByRole('textbox', { name: 'Location' }).fill('North quay');
+    await page.keyboard.press('Enter');
+  });
+
+  test('is traversed in order by Tab while its rows are recycled', async () => {
+    for (let number = 1; number < itemCount; number++) {
+      const nextControl = page.getByRole('button', {
+        name: `Note: Check ${number + 1}`,
+        exact: true,
+      });
+      await nextControl.waitFor();
+      await page.getByRole('radio', { name: `N/A: Check ${number}`, exact: true }).press('Tab');
+      await expect(nextControl).toBeFocused();
+    }
+  });
+
+  test("moves focus to a note's field, and back to its button", async () => {
+    const noteButton = page.getByRole('button', { name: 'Note: Check 1', exact: true });
+    await noteButton.press('Enter');
+    await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(noteButton).toBeFocused();
+  });
 });
 
 test.describe('a task opened by keyboard', () => {
@@ -45,6 +59,7 @@ test.describe('a task opened by keyboard', () => {
   test('takes a comment with a mention without leaving the text box', async () => {
     await page.getByRole('textbox', { name: 'Comment' }).pressSequentially('Over to @S');
     await expect(page.getByRole('button', { name: /^Mention / })).toHaveCount(2);
+    await expectAccessible(page);
     await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Enter');
     await page.keyboard.press('Control+Enter');

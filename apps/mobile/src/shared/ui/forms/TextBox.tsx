@@ -1,7 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
+import { SheetOpeningContext } from '../overlays/overlay-store';
 import { useInputFrame } from './Labelled';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -35,15 +44,29 @@ export function TextBox({
   invalid,
   trailing,
   style,
+  autoFocus,
+  ref,
   ...input
 }: TextBoxProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Until a sheet is presented, the sheet below it traps focus, and its opener is not yet recorded.
+  const isSheetOpening = use(SheetOpeningContext);
+  const [isFocusDeferred] = useState(autoFocus && isSheetOpening);
+  useEffect(() => {
+    if (isFocusDeferred && !isSheetOpening) inputRef.current?.focus();
+  }, [isFocusDeferred, isSheetOpening]);
+
   return (
     <View style={useInputFrame({ invalid, focused })}>
       {icon && <Icon name={icon} size={18} color="muted" />}
       <TextInput
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDeferred}
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}

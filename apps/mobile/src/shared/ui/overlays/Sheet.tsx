@@ -17,7 +17,13 @@ import { makeStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { ScrollBody } from '../layout/ScrollBody';
-import { isAnyClosing, LayerContext, ROOT_LAYER, useOverlayStore } from './overlay-store';
+import {
+  isAnyClosing,
+  LayerContext,
+  ROOT_LAYER,
+  SheetOpeningContext,
+  useOverlayStore,
+} from './overlay-store';
 import { OverlayOutlet } from './OverlayOutlet';
 import { ReducedMotionContext } from './reduced-motion';
 
@@ -103,6 +109,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layer = useLayer(props);
   useCloseOnBlur(props);
+  const [isOpening, setIsOpening] = useState(true);
   const isCovered = useStore(useOverlayStore(), ({ sheets }) =>
     sheets.slice(0, -1).some(({ id }) => id === layer),
   );
@@ -117,6 +124,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
       aria-hidden={Platform.OS === 'web' && isCovered}
       isVisible={visible}
       onBackButtonPress={onClose}
+      onShow={() => setIsOpening(false)}
       onModalHide={unmount}
       animationIn={isBottomSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isBottomSheet ? 'slideOutDown' : 'fadeOut'}
@@ -166,7 +174,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" color="muted">
+                  <Text variant="caption" color="muted" numberOfLines={3}>
                     {subtitle}
                   </Text>
                 ) : null}
@@ -175,8 +183,10 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
               <IconButton icon="x" label="Close" onPress={onClose} />
             </View>
             <LayerContext value={layer}>
-              {hasFixedHeight && <View style={styles.fill}>{children}</View>}
-              {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
+              <SheetOpeningContext value={isOpening}>
+                {hasFixedHeight && <View style={styles.fill}>{children}</View>}
+                {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
+              </SheetOpeningContext>
             </LayerContext>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>

@@ -8,6 +8,9 @@ export const ROOT_LAYER = 'root';
 /** The layer id of the nearest enclosing sheet. */
 export const LayerContext = createContext(ROOT_LAYER);
 
+/** True inside a sheet whose modal has not been presented yet. */
+export const SheetOpeningContext = createContext(false);
+
 export interface Toast {
   message: string;
   tone?: Tone;
