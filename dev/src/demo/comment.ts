@@ -28,10 +28,10 @@ const THREADS: DemoThread[] = [
     resource: 'documents',
     title: 'Crane Lift Plan',
     comments: [
-      { author: 'admin', ageMinutes: 310, body: '@Site Supervisor check page 3' },
+      { author: 'admin', ageMinutes: 175, body: '@Site Supervisor check page 3' },
       {
         author: 'member',
-        ageMinutes: 262,
+        ageMinutes: 158,
         body: 'Checked. The exclusion zone matches what is taped out on the quay.',
       },
       {

@@ -2,7 +2,6 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { MAX_ZOOM, MIN_ZOOM, type PdfViewProps } from '../../shared/device';
-import { Spinner } from '../../shared/ui';
 
 const FIT_WIDTH = 0;
 
@@ -17,7 +16,8 @@ export function PdfView({ uri, zoom, style, onPage, onError }: PdfViewProps): Re
       scale={zoom}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
-      renderActivityIndicator={() => <Spinner />}
+      // PdfPages shows the spinner.
+      renderActivityIndicator={() => <></>}
       onLoadComplete={(pageCount) => onPage(currentPageNumber.current, pageCount)}
       onPageChanged={(pageNumber, pageCount) => {
         currentPageNumber.current = pageNumber;

@@ -34,14 +34,14 @@ export const ChannelRow = memo(function ChannelRow({
           {preview}
         </Text>
       }
-      trailing={
+      indicator={
         lastMessage && (
-          <>
+          <Stack align="flex-end" gap="none">
             <SentAt instant={lastMessage.createdAt} color={hasUnread ? 'accent' : 'muted'} />
             <Stack row>
               <CountBadge count={unreadCount} />
             </Stack>
-          </>
+          </Stack>
         )
       }
       onPress={() => navigation.navigate('Channel', { channelId: id })}

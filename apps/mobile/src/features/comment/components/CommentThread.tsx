@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePortal } from '../../../shared/api';
 import { useMe } from '../../../shared/session';
-import { Button, Notice, Section, Skeleton, Text, useDialog } from '../../../shared/ui';
+import { Button, QueryFallback, Section, Text, useDialog } from '../../../shared/ui';
 import { useComments, type ThreadComment } from '../hooks/useComments';
 import type { CommentTarget } from '../services/comment-api';
 import { CommentRow } from './CommentRow';
@@ -38,17 +38,7 @@ export function CommentThread({ target, focusedCommentId }: CommentThreadProps):
 
   return (
     <Section title="Comments">
-      {query.isPending && !target.isUnsent && <Skeleton rows={2} />}
-      {query.error && (
-        <Notice
-          message={
-            query.error.isUnreachable
-              ? 'Earlier comments will show when you are back online.'
-              : query.error.message
-          }
-          action={{ label: 'Try again', onPress: query.refetch }}
-        />
-      )}
+      {!query.data && !target.isUnsent && <QueryFallback inline query={query} />}
       {(query.data || target.isUnsent) && comments.length === 0 && (
         <Text variant="detail" color="muted">
           No comments yet. Type @ to bring someone in.

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { CreateGateCheck } from '@toeboard/contracts';
 import { formatCardCode } from '@toeboard/shared';
-import { advanceTime, MemoryServer, renderApp } from '../../../../test';
+import { advanceTime, MemoryServer, pressButton, renderApp } from '../../../../test';
 import { addGateRoutes } from '../../../../test/routes/gate';
 
 async function openGate() {
@@ -106,4 +106,14 @@ test('a denied camera falls back to the name search', async () => {
   await act(async () => fireEvent(screen.getByTestId('scanner'), 'denied'));
   await app.user.press(await screen.findByRole('button', { name: /Lead Rigger/ }));
   expect(screen.getByText('Cleared')).toBeOnTheScreen();
+});
+
+test('offline, a log with only unsent checks says that the rest is missing', async () => {
+  const { app, scanCard } = await openGate();
+  await app.setOnline(false);
+  await scanCard();
+  await pressButton('Scan next');
+  await pressButton('Gate log');
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
+  expect(screen.getByText('Not on this device yet')).toBeOnTheScreen();
 });

@@ -80,5 +80,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
   panel: { paddingVertical: space.xl, borderRadius: radius.lg },
   // Larger than the type scale, to be read at arm's length.
   outcome: { fontSize: 40, lineHeight: 46 },
-  reason: { fontSize: 18, lineHeight: 25 },
+  reason: { alignSelf: 'stretch', fontSize: 18, lineHeight: 25 },
 }));

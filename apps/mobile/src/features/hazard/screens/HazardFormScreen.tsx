@@ -62,6 +62,7 @@ export function HazardFormScreen({ route, navigation }: ScreenProps<'HazardForm'
 
   return (
     <FormScreen
+      worksOffline
       title="Report a hazard"
       subtitle={portal?.name}
       form={form}

@@ -138,3 +138,18 @@ test("a client's hazard report made offline is sent with its photo on reconnect"
     { body: { kind: 'spill', description: 'Oil at gate 2', photoKey: expect.any(String) } },
   ]);
 });
+
+test('the trends screen refuses a client instead of reporting no failures', async () => {
+  const { server, portal } = setUpServer('client');
+  await renderApp(server, { path: `portals/${portal.id}/inspections/trends` });
+  expect(screen.getByText("You can't open this")).toBeOnTheScreen();
+});
+
+test('an admin with no checklist can add one from the start screen', async () => {
+  const server = new MemoryServer({ orgRole: 'admin' });
+  const portal = server.addPortal({ modules: ['inspections'] });
+  server.addRoute('GET /inspection-templates', () => ({ items: [], nextCursor: null }));
+  await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await pressButton('New checklist');
+  expect(screen.getByRole('button', { name: 'Save checklist' })).toBeOnTheScreen();
+});

@@ -29,7 +29,7 @@ export function CorrectiveActionsScreen({ route }: ScreenProps<'CorrectiveAction
         footer={trends && openActions.length > 0 && <ActionAgeChart trends={trends} />}
         empty={{
           icon: 'check-circle',
-          title: 'Nothing to fix or verify',
+          title: portal?.role === 'client' ? 'None assigned to you' : 'Nothing to fix or verify',
           message: 'Actions are raised from failed inspection items and from hazard reports.',
         }}
         renderItem={(task) => (

@@ -59,6 +59,7 @@ function StartForm({ portal, templates, route, navigation }: StartFormProps): Re
 
   return (
     <FormScreen
+      worksOffline
       title={TITLE}
       subtitle={portal.name}
       form={form}

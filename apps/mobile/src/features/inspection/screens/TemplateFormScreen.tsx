@@ -33,7 +33,7 @@ function TemplateForm({ initialTemplate }: { initialTemplate: Template | undefin
   return (
     <FormScreen
       title={template ? 'Edit checklist' : 'New checklist'}
-      subtitle={template && 'Past inspections do not change'}
+      subtitle={template && 'For future inspections'}
       deletion={
         template && {
           label: 'Delete checklist',

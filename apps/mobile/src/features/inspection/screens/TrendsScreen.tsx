@@ -3,7 +3,15 @@ import type { InspectionTrends } from '@toeboard/contracts';
 import type { ReactNode } from 'react';
 import { usePortal, useRead } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import { Column, Columns, QueryView, Screen, Section, StatRow } from '../../../shared/ui';
+import {
+  Column,
+  Columns,
+  NotAllowedScreen,
+  QueryView,
+  Screen,
+  Section,
+  StatRow,
+} from '../../../shared/ui';
 import { ActionAgeChart, FailureChart } from '../components/trends/BarCharts';
 import { ScoreChart } from '../components/trends/ScoreChart';
 import { defineTrendsRead } from '../services/inspection-reads';
@@ -32,6 +40,8 @@ export function TrendsScreen({ route }: ScreenProps<'InspectionTrends'>): ReactN
   const { portalId } = route.params;
   const portal = usePortal(portalId).data;
   const query = useRead(defineTrendsRead(portalId));
+  // A client can read no inspection, so its trends would report that nothing has failed.
+  if (portal?.role === 'client') return <NotAllowedScreen title="Trends" />;
   return (
     <Screen title="Trends" subtitle={portal?.name}>
       <QueryView query={query}>

@@ -94,6 +94,7 @@ function QualificationForm({
 
   return (
     <FormScreen
+      worksOffline
       title={TITLE}
       subtitle={joinDetails([workerName, companyName])}
       form={form}
@@ -168,7 +169,11 @@ export function QualificationFormScreen(screenProps: ScreenProps<'QualificationF
     );
   }
   return (
-    <SubcontractorLoader subcontractorId={subcontractorId} title={TITLE}>
+    <SubcontractorLoader
+      requiredAction="qualification.add"
+      subcontractorId={subcontractorId}
+      title={TITLE}
+    >
       {(props) => <QualificationForm {...screenProps} {...props} types={types} />}
     </SubcontractorLoader>
   );

@@ -32,6 +32,7 @@ export function EditTaskForm({ task, portal }: { task: LocalTask; portal: Portal
 
   return (
     <FormScreen
+      worksOffline
       title="Edit task"
       subtitle={portal.name}
       form={form}

@@ -87,6 +87,7 @@ export function NewTaskForm({
 
   return (
     <FormScreen
+      worksOffline
       title="New task"
       subtitle={portal.name}
       form={form}

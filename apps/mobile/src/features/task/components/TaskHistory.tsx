@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useRead } from '../../../shared/api';
 import { useOrganization } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
-import { Notice, Section, Stack, Text } from '../../../shared/ui';
+import { QueryFallback, Section, Stack, Text } from '../../../shared/ui';
 import { describeEvent } from '../services/task-events';
 import { HIDDEN_NAME } from '../services/task-labels';
 import { defineTaskEventList } from '../services/task-reads';
@@ -64,14 +64,7 @@ export function TaskHistory({ task, isUnsent }: { task: Task; isUnsent: boolean 
         }
       }
     >
-      {events.error && (
-        <Notice
-          tone="neutral"
-          icon="cloud-off"
-          message="Later changes could not be loaded."
-          action={{ label: 'Reload', onPress: events.refetch }}
-        />
-      )}
+      {events.error && <QueryFallback inline query={events} />}
       {visibleEntries.map(({ id, actorName, description, at }) => (
         <HistoryEntry key={id} actorName={actorName} description={description} at={at} />
       ))}

@@ -95,7 +95,13 @@ export const TaskRow = memo(function TaskRow({
   return (
     <Row
       title={task.title}
-      subtitle={subtitle}
+      subtitle={
+        subtitle && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )
+      }
       color={isTaskOpen(task) || isAwaitingVerification(task) ? undefined : 'muted'}
       startControl={
         canComplete ? (

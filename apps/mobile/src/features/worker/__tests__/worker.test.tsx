@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { PortalRole } from '@toeboard/contracts';
 import { formatCardNumber } from '@toeboard/shared';
 import { MemoryServer, pressButton, renderApp } from '../../../../test';
 import { addGateRoutes } from '../../../../test/routes/gate';
@@ -31,5 +32,27 @@ describe('offline, a company that was never opened', () => {
     const { cardId } = await openCompanyOffline();
     await pressButton(/Lead Rigger/);
     expect(screen.getByText(formatCardNumber(cardId))).toBeOnTheScreen();
+  });
+});
+
+describe("a company's worker screens", () => {
+  function setUpCompany(role: PortalRole) {
+    const server = new MemoryServer({ orgRole: 'member' });
+    const portal = server.addPortal({ role, modules: ['subcontractors'] });
+    const { id } = addSubcontractorRoutes(server, portal).addSubcontractor();
+    return { server, companyPath: `subcontractors/${id}` };
+  }
+
+  test('warn offline that the form needs a connection', async () => {
+    const { server, companyPath } = setUpCompany('manager');
+    const app = await renderApp(server, { path: `${companyPath}/worker-form` });
+    await app.setOnline(false);
+    expect(screen.getByText('This form can only be saved with a connection.')).toBeOnTheScreen();
+  });
+
+  test('refuse a client instead of reporting no workers', async () => {
+    const { server, companyPath } = setUpCompany('client');
+    await renderApp(server, { path: `${companyPath}/workers` });
+    expect(screen.getByText("You can't open this")).toBeOnTheScreen();
   });
 });

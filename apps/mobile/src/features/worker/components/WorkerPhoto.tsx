@@ -10,10 +10,12 @@ interface WorkerPhotoProps {
 
 export function WorkerPhoto({ photoKey, size = 40 }: WorkerPhotoProps): ReactNode {
   const { radius } = useTheme();
-  if (!photoKey) return <Avatar icon="user" size={size} />;
+  const placeholder = <Avatar icon="user" size={size} />;
+  if (!photoKey) return placeholder;
   return (
     <FileImage
       source={{ fileKey: photoKey }}
+      placeholder={placeholder}
       style={{ width: size, height: size, borderRadius: radius.md }}
     />
   );

@@ -3,7 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePagedList } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
-import { AddButton, Button, Chip, QueryList, Screen, SearchBox, Stack } from '../../../shared/ui';
+import {
+  AddButton,
+  Chip,
+  FilterBar,
+  NotAllowedScreen,
+  QueryList,
+  Screen,
+} from '../../../shared/ui';
 import {
   SubcontractorLoader,
   type SubcontractorProps,
@@ -40,24 +47,18 @@ function WorkerList({ subcontractor, portal }: SubcontractorProps): ReactNode {
         renderItem={(worker) => <WorkerRow worker={worker} />}
         empty={{ icon: 'users', ...getEmptyText(q, removed) }}
         header={
-          <>
-            <SearchBox placeholder="Search by name" onSearch={setQ} />
-            <Stack row wrap gap="sm" justify="space-between">
-              <Stack row gap="sm">
-                <Chip label="Current" selected={!removed} onPress={() => setRemoved(false)} />
-                <Chip label="Removed" selected={removed} onPress={() => setRemoved(true)} />
-              </Stack>
-              {Boolean(workerCount) && (
-                <Button
-                  variant="link"
-                  icon="printer"
-                  label="Print cards"
-                  busy={isPrinting}
-                  onPress={printCompanyCards}
-                />
-              )}
-            </Stack>
-          </>
+          <FilterBar placeholder="Search by name" onSearch={setQ}>
+            <Chip label="Current" selected={!removed} onPress={() => setRemoved(false)} />
+            <Chip label="Removed" selected={removed} onPress={() => setRemoved(true)} />
+            {Boolean(workerCount) && (
+              <Chip
+                icon="printer"
+                label="Print cards"
+                disabled={isPrinting}
+                onPress={printCompanyCards}
+              />
+            )}
+          </FilterBar>
         }
       />
       {can(portal, 'worker.manage') && (
@@ -73,7 +74,13 @@ function WorkerList({ subcontractor, portal }: SubcontractorProps): ReactNode {
 export function WorkersScreen({ route }: ScreenProps<'Workers'>): ReactNode {
   return (
     <SubcontractorLoader subcontractorId={route.params.subcontractorId} title="Workers">
-      {(props) => <WorkerList {...props} />}
+      {(props) =>
+        props.portal.role === 'client' ? (
+          <NotAllowedScreen title="Workers" />
+        ) : (
+          <WorkerList {...props} />
+        )
+      }
     </SubcontractorLoader>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice, type PdfViewProps } from '../../device';
 import { makeStyles } from '../../theme';
-import { Text } from '../../ui';
+import { Spinner, Text } from '../../ui';
 
 /** The device's PDF view with a page counter. Fills its parent. */
 export function PdfPages(props: Omit<PdfViewProps, 'style' | 'onPage'>): ReactNode {
@@ -23,12 +23,17 @@ export function PdfPages(props: Omit<PdfViewProps, 'style' | 'onPage'>): ReactNo
             {pageLabel}
           </Text>
         </View>
-      ) : null}
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.loading]}>
+          <Spinner />
+        </View>
+      )}
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  loading: { justifyContent: 'center' },
   counter: {
     position: 'absolute',
     right: space.md,

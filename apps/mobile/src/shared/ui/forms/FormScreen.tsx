@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { useSession } from '../../session';
+import { Notice } from '../basics/Notice';
 import { Screen, type ScreenFrameProps } from '../layout/Screen';
 import { DeleteButton, type Deletion } from './DeleteButton';
 import { SubmitContext, SubmitCountContext, type Form } from './form';
@@ -16,6 +18,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   submitLabel: string;
   /** Saves, then leaves the screen. Whatever it throws is shown on the form. */
   onSubmit(values: Output): unknown;
+  /** `onSubmit` needs no connection. Any other form warns while offline, before it is filled in. */
+  worksOffline?: boolean;
   /** Adds a header button that deletes the edited record and leaves the screen. */
   deletion?: Deletion;
 }
@@ -24,6 +28,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
   onSubmit,
+  worksOffline,
   deletion,
   actions,
   footer,
@@ -31,6 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...screen
 }: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
+  const { isOnline } = useSession();
   const submission = useSubmit(form, onSubmit);
   const { isDirty, submitCount } = useFormState({ control: form.control });
   const isDeleted = useRef(false);
@@ -59,6 +65,9 @@ export function FormScreen<Values extends FieldValues, Output>({
           </>
         }
       >
+        {!isOnline && !worksOffline && (
+          <Notice message="This form can only be saved with a connection." />
+        )}
         <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
       </Screen>
     </SubmitContext>

@@ -113,6 +113,8 @@ export function QueryList<Item>({
       }
       ListFooterComponent={
         <Stack style={[styles.inset, styles.footer]}>
+          {/* Unsent rows alone would look like the whole list. */}
+          {data.length > 0 && Boolean(query.error) && <QueryFallback inline query={query} />}
           {query.isFetchingNextPage && <Spinner label="Loading more" />}
           {/* For when scrolling did not bring it, as after a failure. */}
           {query.hasNextPage && !query.isFetchingNextPage && (

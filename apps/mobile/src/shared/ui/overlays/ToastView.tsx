@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../../theme';
+import { makeStyles, useIsWide } from '../../theme';
 import { Button } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -18,8 +18,9 @@ export function ToastView({
   const store = useOverlayStore();
   const { top, bottom } = useSafeAreaInsets();
   const { message, tone = 'success', action } = toast;
-  // At the bottom it would cover a sheet's content, or be covered by the keyboard.
-  const position = isOverSheet || Keyboard.isVisible() ? styles.top : styles.bottom;
+  const isWide = useIsWide();
+  // At the bottom it would cover a sheet or a wide list's rows, or be covered by the keyboard.
+  const position = isOverSheet || isWide || Keyboard.isVisible() ? styles.top : styles.bottom;
 
   return (
     <View style={[styles.container, position, { marginTop: top, marginBottom: bottom }]}>

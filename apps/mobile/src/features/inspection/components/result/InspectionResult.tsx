@@ -82,7 +82,7 @@ export function InspectionResult({ inspection, portal }: InspectionResultProps):
   );
 
   return (
-    <Screen title={inspection.templateName} subtitle={describeSubject(inspection)}>
+    <Screen narrow title={inspection.templateName} subtitle={describeSubject(inspection)}>
       <QueryList
         query={actions}
         items={rows}
