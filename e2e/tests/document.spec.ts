@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildPdf, createProject, uploadDocument } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 /** Counts the dark, opaque pixels of the first PDF page. A blank canvas has none. */
 function countDarkPixels(page: Page) {
@@ -31,6 +31,7 @@ test('acceptance check 7: a PDF is found by search, downloaded and drawn offline
   await (await fileChooser).setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer });
   await page.getByRole('textbox', { name: 'Title' }).fill('Crane Lift Plan');
   await page.getByRole('textbox', { name: 'Tags' }).fill('lifting');
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Upload', exact: true }).click();
 
   await page.getByLabel('Search documents').fill('lift');
@@ -44,6 +45,7 @@ test('acceptance check 7: a PDF is found by search, downloaded and drawn offline
   await page.reload();
   await expect(page.getByRole('button', { name: /^Offline/ })).toBeVisible();
   await expect.poll(() => countDarkPixels(page)).toBeGreaterThan(100);
+  await expectAccessible(page);
 });
 
 test('acceptance check 8: a tap on a mention lands on the comment', async ({ server, openApp }) => {

@@ -11,7 +11,7 @@ import {
 import type { Worker } from '@toeboard/contracts';
 import { addDays, formatCardCode, formatDate } from '@toeboard/shared';
 import QRCode from 'qrcode';
-import { expect, getRelativeDate, test } from '../support';
+import { expect, expectAccessible, getRelativeDate, test } from '../support';
 
 /** Replaces the camera with a video of the worker's QR code. */
 async function showCardToCamera(page: Page, { cardId }: Worker) {
@@ -51,6 +51,7 @@ test("gate check: offline, past a worker's expiry date, is Not cleared with the 
   await showCardToCamera(page, rigger);
   await page.getByRole('button', { name: 'Gate check' }).click();
   await expect(result.getByText('Cleared', { exact: true })).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Search by name' }).click();
 
   await page.context().setOffline(true);
@@ -58,6 +59,7 @@ test("gate check: offline, past a worker's expiry date, is Not cleared with the 
   await expect(page.getByText(/Offline · data from 18:0\d yesterday/)).toBeVisible();
   await page.getByRole('button', { name: 'Scan a card' }).click();
   await expect(result).toContainText('Not cleared');
+  await expectAccessible(page);
   await expect(result).toContainText(`Confined Space expired on ${formatDate(lastDay)}.`);
 
   await page.getByRole('button', { name: 'Search by name' }).click();
@@ -69,6 +71,7 @@ test("gate check: offline, past a worker's expiry date, is Not cleared with the 
   await page.clock.setSystemTime(nextEvening);
   await checkByName(page, 'Crane Operator');
   await expect(result).toContainText('Cannot confirm');
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Search next' }).click();
 
   server.clock.setTime(nextEvening);
@@ -101,6 +104,7 @@ test('a contact adds a worker with a photo, prints the card and withdraws it', a
     await fileChooser
   ).setFiles({ name: 'face.jpg', mimeType: 'image/jpeg', buffer: await buildJpeg() });
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Save worker' }).click();
   await expect
     .poll(listWorkers)

@@ -1,6 +1,6 @@
 import { createProject } from '@toeboard/api/testing';
 import path from 'node:path';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 const SAMPLE_PATH = path.join(
   __dirname,
@@ -17,10 +17,15 @@ test('a manager imports a spreadsheet and sees who is cleared', async ({ server,
   await (await fileChooser).setFiles(SAMPLE_PATH);
 
   await page.getByRole('radio', { name: /Day first/ }).click();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Preview import' }).click();
   await expect(page.getByText('Liability insurance to 01 Jul 2028')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Import 2 companies' }).click();
-  await page.getByRole('button', { name: 'See who is cleared' }).click();
+  const resultButton = page.getByRole('button', { name: 'See who is cleared' });
+  await resultButton.waitFor();
+  await expectAccessible(page);
+  await resultButton.click();
 
   await expect(page.getByRole('button', { name: /Kestrel Electrical/ })).toContainText('Compliant');
   await expect(page.getByRole('button', { name: /Fenwick Roofing/ })).toContainText('Missing');

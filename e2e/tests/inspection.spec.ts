@@ -6,7 +6,7 @@ import {
   createTemplate,
 } from '@toeboard/api/testing';
 import type { Inspection, InspectionDetail, Task } from '@toeboard/contracts';
-import { expect, goOfflineWhenCached, test } from '../support';
+import { expect, expectAccessible, goOfflineWhenCached, test } from '../support';
 
 const FAILED_ITEMS = [4, 22];
 const PHOTOGRAPHED_ITEMS = [4, 9, 22];
@@ -63,6 +63,7 @@ test('inspection: 30 items run offline arrive once, then an action is proved and
     await page.reload();
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
     await answerItems(page, 16, 30);
+    await expectAccessible(page);
     await getButton(page, 'Finish').click();
     await getButton(page, 'Finish and lock').click();
     await expect(page.getByText('28 of 30 passed')).toBeVisible();
@@ -93,6 +94,7 @@ test('inspection: 30 items run offline arrive once, then an action is proved and
     await pickPhoto(contactPage, 'Add proof');
     await getButton(contactPage, 'Mark done').click();
     await expect(contactPage.getByText('marked this task as done')).toBeVisible();
+    await expectAccessible(contactPage);
 
     const managerPage = await openApp(manager, { path });
     await getButton(managerPage, '1 To verify').click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Comment, Task } from '@toeboard/contracts';
 import { createProject, type TestServer } from '@toeboard/api/testing';
-import { expect, goOfflineWhenCached, test } from '../support';
+import { expect, expectAccessible, goOfflineWhenCached, test } from '../support';
 
 const OFFLINE_MESSAGE = 'Offline – changes will sync';
 
@@ -107,4 +107,5 @@ test('a comment queued before removal from the portal is "Not sent"', async ({
 
   await expect(page.getByRole('main').getByText('Not sent')).toBeVisible();
   await expect(page.getByRole('main').getByText('Restocked')).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,5 +1,5 @@
 import { createAdmin } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 test('the checklist leads a new admin to a green badge, and then goes away', async ({
   server,
@@ -10,6 +10,7 @@ test('the checklist leads a new admin to a green badge, and then goes away', asy
 
   await pressButton('Choose requirements');
   await page.getByRole('checkbox', { name: 'Liability insurance' }).click();
+  await expectAccessible(page);
   await pressButton('Save requirements');
   await expect(page.getByLabel('Choose requirements: done')).toBeVisible();
 

@@ -5,7 +5,7 @@ import {
   generateEmail,
   signIn,
 } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 test('acceptance check 2: Portal home has tabs only for the enabled modules', async ({
   server,
@@ -55,6 +55,7 @@ test('an invited user joins with the role that the manager chose', async ({ serv
   await page.getByRole('button', { name: 'Invite someone' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('radio', { name: /^Client/ }).check();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Send invite' }).click();
   await server.inbox.waitForMail(email, /invited/);
 

@@ -8,7 +8,7 @@ import {
   createQualificationType,
   generateEmail,
 } from '@toeboard/api/testing';
-import { expect, getRelativeDate, test, today } from '../support';
+import { expect, expectAccessible, getRelativeDate, test, today } from '../support';
 
 test('renewal: a reminder leads to a signed-out upload, and its approval clears both portals', async ({
   server,
@@ -43,8 +43,10 @@ test('renewal: a reminder leads to a signed-out upload, and its approval clears 
   await (await fileChooser).setFiles({ name: 'heights.pdf', mimeType: 'application/pdf', buffer });
   await visitor.getByLabel('Issue date').fill(getRelativeDate(0));
   await visitor.getByLabel('Expiry date').fill(getRelativeDate(365));
+  await expectAccessible(visitor);
   await visitor.getByRole('button', { name: 'Send for review' }).click();
   await expect(visitor.getByRole('heading', { name: 'Thank you' })).toBeVisible();
+  await expectAccessible(visitor);
 
   const page = await openApp(manager);
   await page.getByRole('button', { name: '1 To review' }).click();

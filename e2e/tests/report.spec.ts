@@ -6,7 +6,7 @@ import {
   createQualificationType,
 } from '@toeboard/api/testing';
 import { addDays, dateIn } from '@toeboard/shared';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 test('a manager shows an auditor who was cleared on a past date', async ({ server, openApp }) => {
   server.clock.advanceTime({ days: -10 });
@@ -31,12 +31,14 @@ test('a manager shows an auditor who was cleared on a past date', async ({ serve
     await page.getByRole('button', { name: 'Show that day' }).click();
     await page.getByRole('button', { name: 'Working at Heights: Compliant' }).click();
     await expect(page.getByRole('dialog').getByText('WH-20417')).toBeVisible();
+    await expectAccessible(page);
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   });
 
   await test.step('the audit pack downloads for that date', async () => {
     await page.getByRole('button', { name: 'Export', exact: true }).click();
     await page.getByRole('radio', { name: 'Audit pack' }).click();
+    await expectAccessible(page);
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: 'Export file' }).click();
     expect((await download).suggestedFilename()).toBe(

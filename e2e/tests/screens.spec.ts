@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support';
 import { openPath, waitForContent } from '../support/navigation';
 import { findHorizontalOverflow } from '../support/overflow';
@@ -6,6 +7,11 @@ import { buildScreenPath, EXPECTED_TEXTS, SCREEN_NAMES } from '../support/screen
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const DESKTOP = { width: 1280, height: 800 };
+
+async function expectAccessibleWithoutOverflow(page: Page, screenName: string) {
+  await expectAccessible(page);
+  expect.soft(await findHorizontalOverflow(page), `overflow on ${screenName}`).toEqual([]);
+}
 
 test('every screen, tab and portal tab has an expected text', () => {
   expect(Object.keys(EXPECTED_TEXTS).sort()).toEqual(SCREEN_NAMES.toSorted());
@@ -27,9 +33,15 @@ for (const [viewport, colorScheme] of [
       await test.step(name, async () => {
         await openPath(page, buildScreenPath(name, pathParams));
         await waitForContent(page, expectedText);
-        await expectAccessible(page);
-        expect.soft(await findHorizontalOverflow(page), `overflow on ${name}`).toEqual([]);
+        await expectAccessibleWithoutOverflow(page, name);
       });
     }
+
+    await test.step('gate result', async () => {
+      await openPath(page, buildScreenPath('GateCheck', pathParams));
+      await page.getByRole('button', { name: /^Worker Hoch/ }).click();
+      await waitForContent(page, 'Search next');
+      await expectAccessibleWithoutOverflow(page, 'gate result');
+    });
   });
 }

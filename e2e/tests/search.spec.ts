@@ -5,7 +5,7 @@ import {
   createPortal,
   uploadDocument,
 } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 test('one search from the home tab finds several kinds, and opens a result', async ({
   server,
@@ -25,6 +25,7 @@ test('one search from the home tab finds several kinds, and opens a result', asy
     'Workers',
     'Documents',
   ]);
+  await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Crane Operator' }).click();
   await expect(page).toHaveURL(new RegExp(worker.id));

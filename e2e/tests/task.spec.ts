@@ -1,6 +1,6 @@
 import { addCompanyWithContact, buildJpeg, createProject } from '@toeboard/api/testing';
 import type { Task } from '@toeboard/contracts';
-import { expect, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 test('acceptance check 6: a team task notifies both members, and records who completed it', async ({
   server,
@@ -18,6 +18,7 @@ test('acceptance check 6: a team task notifies both members, and records who com
   await adminPage.getByRole('button', { name: /^Members/ }).click();
   await adminPage.getByRole('checkbox', { name: manager.displayName }).click();
   await adminPage.getByRole('checkbox', { name: member.displayName }).click();
+  await expectAccessible(adminPage);
   await adminPage.getByRole('button', { name: 'Done' }).click();
   await adminPage.getByRole('button', { name: 'Create team' }).click();
 
@@ -96,6 +97,7 @@ test('offline work arrives, but a "done" on a task cancelled meanwhile is not se
   await expect(
     page.getByText('This task was cancelled, so its status cannot change.'),
   ).toBeVisible();
+  await expectAccessible(page);
   expect(await manager.listAll(`/tasks/${completedTask.id}/events`)).toMatchObject([
     { field: 'photo' },
     { field: 'status', newValue: 'done' },
