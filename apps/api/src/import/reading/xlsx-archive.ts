@@ -11,17 +11,23 @@ import { toColumnIndex } from '../../common/column-letters';
 import { enforceColumnLimit, enforceRowLimit, enforceUnpackedLimit } from './sheet';
 
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
-/** Captures the column letters and the row number of a cell that has a value. */
-const FILLED_CELL =
-  /<c [^>]{0,80}?r="([A-Z]+)(\d+)"[^>/]{0,80}>(?:<f[^<]{0,2000}(?:<\/f>)?)?<(?:v>[^<]|is>)/g;
+const FILLED_CELL = buildFilledCellPattern('[A-Z]+');
+/** Columns from GA, the 183rd. Visiting the cells of all columns would take most of the time. */
+const FAR_FILLED_CELL = buildFilledCellPattern('[G-Z][A-Z]|[A-Z]{3}');
 
 export type XmlAttributes = Partial<Record<string, string>>;
 
 /** By element name, without a namespace prefix. Each is called at the element's opening tag. */
 type ElementHandlers = Partial<Record<string, (getAttributes: () => XmlAttributes) => void>>;
 
+/** The pattern captures the column letters and the row number of a cell that has a value. */
+function buildFilledCellPattern(columnPattern: string): RegExp {
+  const openingTag = ` r="(${columnPattern})(\\d+)"[^>/]{0,80}>`;
+  return new RegExp(`${openingTag}(?:<f[^<]{0,2000}(?:</f>)?)?<(?:v>[^<]|is>)`, 'g');
+}
+
 /**
- * Matches a pattern, because an XML parser would delay the refusal by seconds. The counts are lower
+ * Matches patterns, because an XML parser would delay the refusal by seconds. The counts are lower
  * bounds: they omit title rows, and a cell that spans two chunks.
  */
 async function enforceWorksheetLimits(xml: Readable): Promise<void> {
@@ -29,10 +35,16 @@ async function enforceWorksheetLimits(xml: Readable): Promise<void> {
   let isBelowTitle = false;
   let rowCount = 0;
   for await (const chunk of xml) {
-    for (const [, letters = '', rowNumber] of String(chunk).matchAll(FILLED_CELL)) {
-      if (letters.length > 1) enforceColumnLimit(toColumnIndex(letters) + 1);
-      if (rowNumber === previousRowNumber) isBelowTitle = true;
-      else if (isBelowTitle) rowCount += 1;
+    const text = String(chunk);
+    for (const [, letters = ''] of text.matchAll(FAR_FILLED_CELL)) {
+      enforceColumnLimit(toColumnIndex(letters) + 1);
+    }
+    for (const rowXml of text.split('</row>')) {
+      const [firstCell, secondCell] = rowXml.matchAll(FILLED_CELL);
+      if (!firstCell) continue;
+      const [, , rowNumber] = firstCell;
+      if (isBelowTitle && rowNumber !== previousRowNumber) rowCount += 1;
+      if (secondCell) isBelowTitle = true;
       previousRowNumber = rowNumber;
     }
     enforceRowLimit(rowCount);
