@@ -251,7 +251,7 @@ describe('expiry warnings', () => {
       )
       insert into qualifications
         (org_id, company_id, source_portal_id, type_id, starts_on, expires_on, state, created_at)
-      select org_id, id, $2, $3, '2026-01-01', '2027-02-07', 'approved', now() from new_companies`,
+      select org_id, id, $2, $3, '2026-01-01', '2027-02-07', 'approved', '2026-01-01' from new_companies`,
       [portal.orgId, portal.id, type.id],
     );
     expect(await countWarningsAt(admin, '2027-01-08T06:00:00Z')).toBe(260);
