@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useSession } from '../shared/session';
 import { useTheme } from '../shared/theme';
-import { CrashBoundary, EmptyState, Screen } from '../shared/ui';
+import { CrashBoundary, NotAllowedScreen } from '../shared/ui';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
 import { Scene } from './Scene';
@@ -14,13 +14,11 @@ const Root = createNativeStackNavigator<RootRoutes>();
 
 function AdminOnlyScreen(): ReactNode {
   return (
-    <Screen scroll narrow={false} title="Admins only">
-      <EmptyState
-        icon="lock"
-        title="Only an admin can open this"
-        message="Ask an admin of your organization to make the change."
-      />
-    </Screen>
+    <NotAllowedScreen
+      title="Admins only"
+      heading="Only an admin can open this"
+      message="Ask an admin of your organization to make the change."
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePortal, useRead, type ReadResult } from '../../../shared/api';
 import { useDevice } from '../../../shared/device';
 import type { ScreenProps } from '../../../shared/feature';
-import { Button, EmptyState, IconButton, QueryScreen, Screen } from '../../../shared/ui';
+import { Button, IconButton, NotAllowedScreen, QueryScreen, Screen } from '../../../shared/ui';
 import { CardScanner } from '../components/CardScanner';
 import { CheckResult } from '../components/CheckResult';
 import { RosterStatus } from '../components/RosterStatus';
@@ -139,13 +139,11 @@ export function GateCheckScreen({ route }: ScreenProps<'GateCheck'>): ReactNode 
         canCheckGate(portal) ? (
           <RosterLoader key={portal.id} portal={portal} />
         ) : (
-          <Screen scroll title="Gate check" subtitle={portal.name}>
-            <EmptyState
-              icon="lock"
-              title="No gate check here"
-              message="It is for the staff of an active portal that tracks subcontractors."
-            />
-          </Screen>
+          <NotAllowedScreen
+            title="Gate check"
+            heading="No gate check here"
+            message="It is for the staff of an active portal that tracks subcontractors."
+          />
         )
       }
     </QueryScreen>

@@ -9,6 +9,7 @@ import { useMe } from '../../../shared/session';
 import {
   EmptyState,
   FormScreen,
+  NotAllowedScreen,
   PickerField,
   QueryScreen,
   RadioField,
@@ -106,20 +107,19 @@ export function StartInspectionScreen(props: ScreenProps<'StartInspection'>): Re
 
   function renderContent(portal: Portal, templates: readonly Template[]): ReactNode {
     const canInspect = portal.modules.includes('inspections') && can(portal, 'inspection.run');
-    if (canInspect && templates.length > 0) {
-      return <StartForm {...props} portal={portal} templates={templates} />;
+    if (!canInspect) {
+      return (
+        <NotAllowedScreen
+          title={TITLE}
+          heading="You can't start an inspection"
+          message="Managers and members inspect, in portals that have Inspections turned on."
+        />
+      );
     }
+    if (templates.length > 0) return <StartForm {...props} portal={portal} templates={templates} />;
     return (
       <Screen scroll title={TITLE}>
-        {canInspect ? (
-          <NoTemplates />
-        ) : (
-          <EmptyState
-            icon="lock"
-            title="You can't start an inspection"
-            message="Managers and members inspect, in portals that have Inspections turned on."
-          />
-        )}
+        <NoTemplates />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import type { TaskRoutes } from '../../../navigation/routes/task';
 import { usePortal, usePortals } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/feature';
 import { useDraft } from '../../../shared/offline';
-import { EmptyState, QueryScreen, Screen } from '../../../shared/ui';
+import { NotAllowedScreen, QueryScreen } from '../../../shared/ui';
 import { EditTaskForm } from '../components/EditTaskForm';
 import { NewTaskForm } from '../components/NewTaskForm';
 import { useTask } from '../hooks/useTasks';
@@ -41,13 +41,11 @@ function NewTaskScreen({ params }: { params: TaskRoutes['TaskForm'] }): ReactNod
             onPortalChange={setLastPortalId}
           />
         ) : (
-          <Screen scroll title="New task">
-            <EmptyState
-              icon="lock"
-              title="You can't create tasks here"
-              message="Managers and members create tasks, in portals that have Tasks turned on."
-            />
-          </Screen>
+          <NotAllowedScreen
+            title="New task"
+            heading="You can't create tasks here"
+            message="Managers and members create tasks, in portals that have Tasks turned on."
+          />
         );
       }}
     </QueryScreen>
