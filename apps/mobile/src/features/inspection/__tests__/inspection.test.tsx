@@ -21,13 +21,17 @@ function setUpServer(role: PortalRole = 'member') {
   return { server, portal, ...addInspectionRoutes(server) };
 }
 
-async function startInspection(...answers: string[]) {
-  const { server, portal, template } = setUpServer();
-  const app = await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+async function answerChecklist(answers: string[]) {
   await pressControl('radio', /Scaffold/);
   fireEvent.changeText(screen.getByLabelText('Location'), 'Bay 4');
   await pressButton('Start');
   for (const answer of answers) await pressControl('radio', answer);
+}
+
+async function startInspection(...answers: string[]) {
+  const { server, portal, template } = setUpServer();
+  const app = await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await answerChecklist(answers);
   return { server, app, template };
 }
 
@@ -56,6 +60,21 @@ test('an inspection with nothing applicable shows no score', async () => {
   await app.setOnline(false);
   await finishInspection();
   expect(screen.getByText('No score')).toBeOnTheScreen();
+});
+
+test('a failed item offers "Raise action" only after its actions have loaded', async () => {
+  const { server, portal } = setUpServer();
+  // The prefetched tasks would be the fallback.
+  server.stallRequests('GET /tasks');
+  const resumeRequests = server.stallRequests('GET /portals/:id/corrective-actions');
+  await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await answerChecklist(['Fail: Toeboards', 'Pass: Ladders']);
+  await finishInspection();
+  expect(screen.queryByRole('button', { name: 'Raise action' })).toBeNull();
+
+  resumeRequests();
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Raise action' })).toBeOnTheScreen();
 });
 
 test('a template edit during an inspection loses no answer', async () => {

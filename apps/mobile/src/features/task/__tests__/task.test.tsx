@@ -72,6 +72,13 @@ describe('the task list', () => {
 });
 
 describe('task detail', () => {
+  test('does not call a comment staff-only before the members have loaded', async () => {
+    const { server, addTask } = setUpServer();
+    server.stallRequests('GET /portals/:id/members');
+    await renderApp(server, { path: `tasks/${addTask({ subcontractorId: generateId() }).id}` });
+    expect(screen.getByText('Visible to everyone who can open this task')).toBeOnTheScreen();
+  });
+
   test('offers an unassigned contact no action', async () => {
     const { server, addTask } = setUpServer('subcontractor');
     await renderApp(server, { path: `tasks/${addTask({ assigneeUserId: generateId() }).id}` });

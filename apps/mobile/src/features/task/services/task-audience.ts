@@ -28,6 +28,8 @@ export function findTaskAudience(
 
 /** Completes "Visible to …". */
 export function describeAudience(audience: readonly PortalMember[]): string {
+  // `audience` is empty until the members load, and "staff" would then understate it.
+  if (audience.length === 0) return 'everyone who can open this task';
   const guests = audience.filter(({ role }) => !isStaff(role));
   const names = new Set(guests.map(({ companyName, displayName }) => companyName ?? displayName));
   return names.size > 0 ? `staff and ${[...names].join(', ')}` : 'staff';

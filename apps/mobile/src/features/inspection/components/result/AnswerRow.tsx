@@ -49,9 +49,17 @@ function RaiseActionButton({
 interface AnswerRowProps extends ItemProps {
   portal: Portal | undefined;
   actions: readonly LocalTask[];
+  /** Hides "Raise action", because the item may already have one. */
+  areActionsLoading: boolean;
 }
 
-export function AnswerRow({ inspection, item, portal, actions }: AnswerRowProps): ReactNode {
+export function AnswerRow({
+  inspection,
+  item,
+  portal,
+  actions,
+  areActionsLoading,
+}: AnswerRowProps): ReactNode {
   const styles = useStyles();
   const { value, note, photos } = inspection.answers[item.key] ?? EMPTY_ANSWER;
   const result = getCheckResult(item, value);
@@ -85,7 +93,7 @@ export function AnswerRow({ inspection, item, portal, actions }: AnswerRowProps)
             ))}
           </RowGroup>
         )}
-        {needsAction && portal && canCreateTasks(portal) && (
+        {needsAction && !areActionsLoading && portal && canCreateTasks(portal) && (
           <RaiseActionButton inspection={inspection} item={item} portal={portal} />
         )}
       </Stack>

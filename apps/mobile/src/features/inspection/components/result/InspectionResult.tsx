@@ -115,6 +115,7 @@ export function InspectionResult({ inspection, portal }: InspectionResultProps):
             portal={portal}
             item={item}
             actions={actions.items.filter((task) => task.correctiveAction?.itemKey === item.key)}
+            areActionsLoading={actions.isPending}
           />
         )}
       />
