@@ -54,6 +54,8 @@ describe('a full disk', () => {
   });
 
   it('leaves no row and no file when the store fails after its move', async () => {
+    const initialRows = await server.runQuery('SELECT 1 FROM files');
+    const initialPaths = await server.listFilePaths();
     const store = server.app.get(FileStore);
     const putFile = store.putFile.bind(store);
     vi.spyOn(store, 'putFile').mockImplementationOnce(async (key, sourcePath) => {
@@ -61,8 +63,8 @@ describe('a full disk', () => {
       throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
     });
     expect((await member.request('POST', '/files', upload)).status).toBe(507);
-    expect(await server.runQuery('SELECT 1 FROM files')).toEqual([]);
-    expect(await server.listFilePaths()).toEqual([]);
+    expect(await server.runQuery('SELECT 1 FROM files')).toEqual(initialRows);
+    expect(await server.listFilePaths()).toEqual(initialPaths);
   });
 });
 

@@ -180,7 +180,9 @@ describe("a worker's compliance", () => {
   }
 
   it('counts a record only once it is approved', async () => {
-    const worker = await addApexWorker();
+    // A worker with no listed trade would owe the types that other tests add for their trades.
+    const trade = await admin.post('/trades', { name: 'Scaffolding' });
+    const worker = await addApexWorker({ trade: trade.name });
     const getWorkerStatus = async () =>
       evaluateCompliance(await member.get(getRoute(worker)), today).status;
     const record = await addQualification(contact, apex, induction, {
