@@ -7,18 +7,21 @@ const VIEWPORTS = [{ width: 1280, height: 800 }, { width: 390, height: 844 }, SM
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const MAX_FULL_HEIGHT = 2400;
 
-/** Resolves once the DOM is unchanged for several frames. A measured layout takes several renders. */
-function waitForStableLayout(page: Page): Promise<void> {
+/** Resolves after several frames without a DOM change or a scroll. */
+export function waitForStableLayout(page: Page): Promise<void> {
   return page.evaluate(async () => {
     const REQUIRED_FRAME_COUNT = 4;
     let stableFrameCount = 0;
-    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    const resetFrameCount = () => (stableFrameCount = 0);
+    const observer = new MutationObserver(resetFrameCount);
     observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+    addEventListener('scroll', resetFrameCount, { capture: true });
     while (stableFrameCount < REQUIRED_FRAME_COUNT) {
       await new Promise(requestAnimationFrame);
       stableFrameCount++;
     }
     observer.disconnect();
+    removeEventListener('scroll', resetFrameCount, { capture: true });
   });
 }
 
@@ -27,6 +30,7 @@ function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
     const hiddenHeights = [...document.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...hiddenHeights);
   });

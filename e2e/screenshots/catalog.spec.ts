@@ -6,7 +6,7 @@ import { test as base, expect, goOfflineWhenCached } from '../support';
 import { openPath, waitForContent } from '../support/navigation';
 import { createScreenRecords } from '../support/screen-records';
 import { buildScreenPath, SCREEN_NAMES, type PathParams } from '../support/screens';
-import { captureVariants } from './capture';
+import { captureVariants, waitForStableLayout } from './capture';
 import { createDemoParams, createEmptyParams } from './path-params';
 
 /** Deep links by screen name. */
@@ -47,12 +47,17 @@ async function captureScreens(page: Page, paths: ScreenPaths, state: string): Pr
   });
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
+  const waitForRequests = () =>
+    waitUntil('the API requests to finish', () => pendingRequests.size === 0);
 
   for (const [name, path] of paths) {
     await test.step(name, async () => {
       await openPath(page, path);
       await waitForContent(page, ANY_TEXT);
-      await waitUntil('the API requests to finish', () => pendingRequests.size === 0);
+      await waitForRequests();
+      // Rows request their images once they have rendered.
+      await waitForStableLayout(page);
+      await waitForRequests();
       await captureVariants(page, `${name}.${state}`);
     });
   }

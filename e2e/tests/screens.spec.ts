@@ -4,13 +4,15 @@ import { openPath, waitForContent } from '../support/navigation';
 import { findHorizontalOverflow } from '../support/overflow';
 import { createScreenRecords } from '../support/screen-records';
 import { buildScreenPath, EXPECTED_TEXTS, SCREEN_NAMES } from '../support/screens';
+import { findSmallTouchTargets } from '../support/touch-targets';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const DESKTOP = { width: 1280, height: 800 };
 
-async function expectAccessibleWithoutOverflow(page: Page, screenName: string) {
+async function expectUsableScreen(page: Page, screenName: string) {
   await expectAccessible(page);
   expect.soft(await findHorizontalOverflow(page), `overflow on ${screenName}`).toEqual([]);
+  expect.soft(await findSmallTouchTargets(page), `small targets on ${screenName}`).toEqual([]);
 }
 
 test('every screen, tab and portal tab has an expected text', () => {
@@ -33,7 +35,7 @@ for (const [viewport, colorScheme] of [
       await test.step(name, async () => {
         await openPath(page, buildScreenPath(name, pathParams));
         await waitForContent(page, expectedText);
-        await expectAccessibleWithoutOverflow(page, name);
+        await expectUsableScreen(page, name);
       });
     }
 
@@ -41,7 +43,7 @@ for (const [viewport, colorScheme] of [
       await openPath(page, buildScreenPath('GateCheck', pathParams));
       await page.getByRole('button', { name: /^Worker Hoch/ }).click();
       await waitForContent(page, 'Search next');
-      await expectAccessibleWithoutOverflow(page, 'gate result');
+      await expectUsableScreen(page, 'gate result');
     });
   });
 }
