@@ -27,7 +27,7 @@ export function SearchResultRow({ result, query }: SearchResultRowProps): ReactN
     <Row
       title={result.authorName}
       subtitle={joinDetails([`# ${result.channelName}`, portal?.name])}
-      trailing={<SentAt instant={result.createdAt} color="muted" />}
+      indicator={<SentAt instant={result.createdAt} color="muted" />}
       onPress={openMessage}
     >
       <Text variant="detail" numberOfLines={3}>

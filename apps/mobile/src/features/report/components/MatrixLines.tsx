@@ -142,5 +142,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     bottom: 0,
     justifyContent: 'center',
     paddingLeft: space.md,
+    paddingRight: space.xs,
   },
 }));

@@ -61,7 +61,9 @@ export function MatrixTable({
         viewportWidth={viewportWidth}
         onViewportWidthChange={setViewportWidth}
       >
-        <MatrixHeader layout={layout} nameHeader={SHEET_HEADERS[`${matrix.holder}Name`]} />
+        {matrix.rows.length > 0 && (
+          <MatrixHeader layout={layout} nameHeader={SHEET_HEADERS[`${matrix.holder}Name`]} />
+        )}
         <VirtualList
           key={filterKey}
           testID="matrix-rows"

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { usePortals } from '../../../shared/api';
 import { useToday } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
-import { Notice, QueryView, Stack, type EmptyStateProps } from '../../../shared/ui';
+import { Notice, QueryFallback, Stack, type EmptyStateProps } from '../../../shared/ui';
 import { useMatrix } from '../hooks/useMatrix';
 import { useOpenHolder } from '../hooks/useOpenHolder';
 import type { CellSelection } from '../services/cell-record';
@@ -121,9 +121,7 @@ export function MatrixView({ portal, viewSwitch }: MatrixViewProps): ReactNode {
         onChangeFilter={setFilter}
         onSearch={setSearchText}
       />
-      <QueryView inline query={result}>
-        {renderMatrix}
-      </QueryView>
+      {result.data ? renderMatrix(result.data) : <QueryFallback query={result} />}
       {selection && selectedPortal && (
         <CellSheet
           portal={selectedPortal}

@@ -73,10 +73,10 @@ function StatusIcon({ task }: { task: Task }): ReactNode {
   );
 }
 
-function describeState(task: Task): string {
+function listStateLabels(task: Task): string[] {
   const statusLabel = getTaskStatusLabel(task);
-  if (task.priority !== 'high' || !isTaskOpen(task)) return statusLabel;
-  return task.status === 'open' ? PRIORITY_LABELS.high : `${PRIORITY_LABELS.high}\n${statusLabel}`;
+  if (task.priority !== 'high' || !isTaskOpen(task)) return [statusLabel];
+  return task.status === 'open' ? [PRIORITY_LABELS.high] : [PRIORITY_LABELS.high, statusLabel];
 }
 
 export const TaskRow = memo(function TaskRow({
@@ -120,9 +120,11 @@ export const TaskRow = memo(function TaskRow({
           {unsentEntry ? (
             <SyncBadge entry={unsentEntry} />
           ) : (
-            <Text variant="caption" color="muted" align="right">
-              {describeState(task)}
-            </Text>
+            listStateLabels(task).map((label) => (
+              <Text key={label} variant="caption" color="muted">
+                {label}
+              </Text>
+            ))
           )}
         </>
       }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRead } from '../../../shared/api';
 import { useToday } from '../../../shared/session';
-import { Row, RowGroup, Section } from '../../../shared/ui';
+import { Row, RowGroup, Section, Text } from '../../../shared/ui';
 import { defineSubcontractorRead } from '../../subcontractor/services/subcontractor-reads';
 import type { LocalWorker } from '../services/roster-workers';
 import { defineCompanyWorkers } from '../services/worker-reads';
@@ -52,7 +52,13 @@ export function WorkerSection({ portal, subcontractorId }: WorkerSectionProps): 
           chevron
           icon="users"
           title={workerCount ? 'All workers and cards' : 'No workers yet'}
-          trailing={workerCount ? formatNumber(workerCount) : undefined}
+          indicator={
+            workerCount ? (
+              <Text variant="mono" color="muted">
+                {formatNumber(workerCount)}
+              </Text>
+            ) : null
+          }
           onPress={() => navigation.navigate('Workers', { subcontractorId })}
         />
       </RowGroup>

@@ -32,13 +32,15 @@ export function UnderlineTabs<Value extends string>({
   const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
-  const hiddenWidth = contentWidth - scrollOffset - useWindowDimensions().width;
+  const windowWidth = useWindowDimensions().width;
+  const hiddenWidth = contentWidth - scrollOffset - windowWidth;
   const maxSpacedTabCount = MAX_SPACED_TAB_COUNTS[useIsSmallPhone() ? 'smallPhone' : 'phone'];
   const isCompact = !useIsWide() && options.length > maxSpacedTabCount;
   const selectedOffset = value === undefined ? 0 : (tabOffsets[value] ?? 0);
+  // Rotating to a wider window resets the scroll offset, so `windowWidth` is a dependency.
   useEffect(() => {
     scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, windowWidth]);
 
   return (
     <View style={styles.container}>

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { makeStyles, useHasLargeText, type ColorName } from '../../theme';
+import { View } from 'react-native';
+import { makeStyles, useHasLargeText, useIsSmallPhone, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Tappable, type TappableProps } from '../basics/Tappable';
 import { Text } from '../basics/Text';
 import { Card } from './Card';
-
-// `trailing` moves below the title with large text, or below this width if `leading` is set.
-const MIN_INLINE_WIDTH = 350;
 
 interface RowProps extends Omit<TappableProps, 'style'> {
   title: string;
@@ -16,11 +13,12 @@ interface RowProps extends Omit<TappableProps, 'style'> {
   icon?: IconName;
   /** Part of the row, such as an avatar or a badge. */
   leading?: ReactNode;
+  /** Moves below the text on a small phone, and with large text. */
   trailing?: ReactNode;
   /** Buttons of their own, beside the pressable part. */
   startControl?: ReactNode;
   endControl?: ReactNode;
-  /** A check mark or switch. Unlike `trailing`, it always stays at the end of the row. */
+  /** A check mark, a switch or a short value. Unlike `trailing`, it always stays at the end of the row. */
   indicator?: ReactNode;
   chevron?: boolean;
   /** Truncates `title` and `subtitle`, for text with no word breaks such as e-mail addresses. */
@@ -57,8 +55,8 @@ export function Row({
   ...press
 }: RowProps): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const isStacked = useHasLargeText() || (Boolean(leading) && width < MIN_INLINE_WIDTH);
+  const isSmallPhone = useIsSmallPhone();
+  const isStacked = useHasLargeText() || isSmallPhone;
   const Body = press.onPress || press.onLongPress ? Tappable : View;
 
   return (
@@ -81,10 +79,10 @@ export function Row({
               {title}
             </Text>
             {renderCaption(subtitle, singleLine ? 1 : undefined)}
+            {children}
             {trailing && isStacked ? (
               <View style={styles.stacked}>{renderCaption(trailing)}</View>
             ) : null}
-            {children}
           </View>
           {trailing && !isStacked ? (
             <View style={styles.trailing}>{renderCaption(trailing)}</View>
@@ -150,7 +148,7 @@ export function GroupSlice({ isFirst, isLast, children }: GroupSliceProps): Reac
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   divider: { height: 1, marginHorizontal: size.cardPadding, backgroundColor: colors.hairline },
   hideFirstDivider: { marginTop: -1 },
   line: { flexDirection: 'row', alignItems: 'center' },
@@ -162,6 +160,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     gap: space.md,
     paddingHorizontal: size.cardPadding,
     paddingVertical: space.md,
+    // Rounds the focus ring, whose corners the card would otherwise clip.
+    borderRadius: radius.md,
   },
   stacked: {
     flexDirection: 'row',
