@@ -1,7 +1,7 @@
 import type { Matrix, MatrixRow } from '@toeboard/contracts';
 import { SHEET_HEADERS } from '@toeboard/shared';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { makeStyles, useIsWide } from '../../../shared/theme';
 import {
   Card,
@@ -14,8 +14,6 @@ import type { CellSelection } from '../services/cell-record';
 import { computeMatrixLayout } from '../services/matrix-layout';
 import { ColumnScroller } from './ColumnScroller';
 import { MatrixHeader, MatrixRowView } from './MatrixLines';
-
-const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 interface MatrixTableProps {
   matrix: Matrix;
@@ -79,8 +77,7 @@ export function MatrixTable({
             />
           )}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
-          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          isFilterable
           ListEmptyComponent={<EmptyState {...empty} />}
         />
       </ColumnScroller>

@@ -1,6 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Button } from '../basics/Button';
 import { GroupSlice } from '../layout/Row';
@@ -33,9 +33,6 @@ interface QueryListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
 }
-
-// By default FlashList anchors to the first visible row, which hides a prepended row.
-const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 export function QueryList<Item>({
   query,
@@ -92,9 +89,7 @@ export function QueryList<Item>({
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
-      // A browser would take any scroll for a drag, and leave the search box while it is typed in.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      isFilterable
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.inset}>

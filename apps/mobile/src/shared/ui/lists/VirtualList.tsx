@@ -1,14 +1,26 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, type ReactNode, type Ref } from 'react';
+import { Platform } from 'react-native';
 import { useDevice } from '../../device';
 
 /** FlashList's default on a phone. */
 const DRAW_DISTANCE = 250;
 
-type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+const FILTERABLE_LIST_PROPS = {
+  // By default FlashList anchors to the first visible row, which hides a prepended row.
+  maintainVisibleContentPosition: { disabled: true },
+  // A browser reports any scroll as a drag, which would blur the search box during typing.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+} as const;
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  /** For a list whose rows follow a search box or filters. */
+  isFilterable?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
 
 /** FlashList, with the behaviour that every list shares. */
-export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({ isFilterable, ...props }: VirtualListProps<Item>): ReactNode {
   const { ListCell } = useDevice().views;
   // The visible rows appear first, and the rows beyond the viewport in a later render.
   const drawDistance = useDeferredValue(props.data?.length ? DRAW_DISTANCE : 0, 0);
@@ -19,6 +31,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
       // Makes a list with no focusable content scrollable by keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      {...(isFilterable && FILTERABLE_LIST_PROPS)}
       {...props}
     />
   );
