@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { buildJpeg, createPortal, createProject, type ServerEndpoint } from '@toeboard/api/testing';
-import { expect, test } from '../support';
+import { expect, expectRowOrder, test } from '../support';
 
 async function createChatProject(server: ServerEndpoint) {
   const project = await createProject(server);
@@ -58,10 +58,9 @@ test('acceptance check 10: offline messages are pending, then delivered live and
   await expect(recipient.getByRole('article')).toHaveCount(0);
 
   await sender.context().setOffline(false);
-  const expectedTexts = bodies.map((body) => new RegExp(body));
-  await expect(recipient.getByRole('article')).toHaveText(expectedTexts);
+  await expectRowOrder(recipient.getByRole('article'), bodies);
   await expect(getMessage(sender, 'Pending')).toHaveCount(0);
-  await expect(sender.getByRole('article')).toHaveText(expectedTexts);
+  await expectRowOrder(sender.getByRole('article'), bodies);
 });
 
 test('a long press starts a thread, and a mention in it opens the reply', async ({

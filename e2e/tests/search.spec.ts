@@ -5,7 +5,7 @@ import {
   createPortal,
   uploadDocument,
 } from '@toeboard/api/testing';
-import { expect, expectAccessible, test } from '../support';
+import { expect, expectAccessible, expectRowOrder, test } from '../support';
 
 test('one search from the home tab finds several kinds, and opens a result', async ({
   server,
@@ -20,7 +20,7 @@ test('one search from the home tab finds several kinds, and opens a result', asy
 
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await page.getByLabel('Search all your portals').fill('crane');
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+  await expectRowOrder(page.getByRole('heading', { level: 2 }), [
     'Subcontractors',
     'Workers',
     'Documents',
