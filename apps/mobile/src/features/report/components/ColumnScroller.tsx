@@ -1,5 +1,13 @@
 import type { MatrixColumn } from '@toeboard/contracts';
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Animated, Platform, View, type NativeScrollEvent } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { makeStyles } from '../../../shared/theme';
@@ -9,7 +17,7 @@ const IS_NATIVE = Platform.OS !== 'web';
 /** A browser has no native driver, so a transform there would trail the scroll by a frame. */
 const STICKY_STYLE: object = { position: 'sticky', left: 0 };
 /** Without its own layer, a browser repaints a line on every frame of a scroll. */
-const LAYER_STYLE: object = IS_NATIVE ? {} : { willChange: 'transform' };
+const LAYER_STYLE: object = { willChange: 'transform' };
 
 /** What the header and every row share, so that their columns line up. */
 interface ColumnScroll {
@@ -93,6 +101,33 @@ export function ColumnScroller({
   );
 }
 
+interface LineProps extends ColumnScroll {
+  children: ReactNode;
+}
+
+function NativeLine({ lineStyle, children }: LineProps): ReactNode {
+  return <Animated.View style={lineStyle}>{children}</Animated.View>;
+}
+
+/** With no native driver, `Animated` would render every line again on every frame of a scroll. */
+function BrowserLine({ layout, offsetStore, children }: LineProps): ReactNode {
+  const line = useRef<View & HTMLElement>(null);
+  useLayoutEffect(() => {
+    function translateLine(offset: number): void {
+      if (line.current) line.current.style.transform = `translateX(${-offset}px)`;
+    }
+    translateLine(offsetStore.getState());
+    return offsetStore.subscribe(translateLine);
+  }, [offsetStore]);
+  return (
+    <View ref={line} style={[LAYER_STYLE, { width: layout.totalWidth }]}>
+      {children}
+    </View>
+  );
+}
+
+const Line = IS_NATIVE ? NativeLine : BrowserLine;
+
 interface ScrollingColumnsProps {
   rowIndex?: number;
   renderColumn(column: MatrixColumn, index: number): ReactNode;
@@ -103,16 +138,16 @@ export function ScrollingColumns({ rowIndex = 0, renderColumn }: ScrollingColumn
   const styles = useStyles();
   const columnScroll = useContext(ColumnScrollContext);
   if (!columnScroll) throw new Error('ScrollingColumns must be rendered inside ColumnScroller');
-  const { columns, layout, offsetStore, lineStyle } = columnScroll;
+  const { columns, layout, offsetStore } = columnScroll;
   const firstIndex = useStore(offsetStore, (offset) =>
     getFirstRenderedColumn(layout, offset, rowIndex),
   );
   const renderedColumns = columns.slice(firstIndex, firstIndex + layout.renderedColumnCount);
   return (
     <View style={styles.clip}>
-      <Animated.View style={[LAYER_STYLE, lineStyle]}>
+      <Line {...columnScroll}>
         {renderedColumns.map((column, index) => renderColumn(column, firstIndex + index))}
-      </Animated.View>
+      </Line>
     </View>
   );
 }
