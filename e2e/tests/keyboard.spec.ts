@@ -3,6 +3,17 @@ import { createAdmin, createPortal, createProject, createTemplate } from '@toebo
 import { expect, expectAccessible, test } from '../support';
 import { openPath } from '../support/navigation';
 
+const MAX_TAB_COUNT = 12;
+
+async function pressTabUntilFocused(page: Page, label: string): Promise<void> {
+  const visitedLabels = [];
+  while (visitedLabels.length < MAX_TAB_COUNT && visitedLabels.at(-1) !== label) {
+    await page.keyboard.press('Tab');
+    visitedLabels.push(await page.evaluate(() => document.activeElement?.ariaLabel));
+  }
+  expect(visitedLabels).toContain(label);
+}
+
 test.describe('a checklist started by keyboard', () => {
   const itemCount = 20;
   let page: Page;
@@ -29,6 +40,22 @@ test.describe('a checklist started by keyboard', () => {
     }
   });
 
+  test('is answered and finished with Tab, Space and Enter', async () => {
+    for (let number = 1; number <= itemCount; number++) {
+      const label = `Pass: Check ${number}`;
+      await page.getByRole('radio', { name: label, exact: true }).waitFor();
+      await pressTabUntilFocused(page, label);
+      await page.keyboard.press('Space');
+    }
+    await pressTabUntilFocused(page, 'Finish');
+    await page.keyboard.press('Enter');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Finish/ })
+      .press('Enter');
+    await expect(page.getByText('100%')).toBeVisible();
+  });
+
   test("moves focus to a note's field, and back to its button", async () => {
     const noteButton = page.getByRole('button', { name: 'Note: Check 1', exact: true });
     await noteButton.press('Enter');
@@ -37,6 +64,31 @@ test.describe('a checklist started by keyboard', () => {
     await expect(noteButton).toBeFocused();
   });
 });
+
+// A long list recycles the completed task's row, and a short one removes it.
+for (const taskCount of [3, 30]) {
+  test(`"Mark done" in a list of ${taskCount} moves focus to the next task`, async ({
+    server,
+    openApp,
+  }) => {
+    const admin = await createAdmin(server);
+    const portal = await createPortal(admin);
+    for (let number = 1; number <= taskCount; number++) {
+      await admin.post(`/portals/${portal.id}/tasks`, {
+        title: `Task ${number}`,
+        dueOn: `${2100 + number}-01-01`,
+        assigneeUserId: admin.id,
+      });
+    }
+    const page = await openApp(admin, { path: '/tasks' });
+
+    await page.getByRole('button', { name: 'Mark done: Task 2', exact: true }).press('Enter');
+
+    await expect(
+      page.getByRole('button', { name: 'Mark done: Task 3', exact: true }),
+    ).toBeFocused();
+  });
+}
 
 test.describe('a task opened by keyboard', () => {
   let page: Page;

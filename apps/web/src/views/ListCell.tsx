@@ -2,7 +2,7 @@ import type { ListCellProps } from '@toeboard/mobile';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-const CELL_SELECTOR = '[data-cell-index]';
+export const CELL_SELECTOR = '[data-cell-index]';
 
 export function ListCell({ index, ...props }: ListCellProps): ReactElement {
   // `dataSet` is react-native-web's prop for `data-*` attributes.
