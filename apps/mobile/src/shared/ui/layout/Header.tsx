@@ -1,9 +1,10 @@
 import { use, useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useIsSmallPhone, useIsWide } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { FrameContext } from './frame';
+import { HeaderTitle } from './HeaderTitle';
 import { HeaderOutlet } from './InHeader';
 
 export interface HeaderProps {
@@ -18,6 +19,7 @@ export function Header({ title, subtitle, eyebrow, actions }: HeaderProps): Reac
   const styles = useStyles();
   const isWide = useIsWide();
   const isSmallPhone = useIsSmallPhone();
+  const { width } = useWindowDimensions();
   const { goBack, setTitle } = use(FrameContext);
   useEffect(() => setTitle?.(title), [setTitle, title]);
   const compactVariant = isSmallPhone ? 'subheading' : 'heading';
@@ -27,15 +29,12 @@ export function Header({ title, subtitle, eyebrow, actions }: HeaderProps): Reac
       {goBack && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
       <View style={styles.titles}>
         {eyebrow}
-        <Text
-          role="heading"
-          aria-level={1}
+        <HeaderTitle
+          // The key repeats the measurement when the text or the available width changes.
+          key={`${title}/${width}`}
+          title={title}
           variant={goBack && !isWide ? compactVariant : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-        >
-          {title}
-        </Text>
+        />
         {subtitle ? (
           <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
