@@ -3,6 +3,7 @@ import type { Portal } from '@toeboard/contracts';
 import {
   advanceTime,
   buildPickedFile,
+  generateId,
   MemoryServer,
   pressButton,
   renderApp,
@@ -135,6 +136,23 @@ test('a link to an old reply loads its thread', async () => {
   await renderApp(server, { path: `${path}/threads/${parent.id}?messageId=${reply.id}` });
   expect(screen.getByText('Old question')).toBeOnTheScreen();
   expect(screen.getByText('Old answer')).toBeOnTheScreen();
+});
+
+describe('a thread has no reply box', () => {
+  test('if its first message does not exist', async () => {
+    const { server, path } = setUpChannel();
+    await renderApp(server, { path: `${path}/threads/${generateId()}` });
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Send/ })).toBeNull();
+  });
+
+  test('if its first message is a reply', async () => {
+    const { server, channel, path } = setUpChannel();
+    const reply = channel.addMessage({ parentId: channel.addMessage().id });
+    await renderApp(server, { path: `${path}/threads/${reply.id}` });
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Send/ })).toBeNull();
+  });
 });
 
 test('widening a channel warns that its history will show', async () => {

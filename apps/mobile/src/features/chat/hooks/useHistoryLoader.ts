@@ -1,10 +1,16 @@
 import { LIMITS, type Message, type MessagePage, type MessageQuery } from '@toeboard/contracts';
 import { useMemo, useState } from 'react';
-import { useApi, useCache } from '../../../shared/api';
+import { ApiError, useApi, useCache } from '../../../shared/api';
 import { createPageFetcher, defineMessageLog } from '../services/chat-reads';
 import { mergePage } from '../services/message-log';
 
 const PAGE_SIZE = 50;
+
+export const MESSAGE_NOT_FOUND = new ApiError({
+  statusCode: 404,
+  code: 'not_found',
+  message: 'This message is no longer available.',
+});
 
 /** Each method adds messages to the channel's log, which must already be loaded. */
 interface HistoryLoader {
@@ -42,6 +48,12 @@ export function useHistoryLoader(channelId: string): [HistoryLoader, HistoryStat
       return addPage({ beforePosition: position + PAGE_SIZE, limit: 2 * PAGE_SIZE });
     }
 
+    async function addPageAroundMessage(messageId: string): Promise<MessagePage> {
+      const message = await api.get<Message>(`/messages/${messageId}`);
+      if (message.channelId !== channelId) throw MESSAGE_NOT_FOUND;
+      return addPageAround(message.position);
+    }
+
     async function addReplies(parentId: string, cursor?: string): Promise<void> {
       const { nextCursor } = await addPage({ parentId, cursor, limit: LIMITS.pageRows });
       if (nextCursor) await addReplies(parentId, nextCursor);
@@ -58,10 +70,7 @@ export function useHistoryLoader(channelId: string): [HistoryLoader, HistoryStat
       // Positions have no gaps, so the following page is the one that ends PAGE_SIZE later.
       loadAfter: (position) => trackRequest(addPage({ beforePosition: position + PAGE_SIZE + 1 })),
       loadAround: (position) => trackRequest(addPageAround(position)),
-      loadAroundMessage(messageId) {
-        const request = api.get<Message>(`/messages/${messageId}`);
-        trackRequest(request.then(({ position }) => addPageAround(position)));
-      },
+      loadAroundMessage: (messageId) => trackRequest(addPageAroundMessage(messageId)),
       loadReplies: (parentId) => trackRequest(addReplies(parentId)),
     };
   }, [api, cache, channelId]);

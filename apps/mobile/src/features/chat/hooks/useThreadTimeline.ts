@@ -4,10 +4,13 @@ import { useSession } from '../../../shared/session';
 import { defineMessageLog } from '../services/chat-reads';
 import { EMPTY_LOG } from '../services/message-log';
 import type { Timeline } from './timeline';
-import { useHistoryLoader } from './useHistoryLoader';
+import { MESSAGE_NOT_FOUND, useHistoryLoader } from './useHistoryLoader';
 import { useQueueOverlay } from './useQueueOverlay';
 
-/** A message followed by all of its replies, opened at `messageId` if there is one. */
+/**
+ * A message followed by all of its replies, opened at `messageId` if there is one. `query` has data
+ * only once that first message has loaded.
+ */
 export function useThreadTimeline(
   channelId: string,
   parentId: string,
@@ -37,8 +40,15 @@ export function useThreadTimeline(
   }, [canLoad, loadMissing]);
 
   const isFocusLoaded = !loadMissing && thread.some(({ id }) => id === messageId);
+  // A reply has no thread of its own.
+  const parentError = parent?.parentId ? MESSAGE_NOT_FOUND : history.error;
   return {
-    query: log,
+    query: {
+      data: parent,
+      error: parentError ?? log.error,
+      isFetching: log.isFetching || history.isLoading,
+      refetch: () => (log.data ? loadMissing?.() : log.refetch()),
+    },
     history,
     messages: useQueueOverlay(thread, { log, channelId, parentId, includesLatest: true }),
     initialMessageId: isFocusLoaded ? messageId : undefined,

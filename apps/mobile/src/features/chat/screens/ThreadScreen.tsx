@@ -11,13 +11,17 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   return (
     <QueryScreen query={useChannel(channelId)} title="Thread">
       {(channel) => (
-        <Conversation
-          key={parentId}
-          channel={channel}
-          parentId={parentId}
-          timeline={timeline}
-          highlightedId={messageId}
-        />
+        <QueryScreen query={timeline.query} title="Thread">
+          {() => (
+            <Conversation
+              key={parentId}
+              channel={channel}
+              parentId={parentId}
+              timeline={timeline}
+              highlightedId={messageId}
+            />
+          )}
+        </QueryScreen>
       )}
     </QueryScreen>
   );
