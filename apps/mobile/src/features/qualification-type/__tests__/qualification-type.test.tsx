@@ -30,7 +30,7 @@ describe('a type form with an edited name', () => {
     await deleteType();
 
     expect(screen.queryByText('Discard changes?')).toBeNull();
-    expect(screen.getByRole('heading', { name: 'Portals' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
   });
 
   test('keeps the edit when the deletion is rejected', async () => {
