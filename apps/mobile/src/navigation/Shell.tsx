@@ -48,11 +48,11 @@ export function Shell({ state, children }: ShellProps): ReactNode {
           {/* Onboarding preserves the navigation state, so a deep link opens after sign-in. */}
           {isReady || screen?.isPublic ? children : <Slot name={status} props={{}} />}
           {isInApp && !isWide && screen?.withTabBar && <BottomBar {...bar} />}
-          <ErrorBoundary fallback={null}>
-            {isReady && <Slot name="background" props={{}} />}
-          </ErrorBoundary>
         </Stack>
       </Stack>
+      <ErrorBoundary fallback={null}>
+        {isReady && <Slot name="background" props={{}} />}
+      </ErrorBoundary>
       <OverlayOutlet />
     </Fragment>
   );

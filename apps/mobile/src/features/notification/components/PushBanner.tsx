@@ -1,8 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../../shared/theme';
-import { Avatar, IconButton, Tappable, Text } from '../../../shared/ui';
+import { Avatar, IconButton, Tappable, Text, TopOverlay } from '../../../shared/ui';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { KIND_APPEARANCE } from '../services/notification-kinds';
 import type { Push } from '../services/push-presenter';
@@ -19,7 +18,6 @@ export function PushBanner({ push, onDismiss }: PushBannerProps): ReactNode {
   const { title, notification } = push;
   const { icon, tone } = KIND_APPEARANCE[notification.kind];
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const openNotification = useOpenNotification();
 
   useEffect(() => {
@@ -34,7 +32,7 @@ export function PushBanner({ push, onDismiss }: PushBannerProps): ReactNode {
   }
 
   return (
-    <View style={[styles.container, { marginTop: top }]}>
+    <TopOverlay>
       <View role="alert" style={styles.banner}>
         <Tappable style={styles.body} onPress={handlePress}>
           <Avatar icon={icon} tone={tone} />
@@ -47,19 +45,11 @@ export function PushBanner({ push, onDismiss }: PushBannerProps): ReactNode {
         </Tappable>
         <IconButton variant="plain" color="muted" icon="x" label="Dismiss" onPress={onDismiss} />
       </View>
-    </View>
+    </TopOverlay>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
-  container: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   banner: {
     width: '100%',
     maxWidth: size.dialog,

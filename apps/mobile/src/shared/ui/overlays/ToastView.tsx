@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { makeStyles, useIsWide } from '../../theme';
 import { Button } from '../basics/Button';
 import { Icon } from '../basics/Icon';
@@ -17,13 +18,14 @@ export function ToastView({
   const styles = useStyles();
   const store = useOverlayStore();
   const { top, bottom } = useSafeAreaInsets();
+  const marginTop = top + useStore(store, (state) => state.topOverlayHeight);
   const { message, tone = 'success', action } = toast;
   const isWide = useIsWide();
   // At the bottom it would cover a sheet or a wide list's rows, or be covered by the keyboard.
   const position = isOverSheet || isWide || Keyboard.isVisible() ? styles.top : styles.bottom;
 
   return (
-    <View style={[styles.container, position, { marginTop: top, marginBottom: bottom }]}>
+    <View style={[styles.container, position, { marginTop, marginBottom: bottom }]}>
       <View style={styles.toast}>
         <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.content}>
           <Icon

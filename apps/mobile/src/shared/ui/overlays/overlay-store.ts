@@ -23,12 +23,19 @@ interface Overlays {
   /** Sheets opened by a call, each drawn inside the layer that was on top at the time. */
   dialogs: { layer: string; node: ReactNode }[];
   toast: Toast | null;
+  /** The height that a TopOverlay occupies, or 0. A toast at the top is offset by it. */
+  topOverlayHeight: number;
 }
 
 type OverlayStore = StoreApi<Overlays>;
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<Overlays>(() => ({ sheets: [], dialogs: [], toast: null }));
+  return createStore<Overlays>(() => ({
+    sheets: [],
+    dialogs: [],
+    toast: null,
+    topOverlayHeight: 0,
+  }));
 }
 
 export const OverlayContext = createContext(createOverlayStore());
