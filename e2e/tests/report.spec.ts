@@ -4,6 +4,7 @@ import {
   createAdmin,
   createPortal,
   createQualificationType,
+  importFile,
 } from '@toeboard/api/testing';
 import { addDays, dateIn } from '@toeboard/shared';
 import { expect, expectAccessible, test } from '../support';
@@ -45,4 +46,27 @@ test('a manager shows an auditor who was cleared on a past date', async ({ serve
       `Harbor Expansion - Audit pack - ${auditDate}.zip`,
     );
   });
+});
+
+test('the matrix keeps its headers in view while it scrolls', async ({ server, openApp }) => {
+  const admin = await createAdmin(server);
+  const portal = await createPortal(admin, { modules: ['subcontractors'] });
+  for (const letter of 'ABCDEF') await createQualificationType(admin, { name: `Permit ${letter}` });
+  const names = Array.from({ length: 30 }, (_, index) => `Builder ${index + 10} Ltd`);
+  await importFile(admin, portal, {
+    name: 'register.csv',
+    content: ['Company', ...names].join('\n'),
+  });
+  const page = await openApp(admin, { path: `/portals/${portal.id}/matrix` });
+  await page
+    .getByRole('button', { name: /Permit A: Missing/ })
+    .first()
+    .hover();
+
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('Builder 39 Ltd')).toBeInViewport();
+  await page.mouse.wheel(5000, 0);
+
+  await expect(page.getByText('Permit F', { exact: true })).toBeInViewport();
+  await expect(page.getByText('Builder 39 Ltd')).toBeInViewport();
 });

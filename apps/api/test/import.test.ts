@@ -224,7 +224,7 @@ describe('existing data', () => {
     expect(await admin.post<ImportPreview>(`/imports/${draft.id}/preview`, draft)).toMatchObject({
       rowsSkipped: 1,
       companies: [
-        { row: 2, outcome: 'known' },
+        { row: 2, name: 'apex', outcome: 'known' },
         { row: 5, outcome: 'new' },
         { row: 3, outcome: 'changed', changes: ['Trade: Lifting'] },
         { row: 4, outcome: 'unchanged' },

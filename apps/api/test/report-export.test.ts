@@ -68,7 +68,11 @@ await manager.post(`/portals/${portal.id}/tasks`, {
   title: 'Internal',
   assigneeUserId: manager.id,
 });
-await manager.post(`/portals/${portal.id}/tasks`, { title: 'Sign off', assigneeUserId: client.id });
+await manager.post(`/portals/${portal.id}/tasks`, {
+  title: 'Sign off',
+  assigneeUserId: client.id,
+  dueOn: '2027-03-04',
+});
 
 async function exportCsv(user: ApiClient, kind: string, portalId = portal.id) {
   return parseCsv(await user.get(`/exports/${kind}?portalId=${portalId}&format=csv`));
@@ -121,6 +125,12 @@ describe('an export', () => {
       { 'Cleared to work': 'Yes (waived)', Insurance: '2099-12-31', 'Safety policy': 'Waived' },
       { 'Cleared to work': 'Yes', Insurance: '2099-12-31', 'Safety policy': 'No expiry' },
     ]);
+  });
+
+  it("of tasks keeps a due date's calendar day in both formats", async () => {
+    const workbook = await client.get(`/exports/tasks?portalId=${portal.id}&format=xlsx`);
+    expect(await parseXlsx(workbook)).toMatchObject([{ 'Due on': new Date('2027-03-04') }]);
+    expect(await exportCsv(client, 'tasks')).toMatchObject([{ 'Due on': '2027-03-04' }]);
   });
 
   it('gives a client no contact details or custom values', async () => {

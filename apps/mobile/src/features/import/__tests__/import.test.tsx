@@ -61,6 +61,17 @@ test('the preview lists problems by row and column', async () => {
   expect(screen.getByText('Row 9 · GL To')).toBeOnTheScreen();
 });
 
+test('the preview opens on the names of known companies', async () => {
+  const { preview } = await renderDraft();
+  preview.known = 1;
+  preview.companies = [{ row: 2, name: 'Delta Cranes', outcome: 'known', changes: [] }];
+  preview.problemCount = 1;
+  preview.problems = [{ row: 9, column: 'GL To', message: '“30” is a number, not a date.' }];
+  await pressButton('Preview import');
+  expect(screen.getByText('Already known to your organization')).toBeOnTheScreen();
+  expect(screen.getByText('Delta Cranes')).toBeOnTheScreen();
+});
+
 test('a new type that is switched off is committed as optional', async () => {
   const { server } = await renderDraft();
   await pressButton('Preview import');

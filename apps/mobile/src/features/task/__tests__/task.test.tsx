@@ -11,6 +11,7 @@ import {
   renderApp,
 } from '../../../../test';
 import { addCommentRoutes } from '../../../../test/routes/comment';
+import { addSubcontractorRoutes } from '../../../../test/routes/subcontractor';
 import { addTaskRoutes } from '../../../../test/routes/task';
 
 function setUpServer(role: PortalRole = 'member') {
@@ -202,4 +203,17 @@ test("editing a team's members sends only the member list", async () => {
   expect(server.getRequests('PATCH /teams/:id').map(({ body }) => body)).toEqual([
     { memberIds: memberIds.slice(0, 1) },
   ]);
+});
+
+test("a subcontractor's screen lists only its open tasks", async () => {
+  const server = new MemoryServer({ orgRole: 'member' });
+  const portal = server.addPortal({ role: 'member', modules: ['subcontractors', 'tasks'] });
+  const { addTask } = addTaskRoutes(server, portal);
+  const { id: subcontractorId } = addSubcontractorRoutes(server, portal).addSubcontractor();
+  addTask({ title: 'Refit toeboards', subcontractorId });
+  addTask({ title: 'Replace sling', subcontractorId, status: 'done' });
+  addTask({ title: 'Review budget' });
+  await renderApp(server, { path: `subcontractors/${subcontractorId}` });
+  expect(screen.getByText('Refit toeboards')).toBeOnTheScreen();
+  expect(screen.queryByText(/Replace sling|Review budget/)).toBeNull();
 });
