@@ -12,7 +12,7 @@ export interface Slots {
   /** Mounted for as long as someone works in an organization: listeners and overlays. */
   background: NoProps;
   /** Under the header of every screen. */
-  banner: NoProps;
+  banner: { needsConnection?: boolean };
   /** Round buttons in the home tab's header. */
   homeActions: NoProps;
   /** Above the portal cards. */

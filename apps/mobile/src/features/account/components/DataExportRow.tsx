@@ -16,6 +16,7 @@ export function DataExportRow(): ReactNode {
       title: 'Export all data?',
       message: `One ZIP holds every record, message and file of ${name}. It can be large, so use Wi-Fi and keep the app open.`,
       confirmLabel: 'Export',
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     shareFile({

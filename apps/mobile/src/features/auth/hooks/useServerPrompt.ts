@@ -16,6 +16,7 @@ export function useServerPrompt(): () => void {
       initialValue: formatServerUrl(serverUrl),
       schema: serverUrlSchema,
       confirmLabel: 'Use this server',
+      worksOffline: true,
       onSubmit: setServerUrl,
     });
 }

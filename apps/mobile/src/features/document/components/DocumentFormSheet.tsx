@@ -27,6 +27,7 @@ interface DocumentFormSheetProps extends SheetControl {
   /** Names the initial `subcontractorId`. */
   initialCompany?: Option;
   isEvidence?: boolean;
+  worksOffline?: boolean;
   onSubmit(values: DocumentFormOutput): Promise<unknown>;
 }
 

@@ -51,6 +51,7 @@ export function useDocumentMenu(document: DocumentWithFile, portal?: Portal): ()
       message: `A manager can restore "${title}" for ${BIN_RETENTION_DAYS} days.`,
       confirmLabel: 'Move to bin',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await deletion.mutateAsync(id);

@@ -34,6 +34,7 @@ export function useUploadDocuments(portal: Portal): (defaults: UploadDefaults) =
     await openDialog((sheet) => (
       <DocumentFormSheet
         {...sheet}
+        worksOffline
         title={files.length === 1 ? 'New document' : counted(files.length, 'new document')}
         submitLabel="Upload"
         portal={portal}

@@ -43,6 +43,7 @@ export function ColumnsStep({
 
   return (
     <Screen
+      needsConnection
       scroll
       narrow={false}
       title="Check the columns"

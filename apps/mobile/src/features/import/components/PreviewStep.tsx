@@ -63,6 +63,7 @@ export function PreviewStep({
 
   return (
     <Screen
+      needsConnection
       title="Preview"
       subtitle={draft.fileName}
       footer={

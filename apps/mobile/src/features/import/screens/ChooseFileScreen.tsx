@@ -42,7 +42,7 @@ export function ChooseFileScreen({ route, navigation }: ScreenProps<'Import'>): 
   if (portal.data && !can(portal.data, 'import.run')) return <NotAllowedScreen title={TITLE} />;
 
   return (
-    <Screen scroll title={TITLE} subtitle={portal.data?.name}>
+    <Screen needsConnection scroll title={TITLE} subtitle={portal.data?.name}>
       {upload.isError && (
         <ErrorNotice
           message={getErrorMessage(upload.error)}

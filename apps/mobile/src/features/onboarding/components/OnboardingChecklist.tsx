@@ -58,6 +58,7 @@ function StepList({ onboarding }: { onboarding: Onboarding }): ReactNode {
       title: 'Hide the checklist?',
       message: 'It will not come back, for you or for other admins.',
       confirmLabel: 'Hide checklist',
+      needsConnection: true,
     });
     if (isConfirmed) dismissal.mutate(undefined, { onError: toast.error });
   }

@@ -17,6 +17,7 @@ export function useUserMenu(): (user: User) => void {
       title: `Make ${displayName} an admin?`,
       message: 'Admins see and manage every portal, and can remove anyone.',
       confirmLabel: 'Make admin',
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await update.mutateAsync({ userId: id, orgRole: 'admin' });
@@ -29,6 +30,7 @@ export function useUserMenu(): (user: User) => void {
       message: 'They keep only the portals in which they have a role.',
       confirmLabel: 'Remove admin rights',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await update.mutateAsync({ userId: id, orgRole: 'member' });

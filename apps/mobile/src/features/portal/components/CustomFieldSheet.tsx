@@ -62,6 +62,7 @@ export function CustomFieldSheet({
   return (
     <FormSheet
       {...sheet}
+      worksOffline
       title={field === NEW_FIELD ? 'New field' : 'Edit field'}
       form={form}
       submitLabel="Done"

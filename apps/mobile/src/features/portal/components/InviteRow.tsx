@@ -26,6 +26,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
       message: `${invite.email} will not join this portal by signing in.`,
       confirmLabel: 'Revoke',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await revocation.mutateAsync(invite);

@@ -30,6 +30,7 @@ export function useArchiveActions(portal: Portal): ArchiveActions {
           'It becomes read-only, sends no notifications and is hidden from everyone but admins. You can restore it from Profile.',
         confirmLabel: 'Archive',
         destructive: true,
+        needsConnection: true,
       });
       if (isConfirmed) setArchived(true);
     },

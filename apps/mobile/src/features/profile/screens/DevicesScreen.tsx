@@ -32,6 +32,7 @@ export function DevicesScreen(): ReactNode {
       message: 'It loses access at once, and needs a new code to sign in again.',
       confirmLabel: 'Sign out device',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     revocation.mutate(id, {

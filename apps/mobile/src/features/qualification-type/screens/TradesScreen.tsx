@@ -48,6 +48,7 @@ export function TradesScreen(): ReactNode {
       message: "Companies that have this trade will need every trade's qualifications.",
       confirmLabel: 'Delete trade',
       destructive: true,
+      needsConnection: true,
     });
     if (isConfirmed) deletion.mutate(id, { onError: toast.error });
   }

@@ -71,6 +71,7 @@ export function RecordSheet({ portal, record, onRenew, onHidden }: RecordSheetPr
       onHidden={onHidden}
       title={record.typeName}
       subtitle={RECORD_STATUS_LABELS[record.status]}
+      needsConnection={record.state === 'pending'}
       footer={record.state === 'pending' ? reviewButtons : renewalButtons}
     >
       <RecordDetails record={record} canSeeEvidence={portal.role !== 'client'} />

@@ -29,6 +29,7 @@ export function RequestHistory({ portal, subcontractorId }: RequestHistoryProps)
         'Every link sent to this company from this portal stops working. What it has already uploaded stays.',
       confirmLabel: 'Revoke',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     revocation.mutate(subcontractorId, {

@@ -34,6 +34,7 @@ export function RequestRenewalSheet({
   return (
     <Sheet
       {...sheet}
+      needsConnection
       title="Request renewal"
       subtitle={`To ${email}`}
       footer={

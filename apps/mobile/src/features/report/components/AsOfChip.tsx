@@ -25,6 +25,7 @@ function AsOfSheet({ asOf, onChange, ...sheet }: AsOfProps & SheetControl): Reac
   return (
     <FormSheet
       {...sheet}
+      worksOffline
       title="Who was cleared?"
       form={form}
       submitLabel="Show that day"

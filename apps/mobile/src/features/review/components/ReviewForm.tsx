@@ -105,6 +105,7 @@ export function ReviewForm({ record, onSkip, onReviewed }: ReviewFormProps): Rea
 
   return (
     <Screen
+      needsConnection
       scroll
       narrow={!isWide}
       title={record.typeName}

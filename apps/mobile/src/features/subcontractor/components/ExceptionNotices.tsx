@@ -23,6 +23,7 @@ export function ExceptionNotices({ subcontractor, portal }: SubcontractorProps):
       title: 'Lift the suspension?',
       message: `${companyName} is cleared again if its qualifications are in order.`,
       confirmLabel: 'Lift suspension',
+      needsConnection: true,
     });
     if (isConfirmed) suspensionDeletion.mutate({ id }, { onError: toast.error });
   }
@@ -33,6 +34,7 @@ export function ExceptionNotices({ subcontractor, portal }: SubcontractorProps):
       message: `${companyName} will need ${typeName} to be cleared.`,
       confirmLabel: 'End waiver',
       destructive: true,
+      needsConnection: true,
     });
     if (isConfirmed) waiverDeletion.mutate({ id, typeId }, { onError: toast.error });
   }

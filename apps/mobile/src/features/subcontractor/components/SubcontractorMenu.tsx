@@ -46,6 +46,7 @@ export function SubcontractorMenu({ subcontractor, portal }: SubcontractorProps)
       message: `It leaves ${portal.name}, along with its custom values and waivers here. Its qualifications are kept.`,
       confirmLabel: 'Remove company',
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await removal.mutateAsync({ id });

@@ -7,7 +7,15 @@ import { useIsRetrying } from '../../../shared/offline';
 import { useSession } from '../../../shared/session';
 import { useUnsentChanges } from '../../../shared/sync';
 import { makeStyles, useIsWide, useTheme, type Tone } from '../../../shared/theme';
-import { Icon, Sheet, Tappable, Text, useDialog, type IconName } from '../../../shared/ui';
+import {
+  Icon,
+  NEEDS_CONNECTION_MESSAGE,
+  Sheet,
+  Tappable,
+  Text,
+  useDialog,
+  type IconName,
+} from '../../../shared/ui';
 import { UnsentList } from './UnsentList';
 
 interface BannerRowProps {
@@ -63,7 +71,7 @@ function BannerRow({ tone, icon, message, pendingCount = 0, onPress }: BannerRow
   );
 }
 
-export function SyncBanner(): ReactNode {
+export function SyncBanner({ needsConnection }: { needsConnection?: boolean }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const { me, isOnline } = useSession();
@@ -74,6 +82,7 @@ export function SyncBanner(): ReactNode {
   const hasDelayRow = !isOnline || isRetrying;
   const hasFailureRow = failed.length > 0 && !isListOpen;
   if (!me || (!hasDelayRow && !hasFailureRow)) return null;
+  const offlineMessage = needsConnection ? NEEDS_CONNECTION_MESSAGE : 'Offline – changes will sync';
 
   return (
     <View aria-live="polite" style={[styles.banner, isWide && styles.wideBanner]}>
@@ -81,7 +90,7 @@ export function SyncBanner(): ReactNode {
         <BannerRow
           tone="warning"
           icon={isOnline ? 'refresh-cw' : 'wifi-off'}
-          message={isOnline ? 'Still trying to send your changes' : 'Offline – changes will sync'}
+          message={isOnline ? 'Still trying to send your changes' : offlineMessage}
           pendingCount={pending.length}
           onPress={isListOpen ? undefined : openUnsentWork}
         />

@@ -62,6 +62,7 @@ export function CorrectiveActionSheet({
   return (
     <FormSheet
       {...sheet}
+      worksOffline
       title="Corrective action"
       form={form}
       submitLabel="Save action"

@@ -53,6 +53,7 @@ export function Verification({ task, action, canVerify }: VerificationProps): Re
       confirmLabel: 'Reopen action',
       multiline: true,
       schema: reopenReasonSchema,
+      worksOffline: true,
       onSubmit: reopenAction,
     });
 

@@ -41,6 +41,7 @@ function CardActions({ worker, subcontractor, portal }: WorkerProps): ReactNode 
       message: `The card that ${worker.name} has now will stop working at every gate, for good.`,
       confirmLabel: label,
       destructive: true,
+      needsConnection: true,
     });
     if (!isConfirmed) return;
     await write.mutateAsync(worker);

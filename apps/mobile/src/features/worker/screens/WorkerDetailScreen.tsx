@@ -40,6 +40,7 @@ function WorkerDetail({
       message: `They leave ${worker.companyName}, and their card stops working at every gate. Their qualifications are kept, and a manager can restore them.`,
       confirmLabel: 'Remove worker',
       destructive: true,
+      needsConnection: true,
     });
     if (isConfirmed) removal.mutate(worker, { onError: toast.error });
   }

@@ -23,7 +23,12 @@ export function DeleteButton({
   const toast = useToast();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({ ...question, confirmLabel: 'Delete', destructive: true });
+    const isConfirmed = await confirm({
+      ...question,
+      confirmLabel: 'Delete',
+      destructive: true,
+      needsConnection: true,
+    });
     if (isConfirmed) await onDelete().then(onDeleted, toast.error);
   }
 

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useSession } from '../../session';
-import { Notice } from '../basics/Notice';
 import { Screen, type ScreenFrameProps } from '../layout/Screen';
 import { DeleteButton, type Deletion } from './DeleteButton';
 import { SubmitContext, SubmitCountContext, type Form } from './form';
@@ -12,7 +10,7 @@ import { useSubmit } from './useSubmit';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   ScreenFrameProps,
-  'scroll'
+  'scroll' | 'needsConnection'
 > {
   form: Form<Values, Output>;
   submitLabel: string;
@@ -36,7 +34,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...screen
 }: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
-  const { isOnline } = useSession();
   const submission = useSubmit(form, onSubmit);
   const { isDirty, submitCount } = useFormState({ control: form.control });
   const isDeleted = useRef(false);
@@ -52,6 +49,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       <Screen
         {...screen}
         scroll
+        needsConnection={!worksOffline}
         actions={
           <>
             {actions}
@@ -65,9 +63,6 @@ export function FormScreen<Values extends FieldValues, Output>({
           </>
         }
       >
-        {!isOnline && !worksOffline && (
-          <Notice message="This form can only be saved with a connection." />
-        )}
         <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
       </Screen>
     </SubmitContext>

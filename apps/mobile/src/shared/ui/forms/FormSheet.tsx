@@ -8,13 +8,15 @@ import { useSubmit } from './useSubmit';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
   SheetProps,
-  'tall' | 'fullScreen'
+  'tall' | 'fullScreen' | 'needsConnection'
 > {
   form: Form<Values, Output>;
   submitLabel: string;
   destructive?: boolean;
   /** The sheet closes when this resolves. Whatever it throws is shown on the form. */
   onSubmit(values: Output): unknown;
+  /** `onSubmit` needs no connection. Any other form warns while offline. */
+  worksOffline?: boolean;
 }
 
 export function FormSheet<Values extends FieldValues, Output>({
@@ -22,6 +24,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   destructive,
   onSubmit,
+  worksOffline,
   onClose,
   footer,
   children,
@@ -39,6 +42,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   return (
     <Sheet
       {...sheet}
+      needsConnection={!worksOffline}
       onClose={requestClose}
       footer={
         <>

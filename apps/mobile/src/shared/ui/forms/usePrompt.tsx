@@ -19,6 +19,8 @@ interface Prompt extends Pick<TextBoxProps, 'label' | 'placeholder' | 'multiline
   schema?: z.ZodType<string, string>;
   /** Runs while the sheet is still open, so that a failure keeps what was typed. */
   onSubmit?(text: string): unknown;
+  /** Omits the offline warning. Defaults to true only without `onSubmit`. */
+  worksOffline?: boolean;
 }
 
 function PromptSheet({
@@ -31,6 +33,7 @@ function PromptSheet({
   initialValue = '',
   schema = requiredText(500, 'Give a reason'),
   onSubmit,
+  worksOffline = !onSubmit,
   ...input
 }: Prompt & { sheet: SheetControl; answer(text: string): void }): ReactNode {
   const form = useZodForm(z.object({ text: schema }), { text: initialValue });
@@ -39,6 +42,7 @@ function PromptSheet({
       {...sheet}
       title={title}
       form={form}
+      worksOffline={worksOffline}
       submitLabel={confirmLabel}
       destructive={destructive}
       onSubmit={async ({ text }) => {

@@ -17,6 +17,8 @@ export interface ScreenFrameProps extends HeaderProps {
   narrow?: boolean;
   /** Stays at the bottom, above the keyboard. In a wide window it follows a short form's fields. */
   footer?: ReactNode;
+  /** The screen's action cannot be queued, so the offline banner does not promise to sync it. */
+  needsConnection?: boolean;
 }
 
 export function Screen({
@@ -24,6 +26,7 @@ export function Screen({
   scroll,
   narrow = scroll,
   footer,
+  needsConnection,
   ...header
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function Screen({
       <Page>
         <View style={[styles.fill, narrow && styles.narrow, isWide && styles.wide]}>
           <Header {...header} />
-          <Slot name="banner" props={{}} />
+          <Slot name="banner" props={{ needsConnection }} />
           <View style={bodyStyle}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

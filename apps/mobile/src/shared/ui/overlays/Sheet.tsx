@@ -15,6 +15,7 @@ import { useStore } from 'zustand';
 import { useDevice } from '../../device';
 import { makeStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
+import { OfflineNotice } from '../basics/OfflineNotice';
 import { Text } from '../basics/Text';
 import { ScrollBody } from '../layout/ScrollBody';
 import {
@@ -43,6 +44,8 @@ export interface SheetProps extends SheetControl {
   subtitle?: string;
   children?: ReactNode;
   footer?: ReactNode;
+  /** The action in `footer` cannot be queued, so a warning precedes it while offline. */
+  needsConnection?: boolean;
   /** Takes a fixed, tall height and leaves scrolling to a list inside. */
   tall?: boolean;
   /** Fills the window, and leaves scrolling to the content. */
@@ -98,6 +101,7 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
     actions,
     children,
     footer,
+    needsConnection,
     tall,
     fullScreen,
   } = props;
@@ -188,7 +192,12 @@ function MountedSheet(props: SheetProps & { unmount(): void }): ReactNode {
                 {!hasFixedHeight && children ? <ScrollBody>{children}</ScrollBody> : null}
               </SheetOpeningContext>
             </LayerContext>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={styles.footer}>
+                {needsConnection && <OfflineNotice />}
+                {footer}
+              </View>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -10,16 +10,26 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The confirmed action cannot be queued, so the sheet warns while offline. */
+  needsConnection?: boolean;
 }
 
 export function useConfirm(): (question: Question) => Promise<boolean> {
   const open = useDialog();
   return useCallback(
-    async ({ title, message, confirmLabel, cancelLabel = 'Cancel', destructive }) => {
+    async ({
+      title,
+      message,
+      confirmLabel,
+      cancelLabel = 'Cancel',
+      destructive,
+      needsConnection,
+    }) => {
       const isConfirmed = await open<true>((sheet, answer) => (
         <Sheet
           {...sheet}
           title={title}
+          needsConnection={needsConnection}
           footer={
             <>
               <Button

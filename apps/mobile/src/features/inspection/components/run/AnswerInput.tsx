@@ -58,6 +58,7 @@ function TypedAnswerSheet({
   return (
     <FormSheet
       {...sheet}
+      worksOffline
       title="Answer"
       form={form}
       submitLabel="Save answer"

@@ -33,7 +33,14 @@ function DetailsSheet({ draft, portal, ...sheet }: DraftMenuProps & SheetControl
   }
 
   return (
-    <FormSheet {...sheet} title="Details" form={form} submitLabel="Save" onSubmit={saveDetails}>
+    <FormSheet
+      {...sheet}
+      worksOffline
+      title="Details"
+      form={form}
+      submitLabel="Save"
+      onSubmit={saveDetails}
+    >
       <DetailsFields form={form} portal={portal} />
     </FormSheet>
   );

@@ -90,6 +90,7 @@ export const ItemCard = memo(function ItemCard(props: DraftItemProps): ReactNode
       multiline: true,
       schema: answerNoteSchema,
       initialValue: answer.note,
+      worksOffline: true,
       onSubmit: (note) => editor.updateAnswer(item.key, { note }),
     });
   }

@@ -39,6 +39,7 @@ export function ItemSheet({ item = NEW_ITEM, onSave, ...sheet }: ItemSheetProps)
   return (
     <FormSheet
       {...sheet}
+      worksOffline
       title={item === NEW_ITEM ? 'New item' : 'Edit item'}
       form={form}
       submitLabel="Done"
