@@ -43,6 +43,7 @@ export { BrandPage } from './layout/BrandPage';
 export { Card } from './layout/Card';
 export { Column, Columns } from './layout/Columns';
 export { CrashBoundary } from './layout/CrashBoundary';
+export * from './layout/Deferred';
 export { FrameContext, type Frame } from './layout/frame';
 export { InHeader } from './layout/InHeader';
 export { NotAllowedScreen } from './layout/NotAllowedScreen';

@@ -6,6 +6,7 @@ import { FeaturesContext, type ScreenProps } from '../../../shared/feature';
 import { useIsSmallPhone } from '../../../shared/theme';
 import {
   CrashBoundary,
+  Deferred,
   IconButton,
   Notice,
   QueryScreen,
@@ -67,7 +68,9 @@ function PortalHome({
           />
         </Stack>
         <Stack key={`${portal.id}/${tab}`} fill gap="none">
-          <CrashBoundary>{TabContent && <TabContent portal={portal} />}</CrashBoundary>
+          <CrashBoundary>
+            <Deferred>{TabContent && <TabContent portal={portal} />}</Deferred>
+          </CrashBoundary>
         </Stack>
       </Stack>
     </Screen>

@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsWide } from '../../theme';
+import { Deferred } from './Deferred';
 import { Stack } from './Stack';
 
 /** Lays out its Column children side by side in a wide window, and top to bottom on a phone. */
@@ -10,10 +11,6 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
       {children}
     </Stack>
   );
-}
-
-function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
 }
 
 interface ColumnProps {
