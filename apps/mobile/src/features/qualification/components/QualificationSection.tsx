@@ -51,11 +51,18 @@ export function QualificationSection({
     navigation.navigate('QualificationForm', { ...holder, typeId });
   }
 
+  const queuedRows = queuedEntries.map((entry) => (
+    <RecordRow key={entry.id} record={entry.input}>
+      <SyncStatus entry={entry} />
+    </RecordRow>
+  ));
+
   return (
     <Section
       title="Qualifications"
       action={canAdd && { label: 'Add qualification', onPress: () => openForm() }}
     >
+      {!query.data && queuedRows.length > 0 && <RowGroup>{queuedRows}</RowGroup>}
       <QueryView inline query={query}>
         {() => (
           <RowGroup>
@@ -68,11 +75,7 @@ export function QualificationSection({
                 onPress={canAdd ? () => openForm(typeId) : undefined}
               />
             ))}
-            {queuedEntries.map((entry) => (
-              <RecordRow key={entry.id} record={entry.input}>
-                <SyncStatus entry={entry} />
-              </RecordRow>
-            ))}
+            {queuedRows}
             {(showsHistory ? [...current, ...history] : current).map((record) => (
               <RecordRow
                 key={record.id}

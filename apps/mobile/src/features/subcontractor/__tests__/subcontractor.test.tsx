@@ -59,6 +59,20 @@ describe('offline', () => {
     await app.setOnline(true);
     expect(await screen.findByText('Cleared to work')).toBeOnTheScreen();
   });
+
+  test('a queued record is listed when the stored records are not cached', async () => {
+    const { server, path } = createScenario();
+    server.failRequests('GET /portals/:id/qualifications', 500);
+    server.failRequests('GET /subcontractors/:id/qualifications', 500);
+    const app = await renderApp(server, { path });
+    await advanceTime(5000);
+    await app.setOnline(false);
+    await pressButton('Add qualification');
+    await fillField('Issue date', getRelativeDate(0));
+    await fillField('Expiry date', getRelativeDate(365));
+    await pressButton('Save qualification');
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
 });
 
 test('a portal without companies has no search box', async () => {
