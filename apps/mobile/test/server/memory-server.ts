@@ -6,7 +6,7 @@ import { Router } from './router';
 
 export const SERVER_URL = 'https://toeboard.example';
 
-/** Serves sessions, portals and files. Features add their own routes with `addRoute`. */
+/** Serves sessions, portals, the home tab and files. Features add their own routes with `addRoute`. */
 export class MemoryServer extends Router {
   /** The user whom `renderApp` signs in. */
   readonly me: Me;
@@ -31,6 +31,12 @@ export class MemoryServer extends Router {
     this.addRoute('GET /portals/:id', ({ params }) =>
       requireRow(this.portals.find(({ id }) => id === params.id)),
     );
+    this.addRoute('GET /follow-ups', ({ query }) => paginateRows([], query));
+    this.addRoute('GET /home-counts', () => ({
+      pendingRecords: 0,
+      overdueTasks: 0,
+      expiringRequirements: 0,
+    }));
     this.addRoute('SOCKET /portal/join', ({ body }) => body);
     this.addRoute('POST /files', ({ file }) => {
       this.files.push(requireRow(file));

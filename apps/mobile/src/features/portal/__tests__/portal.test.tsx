@@ -48,6 +48,24 @@ describe('portal list', () => {
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
+  test('follow-ups that fail to load can be retried', async () => {
+    const server = new MemoryServer();
+    const followUp = {
+      portalId: server.addPortal().id,
+      newHazardCount: 2,
+      verifiableActionCount: 0,
+    };
+    server.addRoute('GET /follow-ups', ({ query }) => paginateRows([followUp], query));
+    const removeFault = server.failRequests('GET /follow-ups', 500);
+    await renderApp(server);
+    await screen.findByText('This did not load');
+
+    removeFault();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('2 new hazard reports')).toBeOnTheScreen();
+  });
+
   test('a card shows its counts', async () => {
     const server = new MemoryServer();
     const { counts } = server.addPortal();

@@ -1,18 +1,22 @@
-import type { Portal } from '@toeboard/contracts';
+import type { HomeCounts, Portal } from '@toeboard/contracts';
 import { can, isStaff } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePortals, useRead } from '../../../shared/api';
-import { Section, StatRow, type Stat } from '../../../shared/ui';
+import { useCache, usePortals, useRead } from '../../../shared/api';
+import { QueryFallback, Section, StatRow, type Stat } from '../../../shared/ui';
 import { useTaskView } from '../../task/hooks/useTaskView';
 import { followUpList, homeCountsRead } from '../services/review-reads';
 import { FollowUpRows } from './FollowUpRows';
 
 const UNKNOWN_COUNT = '–';
 
-function HomeCounts({ portals }: { portals: readonly Portal[] }): ReactNode {
+interface HomeStatsProps {
+  portals: readonly Portal[];
+  counts: HomeCounts | undefined;
+}
+
+function HomeStats({ portals, counts }: HomeStatsProps): ReactNode {
   const navigation = useAppNavigation();
-  const counts = useRead(homeCountsRead).data;
   const trackedPortals = portals.filter(({ modules }) => modules.includes('subcontractors'));
   // The list itself follows unsent changes and the date offline, so it is preferred when it is complete.
   const overdue = useTaskView('overdue', {});
@@ -47,15 +51,23 @@ function HomeCounts({ portals }: { portals: readonly Portal[] }): ReactNode {
 }
 
 export function NeedsYouToday(): ReactNode {
+  const cache = useCache();
   const staffPortals = (usePortals().data ?? []).filter(({ role }) => isStaff(role));
-  const followUps = useRead(staffPortals.length > 0 ? followUpList : null).data ?? [];
   const countedPortals = staffPortals.filter(
     ({ modules }) => modules.includes('subcontractors') || modules.includes('tasks'),
   );
-  if (countedPortals.length === 0 && followUps.length === 0) return null;
+  const countsQuery = useRead(countedPortals.length > 0 ? homeCountsRead : null);
+  const followUpQuery = useRead(staffPortals.length > 0 ? followUpList : null);
+  const followUps = followUpQuery.data ?? [];
+  const failedQuery = [followUpQuery, countsQuery].find(({ data, error }) => error && !data);
+  const refetchSection = (): unknown => cache.invalidate(['portal']);
+  if (countedPortals.length === 0 && followUps.length === 0 && !failedQuery) return null;
   return (
     <Section title="Needs you today">
-      {countedPortals.length > 0 && <HomeCounts portals={countedPortals} />}
+      {countedPortals.length > 0 && (
+        <HomeStats portals={countedPortals} counts={countsQuery.data} />
+      )}
+      {failedQuery && <QueryFallback inline query={{ ...failedQuery, refetch: refetchSection }} />}
       {staffPortals.map((portal) => {
         const followUp = followUps.find(({ portalId }) => portalId === portal.id);
         return followUp && <FollowUpRows key={portal.id} portal={portal} followUp={followUp} />;
