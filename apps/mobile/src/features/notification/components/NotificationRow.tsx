@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useOrganization } from '../../../shared/session';
 import { makeStyles } from '../../../shared/theme';
 import { Avatar, Divider, Tappable, Text } from '../../../shared/ui';
-import { KIND_APPEARANCE } from '../services/notification-kinds';
+import { getNotificationAppearance } from '../services/notification-kinds';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -20,8 +20,8 @@ export const NotificationRow = memo(function NotificationRow({
   onOpen,
   onMarkRead,
 }: NotificationRowProps): ReactNode {
-  const { kind, text, createdAt, readAt } = notification;
-  const { icon, tone } = KIND_APPEARANCE[kind];
+  const { text, createdAt, readAt } = notification;
+  const { icon, tone } = getNotificationAppearance(notification);
   const styles = useStyles();
   const time = formatInstant(useOrganization().timeZone, createdAt, 'HH:mm');
 

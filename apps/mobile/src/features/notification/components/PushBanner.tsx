@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { makeStyles } from '../../../shared/theme';
 import { Avatar, IconButton, Tappable, Text, TopOverlay } from '../../../shared/ui';
 import { useOpenNotification } from '../hooks/useOpenNotification';
-import { KIND_APPEARANCE } from '../services/notification-kinds';
+import { getNotificationAppearance } from '../services/notification-kinds';
 import type { Push } from '../services/push-presenter';
 
 const DISPLAY_DURATION_MS = 6000;
@@ -16,7 +16,7 @@ interface PushBannerProps {
 /** Shows a push over the app when the system tray is not permitted. */
 export function PushBanner({ push, onDismiss }: PushBannerProps): ReactNode {
   const { title, notification } = push;
-  const { icon, tone } = KIND_APPEARANCE[notification.kind];
+  const { icon, tone } = getNotificationAppearance(notification);
   const styles = useStyles();
   const openNotification = useOpenNotification();
 

@@ -3,7 +3,7 @@ import type { Api } from '../../../shared/api';
 import type { Device } from '../../../shared/device';
 import { trySetValue } from '../../../shared/device/store-helpers';
 import { parseJson } from '../../../shared/parse-json';
-import { KIND_APPEARANCE } from './notification-kinds';
+import { getNotificationAppearance } from './notification-kinds';
 import { EMPTY_PUSH_HISTORY, recordPushes, selectUnpushed, type PushHistory } from './push-history';
 
 /** A larger batch is shown as one summary. */
@@ -35,7 +35,7 @@ function buildPushes(notifications: readonly Notification[], maxCount: number): 
     ];
   }
   return notifications
-    .map((notification) => ({ title: KIND_APPEARANCE[notification.kind].title, notification }))
+    .map((notification) => ({ title: getNotificationAppearance(notification).title, notification }))
     .reverse();
 }
 
