@@ -165,6 +165,13 @@ describe('a user with no organization', () => {
     expect(screen.getByRole('heading', { name: 'You need an invite' })).toBeOnTheScreen();
   });
 
+  test('is told which address to have invited', async () => {
+    const server = createServer({ organizations: [], canCreateOrganization: false });
+    await renderApp(server);
+
+    expect(screen.getByText(`invite ${server.me.email}.`, { exact: false })).toBeOnTheScreen();
+  });
+
   test('sees an invite that arrives while the screen is open', async () => {
     const server = createServer({ organizations: [] });
     const invites: object[] = [];

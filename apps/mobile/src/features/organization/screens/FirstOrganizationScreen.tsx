@@ -20,11 +20,12 @@ export function FirstOrganizationScreen(): ReactNode {
     </Stack>
   );
 
-  if (!me?.canCreateOrganization) {
+  if (!me) return null;
+  if (!me.canCreateOrganization) {
     return (
       <BrandPage
         title="You need an invite"
-        message="Ask your safety lead to invite this e-mail address. The invite will appear here."
+        message={`Ask your safety lead to invite ${me.email}. The invite will appear here.`}
         banner={<Slot name="banner" props={{}} />}
         footer={footer}
       >
@@ -36,7 +37,7 @@ export function FirstOrganizationScreen(): ReactNode {
   return (
     <BrandPage
       title="Create organization"
-      message="You will be its admin. Joining a team instead? Ask them to invite this e-mail address."
+      message={`You will be its admin. Joining a team instead? Ask them to invite ${me.email}.`}
       banner={<Slot name="banner" props={{}} />}
       footer={footer}
     >
