@@ -21,6 +21,7 @@ function Totals({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNode {
     sumBy(weeks, ({ passedCount }) => passedCount),
     sumBy(weeks, ({ failedCount }) => failedCount),
   );
+  if (total.score === null) return null;
   return (
     <StatRow
       stats={[

@@ -9,13 +9,15 @@ import {
 } from '@toeboard/shared';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useIsWide } from '../../../shared/theme';
+import { makeStyles, useIsSmallPhone, useIsWide } from '../../../shared/theme';
 import { Card, Stack, Text } from '../../../shared/ui';
 
 const MAX_BAR_HEIGHT = 28;
 const MIN_BAR_HEIGHT = 2;
 const BAR_MARGIN = 2;
 const PHONE_WEEKS_PER_LABEL = 3;
+/** On a small phone, adjacent counts above this touch at the default font size. */
+const MAX_TWO_DIGIT_COUNT = 99;
 /** Twelve figures must fit side by side. Screen readers get the same values from the label. */
 const MAX_FONT_SCALE = 1.2;
 
@@ -34,6 +36,7 @@ interface ExpiryChartProps {
 export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isSmallPhone = useIsSmallPhone();
   const weeks = useMemo(
     () =>
       countExpiriesByWeek(matrix).map(({ startsOn, expiryCount }) => ({
@@ -57,6 +60,7 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
     .filter(({ expiryCount }) => expiryCount > 0)
     .map(({ label, expiryCount }) => `${expiryCount} in the week from ${label}`)
     .join(', ');
+  const isDense = isSmallPhone && maxCount > MAX_TWO_DIGIT_COUNT;
   const labelledWeeks = weeks.filter((_, index) => isWide || index % PHONE_WEEKS_PER_LABEL === 0);
 
   return (
@@ -84,8 +88,8 @@ export function ExpiryChart({ matrix, isSelected, onPress }: ExpiryChartProps): 
                   variant="tab"
                   align="center"
                   numberOfLines={1}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                  style={styles.count}
+                  maxFontSizeMultiplier={isDense ? 1 : MAX_FONT_SCALE}
+                  style={[styles.count, isDense && styles.denseCount]}
                 >
                   {isWide ? formatNumber(expiryCount) : abbreviateCount(expiryCount)}
                 </Text>
@@ -125,6 +129,7 @@ const useStyles = makeStyles(({ colors, fonts, space }) => ({
   action: { marginLeft: 'auto' },
   week: { flex: 1 },
   count: { fontFamily: fonts.mono },
+  denseCount: { fontSize: 9 },
   bar: {
     marginHorizontal: BAR_MARGIN,
     borderTopLeftRadius: 3,

@@ -3,6 +3,7 @@ import { sumBy } from '@toeboard/shared';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../../../shared/theme';
 import { Card, ProgressBar, Section, Stack, Text } from '../../../../shared/ui';
+import { EmptyChart } from './EmptyChart';
 
 /** From the newest age range to the oldest. */
 const AGE_TONES: Tone[] = ['info', 'warning', 'danger', 'danger'];
@@ -16,32 +17,27 @@ interface Bar {
 
 function BarChart({ bars, emptyMessage }: { bars: Bar[]; emptyMessage: string }): ReactNode {
   const totalCount = sumBy(bars, ({ count }) => count);
+  if (totalCount === 0) return <EmptyChart message={emptyMessage} />;
   return (
     <Card>
-      {totalCount === 0 ? (
-        <Text variant="detail" color="muted">
-          {emptyMessage}
-        </Text>
-      ) : (
-        bars.map(({ label, detail, count, tone }, index) => (
-          <Stack key={index} accessible gap="xs">
-            <Stack row align="flex-end">
-              <Stack fill gap="none">
-                <Text variant="label">{label}</Text>
-                {detail && (
-                  <Text variant="caption" color="muted">
-                    {detail}
-                  </Text>
-                )}
-              </Stack>
-              <Text variant="mono">{count}</Text>
+      {bars.map(({ label, detail, count, tone }, index) => (
+        <Stack key={index} accessible gap="xs">
+          <Stack row align="flex-end">
+            <Stack fill gap="none">
+              <Text variant="label">{label}</Text>
+              {detail && (
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
+              )}
             </Stack>
-            <Stack aria-hidden>
-              <ProgressBar label={label} value={count / totalCount} tone={tone} />
-            </Stack>
+            <Text variant="mono">{count}</Text>
           </Stack>
-        ))
-      )}
+          <Stack aria-hidden>
+            <ProgressBar label={label} value={count / totalCount} tone={tone} />
+          </Stack>
+        </Stack>
+      ))}
     </Card>
   );
 }

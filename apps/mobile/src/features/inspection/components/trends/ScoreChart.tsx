@@ -4,12 +4,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../../../shared/theme';
 import { Card, Stack, Text } from '../../../../shared/ui';
+import { EmptyChart } from './EmptyChart';
 
 const MAX_BAR_HEIGHT = 80;
 
 export function ScoreChart({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  if (weeks.every(({ score }) => score === null)) {
+    return <EmptyChart message={`No inspection has been scored in ${weeks.length} weeks.`} />;
+  }
   return (
     <Card>
       <Stack row gap="none" align="flex-end">
@@ -22,7 +26,7 @@ export function ScoreChart({ weeks }: Pick<InspectionTrends, 'weeks'>): ReactNod
             style={styles.column}
           >
             <Text variant="mono" color="muted" allowFontScaling={false} style={styles.value}>
-              {week.score ?? '–'}
+              {week.score}
             </Text>
             <View
               style={[
