@@ -68,7 +68,7 @@ export const MessageItem = memo(function MessageItem({
       <Avatar round name={authorName} size={AVATAR_SIZE} />
       <View role="article" style={styles.content}>
         <View style={styles.header}>
-          <Text variant="strong" style={styles.author}>
+          <Text variant="strong" numberOfLines={1} style={styles.author}>
             {authorName}
           </Text>
           <Text variant="mono" color="muted">

@@ -32,7 +32,7 @@ export function CommentRow({
       <Avatar round name={authorName} size={34} />
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text variant="strong" style={styles.author}>
+          <Text variant="strong" numberOfLines={1} style={styles.author}>
             {authorName}
           </Text>
           <Text variant="mono" color="muted">

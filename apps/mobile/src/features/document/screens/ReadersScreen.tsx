@@ -79,7 +79,7 @@ function Readers({ document }: { document: Document }): ReactNode {
 
   return (
     <Screen
-      narrow
+      narrow={readers.length > 0}
       title="Read confirmations"
       subtitle={document.title}
       actions={
@@ -106,7 +106,7 @@ function Readers({ document }: { document: Document }): ReactNode {
         keyExtractor={({ userId }) => userId}
         getSectionTitle={(reader) => getSection(reader).title}
         renderItem={(reader) => <ReaderRow reader={reader} />}
-        header={<ReadProgressCard request={request} />}
+        header={readers.length > 0 && <ReadProgressCard request={request} />}
         empty={{
           icon: 'user-check',
           title: 'Nobody has been asked',

@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../../shared/feature';
 import { FilePreview } from '../../../shared/files';
 import { useOrganization } from '../../../shared/session';
 import { SyncStatus } from '../../../shared/sync';
+import { useIsWide } from '../../../shared/theme';
 import {
   Badge,
   Column,
@@ -25,13 +26,14 @@ import { ManagerButtons } from '../components/ManagerButtons';
 import { useHazard, type LocalHazard } from '../hooks/useHazards';
 import { HAZARD_ICONS, HAZARD_STATE_BADGES } from '../services/hazard-labels';
 
-const PHOTO_HEIGHT = 240;
+const PHOTO_HEIGHTS = { phone: 240, wide: 360 };
 
 function HazardDetail({ hazard }: { hazard: LocalHazard }): ReactNode {
   const { id, portalId, kind } = hazard;
   const cache = useCache();
   const portal = usePortal(portalId).data;
   const { timeZone } = useOrganization();
+  const photoHeight = useIsWide() ? PHOTO_HEIGHTS.wide : PHOTO_HEIGHTS.phone;
   const actions = useCorrectiveActions({ portalId, hazardId: id }).items;
   // An action that is still in the queue has not changed `hazard.state` yet.
   const state = actions.length > 0 ? 'actioned' : hazard.state;
@@ -51,7 +53,9 @@ function HazardDetail({ hazard }: { hazard: LocalHazard }): ReactNode {
               </Text>
               <SyncStatus entry={hazard.entry} />
             </Stack>
-            {hazard.photo && <FilePreview file={hazard.photo} height={PHOTO_HEIGHT} />}
+            {hazard.photo && (
+              <FilePreview file={hazard.photo} height={photoHeight} imageFit="cover" />
+            )}
           </Column>
           <Column>
             {hazard.closingNote && (

@@ -108,7 +108,7 @@ export function SyncBanner({ needsConnection }: { needsConnection?: boolean }): 
 }
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
-  banner: { marginBottom: space.sm },
+  banner: { marginBottom: space.md },
   wideBanner: { marginHorizontal: space.lg, borderRadius: radius.md, overflow: 'hidden' },
   row: {
     minHeight: size.tap,

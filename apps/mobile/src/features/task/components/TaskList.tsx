@@ -103,7 +103,7 @@ export function TaskList({
   ));
 
   return (
-    <Stack fill gap="sm">
+    <Stack fill>
       <Stack gutter>
         {onSearch ? (
           <FilterBar placeholder="Search tasks" onSearch={onSearch}>

@@ -5,6 +5,7 @@ import {
   getTaskStatusLabel,
   isAwaitingVerification,
   isTaskOpen,
+  joinDetails,
   PRIORITY_LABELS,
 } from '@toeboard/shared';
 import { memo, type ReactNode } from 'react';
@@ -73,10 +74,10 @@ function StatusIcon({ task }: { task: Task }): ReactNode {
   );
 }
 
-function listStateLabels(task: Task): string[] {
+function formatState(task: Task): string {
   const statusLabel = getTaskStatusLabel(task);
-  if (task.priority !== 'high' || !isTaskOpen(task)) return [statusLabel];
-  return task.status === 'open' ? [PRIORITY_LABELS.high] : [PRIORITY_LABELS.high, statusLabel];
+  if (task.priority !== 'high' || !isTaskOpen(task)) return statusLabel;
+  return joinDetails([PRIORITY_LABELS.high, task.status !== 'open' && statusLabel]);
 }
 
 export const TaskRow = memo(function TaskRow({
@@ -120,11 +121,9 @@ export const TaskRow = memo(function TaskRow({
           {unsentEntry ? (
             <SyncBadge entry={unsentEntry} />
           ) : (
-            listStateLabels(task).map((label) => (
-              <Text key={label} variant="caption" color="muted">
-                {label}
-              </Text>
-            ))
+            <Text variant="caption" color="muted">
+              {formatState(task)}
+            </Text>
           )}
         </>
       }

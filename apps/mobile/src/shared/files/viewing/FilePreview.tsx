@@ -14,11 +14,13 @@ interface FilePreviewProps {
   /** The viewer's title. Defaults to the file name. */
   title?: string;
   height?: number;
+  /** `cover` crops an image to fill the frame, which suits a photo but not a scanned document. */
+  imageFit?: 'contain' | 'cover';
 }
 
 /** An inline preview that opens the viewer. It does not scroll, so the screen around it can. */
 export function FilePreview(props: FilePreviewProps): ReactNode {
-  const { file, title = file.fileName, height = 320 } = props;
+  const { file, title = file.fileName, height = 320, imageFit = 'contain' } = props;
   const styles = useStyles();
   const openFile = useOpenFile();
 
@@ -52,7 +54,7 @@ export function FilePreview(props: FilePreviewProps): ReactNode {
             <Image
               source={{ uri }}
               accessibilityLabel={title}
-              contentFit="contain"
+              contentFit={imageFit}
               cachePolicy="memory"
               onError={onError}
               style={StyleSheet.absoluteFill}

@@ -40,7 +40,9 @@ export function Screen({
           <Header {...header} />
           <Slot name="banner" props={{ needsConnection }} />
           <View style={bodyStyle}>{scroll ? <ScrollBody>{children}</ScrollBody> : children}</View>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isWide && styles.wideFooter]}>{footer}</View>
+          ) : null}
         </View>
       </Page>
     </HeaderContext>
@@ -78,4 +80,5 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  wideFooter: { marginHorizontal: space.lg, paddingHorizontal: 0 },
 }));
