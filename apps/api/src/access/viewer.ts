@@ -4,7 +4,7 @@ import type { SQL, SQLWrapper } from 'drizzle-orm';
 /** An id as a value (for a known user) or as a column (when searching for recipients). */
 export type IdOperand = string | SQLWrapper;
 
-export interface ContactScope {
+interface ContactScope {
   subcontractorId: IdOperand;
   companyId: IdOperand;
 }

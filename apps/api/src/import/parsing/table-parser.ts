@@ -22,7 +22,7 @@ import type { ResolvedMapping } from './mapping';
 import { RecordParser, type ParsedRecord, type ParsedType } from './record-parser';
 import { RowValidator } from './row-validation';
 
-export interface ParsedWorker {
+interface ParsedWorker {
   /** The first cell that names the worker. */
   row: number;
   column: string;
