@@ -11,5 +11,5 @@ export {
   type PagedList,
   type Read,
 } from './reads';
-export * from './use-read';
-export { useWrite } from './use-write';
+export * from './useRead';
+export { useWrite } from './useWrite';

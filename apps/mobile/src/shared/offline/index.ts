@@ -6,6 +6,6 @@ export {
   type QueueEntry,
   type WriteRequest,
 } from './queue/entry';
-export { useDraft } from './use-draft';
-export * from './use-draft-records';
-export * from './use-queue';
+export { useDraft } from './useDraft';
+export * from './useDraftRecords';
+export * from './useQueue';

@@ -6,8 +6,8 @@ import { createQueryClient } from '../api/read-cache';
 import { useDevice } from '../device';
 import { FeaturesContext } from '../feature';
 import { OfflineContext } from '../offline/context';
-import { RealtimeContext } from '../realtime/use-realtime';
-import { SessionContext } from '../session/use-session';
+import { RealtimeContext } from '../realtime/useRealtime';
+import { SessionContext } from '../session/useSession';
 import { startRuntime, type Scope } from './runtime';
 
 /** Provides the session, the API client, the cache, the queue and the socket. */

@@ -6,7 +6,7 @@ import type { Prefetcher } from '../offline/prefetch';
 import { openQueue, type Queue } from '../offline/queue/queue';
 import { createSession, type SessionState } from '../session/session';
 import { getDataDirectory, resumePendingWipes } from '../session/storage';
-import { getSessionStatus, type CurrentSession } from '../session/use-session';
+import { getSessionStatus, type CurrentSession } from '../session/useSession';
 import { openWorkspace, type Workspace } from './workspace';
 
 /** The context values. They change atomically, so no screen pairs a user with another's data. */

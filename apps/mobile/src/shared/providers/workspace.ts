@@ -7,7 +7,7 @@ import { openDiskCache } from '../offline/disk-cache';
 import { createPrefetchScheduler, type Prefetcher } from '../offline/prefetch';
 import { updateGrants } from '../realtime/grants';
 import { subscribeToServerEvents } from '../realtime/subscriptions';
-import type { EventCounts, Realtime } from '../realtime/use-realtime';
+import type { EventCounts, Realtime } from '../realtime/useRealtime';
 import type { Session } from '../session/session';
 
 interface WorkspaceOptions {

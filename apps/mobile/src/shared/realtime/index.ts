@@ -1,1 +1,1 @@
-export { useOnAccessCheck, useOnConnect, useSocket, useSocketEvent } from './use-realtime';
+export { useOnAccessCheck, useOnConnect, useSocket, useSocketEvent } from './useRealtime';

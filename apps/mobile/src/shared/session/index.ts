@@ -1,3 +1,3 @@
 export { createSession } from './session';
-export { useMe, useOrganization, usePublicApi, useSession } from './use-session';
-export { useToday } from './use-today';
+export { useMe, useOrganization, usePublicApi, useSession } from './useSession';
+export { useToday } from './useToday';

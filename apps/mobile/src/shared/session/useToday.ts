@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@toeboard/contracts';
 import { getToday } from '@toeboard/shared';
 import { useSyncExternalStore } from 'react';
-import { useOrganization } from './use-session';
+import { useOrganization } from './useSession';
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
