@@ -7,11 +7,13 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
 
 /** Returns the name of each control that is narrower or shorter than MIN_TARGET_PX. */
 export function findSmallTouchTargets(page: Page): Promise<string[]> {
-  return page.locator(CONTROL_SELECTOR).evaluateAll(
-    (controls: HTMLElement[], minSize) =>
-      controls
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-        .map((control) => control.ariaLabel ?? control.innerText),
-    MIN_TARGET_PX,
-  );
+  return page
+    .locator(CONTROL_SELECTOR)
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((control) => control.ariaLabel ?? control.innerText),
+      MIN_TARGET_PX,
+    );
 }
