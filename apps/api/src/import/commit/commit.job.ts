@@ -16,6 +16,7 @@ import { unwrapQueryError } from '../../common/error-body';
 import { ApiError, ConflictError, ForbiddenError } from '../../common/errors';
 import { forEachConcurrently } from '../../common/for-each-concurrently';
 import { lockCompliance } from '../../compliance/compliance-lock';
+import { loadInitialColumnsDeriver } from '../../compliance/recalculation';
 import { Database, type Executor } from '../../database/database';
 import { imports, type ImportRow } from '../../database/schema';
 import { matchAll } from '../../database/sql';
@@ -103,6 +104,7 @@ export class CommitJob implements OnModuleInit {
     const sheet = await this.pool.runTask('parseSheet', { content, layout, context, mapping });
     if (layout.rowCount >= LARGE_SHEET_ROW_COUNT) await this.pool.releaseMemory();
     await this.createTypes(change, portalId, sheet.newTypes, row.mapping);
+    const deriveColumns = await loadInitialColumnsDeriver(change, row);
 
     const summary = createSummary(sheet);
     const sharedChanges: SharedChange[] = [];
@@ -111,7 +113,7 @@ export class CommitJob implements OnModuleInit {
     await forEachConcurrently(batches, CONCURRENT_BATCH_COUNT, async (plans) => {
       addToSummary(summary, plans);
       sharedChanges.push(...findSharedChanges(plans));
-      await writePlans(change, row, plans);
+      await writePlans(change, row, plans, deriveColumns);
       batchCount += 1;
       // Outside the transaction, so that it is visible before the commit.
       await this.updateRunning(this.database.orm, isThisImport, {
