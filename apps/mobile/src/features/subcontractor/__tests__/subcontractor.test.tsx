@@ -3,6 +3,13 @@ import type { Portal } from '@toeboard/contracts';
 import { advanceTime, MemoryServer, pressButton, renderApp } from '../../../../test';
 import { addSubcontractorRoutes, getRelativeDate } from '../../../../test/routes/subcontractor';
 
+async function addValidQualification() {
+  await pressButton('Add qualification');
+  await fillField('Issue date', getRelativeDate(0));
+  await fillField('Expiry date', getRelativeDate(365));
+  await pressButton('Save qualification');
+}
+
 function createScenario(portalFields: Partial<Portal> = {}) {
   const server = new MemoryServer({ orgRole: 'member' });
   const portal = server.addPortal({ modules: ['subcontractors'], ...portalFields });
@@ -49,10 +56,7 @@ describe('offline', () => {
     const app = await renderApp(server, { path });
     await advanceTime(5000);
     await app.setOnline(false);
-    await pressButton('Add qualification');
-    await fillField('Issue date', getRelativeDate(0));
-    await fillField('Expiry date', getRelativeDate(365));
-    await pressButton('Save qualification');
+    await addValidQualification();
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     expect(screen.getByText('Not cleared')).toBeOnTheScreen();
 
@@ -67,10 +71,7 @@ describe('offline', () => {
     const app = await renderApp(server, { path });
     await advanceTime(5000);
     await app.setOnline(false);
-    await pressButton('Add qualification');
-    await fillField('Issue date', getRelativeDate(0));
-    await fillField('Expiry date', getRelativeDate(365));
-    await pressButton('Save qualification');
+    await addValidQualification();
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 });
