@@ -4,7 +4,6 @@ import { check, date, foreignKey, index, integer, pgTable, text, uuid } from 'dr
 import { defineEnum, instant } from './columns';
 import { documentVersions } from './document';
 import { files } from './file';
-import { users } from './organization';
 import { qualificationTypes } from './qualification-type';
 import { companies } from './subcontractor';
 import { workers } from './worker';
@@ -32,8 +31,10 @@ export const qualifications = pgTable(
     evidenceFileKey: uuid().references(() => files.fileKey),
     state: qualificationState().notNull(),
     reason: text(),
-    submittedBy: uuid().references(() => users.id),
-    reviewedBy: uuid().references(() => users.id),
+    // No foreign keys, which an import would check for each row: both ids come from the caller's
+    // grant, and a row of `users` is never deleted.
+    submittedBy: uuid(),
+    reviewedBy: uuid(),
     reviewedAt: instant(),
     /** The lowest warning threshold that was raised or suppressed. 0 means that none is left. */
     warnedThreshold: integer(),

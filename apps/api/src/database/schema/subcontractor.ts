@@ -21,7 +21,6 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineEnum, instant } from './columns';
-import { organizations } from './organization';
 import { portals } from './portal';
 
 export const complianceStatus = defineEnum('compliance_status', complianceStatusSchema);
@@ -30,9 +29,8 @@ export const companies = pgTable(
   'companies',
   {
     id: uuid().primaryKey().defaultRandom(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    /** Checked by the foreign keys of the subcontractor that is inserted with every company. */
+    orgId: uuid().notNull(),
     name: text().notNull(),
     /** `nameKey(name)`. */
     nameKey: text().notNull(),
