@@ -364,6 +364,26 @@ describe('a workbook with a hidden sheet, a chart sheet and hidden rows', () => 
   });
 });
 
+describe('a large workbook with formatting only at its end', () => {
+  const rows = Array.from({ length: 3000 }, (_, index) => [`Builder ${index}`, 'Roofing']);
+
+  it('applies a merged cell', async () => {
+    const lastRows = [
+      ['Apex', { value: 'Lifting', rowSpan: 2 }],
+      ['Delta', null],
+    ];
+    const content = await writeXlsxFile([['Company', 'Trade'], ...rows, ...lastRows]).toBuffer();
+    const [sheet] = await readWorkbook(content, 'register.xlsx');
+    expect(sheet.rows.at(-1)?.cells).toEqual(['Delta', 'Lifting']);
+  });
+
+  it('skips a name that is struck through', async () => {
+    const lastRow = [{ value: 'Apex', textDecoration: { strikethrough: true } }, 'Lifting'];
+    const content = await writeXlsxFile([['Company', 'Trade'], ...rows, lastRow]).toBuffer();
+    expect((await parseFile(content)).names.at(-1)).toBe('Builder 2999');
+  });
+});
+
 describe('a row with only its company cell filled', () => {
   const parseWithRow = (text: string) =>
     parseFile(`Company,Trade,Bond\nApex,Lifting,2028-07-01\n${text},,\nDelta,Rope work,2028-07-01`);

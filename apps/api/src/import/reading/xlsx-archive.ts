@@ -15,6 +15,8 @@ const FILLED_CELL = buildFilledCellPattern('[A-Z]+');
 /** Columns from GA, the 183rd. Visiting the cells of all columns would take most of the time. */
 const FAR_FILLED_CELL = buildFilledCellPattern('[G-Z][A-Z]|[A-Z]{3}');
 
+const MAX_MATCH_LENGTH = 100;
+
 export type XmlAttributes = Partial<Record<string, string>>;
 
 /** By element name, without a namespace prefix. Each is called at the element's opening tag. */
@@ -77,14 +79,23 @@ export class XlsxArchive {
     }
   }
 
+  /** Whether the part at `partPath` has a match of `pattern` that is at most 100 characters long. */
+  async hasMatchInPart(partPath: string, pattern: RegExp): Promise<boolean> {
+    let text = '';
+    for await (const chunk of this.readPart(partPath)) {
+      // A match can span two chunks.
+      text = text.slice(-MAX_MATCH_LENGTH) + chunk;
+      if (pattern.test(text)) return true;
+    }
+    return false;
+  }
+
   /** Parses the XML part at `partPath`. Calls no handler if the archive has no such part. */
   async parsePart(
     partPath: string,
     handlers: ElementHandlers,
     handleText?: (text: string) => void,
   ): Promise<void> {
-    const entry = this.entries.find(({ fileName }) => fileName === partPath);
-    if (!entry) return;
     const handlersByName = new Map(Object.entries(handlers));
     const parser = new Parser();
     parser.on('openTag', (name, getAttributes) => {
@@ -92,9 +103,13 @@ export class XlsxArchive {
     });
     if (handleText) parser.on('text', handleText);
 
-    const stream = await this.openEntry(entry);
-    for await (const chunk of stream.setEncoding('utf8')) parser.write(chunk);
+    for await (const chunk of this.readPart(partPath)) parser.write(chunk);
     parser.end();
+  }
+
+  private async *readPart(partPath: string): AsyncGenerator<string> {
+    const entry = this.entries.find(({ fileName }) => fileName === partPath);
+    if (entry) yield* (await this.openEntry(entry)).setEncoding('utf8');
   }
 
   private openEntry(entry: Entry): Promise<Readable> {

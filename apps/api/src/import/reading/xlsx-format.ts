@@ -32,6 +32,10 @@ interface StruckIndexes {
   sharedStrings: Set<number>;
 }
 
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
+/** The markup that `readSheetFormat` reports. Searching for it takes a fraction of the time of parsing. */
+const SHEET_FORMAT_MARKUP = /hidden\s*=\s*["'][1t]|mergeCell|strike|\st\s*=\s*["'][ed]["']/;
+
 function isTrue(xmlBoolean: string | undefined): boolean {
   return xmlBoolean === '1' || xmlBoolean === 'true';
 }
@@ -69,8 +73,9 @@ async function findStruckStyles(archive: XlsxArchive): Promise<Set<number>> {
 
 async function findStruckSharedStrings(archive: XlsxArchive): Promise<Set<number>> {
   const struckStrings = new Set<number>();
+  if (!(await archive.hasMatchInPart(SHARED_STRINGS_PATH, /strike/))) return struckStrings;
   let stringIndex = -1;
-  await archive.parsePart('xl/sharedStrings.xml', {
+  await archive.parsePart(SHARED_STRINGS_PATH, {
     si: () => (stringIndex += 1),
     strike(getAttributes) {
       if (isStrikeEnabled(getAttributes())) struckStrings.add(stringIndex);
@@ -88,6 +93,12 @@ async function readSheetFormat(
   const struckCells: CellAddress[] = [];
   const mergedRanges: SheetFormat['mergedRanges'] = [];
   const literalCells: SheetFormat['literalCells'] = [];
+  const format = { hiddenRowNumbers, struckCells, mergedRanges, literalCells };
+  const hasStruckIndexes = struck.styles.size + struck.sharedStrings.size > 0;
+  const hasFormat =
+    hasStruckIndexes || (await archive.hasMatchInPart(partPath, SHEET_FORMAT_MARKUP));
+  if (!hasFormat) return format;
+
   let cell: XmlAttributes = {};
   await archive.parsePart(
     partPath,
@@ -116,7 +127,7 @@ async function readSheetFormat(
       if (isStruck) struckCells.push(parseCellAddress(cell.r));
     },
   );
-  return { hiddenRowNumbers, struckCells, mergedRanges, literalCells };
+  return format;
 }
 
 /** Returns the path of each part that the workbook refers to, by relationship id. */
