@@ -1,6 +1,7 @@
 /** Replaces each run of white space, including line breaks, with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
+  // Unlike `\s+`, the pattern does not match a single space, so most text is not copied.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 /** What names are compared by: trimmed, lower-cased, with runs of white space as one. */
