@@ -1,8 +1,15 @@
 const path = require('node:path');
 const nodeExternals = require('webpack-node-externals');
 
-// Workspace packages export TypeScript source, so they are bundled. So is Drizzle, whose CommonJS
-// build reads each of its own imports through getters. Everything else stays external.
+// Workspace packages export TypeScript source, so they are bundled. So are those of `packagePatterns`.
+// Everything else stays external.
+function buildExternals(packagePatterns) {
+  return nodeExternals({
+    allowlist: [/^@toeboard\//, ...packagePatterns],
+    additionalModuleDirs: [path.resolve(__dirname, '../../node_modules')],
+  });
+}
+
 const commonConfig = {
   mode: 'none',
   target: 'node',
@@ -10,12 +17,6 @@ const commonConfig = {
   stats: 'errors-warnings',
   optimization: { concatenateModules: true },
   resolve: { extensions: ['.ts', '.js'] },
-  externals: [
-    nodeExternals({
-      allowlist: [/^@toeboard\//, /^drizzle-orm/],
-      additionalModuleDirs: [path.resolve(__dirname, '../../node_modules')],
-    }),
-  ],
   module: {
     // Leaves `createRequire(…).resolve` to Node, so that it returns a path and not a module id.
     parser: { javascript: { createRequire: false } },
@@ -45,12 +46,16 @@ module.exports = [
   {
     ...commonConfig,
     name: 'server',
+    // Drizzle's CommonJS build reads each of its own imports through getters.
+    externals: buildExternals([/^drizzle-orm/]),
     entry: { main: './src/main.ts', server: './src/server.ts' },
     output: { library, clean: { keep: 'workers' } },
   },
   {
     ...commonConfig,
     name: 'workers',
+    // A request waits while its worker starts, and Zod loads from about a hundred files.
+    externals: buildExternals([/^zod/]),
     entry: {
       extraction: './src/document/extraction/extraction.worker.ts',
       pdf: './src/output/pdf/pdf.worker.ts',
