@@ -2,15 +2,17 @@ import { sql } from 'drizzle-orm';
 import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { forEachConcurrently } from '../src/common/for-each-concurrently';
 import { buildBulkInsert } from '../src/database/bulk-insert';
 import { buildBulkUpdate } from '../src/database/bulk-update';
+import { runConcurrentBatches } from '../src/database/concurrent-batches';
 import { Database } from '../src/database/database';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
-const { orm } = server.app.get(Database);
+const database = server.app.get(Database);
+const { orm } = database;
 
 const samples = pgTable('samples', {
   id: uuid().notNull(),
@@ -67,6 +69,13 @@ describe('buildBulkInsert', () => {
     expect(await selectSamples()).toMatchObject([row, row, row]);
   });
 
+  it.each(['not-an-id', '0'.repeat(34), `${'0'.repeat(31)}g`])(
+    'refuses the malformed id %s',
+    (id) => {
+      expect(() => buildBulkInsert(samples, [{ id }])).toThrow('is not a UUID');
+    },
+  );
+
   it('leaves a column that no row sets to its default', async () => {
     await orm.execute(buildBulkInsert(samples, [{ id: randomUUID() }]));
     expect(await selectSamples()).toMatchObject([{ isActive: true }]);
@@ -90,31 +99,45 @@ describe('buildBulkUpdate', () => {
   });
 });
 
-describe('forEachConcurrently', () => {
-  async function* generateNumbers(count: number) {
-    for (let number = 1; number <= count; number += 1) yield number;
-  }
+describe('runConcurrentBatches', () => {
+  const batches = [1, 2, 3, 4, 5, 6];
 
-  it('keeps `concurrency` calls in progress', async () => {
+  it('keeps four calls in progress', async () => {
     const runningCounts: number[] = [];
     let runningCount = 0;
-    await forEachConcurrently(generateNumbers(5), 2, async () => {
-      runningCount += 1;
-      runningCounts.push(runningCount);
-      await orm.execute(sql`select`);
-      runningCount -= 1;
-    });
-    expect(runningCounts).toEqual([1, 2, 2, 2, 2]);
+    await database.runTransaction((tx) =>
+      runConcurrentBatches(batches, async () => {
+        runningCount += 1;
+        runningCounts.push(runningCount);
+        await tx.execute(sql`select pg_sleep(0.01)`);
+        runningCount -= 1;
+      }),
+    );
+    expect(Math.max(...runningCounts)).toBe(4);
+    expect(runningCounts).toHaveLength(batches.length);
   });
 
-  it('finishes the running calls, and starts no other, before it throws the first error', async () => {
-    const finishedNumbers: number[] = [];
-    const result = forEachConcurrently(generateNumbers(5), 2, async (number) => {
-      if (number === 1) await orm.execute(sql`select`);
-      finishedNumbers.push(number);
-      throw new Error(`Call ${number} failed`);
+  it('finishes the running calls, and starts no other, before it throws', async () => {
+    const finishedBatches: number[] = [];
+    const result = runConcurrentBatches(batches, async (batch) => {
+      if (batch === 4) throw new Error('Batch 4 failed');
+      await orm.execute(sql`select`);
+      finishedBatches.push(batch);
     });
-    await expect(result).rejects.toThrow('Call 2 failed');
-    expect(finishedNumbers).toEqual([2, 1]);
+    await expect(result).rejects.toThrow('Batch 4 failed');
+    expect(finishedBatches.sort()).toEqual([1, 2, 3]);
+  });
+
+  it('throws the error that aborted the transaction, even if another is reported first', async () => {
+    const result = database.runTransaction((tx) =>
+      runConcurrentBatches([0, 1], async (divisor) => {
+        try {
+          await tx.execute(sql`select 1 / ${divisor}::integer`);
+        } finally {
+          if (divisor === 0) await setTimeout(20);
+        }
+      }),
+    );
+    await expect(result).rejects.toMatchObject({ cause: { message: 'division by zero' } });
   });
 });

@@ -6,6 +6,8 @@ import type { TaskInput, TaskName, TaskOutput, TaskResult } from './sheet.worker
 /** Long enough for a user to check the columns and the preview. */
 const IDLE_TIMEOUT_MS = 120_000;
 const MAX_HEAP_MEGABYTES = 512;
+/** An idle thread never collects its garbage, so one whose heap has grown past this is replaced. */
+const MAX_IDLE_HEAP_BYTES = 72 * 2 ** 20;
 
 function isOutOfMemory(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
@@ -31,14 +33,10 @@ export class SheetPool implements OnApplicationShutdown {
       if (!isOutOfMemory(error)) throw error;
       throw new TooLargeError('This file has too many cells. Split it into smaller files.');
     }
+    if (result.heapBytes > MAX_IDLE_HEAP_BYTES) await this.pool.recycleWorkers();
     if ('output' in result) return result.output;
     const { statusCode, code, message, details } = result.error;
     throw new ApiError(statusCode, code, message, details);
-  }
-
-  /** Ends each thread once it is idle. An idle thread never collects its garbage. */
-  releaseMemory(): Promise<void> {
-    return this.pool.recycleWorkers();
   }
 
   onApplicationShutdown(): Promise<void> {

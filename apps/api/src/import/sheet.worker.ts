@@ -1,8 +1,8 @@
 import type { ImportLayout, SheetSelection } from '@toeboard/contracts';
 import { readFile } from 'node:fs/promises';
-import { serialize } from 'node:v8';
-import { constants, deflateSync, inflateSync } from 'node:zlib';
+import { getHeapStatistics } from 'node:v8';
 import { ApiError } from '../common/errors';
+import { compressJson, decompressJson } from './compressed-json';
 import type { ImportContext } from './import-context';
 import { detectLayout, getSheet, selectDefaultSheet } from './layout/layout';
 import { buildTable } from './layout/table';
@@ -21,12 +21,8 @@ interface StoredWorkbook {
 }
 
 export interface ParsedSheet extends Omit<ParsedTable, 'companies'> {
-  /** Each is a serialized `ParsedCompany[]`, so that the main thread decodes one at a time. */
+  /** Each is a compressed `ParsedCompany[]`, so that the main thread decodes one at a time. */
   batches: Uint8Array[];
-}
-
-function decodeSheets(content: Uint8Array): Sheet[] {
-  return JSON.parse(inflateSync(content).toString());
 }
 
 function splitIntoBatches(companies: readonly ParsedCompany[]): ParsedCompany[][] {
@@ -53,7 +49,7 @@ const TASKS = {
     const sheets = await readWorkbook(await readFile(input.path), input.fileName);
     return {
       layout: detectLayout(sheets, selectDefaultSheet(sheets), input.context),
-      content: deflateSync(JSON.stringify(sheets), { level: constants.Z_BEST_SPEED }),
+      content: compressJson(sheets),
     };
   },
 
@@ -62,18 +58,18 @@ const TASKS = {
     selection,
     context,
   }: StoredWorkbook & { selection: SheetSelection }): ImportLayout {
-    return detectLayout(decodeSheets(content), selection, context);
+    return detectLayout(decompressJson<Sheet[]>(content), selection, context);
   },
 
   parseSheet(
     input: StoredWorkbook & { layout: ImportLayout; mapping: ResolvedMapping },
   ): ParsedSheet {
     const { content, layout, mapping, context } = input;
-    const { rows, hasDecimalPoint } = getSheet(decodeSheets(content), layout.sheetIndex);
+    const { rows, hasDecimalPoint } = getSheet(decompressJson<Sheet[]>(content), layout.sheetIndex);
     const table = buildTable(rows, layout.headerRow);
     const parser = new TableParser(table, mapping, { ...context, hasDecimalPoint });
     const { companies, ...totals } = parser.parseTable();
-    return { ...totals, batches: splitIntoBatches(companies).map((batch) => serialize(batch)) };
+    return { ...totals, batches: splitIntoBatches(companies).map(compressJson) };
   },
 };
 
@@ -81,16 +77,23 @@ export type TaskName = keyof typeof TASKS;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[0];
 export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
 /** An error loses its class between threads, so an `ApiError` is returned as data. */
-export type TaskResult<Output> = { output: Output } | { error: Omit<ApiError, 'name'> };
+type TaskOutcome<Output> = { output: Output } | { error: Omit<ApiError, 'name'> };
+export type TaskResult<Output> = TaskOutcome<Output> & { heapBytes: number };
 
-export default async function runTask(task: {
+interface Task {
   name: TaskName;
   input: never;
-}): Promise<TaskResult<unknown>> {
+}
+
+async function settleTask(task: Task): Promise<TaskOutcome<unknown>> {
   try {
     return { output: await TASKS[task.name](task.input) };
   } catch (error) {
     if (error instanceof ApiError) return { error: { ...error, message: error.message } };
     throw error;
   }
+}
+
+export default async function runTask(task: Task): Promise<TaskResult<unknown>> {
+  return { ...(await settleTask(task)), heapBytes: getHeapStatistics().total_heap_size };
 }

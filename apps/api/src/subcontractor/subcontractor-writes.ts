@@ -1,7 +1,7 @@
 import type { CustomValues } from '@toeboard/contracts';
 import { eq } from 'drizzle-orm';
 import type { Actor, Change } from '../change/change';
-import type { DerivedColumns } from '../compliance/recalculation';
+import type { DerivedColumns } from '../compliance/compliance-calculation';
 import { buildBulkInsert } from '../database/bulk-insert';
 import { buildBulkUpdate } from '../database/bulk-update';
 import { createRowId } from '../database/row-id';
@@ -11,6 +11,7 @@ import type { SubcontractorWithCompany } from './subcontractor-queries';
 // These functions write and audit any number of rows. The caller checks access, holds the
 // compliance lock, and calls `recalculateCompliance` afterwards.
 
+type AuditedSubject = Pick<SubcontractorWithCompany, 'id' | 'portalId' | 'company'>;
 type AuditedFields = Pick<SubcontractorRow, 'companyId' | 'customValues' | 'suspension'>;
 
 interface NewSubcontractor {
@@ -18,12 +19,12 @@ interface NewSubcontractor {
   portalId: string;
   company: CompanyRow;
   customValues: CustomValues;
-  /** From `loadInitialColumnsDeriver`. Set it on all the inputs of one call, or on none. */
+  /** From `deriveInitialColumns`. Set it on all the inputs of one call, or on none. */
   derived?: DerivedColumns;
 }
 
 interface SubcontractorUpdate {
-  before: SubcontractorWithCompany;
+  before: AuditedSubject & AuditedFields;
   patch: Partial<Pick<SubcontractorRow, 'customValues' | 'suspension'>>;
 }
 
@@ -35,7 +36,7 @@ function pickFields({ companyId, customValues, suspension }: AuditedFields): Aud
 function recordAudit(
   change: Change,
   actor: Actor,
-  { id, portalId, company }: Pick<SubcontractorWithCompany, 'id' | 'portalId' | 'company'>,
+  { id, portalId, company }: AuditedSubject,
   values: { before?: AuditedFields; after?: AuditedFields },
 ): void {
   change.recordAuditAs(actor, {

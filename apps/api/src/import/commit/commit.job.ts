@@ -14,9 +14,9 @@ import { ChangeService } from '../../change/change.service';
 import { Clock } from '../../common/clock';
 import { unwrapQueryError } from '../../common/error-body';
 import { ApiError, ConflictError, ForbiddenError } from '../../common/errors';
-import { forEachConcurrently } from '../../common/for-each-concurrently';
 import { lockCompliance } from '../../compliance/compliance-lock';
-import { loadInitialColumnsDeriver } from '../../compliance/recalculation';
+import { startCalculation } from '../../compliance/recalculation';
+import { runConcurrentBatches } from '../../database/concurrent-batches';
 import { Database, type Executor } from '../../database/database';
 import { imports, type ImportRow } from '../../database/schema';
 import { matchAll } from '../../database/sql';
@@ -39,10 +39,6 @@ export const COMMIT_JOB = defineJob<{ importId: string; userId: string }>('impor
 
 /** A running import with no heartbeat for this long belongs to a server that crashed. */
 const HEARTBEAT_TIMEOUT_MINUTES = 10;
-/** From this size, the parsing thread's heap costs more than starting a new thread does. */
-const LARGE_SHEET_ROW_COUNT = 10_000;
-/** Batches share no company, so Node can prepare one while PostgreSQL writes another. */
-const CONCURRENT_BATCH_COUNT = 3;
 const RETENTION_DAYS = 7;
 const INTERRUPTED_MESSAGE = 'The import was interrupted. Try again.';
 
@@ -102,18 +98,19 @@ export class CommitJob implements OnModuleInit {
     const context = await loadImportContext(change, portalId);
     const mapping = resolveMapping(layout.columns, row.mapping, context);
     const sheet = await this.pool.runTask('parseSheet', { content, layout, context, mapping });
-    if (layout.rowCount >= LARGE_SHEET_ROW_COUNT) await this.pool.releaseMemory();
     await this.createTypes(change, portalId, sheet.newTypes, row.mapping);
-    const deriveColumns = await loadInitialColumnsDeriver(change, row);
+    const calculation = await startCalculation(change, row.orgId);
 
     const summary = createSummary(sheet);
     const sharedChanges: SharedChange[] = [];
     let batchCount = 0;
-    const batches = planBatches(change.tx, context, sheet);
-    await forEachConcurrently(batches, CONCURRENT_BATCH_COUNT, async (plans) => {
+    // Reads outside the transaction, so that they do not queue behind its writes. They see the same
+    // rows: the lock excludes other writers, and no company is in two batches.
+    const batches = planBatches(this.database.orm, context, sheet);
+    await runConcurrentBatches(batches, async (plans) => {
       addToSummary(summary, plans);
       sharedChanges.push(...findSharedChanges(plans));
-      await writePlans(change, row, plans, deriveColumns);
+      await writePlans(change, row, plans, calculation);
       batchCount += 1;
       // Outside the transaction, so that it is visible before the commit.
       await this.updateRunning(this.database.orm, isThisImport, {
@@ -122,6 +119,7 @@ export class CommitJob implements OnModuleInit {
     });
 
     requireConfirmedEffects(summary, row.mapping);
+    await calculation.updateOnboarding();
     const { problems: _, ...after } = summary;
     change.recordAudit({
       resource: 'import',

@@ -2,12 +2,14 @@ import { formatRecordLabel } from '@toeboard/shared';
 import { sql } from 'drizzle-orm';
 import type { UserChange } from '../../change/change';
 import { groupBy } from '../../common/group-by';
+import type { ComplianceCalculation } from '../../compliance/compliance-calculation';
 import {
-  recalculateCompliance,
-  updateOnboarding,
-  type InitialColumnsDeriver,
-} from '../../compliance/recalculation';
-import type { CompanyRow, ImportRow, QualificationRow } from '../../database/schema';
+  qualifications,
+  type CompanyRow,
+  type ImportRow,
+  type QualificationRow,
+} from '../../database/schema';
+import { matchIds } from '../../database/sql';
 import {
   insertQualifications,
   updateQualification,
@@ -21,7 +23,7 @@ import { insertWorkers } from '../../worker/worker-writes';
 import { getOutcome, hasEntries, type CompanyPlan } from '../planning/company-plan';
 import type { ImportedRecord } from '../planning/record-plan';
 
-type ImportSource = Pick<ImportRow, 'orgId' | 'portalId' | 'fileName'>;
+type ImportSource = Pick<ImportRow, 'portalId' | 'fileName'>;
 type PlanWithCompany = CompanyPlan & { company: CompanyRow };
 
 async function writeCompanies(
@@ -53,27 +55,30 @@ async function writeCompanies(
 
 async function addNewCompaniesToPortal(
   change: UserChange,
-  source: ImportSource,
+  { portalId }: ImportSource,
   plans: readonly PlanWithCompany[],
   records: readonly QualificationRow[],
-  deriveColumns: InitialColumnsDeriver,
+  calculation: ComplianceCalculation,
 ): Promise<void> {
   const recordsByHolder = groupBy(records, ({ workerId, companyId }) => workerId ?? companyId);
   const inputs = plans.map(({ company, changedValues }) => ({
-    portalId: source.portalId,
+    portalId,
     company,
     customValues: changedValues,
-    derived: deriveColumns(company.trade, recordsByHolder.get(company.id) ?? []),
+    derived: calculation.deriveInitialColumns(
+      portalId,
+      company.trade,
+      recordsByHolder.get(company.id) ?? [],
+    ),
   }));
   await insertSubcontractors(change, change.grant, inputs);
-  const statuses = inputs.map(({ derived }) => derived);
-  await updateOnboarding(change, source.orgId, statuses);
 }
 
 async function updateStoredCompaniesOnPortal(
   change: UserChange,
-  { orgId, portalId }: ImportSource,
+  { portalId }: ImportSource,
   plans: readonly PlanWithCompany[],
+  calculation: ComplianceCalculation,
 ): Promise<void> {
   if (plans.length === 0) return;
   const updates = plans.flatMap(({ stored, company, changedValues }) => {
@@ -88,8 +93,7 @@ async function updateStoredCompaniesOnPortal(
     .map(({ company, changedValues }) => ({ portalId, company, customValues: changedValues }));
   await insertSubcontractors(change, change.grant, inputs);
 
-  const companyIds = plans.map(({ company }) => company.id);
-  await recalculateCompliance(change, orgId, companyIds);
+  await calculation.updateCompanies(plans.map(({ company }) => company.id));
 }
 
 function formatLabel({ typeName, workerName }: ImportedRecord, company: CompanyRow): string {
@@ -101,13 +105,38 @@ function formatReason({ state, row }: ImportedRecord, fileName: string): string 
   return needsReason ? `Listed as not in force in ${fileName}, row ${row}.` : null;
 }
 
-/** Returns the inserted records. */
-async function writeRecords(
+async function revokeRecords(
+  change: UserChange,
+  { fileName }: ImportSource,
+  plans: readonly PlanWithCompany[],
+): Promise<void> {
+  const { tx, grant, timestamp } = change;
+  const revocations = plans.flatMap(({ company, revocations }) =>
+    revocations.map(({ recordId, source }) => ({ recordId, source, company })),
+  );
+  if (revocations.length === 0) return;
+  const recordIds = revocations.map(({ recordId }) => recordId);
+  const rows = await tx.select().from(qualifications).where(matchIds(qualifications.id, recordIds));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+
+  for (const { recordId, source, company } of revocations) {
+    const before = rowsById.get(recordId);
+    if (!before) throw new Error(`qualifications has no row with the id ${recordId}`);
+    const reason = formatReason(source, fileName);
+    await updateQualification(change, grant, {
+      before,
+      patch: { state: 'revoked', reason, reviewedBy: grant.userId, reviewedAt: timestamp },
+      label: formatLabel(source, company),
+    });
+  }
+}
+
+function insertRecords(
   change: UserChange,
   { portalId, fileName }: ImportSource,
   plans: readonly PlanWithCompany[],
 ): Promise<QualificationRow[]> {
-  const { grant, timestamp } = change;
+  const { grant } = change;
   const inputs = plans.flatMap(({ company, newRecords }) =>
     newRecords.map((record) => ({
       typeId: record.typeId,
@@ -123,16 +152,6 @@ async function writeRecords(
     })),
   );
 
-  for (const { company, revocations } of plans) {
-    for (const { before, source } of revocations) {
-      const reason = formatReason(source, fileName);
-      await updateQualification(change, grant, {
-        before,
-        patch: { state: 'revoked', reason, reviewedBy: grant.userId, reviewedAt: timestamp },
-        label: formatLabel(source, company),
-      });
-    }
-  }
   return insertQualifications(change, grant, inputs, {
     today: grant.today,
     suppressWarnings: true,
@@ -144,7 +163,7 @@ export async function writePlans(
   change: UserChange,
   source: ImportSource,
   allPlans: readonly CompanyPlan[],
-  deriveColumns: InitialColumnsDeriver,
+  calculation: ComplianceCalculation,
 ): Promise<void> {
   const changedPlans = allPlans.filter((plan) => getOutcome(plan) !== 'unchanged');
   if (changedPlans.length === 0) return;
@@ -156,10 +175,14 @@ export async function writePlans(
     plan.newWorkers.map((worker) => ({ ...worker, companyId: plan.company.id })),
   );
   await insertWorkers(change, change.grant, newWorkers);
-  const records = await writeRecords(change, source, plans);
+  // Each step's entries are flushed separately, because PostgreSQL idles while Node builds a large statement.
+  await change.flushAuditEntries();
+  await revokeRecords(change, source, plans);
+  const records = await insertRecords(change, source, plans);
+  await change.flushAuditEntries();
   const newPlans = plans.filter(({ stored }) => !stored);
   const storedPlans = plans.filter(({ stored }) => stored);
-  await addNewCompaniesToPortal(change, source, newPlans, records, deriveColumns);
-  await updateStoredCompaniesOnPortal(change, source, storedPlans);
+  await addNewCompaniesToPortal(change, source, newPlans, records, calculation);
+  await updateStoredCompaniesOnPortal(change, source, storedPlans, calculation);
   await change.flushAuditEntries();
 }

@@ -15,6 +15,7 @@ import {
   createCustomValueParser,
   createTextParser,
   findOption,
+  memoizeParser,
   type CellParser,
 } from './cell-values';
 import { findCompletionColumns } from './completion-dates';
@@ -23,6 +24,8 @@ import { RecordParser, type ParsedRecord, type ParsedType } from './record-parse
 import { RowValidator } from './row-validation';
 
 interface ParsedWorker {
+  /** `nameKey(name)`. */
+  key: string;
   /** The first cell that names the worker. */
   row: number;
   column: string;
@@ -37,8 +40,7 @@ export interface ParsedCompany {
   name: string;
   details: Partial<Record<DetailField, string>>;
   customValues: CustomValues;
-  /** By `nameKey`. */
-  workers: Map<string, ParsedWorker>;
+  workers: ParsedWorker[];
   records: ParsedRecord[];
 }
 
@@ -56,12 +58,6 @@ type DetailField = (typeof DETAIL_FIELDS)[number];
 const { shape } = createSubcontractorSchema;
 const parseName = createTextParser(shape.companyName);
 const parseTrade = createTextParser(shape.trade);
-const DETAIL_PARSERS: Record<DetailField, CellParser<string | null | undefined>> = {
-  // The lines of a cell are separate trades.
-  trade: (text) => parseTrade(text.replace(/ ?\n+/g, ', ')),
-  contactEmail: createTextParser(shape.contactEmail),
-  phone: createTextParser(shape.phone),
-};
 
 const COMPLETION_DATES_MESSAGE =
   'Every date in this column has passed, so its records arrive expired. If these are the dates of completion, add a column of expiry dates to the file.';
@@ -77,6 +73,14 @@ function describeHiddenRows(rows: readonly SheetRow[]): string {
 /** Merges the rows of one table into companies. */
 export class TableParser {
   private readonly companiesByKey = new Map<string, ParsedCompany>();
+  /** By the company's first row and the worker's key. */
+  private readonly workersByKey = new Map<string, ParsedWorker>();
+  private readonly detailParsers: Record<DetailField, CellParser<string | null | undefined>> = {
+    // The lines of a cell are separate trades.
+    trade: memoizeParser((text) => parseTrade(text.replace(/ ?\n+/g, ', '))),
+    contactEmail: createTextParser(shape.contactEmail),
+    phone: createTextParser(shape.phone),
+  };
   private readonly reader: CellReader;
   private readonly recordParser: RecordParser;
   private readonly customColumns: {
@@ -133,7 +137,7 @@ export class TableParser {
     for (const field of DETAIL_FIELDS) {
       const index = mapping.indexes[field];
       if (index === undefined) continue;
-      const value = reader.readCell(row, index, DETAIL_PARSERS[field]);
+      const value = reader.readCell(row, index, this.detailParsers[field]);
       this.mergeValue(company.details, field, value, { row, index });
     }
     for (const { index, field, parse } of this.customColumns) {
@@ -160,7 +164,7 @@ export class TableParser {
       name,
       details: {},
       customValues: {},
-      workers: new Map(),
+      workers: [],
       records: [],
     };
     this.companiesByKey.set(companyKey, company);
@@ -168,23 +172,23 @@ export class TableParser {
   }
 
   /** Adds the row's worker to `company`, and returns its key. Returns null if the row names none. */
-  private parseWorker(row: SheetRow, { workers }: ParsedCompany): string | null {
+  private parseWorker(row: SheetRow, company: ParsedCompany): string | null {
     const { reader } = this;
     const { workerName, workerLastName, workerTrade } = this.mapping.indexes;
     if (workerName === undefined) return null;
     const lastName = reader.hasValue(row, workerLastName) ? row.cells[workerLastName] : '';
     const name = reader.readCell(row, workerName, (text) => parseName(`${text} ${lastName}`));
     if (!name) return null;
-    const workerKey = nameKey(name);
-    const worker = workers.get(workerKey) ?? {
-      row: row.rowNumber,
-      column: reader.getHeader(workerName),
-      name,
-      trade: null,
-    };
+    const key = nameKey(name);
+    const qualifiedKey = `${company.row}/${key}`;
+    let worker = this.workersByKey.get(qualifiedKey);
+    if (!worker) {
+      worker = { key, row: row.rowNumber, column: reader.getHeader(workerName), name, trade: null };
+      this.workersByKey.set(qualifiedKey, worker);
+      company.workers.push(worker);
+    }
     worker.trade ??= reader.readCell(row, workerTrade, parseTrade) ?? null;
-    workers.set(workerKey, worker);
-    return workerKey;
+    return key;
   }
 
   /** Keeps a company's first value for `key`, and reports a later one that contradicts it. */

@@ -1,6 +1,6 @@
 import { nameKey } from '@toeboard/shared';
-import { deserialize } from 'node:v8';
 import type { Executor } from '../../database/database';
+import { decompressJson } from '../compressed-json';
 import type { ImportContext } from '../import-context';
 import type { ParsedCompany } from '../parsing/table-parser';
 import type { ParsedSheet } from '../sheet.worker';
@@ -16,7 +16,7 @@ export async function* planBatches(
   const types = [...context.types, ...sheet.newTypes];
   const typeIdsByName = new Map(types.map(({ id, name }) => [name, id]));
   for (const batch of sheet.batches) {
-    const companies: ParsedCompany[] = deserialize(batch);
+    const companies = decompressJson<ParsedCompany[]>(batch);
     const nameKeys = companies.map(({ name }) => nameKey(name));
     const storedByKey = await loadStoredCompanies(executor, context, nameKeys);
     yield companies.map((company) =>

@@ -6,7 +6,7 @@ import {
   RECORD_STATUS_LABELS,
   SHEET_HEADERS,
 } from '@toeboard/shared';
-import { randomUUID } from 'node:crypto';
+import { createRowId } from '../../database/row-id';
 import { pickChangedFields } from '../../database/rows';
 import type { WorkerRow } from '../../database/schema';
 import type { ParsedCompany } from '../parsing/table-parser';
@@ -45,10 +45,10 @@ export function planCompany(
   const workersByKey = new Map(stored?.workers.map((worker) => [nameKey(worker.name), worker]));
   const newWorkers: CompanyPlan['newWorkers'] = [];
   const workerProblems: ImportProblem[] = [];
-  for (const [workerKey, { row, column, name, trade }] of source.workers) {
+  for (const { key: workerKey, row, column, name, trade } of source.workers) {
     const storedWorker = workersByKey.get(workerKey);
     if (!storedWorker) {
-      const id = randomUUID();
+      const id = createRowId();
       workersByKey.set(workerKey, { id, name, removedAt: null });
       newWorkers.push({ id, name, trade });
     } else if (storedWorker.removedAt) {

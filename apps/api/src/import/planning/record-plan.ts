@@ -1,24 +1,21 @@
 import type { ImportProblem, QualificationState } from '@toeboard/contracts';
 import { nameKey, RECORD_STATUS_LABELS } from '@toeboard/shared';
-import type { QualificationRow } from '../../database/schema';
 import type { ParsedRecord } from '../parsing/record-parser';
+import type { StoredRecord } from './stored-companies';
 
-type RecordFields = Pick<
-  QualificationRow,
-  'typeId' | 'workerId' | 'number' | 'issuedOn' | 'expiresOn' | 'state'
->;
+type RecordFields = Omit<StoredRecord, 'id'>;
 
 /** A record of the file, with its type and worker resolved. */
 export type ImportedRecord = ParsedRecord & RecordFields & { workerName: string | null };
 
 export interface RecordPlan {
   newRecords: ImportedRecord[];
-  revocations: { before: QualificationRow; source: ImportedRecord }[];
+  revocations: { recordId: string; source: ImportedRecord }[];
   problems: ImportProblem[];
 }
 
-/** A stored or planned record, in the state that it will have after the import. */
-type KnownRecord = RecordFields & { storedRow?: QualificationRow };
+/** A record in the state that it will have after the import. Only a stored one has an `id`. */
+type KnownRecord = RecordFields & { id?: string };
 
 function getIdentityKey({ typeId, workerId, expiresOn }: RecordFields): string {
   return `${typeId}/${workerId}/${expiresOn}`;
@@ -40,7 +37,7 @@ function describeConflict(record: ImportedRecord, state: QualificationState): Im
  */
 export function planRecords(
   records: readonly ImportedRecord[],
-  storedRows: readonly QualificationRow[],
+  storedRows: readonly StoredRecord[],
 ): RecordPlan {
   const plan: RecordPlan = { newRecords: [], revocations: [], problems: [] };
   const knownByKey = new Map<string, KnownRecord[]>();
@@ -50,7 +47,7 @@ export function planRecords(
     knownByKey.set(key, knownRecords);
     return knownRecords;
   };
-  for (const storedRow of storedRows) getKnownRecords(storedRow).push({ storedRow, ...storedRow });
+  for (const storedRow of storedRows) getKnownRecords(storedRow).push({ ...storedRow });
 
   // Approved records go last, so that a file which also lists one as suspended never approves it.
   const approvedLast = records.toSorted(
@@ -68,9 +65,9 @@ export function planRecords(
     if (!match) {
       knownRecords.push(record);
       plan.newRecords.push(record);
-    } else if (match.storedRow && match.state === 'approved' && record.state === 'revoked') {
+    } else if (match.id && match.state === 'approved' && record.state === 'revoked') {
       match.state = 'revoked';
-      plan.revocations.push({ before: match.storedRow, source: record });
+      plan.revocations.push({ recordId: match.id, source: record });
     } else {
       plan.problems.push(describeConflict(record, match.state));
     }

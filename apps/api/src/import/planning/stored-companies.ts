@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import {
   companies,
@@ -10,16 +10,54 @@ import {
   type SubcontractorRow,
   type WorkerRow,
 } from '../../database/schema';
-import { matchIds } from '../../database/sql';
+import { selectJson, selectJsonArray } from '../../database/select-json';
+
+const SUBCONTRACTOR_COLUMNS = {
+  id: subcontractors.id,
+  portalId: subcontractors.portalId,
+  companyId: subcontractors.companyId,
+  customValues: subcontractors.customValues,
+  suspension: subcontractors.suspension,
+};
+const WORKER_COLUMNS = { id: workers.id, name: workers.name, removedAt: workers.removedAt };
+const RECORD_COLUMNS = {
+  id: qualifications.id,
+  typeId: qualifications.typeId,
+  workerId: qualifications.workerId,
+  number: qualifications.number,
+  issuedOn: qualifications.issuedOn,
+  expiresOn: qualifications.expiresOn,
+  state: qualifications.state,
+};
+
+export type StoredRecord = Pick<QualificationRow, keyof typeof RECORD_COLUMNS>;
 
 export interface StoredCompany {
   company: CompanyRow;
-  /** Null if the company is not on the import's portal. */
-  subcontractor: SubcontractorRow | null;
+  /** Undefined if the company is not on the import's portal. */
+  subcontractor: Pick<SubcontractorRow, keyof typeof SUBCONTRACTOR_COLUMNS> | undefined;
   /** Removed workers come first, so that a current one with the same name overrides them in a map. */
-  workers: Pick<WorkerRow, 'id' | 'name' | 'removedAt'>[];
-  records: QualificationRow[];
+  workers: Pick<WorkerRow, keyof typeof WORKER_COLUMNS>[];
+  records: StoredRecord[];
 }
+
+const COMPANY_FIELDS = {
+  company: selectJson(getTableColumns(companies)),
+  // Of every portal, because for a portal that is newer than its statistics the planner scans all its rows.
+  portalRows: selectJsonArray(
+    SUBCONTRACTOR_COLUMNS,
+    sql`from ${subcontractors} where ${eq(subcontractors.companyId, companies.id)}`,
+  ),
+  workers: selectJsonArray(
+    WORKER_COLUMNS,
+    sql`from ${workers} where ${eq(workers.companyId, companies.id)}
+      order by ${workers.removedAt}, ${workers.id}`,
+  ),
+  records: selectJsonArray(
+    RECORD_COLUMNS,
+    sql`from ${qualifications} where ${eq(qualifications.companyId, companies.id)}`,
+  ),
+};
 
 /** Loads the organization's companies that have one of `nameKeys`, by that key. */
 export async function loadStoredCompanies(
@@ -33,46 +71,14 @@ export async function loadStoredCompanies(
       select ${companies.id} from ${companies}
       where ${companies.orgId} = ${orgId} and ${companies.nameKey} = input_key
     ) from unnest(${sql.param(nameKeys)}::text[]) as input_key)`;
-  const companyRows = await executor
-    .select()
+  const rows = await executor
+    .select(COMPANY_FIELDS)
     .from(companies)
     .where(sql`${companies.id} = any(${matchingIds})`);
-  if (companyRows.length === 0) return new Map();
-
-  const storedById = new Map<string, StoredCompany>(
-    companyRows.map((company) => [
-      company.id,
-      { company, subcontractor: null, workers: [], records: [] },
-    ]),
+  return new Map(
+    rows.map(({ company, portalRows, workers, records }) => {
+      const subcontractor = portalRows.find((row) => row.portalId === portalId);
+      return [company.nameKey, { company, subcontractor, workers, records }];
+    }),
   );
-  const companyIds = [...storedById.keys()];
-  // Filtered here, because for a portal that is newer than its statistics the planner scans all its rows.
-  const subcontractorRows = await executor
-    .select()
-    .from(subcontractors)
-    .where(matchIds(subcontractors.companyId, companyIds));
-  for (const subcontractor of subcontractorRows) {
-    const stored = storedById.get(subcontractor.companyId);
-    if (stored && subcontractor.portalId === portalId) stored.subcontractor = subcontractor;
-  }
-
-  const workerRows = await executor
-    .select({
-      id: workers.id,
-      companyId: workers.companyId,
-      name: workers.name,
-      removedAt: workers.removedAt,
-    })
-    .from(workers)
-    .where(matchIds(workers.companyId, companyIds))
-    .orderBy(workers.removedAt, workers.id);
-  for (const worker of workerRows) storedById.get(worker.companyId)?.workers.push(worker);
-
-  const recordRows = await executor
-    .select()
-    .from(qualifications)
-    .where(matchIds(qualifications.companyId, companyIds));
-  for (const record of recordRows) storedById.get(record.companyId)?.records.push(record);
-
-  return new Map([...storedById.values()].map((stored) => [stored.company.nameKey, stored]));
 }

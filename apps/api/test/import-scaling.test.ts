@@ -1,0 +1,49 @@
+import { expect, it } from 'vitest';
+import { createAdmin, createPortal, importFile, waitUntil, type FileContent } from './support';
+import { setUpServer } from './support/source-server';
+
+const server = await setUpServer();
+
+const TABLE_NAMES = ['companies', 'subcontractors', 'qualifications'];
+const ROW_COUNT = 6000;
+/** The expected count is about 30. A scan in each foreign key check makes it thousands. */
+const MAX_READS_PER_ROW = 100;
+
+function buildRegister(rowCount: number, expiresOn: string): FileContent {
+  const rows = Array.from({ length: rowCount }, (_, index) => `Builder ${index},${expiresOn}`);
+  return { name: 'register.csv', content: ['Company,Bond', ...rows].join('\n') };
+}
+
+/** A connection reports its counters when it ends, so this ends those that ran transactions. */
+async function countRowsRead(): Promise<number> {
+  await waitUntil(
+    'the connections to end',
+    async () => !(await server.terminateConnections('COMMIT')),
+  );
+  const [{ count }] = await server.runQuery(
+    'SELECT sum(seq_tup_read + idx_tup_fetch) AS count FROM pg_stat_user_tables WHERE relname = any($1)',
+    [TABLE_NAMES],
+  );
+  return Number(count);
+}
+
+it('reads a bounded number of rows for each imported row, in a database that was almost empty', async () => {
+  const admin = await createAdmin(server);
+  await importFile(admin, await createPortal(admin), buildRegister(20, '2098-01-01'));
+  for (const tableName of TABLE_NAMES) {
+    await server.runQuery(`ALTER TABLE ${tableName} SET (autovacuum_enabled = false)`);
+    await server.runQuery(`ANALYZE ${tableName}`);
+  }
+  // Makes the connection plan its foreign key checks while the tables are small.
+  await importFile(admin, await createPortal(admin), buildRegister(20, '2099-01-01'));
+
+  const newAdmin = await createAdmin(server);
+  const portal = await createPortal(newAdmin);
+  const creation = await importFile(newAdmin, portal, buildRegister(ROW_COUNT, '2098-01-01'));
+  const renewal = await importFile(newAdmin, portal, buildRegister(ROW_COUNT, '2099-01-01'));
+
+  expect([creation.created, renewal.updated]).toEqual([ROW_COUNT, ROW_COUNT]);
+  const readsPerRow = (await countRowsRead()) / ROW_COUNT;
+  expect(readsPerRow).toBeGreaterThan(1);
+  expect(readsPerRow).toBeLessThan(MAX_READS_PER_ROW);
+});
