@@ -45,6 +45,17 @@ test('a gap in revisions fetches the missed message', async () => {
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
 });
 
+test('a gap in revisions leaves the earlier messages in view until it is filled', async () => {
+  const { server, channel, path } = setUpChannel();
+  channel.lastReadPosition = channel.addMessage({ body: 'Earlier' }).position;
+  await renderApp(server, { path });
+  server.stallRequests('GET /channels/:id/messages');
+  channel.addMessage({ body: 'Missed' });
+  await act(async () => server.emit('message:new', channel.addMessage()));
+  await advanceTime();
+  expect(screen.getByText('Earlier')).toBeOnTheScreen();
+});
+
 test('a channel that was never opened is readable after a restart offline', async () => {
   const { server, channel, path } = setUpChannel();
   channel.addMessage({ body: 'Muster at gate 2' });

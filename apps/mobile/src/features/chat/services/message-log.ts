@@ -50,7 +50,10 @@ function addMessages(log: MessageLog, incoming: readonly Message[], revision: nu
 
 /** Applies `message:new` or `message:deleted`. After a missed event, `revision` stays behind. */
 export function mergeEvent(log: MessageLog, message: Message): MessageLog {
-  return message.revision > log.revision ? addMessages(log, [message], log.revision) : log;
+  // A message after a gap waits for the catch-up. Alone, it would replace the range that is on screen.
+  const followsGap = message.position > (log.messages.at(-1)?.position ?? 0) + 1;
+  if (followsGap || message.revision <= log.revision) return log;
+  return addMessages(log, [message], log.revision);
 }
 
 /** Adds a page of history. If the page is older than the log, the log needs a catch-up again. */
