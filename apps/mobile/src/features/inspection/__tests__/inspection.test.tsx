@@ -77,6 +77,28 @@ test('a failed item offers "Raise action" only after its actions have loaded', a
   expect(screen.getByRole('button', { name: 'Raise action' })).toBeOnTheScreen();
 });
 
+test('a failed item does not offer "Raise action" if its actions could not be loaded', async () => {
+  const { server, portal } = setUpServer();
+  server.failRequests('GET /tasks', 500);
+  server.failRequests('GET /portals/:id/corrective-actions', 500);
+  await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await answerChecklist(['Fail: Toeboards', 'Pass: Ladders']);
+  await finishInspection();
+  await advanceTime(60_000);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Raise action' })).toBeNull();
+});
+
+test('a failed item of an unsent inspection offers "Raise action"', async () => {
+  const { server, portal } = setUpServer();
+  server.failRequests('GET /tasks', 500);
+  const app = await renderApp(server, { path: `portals/${portal.id}/inspections/new` });
+  await answerChecklist(['Fail: Toeboards', 'Pass: Ladders']);
+  await app.setOnline(false);
+  await finishInspection();
+  expect(screen.getByRole('button', { name: 'Raise action' })).toBeOnTheScreen();
+});
+
 test('a template edit during an inspection loses no answer', async () => {
   const { server, template } = await startInspection('Fail: Toeboards');
   Object.assign(template, { version: 2, sections: [] });

@@ -50,7 +50,7 @@ interface AnswerRowProps extends ItemProps {
   portal: Portal | undefined;
   actions: readonly LocalTask[];
   /** Hides "Raise action", because the item may already have one. */
-  areActionsLoading: boolean;
+  areActionsUnknown: boolean;
 }
 
 export function AnswerRow({
@@ -58,7 +58,7 @@ export function AnswerRow({
   item,
   portal,
   actions,
-  areActionsLoading,
+  areActionsUnknown,
 }: AnswerRowProps): ReactNode {
   const styles = useStyles();
   const { value, note, photos } = inspection.answers[item.key] ?? EMPTY_ANSWER;
@@ -93,7 +93,7 @@ export function AnswerRow({
             ))}
           </RowGroup>
         )}
-        {needsAction && !areActionsLoading && portal && canCreateTasks(portal) && (
+        {needsAction && !areActionsUnknown && portal && canCreateTasks(portal) && (
           <RaiseActionButton inspection={inspection} item={item} portal={portal} />
         )}
       </Stack>

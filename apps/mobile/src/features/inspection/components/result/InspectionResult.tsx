@@ -73,7 +73,8 @@ function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
 }
 
 export function InspectionResult({ inspection, portal }: InspectionResultProps): ReactNode {
-  const { id, portalId, sections, answers, failedCount } = inspection;
+  const { id, portalId, sections, answers, failedCount, entry } = inspection;
+  const isOnServer = !entry || entry.state === 'sent';
   const actions = useCorrectiveActions({ portalId, inspectionId: id });
   const [isFailedOnly, setIsFailedOnly] = useState(failedCount > 0);
   const rows = buildChecklistRows(
@@ -115,7 +116,7 @@ export function InspectionResult({ inspection, portal }: InspectionResultProps):
             portal={portal}
             item={item}
             actions={actions.items.filter((task) => task.correctiveAction?.itemKey === item.key)}
-            areActionsLoading={actions.isPending}
+            areActionsUnknown={isOnServer && actions.data === undefined}
           />
         )}
       />
