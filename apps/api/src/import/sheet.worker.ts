@@ -12,7 +12,7 @@ import type { Sheet } from './reading/sheet';
 import { readWorkbook } from './reading/workbook';
 
 /** Companies plus records per batch. It bounds the time for which one batch blocks the event loop. */
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 interface StoredWorkbook {
   /** The `content` that `readUpload` returned. */
