@@ -1,5 +1,12 @@
-import { expect, it } from 'vitest';
-import { createAdmin, createPortal, importFile, waitUntil, type FileContent } from './support';
+import { describe, expect, it } from 'vitest';
+import {
+  addSubcontractor,
+  createAdmin,
+  createPortal,
+  importFile,
+  waitUntil,
+  type FileContent,
+} from './support';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
@@ -46,4 +53,28 @@ it('reads a bounded number of rows for each imported row, in a database that was
   const readsPerRow = (await countRowsRead()) / ROW_COUNT;
   expect(readsPerRow).toBeGreaterThan(1);
   expect(readsPerRow).toBeLessThan(MAX_READS_PER_ROW);
+});
+
+describe('the pending list of the company search index', () => {
+  /** Empties the list too. */
+  async function countPendingPages(): Promise<number> {
+    await server.waitForJobs();
+    const [{ count }] = await server.runQuery(
+      "SELECT gin_clean_pending_list('companies_search_index') AS count",
+    );
+    return Number(count);
+  }
+
+  it('is merged by an import', async () => {
+    const admin = await createAdmin(server);
+    await importFile(admin, await createPortal(admin), buildRegister(20, '2098-01-01'));
+    expect(await countPendingPages()).toBe(0);
+  });
+
+  it('is merged periodically', async () => {
+    const admin = await createAdmin(server);
+    await addSubcontractor(admin, await createPortal(admin));
+    await server.runPeriodicJobs();
+    expect(await countPendingPages()).toBe(0);
+  });
 });

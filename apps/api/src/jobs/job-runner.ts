@@ -57,6 +57,12 @@ export class JobRunner implements OnApplicationBootstrap {
     this.periodicJobNames.push(name);
   }
 
+  /** Requests a run of the periodic job `name`, outside any transaction. */
+  async enqueuePeriodicJob(name: string): Promise<void> {
+    // `jobKey` merges the requests of several servers. The next minute is the retry.
+    await this.runner?.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
+  }
+
   async onApplicationBootstrap(): Promise<void> {
     await this.startRunner();
     this.heartbeat = new Heartbeat(this.settings, () => this.recoverFromFailures());
@@ -96,10 +102,7 @@ export class JobRunner implements OnApplicationBootstrap {
 
   private async enqueuePeriodicJobs(): Promise<void> {
     try {
-      // `jobKey` merges the requests of several servers. The next minute is the retry.
-      for (const name of this.periodicJobNames) {
-        await this.runner?.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
-      }
+      for (const name of this.periodicJobNames) await this.enqueuePeriodicJob(name);
     } catch (error) {
       this.logger.error(error);
     }

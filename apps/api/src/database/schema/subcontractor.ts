@@ -44,10 +44,8 @@ export const companies = pgTable(
     unique('companies_name_unique').on(table.orgId, table.nameKey),
     // `id` leads, so that the planner never picks this index to look up a name.
     unique('companies_org_unique').on(table.id, table.orgId),
-    // Every search scans the pending list, so it is kept far below the default 4 MB.
-    index('companies_search_index')
-      .using('gin', table.searchName.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 128 }),
+    // `SearchIndexJob` merges its pending list.
+    index('companies_search_index').using('gin', table.searchName.op('gin_trgm_ops')),
   ],
 );
 export type CompanyRow = typeof companies.$inferSelect;

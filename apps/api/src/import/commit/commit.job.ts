@@ -23,6 +23,7 @@ import { matchAll } from '../../database/sql';
 import { defineJob } from '../../jobs/job';
 import { JobRunner } from '../../jobs/job-runner';
 import { QualificationTypeService } from '../../qualification-type/qualification-type.service';
+import { MERGE_SEARCH_INDEX_JOB_NAME } from '../../subcontractor/search-index.job';
 import { loadImportContext } from '../import-queries';
 import { resolveMapping } from '../parsing/mapping';
 import type { ParsedType } from '../parsing/record-parser';
@@ -111,6 +112,7 @@ export class CommitJob implements OnModuleInit {
       addToSummary(summary, plans);
       sharedChanges.push(...findSharedChanges(plans));
       await writePlans(change, row, plans, calculation);
+      await this.jobs.enqueuePeriodicJob(MERGE_SEARCH_INDEX_JOB_NAME);
       batchCount += 1;
       // Outside the transaction, so that it is visible before the commit.
       await this.updateRunning(this.database.orm, isThisImport, {
