@@ -79,6 +79,6 @@ export interface DeviceViews {
   KeyboardAvoidingView: ComponentType<KeyboardAvoidingViewProps>;
   LongPressView: ComponentType<LongPressViewProps>;
   SceneView: ComponentType<SceneViewProps>;
-  /** Defaults to FlashList's own cell. */
+  /** Defaults to `View`. */
   ListCell?: ComponentType<ListCellProps>;
 }

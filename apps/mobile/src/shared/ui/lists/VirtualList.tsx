@@ -1,7 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import { useDeferredValue, type ReactNode, type Ref } from 'react';
-import { Platform } from 'react-native';
-import { useDevice } from '../../device';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
+import { useDevice, type ListCellProps } from '../../device';
 
 /** FlashList's default on a phone. */
 const DRAW_DISTANCE = 250;
@@ -19,14 +24,25 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+function VirtualCell({ onLayout, ...props }: ListCellProps): ReactNode {
+  const { ListCell = View } = useDevice().views;
+  const list = useFlashListContext();
+
+  // The event can arrive after the data has shrunk, and FlashList then throws (Shopify/flash-list#2291).
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (list?.getRef()?.getLayout(props.index)) onLayout?.(event);
+  }
+
+  return <ListCell {...props} onLayout={handleLayout} />;
+}
+
 /** FlashList, with the behaviour that every list shares. */
 export function VirtualList<Item>({ isFilterable, ...props }: VirtualListProps<Item>): ReactNode {
-  const { ListCell } = useDevice().views;
   // The visible rows appear first, and the rows beyond the viewport in a later render.
   const drawDistance = useDeferredValue(props.data?.length ? DRAW_DISTANCE : 0, 0);
   return (
     <FlashList
-      CellRendererComponent={ListCell}
+      CellRendererComponent={VirtualCell}
       drawDistance={drawDistance}
       // Makes a list with no focusable content scrollable by keyboard.
       tabIndex={0}
