@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 const BUNDLE_PATH = path.resolve(__dirname, '../../../apps/api/dist/main.js');
+const EXIT_TIMEOUT_MS = 60_000;
 const RECENT_OUTPUT_LENGTH = 4000;
 
 /** The production bundle as a child process on loopback. It can be started again after it ends. */
@@ -47,7 +48,9 @@ export class ApiProcess {
     this.isReady = false;
     if (this.child && this.isRunning()) {
       this.child.kill(signal);
-      await once(this.child, 'exit');
+      await once(this.child, 'exit', { signal: AbortSignal.timeout(EXIT_TIMEOUT_MS) }).catch(() => {
+        throw new Error(`${this.url} did not exit within ${EXIT_TIMEOUT_MS} ms of ${signal}`);
+      });
     }
     return this.child?.exitCode ?? null;
   }
