@@ -30,8 +30,12 @@ export class GracefulShutdown implements BeforeApplicationShutdown {
     const server: Server = this.adapterHost.httpAdapter.getHttpServer();
     const closed = new Promise((resolve) => server.close(resolve));
     this.publisher.closeLocalSockets();
-    // `close` leaves a keep-alive connection open if it was busy at the time of the call.
-    const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    // A connection that was busy at the time of `close` can become idle later, or upgrade to a
+    // WebSocket, which not even `closeAllConnections` ends.
+    const idleCheck = setInterval(() => {
+      server.closeIdleConnections();
+      this.publisher.closeLocalSockets();
+    }, IDLE_CHECK_INTERVAL_MS);
     const deadline = setTimeout(() => server.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
     await closed;
     clearInterval(idleCheck);

@@ -12,6 +12,7 @@ import { EventEmitter, once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
+import { Manager } from 'socket.io-client';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ApiProcess } from '../src/api-process';
 import { socketTransport } from '../src/app-modules';
@@ -84,6 +85,19 @@ describe('SIGTERM', () => {
     await waitForClosedPort(apiProcess);
     const [response] = await once(upload.end(' clear\r\n--b--\r\n'), 'response');
     expect([response.statusCode, await exitCode]).toEqual([201, 0]);
+  });
+
+  it('closes a socket whose handshake ends after the signal', async () => {
+    const apiProcess = await startProcess();
+    const { token, orgId } = await createAdmin({ url: apiProcess.url, inbox });
+    const options = { transports: ['websocket'], reconnection: false, autoConnect: false };
+    const manager = new Manager(apiProcess.url, options);
+    await new Promise((resolve) => manager.open(resolve));
+
+    const exitCode = apiProcess.stop('SIGTERM');
+    await waitForClosedPort(apiProcess);
+    manager.socket('/', { auth: { token, organizationId: orgId } }).connect();
+    expect(await exitCode).toBe(0);
   });
 
   it('lets a running job finish', async () => {
