@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import {
   addSubcontractor,
+  buildRegister,
   createAdmin,
   createPortal,
   importFile,
   waitUntil,
-  type FileContent,
 } from './support';
 import { setUpServer } from './support/source-server';
 
@@ -15,11 +15,6 @@ const TABLE_NAMES = ['companies', 'subcontractors', 'qualifications'];
 const ROW_COUNT = 6000;
 /** The expected count is about 30. A scan in each foreign key check makes it thousands. */
 const MAX_READS_PER_ROW = 100;
-
-function buildRegister(rowCount: number, expiresOn: string): FileContent {
-  const rows = Array.from({ length: rowCount }, (_, index) => `Builder ${index},${expiresOn}`);
-  return { name: 'register.csv', content: ['Company,Bond', ...rows].join('\n') };
-}
 
 /** A connection reports its counters when it ends, so this ends those that ran transactions. */
 async function countRowsRead(): Promise<number> {

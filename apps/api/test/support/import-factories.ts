@@ -2,6 +2,12 @@ import type { Import, ImportMapping, Portal } from '@toeboard/contracts';
 import { buildUpload, type ApiClient, type FileContent } from './api-client';
 import { waitUntil } from './wait-until';
 
+/** A CSV of `rowCount` companies, each with one record. */
+export function buildRegister(rowCount: number, expiresOn: string): FileContent {
+  const rows = Array.from({ length: rowCount }, (_, index) => `Builder ${index},${expiresOn}`);
+  return { name: 'register.csv', content: ['Company,Bond', ...rows].join('\n') };
+}
+
 export function uploadImport(user: ApiClient, portal: Portal, file: FileContent): Promise<Import> {
   return user.post(`/portals/${portal.id}/imports`, buildUpload(file));
 }
