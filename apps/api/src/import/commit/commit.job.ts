@@ -112,7 +112,8 @@ export class CommitJob implements OnModuleInit {
       addToSummary(summary, plans);
       sharedChanges.push(...findSharedChanges(plans));
       await writePlans(change, row, plans, calculation);
-      await this.jobs.enqueuePeriodicJob(MERGE_SEARCH_INDEX_JOB_NAME);
+      const hasNewCompanies = plans.some(({ stored }) => !stored);
+      if (hasNewCompanies) await this.jobs.enqueuePeriodicJob(MERGE_SEARCH_INDEX_JOB_NAME);
       batchCount += 1;
       // Outside the transaction, so that it is visible before the commit.
       await this.updateRunning(this.database.orm, isThisImport, {
