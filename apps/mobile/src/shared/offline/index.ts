@@ -2,6 +2,7 @@ export { useDataDirectory } from './context';
 export type { PrefetchContext, Prefetcher } from './prefetch';
 export {
   defineQueuedWrite,
+  isUnsent,
   type QueuedWrite,
   type QueueEntry,
   type WriteRequest,

@@ -1,6 +1,11 @@
 import type { Inspection, InspectionDetail } from '@toeboard/contracts';
 import { usePagedList, useRead, type PagedResult, type ReadResult } from '../../../shared/api';
-import { useDraftRecords, useQueuedEntries, type QueueEntry } from '../../../shared/offline';
+import {
+  isUnsent,
+  useDraftRecords,
+  useQueuedEntries,
+  type QueueEntry,
+} from '../../../shared/offline';
 import {
   toInspection,
   type FinishedDraft,
@@ -43,7 +48,7 @@ export function useInspection(inspectionId: string): {
   const draft = useDraftRecords<InspectionDraft>().find(({ id }) => id === inspectionId);
   const entries = useQueuedEntries(finishInspectionWrite, { fetchedAt: 0 });
   const entry = entries.find(({ input }) => input.id === inspectionId);
-  const isOnServer = !draft && (!entry || entry.state === 'sent');
+  const isOnServer = !draft && (!entry || !isUnsent(entry));
   const query = useRead(isOnServer ? defineInspectionRead(inspectionId) : null);
   return { draft, finished: { ...query, data: query.data ?? (entry && toLocalInspection(entry)) } };
 }

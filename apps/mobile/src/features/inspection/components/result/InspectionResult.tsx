@@ -7,6 +7,7 @@ import {
   getScoreTone,
 } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
+import { isUnsent } from '../../../../shared/offline';
 import { useOrganization } from '../../../../shared/session';
 import { SyncStatus } from '../../../../shared/sync';
 import {
@@ -60,7 +61,7 @@ function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
           </Text>
         </Stack>
       </Stack>
-      {entry && entry.state !== 'sent' ? (
+      {entry && isUnsent(entry) ? (
         <>
           <SyncStatus entry={entry} />
           <RestoreDraftButton entry={entry} />
@@ -74,7 +75,7 @@ function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
 
 export function InspectionResult({ inspection, portal }: InspectionResultProps): ReactNode {
   const { id, portalId, sections, answers, failedCount, entry } = inspection;
-  const isOnServer = !entry || entry.state === 'sent';
+  const isOnServer = !entry || !isUnsent(entry);
   const actions = useCorrectiveActions({ portalId, inspectionId: id });
   const [isFailedOnly, setIsFailedOnly] = useState(failedCount > 0);
   const rows = buildChecklistRows(
