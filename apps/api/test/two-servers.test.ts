@@ -22,6 +22,7 @@ const secondApp = await createServer(parseSettings(server.environment), server.c
 await secondApp.listen(0, server.environment.HOST);
 afterAll(() => secondApp.close());
 const secondUrl = await secondApp.getUrl();
+// Before any event, because a server that missed one closes its sockets, and test sockets never reconnect.
 await waitForRelayListeners();
 
 const { admin, manager, member, portal } = await createProject(server);
@@ -54,6 +55,15 @@ describe('two servers', () => {
     }
     await listener.waitForEvent('message:new', { id: sentIds.at(-1) });
     expect(listener.getPayloads('message:new').map(({ id }) => id)).toEqual(sentIds);
+  });
+
+  it("deliver each other's concurrent large and small messages once", async () => {
+    const listener = await connectSocket(useSecondServer(member), portal.id);
+    const bodies = ['1', '2', '3', '安'.repeat(LIMITS.messageLength)];
+    const messages = await Promise.all(bodies.map((body) => manager.post(messagesRoute, { body })));
+    for (const { id } of messages) await listener.waitForEvent('message:new', { id });
+    const receivedBodies = listener.getPayloads('message:new').map(({ body }) => body);
+    expect(receivedBodies.sort()).toEqual(bodies);
   });
 
   it('close a socket whose session ends on the other', async () => {

@@ -45,7 +45,7 @@ export class Publisher implements OnGatewayInit {
     this.receiver = new RelayReceiver({
       heartbeatTimeoutMs: settings.FAILOVER_TIMEOUT_MS,
       onEvent: (event) => this.deliverLocally(event),
-      // A starting server thereby learns this one's event index before it accepts a socket.
+      // Tells a starting server this one's event index. If it has sockets by then, it closes them.
       onNewPeer: () => void this.scheduleRelay(),
       onLoss: (reason) => {
         if (this.server.sockets.sockets.size === 0) return;
