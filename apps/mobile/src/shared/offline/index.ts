@@ -2,7 +2,6 @@ export { useDataDirectory } from './context';
 export type { PrefetchContext, Prefetcher } from './prefetch';
 export {
   defineQueuedWrite,
-  isUnsent,
   type QueuedWrite,
   type QueueEntry,
   type WriteRequest,

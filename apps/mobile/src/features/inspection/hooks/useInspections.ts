@@ -1,11 +1,6 @@
 import type { Inspection, InspectionDetail } from '@toeboard/contracts';
 import { usePagedList, useRead, type PagedResult, type ReadResult } from '../../../shared/api';
-import {
-  isUnsent,
-  useDraftRecords,
-  useQueuedEntries,
-  type QueueEntry,
-} from '../../../shared/offline';
+import { useDraftRecords, useQueuedEntries, type QueueEntry } from '../../../shared/offline';
 import {
   toInspection,
   type FinishedDraft,
@@ -48,7 +43,7 @@ export function useInspection(inspectionId: string): {
   const draft = useDraftRecords<InspectionDraft>().find(({ id }) => id === inspectionId);
   const entries = useQueuedEntries(finishInspectionWrite, { fetchedAt: 0 });
   const entry = entries.find(({ input }) => input.id === inspectionId);
-  const isOnServer = !draft && (!entry || !isUnsent(entry));
+  const isOnServer = !draft && (!entry || entry.state === 'sent');
   const query = useRead(isOnServer ? defineInspectionRead(inspectionId) : null);
   return { draft, finished: { ...query, data: query.data ?? (entry && toLocalInspection(entry)) } };
 }

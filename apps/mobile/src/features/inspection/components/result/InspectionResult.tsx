@@ -7,7 +7,6 @@ import {
   getScoreTone,
 } from '@toeboard/shared';
 import { useState, type ReactNode } from 'react';
-import { isUnsent } from '../../../../shared/offline';
 import { useOrganization } from '../../../../shared/session';
 import { SyncStatus } from '../../../../shared/sync';
 import {
@@ -34,9 +33,13 @@ interface InspectionResultProps {
   portal: Portal | undefined;
 }
 
-function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
+interface ScoreCardProps extends InspectionResultProps {
+  unsentEntry: LocalInspectionDetail['entry'];
+}
+
+function ScoreCard({ inspection, portal, unsentEntry }: ScoreCardProps): ReactNode {
   const { timeZone } = useOrganization();
-  const { entry, score, passedCount, failedCount, inspectorName, finishedAt } = inspection;
+  const { score, passedCount, failedCount, inspectorName, finishedAt } = inspection;
   return (
     <Card>
       <Stack row wrap align="baseline">
@@ -61,10 +64,10 @@ function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
           </Text>
         </Stack>
       </Stack>
-      {entry && isUnsent(entry) ? (
+      {unsentEntry ? (
         <>
-          <SyncStatus entry={entry} />
-          <RestoreDraftButton entry={entry} />
+          <SyncStatus entry={unsentEntry} />
+          <RestoreDraftButton entry={unsentEntry} />
         </>
       ) : (
         portal && <ReportButtons inspection={inspection} portal={portal} />
@@ -75,7 +78,7 @@ function ScoreCard({ inspection, portal }: InspectionResultProps): ReactNode {
 
 export function InspectionResult({ inspection, portal }: InspectionResultProps): ReactNode {
   const { id, portalId, sections, answers, failedCount, entry } = inspection;
-  const isOnServer = !entry || !isUnsent(entry);
+  const unsentEntry = entry?.state === 'sent' ? undefined : entry;
   const actions = useCorrectiveActions({ portalId, inspectionId: id });
   const [isFailedOnly, setIsFailedOnly] = useState(failedCount > 0);
   const rows = buildChecklistRows(
@@ -93,7 +96,7 @@ export function InspectionResult({ inspection, portal }: InspectionResultProps):
         empty={{ icon: 'clipboard', title: 'No answers' }}
         header={
           <>
-            <ScoreCard inspection={inspection} portal={portal} />
+            <ScoreCard inspection={inspection} portal={portal} unsentEntry={unsentEntry} />
             {failedCount > 0 && (
               <ChipRow>
                 <Chip
@@ -117,7 +120,7 @@ export function InspectionResult({ inspection, portal }: InspectionResultProps):
             portal={portal}
             item={item}
             actions={actions.items.filter((task) => task.correctiveAction?.itemKey === item.key)}
-            areActionsUnknown={isOnServer && actions.data === undefined}
+            areActionsUnknown={!unsentEntry && actions.data === undefined}
           />
         )}
       />
