@@ -9,6 +9,7 @@ import {
   buildUpload,
   createProject,
   createQualificationType,
+  sendMessage,
   signIn,
   waitUntil,
 } from './support';
@@ -60,7 +61,7 @@ describe('two servers', () => {
   it("deliver each other's concurrent large and small messages once", async () => {
     const listener = await connectSocket(useSecondServer(member), portal.id);
     const bodies = ['1', '2', '3', '安'.repeat(LIMITS.messageLength)];
-    const messages = await Promise.all(bodies.map((body) => manager.post(messagesRoute, { body })));
+    const messages = await Promise.all(bodies.map((body) => sendMessage(manager, channel, body)));
     for (const { id } of messages) await listener.waitForEvent('message:new', { id });
     const receivedBodies = listener.getPayloads('message:new').map(({ body }) => body);
     expect(receivedBodies.sort()).toEqual(bodies);
