@@ -7,11 +7,11 @@ import {
   importFile,
   waitUntil,
 } from './support';
+import { freezeStatistics, IMPORTED_TABLE_NAMES } from './support/planner-statistics';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
 
-const TABLE_NAMES = ['companies', 'subcontractors', 'qualifications'];
 const ROW_COUNT = 6000;
 /** The expected count is about 30. A scan in each foreign key check makes it thousands. */
 const MAX_READS_PER_ROW = 100;
@@ -24,7 +24,7 @@ async function countRowsRead(): Promise<number> {
   );
   const [{ count }] = await server.runQuery(
     'SELECT sum(seq_tup_read + idx_tup_fetch) AS count FROM pg_stat_user_tables WHERE relname = any($1)',
-    [TABLE_NAMES],
+    [IMPORTED_TABLE_NAMES],
   );
   return Number(count);
 }
@@ -32,10 +32,7 @@ async function countRowsRead(): Promise<number> {
 it('reads a bounded number of rows for each imported row, in a database that was almost empty', async () => {
   const admin = await createAdmin(server);
   await importFile(admin, await createPortal(admin), buildRegister(20, '2098-01-01'));
-  for (const tableName of TABLE_NAMES) {
-    await server.runQuery(`ALTER TABLE ${tableName} SET (autovacuum_enabled = false)`);
-    await server.runQuery(`ANALYZE ${tableName}`);
-  }
+  await freezeStatistics(server);
   // Makes the connection plan its foreign key checks while the tables are small.
   await importFile(admin, await createPortal(admin), buildRegister(20, '2099-01-01'));
 

@@ -5,6 +5,7 @@ import { ChangeService } from '../src/change/change.service';
 import { startCalculation } from '../src/compliance/recalculation';
 import { loadStoredCompanies } from '../src/import/planning/stored-companies';
 import { buildRegister, createAdmin, createPortal, importFile } from './support';
+import { freezeStatistics, IMPORTED_TABLE_NAMES } from './support/planner-statistics';
 import { setUpServer } from './support/source-server';
 
 const server = await setUpServer();
@@ -39,10 +40,7 @@ function countReadsPerLookup(tableName: string, operation: (change: Change) => P
 
 describe('in an organization that is newer than the planner statistics', async () => {
   await importCompanies();
-  for (const tableName of ['companies', 'subcontractors', 'qualifications']) {
-    await server.runQuery(`ALTER TABLE ${tableName} SET (autovacuum_enabled = false)`);
-    await server.runQuery(`ANALYZE ${tableName}`);
-  }
+  await freezeStatistics(server);
   const portal = await importCompanies();
   const companies = await server.runQuery(
     `SELECT companies.id, companies.org_id, name_key
@@ -52,27 +50,24 @@ describe('in an organization that is newer than the planner statistics', async (
   );
   const orgId = companies[0].org_id;
 
-  it.each(['companies', 'subcontractors', 'qualifications'])(
+  it.each(IMPORTED_TABLE_NAMES)(
     'loadStoredCompanies reads only the matching %s',
     async (tableName) => {
       const nameKeys = companies.map((company) => company.name_key);
-      const readCount = await countReadsPerLookup(tableName, ({ tx }) =>
+      const readsPerLookup = await countReadsPerLookup(tableName, ({ tx }) =>
         loadStoredCompanies(tx, { orgId, portalId: portal.id }, nameKeys),
       );
-      expect(readCount).toBeGreaterThanOrEqual(1);
-      expect(readCount).toBeLessThan(MAX_READS_PER_LOOKUP);
+      expect(readsPerLookup).toBeGreaterThanOrEqual(1);
+      expect(readsPerLookup).toBeLessThan(MAX_READS_PER_LOOKUP);
     },
   );
 
-  it.each(['companies', 'subcontractors', 'qualifications'])(
-    'updateCompanies reads only the matching %s',
-    async (tableName) => {
-      const readCount = await countReadsPerLookup(tableName, async (change) => {
-        const calculation = await startCalculation(change, orgId);
-        await calculation.updateCompanies(companies.map(({ id }) => id));
-      });
-      expect(readCount).toBeGreaterThanOrEqual(1);
-      expect(readCount).toBeLessThan(MAX_READS_PER_LOOKUP);
-    },
-  );
+  it.each(IMPORTED_TABLE_NAMES)('updateCompanies reads only the matching %s', async (tableName) => {
+    const readsPerLookup = await countReadsPerLookup(tableName, async (change) => {
+      const calculation = await startCalculation(change, orgId);
+      await calculation.updateCompanies(companies.map(({ id }) => id));
+    });
+    expect(readsPerLookup).toBeGreaterThanOrEqual(1);
+    expect(readsPerLookup).toBeLessThan(MAX_READS_PER_LOOKUP);
+  });
 });
